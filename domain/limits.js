@@ -1,0 +1,20 @@
+/** The product's stated limits, each well above real use. docs/limits.md lists them for users. */
+export const LIMITS = {
+  bodyBytes: 100 * 1024,
+  paperBytes: 15 * 1024 * 1024,
+  papersPerRequest: 100,
+  socketMessageBytes: 4 * 1024,
+  socketMessagesPerMinute: 120,
+  nameLength: 120,
+  addressLength: 300,
+  noteLength: 500,
+  instructionsLength: 2000,
+  idempotencyKeyLength: 200,
+  maxAmount: '100000000.00',
+  maxWeightKg: 1_000_000,
+  invitees: 500,
+  groups: 100,
+  balanceDays: 365,
+  pageSize: 30,
+  maxPageSize: 200,
+};

@@ -1,0 +1,68 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import globals from 'globals';
+
+const onPhones = ['domain/**/*.js', 'mobile/**/*.js'];
+const tests = ['**/test/**', '**/*.test.js'];
+
+const missingFromHermes = ['toSorted', 'toSpliced', 'toLocaleString', 'toLocaleDateString'].map(
+  (property) => ({ property, message: 'Missing from Hermes, or differs from phone to phone.' }),
+);
+
+export default defineConfig([
+  globalIgnores(['web/', 'data/', 'demo-data/', '.cache/', 'mobile/{android,ios,.expo}/']),
+  js.configs.recommended,
+  { files: ['mobile/**/*.js'], extends: [expo] },
+  {
+    ignores: ['mobile/**', 'domain/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['mobile/*.js', 'mobile/test/**'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
+  { ignores: ['mobile/**'], plugins: { import: importPlugin } },
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './domain', from: ['./server', './mobile'] },
+            { target: './server', from: './mobile' },
+            { target: './mobile/src', from: './server' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: onPhones,
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-globals': ['error', { name: 'Intl', message: 'Differs from phone to phone.' }],
+    },
+  },
+  {
+    files: ['domain/**/*.js'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*', 'expo*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'The domain has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+]);
