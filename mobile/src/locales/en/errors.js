@@ -1,0 +1,1 @@
+export default { unreachable: "Couldn't reach the server" };

@@ -1,0 +1,2 @@
+export { default as errors } from './errors';
+export { default as shell } from './shell';

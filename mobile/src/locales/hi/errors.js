@@ -1,0 +1,1 @@
+export default { unreachable: 'सर्वर से संपर्क नहीं हो पाया' };

@@ -1,0 +1,1 @@
+export default { appName: 'भाड़ा बोली' };

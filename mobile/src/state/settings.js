@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** What belongs to this phone rather than to an account. `language` is null until it is picked. */
+export const useSettings = create(
+  persist(
+    (set) => ({
+      language: null,
+      themeMode: 'system',
+      setLanguage: (language) => set({ language }),
+      setThemeMode: (themeMode) => set({ themeMode }),
+    }),
+    { name: 'settings', storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);
