@@ -1,0 +1,27 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { storedSecret } from './dataFolder.js';
+import { readSettings } from './settings.js';
+
+const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+
+/** `publicUrl` is undefined when it is not set: the address is known only once the server listens. */
+export function readConfig(env, { demo = false } = {}) {
+  const settings = readSettings(env);
+  const dataDir = path.resolve(settings.DATA_DIR ?? (demo ? 'demo-data' : 'data'));
+  return {
+    port: settings.PORT,
+    host: settings.HOST,
+    dataDir,
+    databaseUrl: settings.DATABASE_URL,
+    publicUrl: settings.PUBLIC_URL,
+    trustProxy: settings.TRUST_PROXY,
+    jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),
+    otpSenderUrl: settings.OTP_SENDER_URL,
+    rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
+    signInLimitPerHour: settings.SIGN_IN_LIMIT_PER_HOUR,
+    webDir: WEB_DIR,
+    demo,
+  };
+}

@@ -1,0 +1,124 @@
+import pg from 'pg';
+
+import { StartupError } from '../config/startupError.js';
+import { ConnectionError } from './errors.js';
+import { keepListening } from './listener.js';
+import { createStatements } from './statements.js';
+import { runTransaction } from './transaction.js';
+
+const OLDEST_VERSION = 15;
+const POOL_SIZE = 10;
+const RAW_TEXT = { getTypeParser: () => (text) => text };
+
+// The timeout frees the row locks of a process that froze or was cut off in mid-transaction.
+const SESSION_SETTINGS = `SET TimeZone = 'UTC'; SET DateStyle = 'ISO'; SET jit = off;
+  SET idle_in_transaction_session_timeout = '60s'`;
+
+const ignore = () => {};
+
+function throwAsConnectionError(error) {
+  throw new ConnectionError(error.message || error.code, { cause: error });
+}
+
+function throwQueryError(error) {
+  if (error instanceof pg.DatabaseError) throw error;
+  throwAsConnectionError(error);
+}
+
+export async function openPostgres(databaseUrl) {
+  const options = {
+    connectionString: databaseUrl,
+    application_name: 'freight-bidding',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  await checkServer(options);
+
+  const pool = new pg.Pool({
+    ...options,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 10 * 60_000,
+    pipeline: true,
+    types: RAW_TEXT,
+  });
+  // A lost connection fails its own queries and leaves the pool; unheard, it would end the process.
+  pool.on('error', ignore);
+  pool.on('connect', (client) => {
+    client.on('error', ignore);
+    client.query(SESSION_SETTINGS).catch(ignore);
+  });
+
+  const statementFor = createStatements();
+  const listeners = [];
+
+  async function withConnection(use) {
+    const client = await pool.connect().catch(throwAsConnectionError);
+    try {
+      return await use(connectionOf(client, statementFor));
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    engine: 'postgres',
+    query: (sql, params) => withConnection((connection) => connection.query(sql, params)),
+    transaction: (work, mode) =>
+      withConnection((connection) => runTransaction(connection, work, mode)),
+    async listen(channel, handlers) {
+      listeners.push(await keepListening(options, channel, handlers));
+    },
+    async close() {
+      await Promise.all(listeners.splice(0).map((listener) => listener.stop()));
+      if (!pool.ending) await pool.end();
+    },
+  };
+}
+
+function connectionOf(client, statementFor) {
+  // Queries issued in one turn of the event loop leave in one packet.
+  function send(query) {
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(query);
+  }
+  return {
+    query(text, values = []) {
+      const { name, toRows } = statementFor(text);
+      return send({ name, text, values, rowMode: 'array' }).then(
+        ({ fields, rows }) => toRows(fields, rows),
+        throwQueryError,
+      );
+    },
+    script: (text) => send(text).then(({ command }) => command, throwQueryError),
+  };
+}
+
+async function checkServer(options) {
+  let client;
+  let server;
+  try {
+    client = new pg.Client(options).on('error', ignore);
+    await client.connect();
+    const { rows } = await client.query(`SELECT current_setting('server_encoding') AS encoding,
+      current_setting('server_version_num')::int / 10000 AS version`);
+    [server] = rows;
+  } catch (error) {
+    const where = client ? `at ${client.host}:${client.port}` : 'in DATABASE_URL';
+    throw new StartupError(`Cannot reach the database ${where}: ${error.message || error.code}.`);
+  } finally {
+    await client?.end();
+  }
+  if (server.version < OLDEST_VERSION) {
+    throw new StartupError(
+      `PostgreSQL ${OLDEST_VERSION} or later is needed, and DATABASE_URL names version ${server.version}.`,
+    );
+  }
+  if (server.encoding !== 'UTF8') {
+    throw new StartupError(
+      `The database must be encoded as UTF8 to hold Hindi, and this one is ${server.encoding}.`,
+    );
+  }
+}
