@@ -1,3 +1,5 @@
+import { TYPED_INPUT_CODES } from './typed/codes.js';
+
 /** Every refusal that the product gives, by HTTP status. The app holds a sentence for each code. */
 const CODES_BY_STATUS = {
   400: [
@@ -8,6 +10,7 @@ const CODES_BY_STATUS = {
     'too_small',
     'too_large',
     'malformed_request',
+    ...TYPED_INPUT_CODES,
   ],
   401: ['unauthenticated'],
   403: ['forbidden'],
