@@ -1,0 +1,66 @@
+// Who may do what. The server enforces this policy; the app asks it what to show.
+
+export const ROLES = ['director', 'staff', 'transporter'];
+
+const isDirector = (user) => user.role === 'director';
+export const isTransporter = (user) => user.role === 'transporter';
+export const isShipper = (user) => isDirector(user) || user.role === 'staff';
+const isFounder = (user) => isTransporter(user) && user.isFounder === true;
+const hasPriceAccess = (user) =>
+  isDirector(user) || (user.role === 'staff' && user.canSeePrices === true);
+const anyOf =
+  (...rules) =>
+  (user) =>
+    rules.some((rule) => rule(user));
+const anyone = anyOf(isShipper, isTransporter);
+
+const POLICY = {
+  useAccount: anyone,
+  readRequests: anyone,
+  handlePapers: anyone,
+  /** A transporter sees amounts too, but only its own. */
+  seePrices: anyOf(hasPriceAccess, isTransporter),
+
+  watchShipments: isShipper,
+  manageTransporters: isShipper,
+  manageMasters: isShipper,
+  readAudit: isShipper,
+  readAnalytics: isShipper,
+  readPayments: hasPriceAccess,
+
+  manageRequests: isDirector,
+  award: isDirector,
+  correctTrips: isDirector,
+  managePayments: isDirector,
+  manageAccess: isDirector,
+  seePriceViewers: isDirector,
+
+  readTeam: anyOf(isDirector, isTransporter),
+  manageTeam: anyOf(isDirector, isFounder),
+  invite: anyOf(isShipper, isFounder),
+  undoTripStatus: anyOf(isDirector, isTransporter),
+  readStatements: anyOf(hasPriceAccess, isTransporter),
+
+  quote: isTransporter,
+  runTrips: isTransporter,
+  manageFleet: isTransporter,
+  readEarnings: isTransporter,
+  joinShippers: isTransporter,
+};
+
+export const can = (user, permission) => POLICY[permission](user);
+
+/** For a shipper a `transporter` invitation links another company; otherwise it adds to the team. */
+export function canInvite(user, role) {
+  if (isTransporter(user)) return role === 'transporter' && can(user, 'manageTeam');
+  return can(user, role === 'staff' ? 'manageTeam' : 'manageTransporters');
+}
+
+export const canOpenPaper = (user, paper) =>
+  (!paper.showsPrice || can(user, 'seePrices')) && !(paper.removed && isTransporter(user));
+
+export const canMarkPaper = (user, paper) =>
+  !paper.removed && (paper.uploadedBy === user.id || can(user, 'seePrices'));
+
+export const canRemovePaper = (user, paper) =>
+  !paper.removed && (isShipper(user) || paper.uploaderCompanyId === user.companyId);

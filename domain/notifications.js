@@ -1,0 +1,44 @@
+/**
+ * What the inbox can hold. A notification about a request has the params `number`, `pickup` and
+ * `drop` (each `{ town, townHi }`) and `companyName` (the other side); any further ones are listed.
+ */
+export const NOTIFICATION_PARAMS = {
+  // To a transporter
+  invited: [],
+  request_changed: ['changed'],
+  quote_again: ['changed'],
+  deadline_extended: [],
+  deadline_soon: [],
+  auction_live: [],
+  outbid: [],
+  set_aside: ['reason'],
+  won: [],
+  lost: ['rank'],
+  quote_active_again: [],
+  award_taken_back: ['reason'],
+  request_cancelled: [],
+  trip_corrected: ['reason'],
+  paper_removed: ['kind', 'reason'],
+  payment_recorded: ['amount'],
+  payment_corrected: ['amount', 'reason'],
+  payment_removed: ['amount', 'reason'],
+  cost_adjusted: ['amount', 'kind', 'reason'],
+
+  // To a shipper
+  quote_received: [],
+  declined: ['declineReason'],
+  request_closed: ['quoteCount'],
+  job_confirmed: [],
+  backed_out: ['reason'],
+  trip_status: ['status'],
+  transporter_joined: ['companyName'],
+
+  // To either side
+  paper_added: ['kind'],
+
+  // To Directors only
+  staff_invited_transporter: ['actorName', 'phone'],
+  staff_blocked_transporter: ['actorName', 'companyName'],
+};
+
+export const isForDirectorsOnly = (type) => type.startsWith('staff_');

@@ -1,0 +1,4 @@
+export const PAPER_KINDS = ['lr', 'pod', 'freight_bill', 'invoice', 'eway_bill', 'photo', 'other'];
+export const PAPER_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
+
+export const showsPriceByDefault = (kind) => ['freight_bill', 'lr', 'other'].includes(kind);

@@ -1,0 +1,98 @@
+import { addDays, earliest, HOUR, instantOn, later, MINUTE, msBetween } from './time.js';
+
+export const REQUEST_STATES = [
+  'draft',
+  'open',
+  'closed',
+  'awarded',
+  'in_transit',
+  'delivered',
+  'cancelled',
+];
+export const MODES = ['sealed', 'auction'];
+export const DEFAULT_AUCTION_MINUTES = 30;
+export const REMINDER_LEAD = 30 * MINUTE;
+
+const EARTH_RADIUS_KM = 6371;
+const ROAD_DETOUR = 1.2;
+const TRUCK_KM_PER_DAY = 350;
+
+export const isAuction = (request) => request.mode === 'auction';
+export const closesAt = (request) => request.auctionEndsAt ?? request.deadline;
+
+/** When the shipper first sees amounts: at the deadline if sealed, at the start of an auction. */
+export const opensAt = (request) => request.auctionStartsAt ?? request.deadline;
+
+export const isLive = (request) =>
+  isAuction(request) && request.state === 'open' && Boolean(request.openedAt);
+
+export const canCancel = ({ state }) => ['draft', 'open', 'closed', 'awarded'].includes(state);
+
+/** The next instant at which the clock alone changes the request. */
+export function nextDueAt(request) {
+  if (request.state !== 'open') return null;
+  return earliest(request.remindAt, !request.openedAt && opensAt(request), closesAt(request));
+}
+
+export function remindAtFor(deadline, now) {
+  const remindAt = later(deadline, -REMINDER_LEAD);
+  return remindAt > now ? remindAt : null;
+}
+
+export function auctionStartFor({ deadline, auctionMinutes }, now) {
+  return later(deadline, -Math.min(auctionMinutes * MINUTE, msBetween(now, deadline)));
+}
+
+/** A rough road distance, from the great circle between two places. */
+export function roadKm(from, to) {
+  const radians = (degrees) => (degrees * Math.PI) / 180;
+  const haversine = (degrees) => Math.sin(radians(degrees) / 2) ** 2;
+  const arc =
+    haversine(to.lat - from.lat) +
+    Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * haversine(to.lon - from.lon);
+  const km = 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(arc)) * ROAD_DETOUR;
+  return Math.round(km / 10) * 10;
+}
+
+export function expectedDeliveryFor({ pickup, drop, loadDate }) {
+  const days = Math.max(1, Math.ceil(roadKm(pickup, drop) / TRUCK_KM_PER_DAY));
+  return instantOn(addDays(loadDate, days), '18:00');
+}
+
+/** Whole hours, rounded up, so that a late load never reads as on time. */
+export function latenessHours({ expectedDelivery, deliveredAt }, now) {
+  return Math.max(0, Math.ceil(msBetween(expectedDelivery, deliveredAt ?? now) / HOUR));
+}
+
+/** What a quote was priced on. Changing one of these withdraws the quotes and asks again. */
+const PRICED_ON = {
+  route: ({ pickup, drop }) => [pickup.placeId, drop.placeId],
+  weight: ({ weightKg }) => [weightKg],
+  truck: ({ truckType }) => [truckType],
+  loadDate: ({ loadDate }) => [loadDate],
+  terms: ({ terms }) => [terms.advancePct, terms.balanceDays, terms.note],
+};
+
+const ALSO_SHOWN = {
+  address: ({ pickup, drop }) => [pickup.text, drop.text],
+  product: ({ productId }) => [productId],
+  consignee: ({ consigneeId }) => [consigneeId],
+  expectedDelivery: ({ expectedDelivery }) => [expectedDelivery],
+  instructions: ({ instructions }) => [instructions],
+};
+
+export const CHANGEABLE_DETAILS = Object.keys({ ...PRICED_ON, ...ALSO_SHOWN });
+
+export function changesBetween(before, after) {
+  const differing = (details) =>
+    Object.keys(details).filter((name) => {
+      const was = details[name](before);
+      return details[name](after).some((value, index) => value !== was[index]);
+    });
+  const repriced = differing(PRICED_ON);
+  return { changed: [...repriced, ...differing(ALSO_SHOWN)], needsNewQuotes: repriced.length > 0 };
+}
+
+/** Losers are told nothing of the winner, not even how its trip is going. */
+export const stateSeenByLoser = (state) =>
+  state === 'in_transit' || state === 'delivered' ? 'awarded' : state;

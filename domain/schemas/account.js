@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.js';
+import { parseInviteCode } from '../typed/inviteCode.js';
+import { parseSignInCode } from '../typed/signInCode.js';
+import { flag, language, name, optional, phone, textUpTo, typed } from './fields.js';
+
+const inviteCode = typed(parseInviteCode);
+
+export const codeRequestSchema = z.object({ phone, language: optional(language) });
+
+export const signInSchema = codeRequestSchema.extend({
+  code: typed(parseSignInCode),
+  name: optional(name),
+  companyName: optional(name),
+  inviteCode: optional(inviteCode),
+});
+
+export const refreshSchema = z.object({ refreshToken: z.string() });
+
+export const profileSchema = z.object({
+  name: name.optional(),
+  language: language.optional(),
+  pushToken: textUpTo(LIMITS.noteLength).nullish(),
+});
+
+export const inviteSchema = z.object({ phone, role: z.enum(['staff', 'transporter']) });
+export const acceptInviteSchema = z.object({ code: inviteCode });
+
+export const accessSchema = z.object({
+  canSeePrices: flag.optional(),
+  role: z.enum(['director', 'staff']).optional(),
+});

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { ADJUSTMENT_KINDS, PAYMENT_METHODS } from '../ledger.js';
+import { LIMITS } from '../limits.js';
+import { parseAmount } from '../typed/amount.js';
+import * as field from './fields.js';
+
+/** Left out, it means the request's latest award. */
+const awardId = field.optional(field.id);
+
+const entry = z.object({
+  amount: field.amount,
+  paidOn: field.day,
+  method: field.optional(z.enum(PAYMENT_METHODS)),
+  reference: field.textUpTo(LIMITS.nameLength).nullish(),
+  confirmOver: field.flag.optional(),
+});
+
+export const paymentSchema = entry.extend({ awardId });
+
+export const voidSchema = z.object({
+  reason: field.reason,
+  replacement: field.optional(entry),
+  confirmOver: field.flag.optional(),
+});
+
+/** A negative amount lowers the cost. */
+export const adjustmentSchema = z.object({
+  kind: z.enum(ADJUSTMENT_KINDS),
+  amount: field.typed((value) => parseAmount(value, { allowNegative: true })),
+  reason: field.reason,
+  awardId,
+});

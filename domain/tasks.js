@@ -1,0 +1,42 @@
+import { hasActiveQuote, quoteOpenUntil } from './quoting.js';
+import { isAuction } from './requests.js';
+import { DAY, endOfDay, HOUR, later } from './time.js';
+
+export const TASK_TYPES = ['quote', 'confirm', 'dispatch', 'upload'];
+
+const CONFIRM_WITHIN = 2 * HOUR;
+const PAPERS_OWED = [
+  { paperKind: 'lr', from: 'loadedAt', within: DAY },
+  { paperKind: 'pod', from: 'deliveredAt', within: 3 * DAY },
+];
+
+const isRunning = (award) => Boolean(award) && !award.endedAt;
+
+function jobTasks(request, award) {
+  if (!award.loadedAt && !award.deliveredAt) {
+    return award.confirmedAt
+      ? [{ type: 'dispatch', dueAt: endOfDay(request.loadDate) }]
+      : [{ type: 'confirm', dueAt: later(award.awardedAt, CONFIRM_WITHIN) }];
+  }
+  return PAPERS_OWED.filter(
+    ({ paperKind, from }) => award[from] && !award.paperKinds.includes(paperKind),
+  ).map(({ paperKind, from, within }) => ({
+    type: 'upload',
+    paperKind,
+    dueAt: later(award[from], within),
+  }));
+}
+
+/** What a transporter still has to do. A quote task lapses when it falls due; others go overdue. */
+export function tasksOf(request, seat, award) {
+  if (isRunning(award)) return jobTasks(request, award);
+  const dueAt = quoteOpenUntil(request, seat);
+  const answered = hasActiveQuote(seat) || seat.invitation.declineReason;
+  return dueAt && !answered ? [{ type: 'quote', dueAt }] : [];
+}
+
+/** What is under way for a transporter and needs no action yet: an auction it bid in, or a trip. */
+export function ongoingOf(request, seat, award) {
+  if (isRunning(award)) return request.state === 'in_transit' ? 'trip' : null;
+  return isAuction(request) && request.state === 'open' && hasActiveQuote(seat) ? 'auction' : null;
+}
