@@ -1,0 +1,39 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+import { TYPE_SCALE, useTheme } from '../../theme';
+
+/** On a coloured ground, the one colour that every text and icon inside takes. */
+export const InkContext = createContext(null);
+
+/** `tone` is one of the theme's tones, or 'muted'. */
+export function useInk(tone) {
+  const { colors, tones } = useTheme();
+  const ink = useContext(InkContext);
+  if (ink) return ink;
+  if (tone === 'muted') return colors.muted;
+  return tone ? tones[tone].color : colors.text;
+}
+
+export function useTypeStyle(variant, bold) {
+  const { faces } = useTheme();
+  const { bold: boldByDefault, ...size } = TYPE_SCALE[variant];
+  return { ...size, ...((bold ?? boldByDefault) ? faces.bold : faces.regular) };
+}
+
+export function Text({ variant = 'body', tone, bold, align, struck, lines, grow, style, ...rest }) {
+  const type = useTypeStyle(variant, bold);
+  const color = useInk(tone);
+  return (
+    <NativeText
+      numberOfLines={lines}
+      style={[
+        type,
+        { color, textAlign: align, flexShrink: 1 },
+        grow && { flex: 1 },
+        struck && { textDecorationLine: 'line-through' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { msBetween, SECOND } from '../../../../domain/time.js';
+import { formatAge, formatDuration, useNow } from '../../format';
+
+// Both give bare words: put them inside a Text, or in a slot that takes text. Their
+// ticking re-renders nothing else.
+
+/** '2 h 10 min left'. `sentence` is another key that takes `duration`; `ended` shows at zero. */
+export function TimeLeft({ until, sentence = 'common.timeLeft', ended }) {
+  const { t } = useTranslation();
+  const left = msBetween(useNow(), until);
+  return left > 0 ? t(sentence, { duration: formatDuration(left) }) : (ended ?? t('common.timeUp'));
+}
+
+/** '5 min ago' */
+export function Age({ since }) {
+  useTranslation();
+  return formatAge(since, useNow(15 * SECOND));
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Card } from '../layout/Card';
+import { Divider, Inline, Stack } from '../layout/Stack';
+import { IconLine } from './Row';
+import { StatusPill } from './StatusPill';
+
+/**
+ * One record in a list. `status` is a pill's props, `rows` are `{icon, text, tone}` (empty ones are
+ * skipped), `figure` is the one thing to read first and `note` stands opposite it.
+ */
+export function RecordCard({
+  number,
+  status,
+  title,
+  rows = [],
+  figure,
+  figureTone,
+  note,
+  noteTone = 'muted',
+  onPress,
+  children,
+}) {
+  return (
+    <Card onPress={onPress}>
+      <View>
+        <Inline justify="space-between" align="flex-start">
+          <Text bold tone="primary" lines={1} grow>
+            {number}
+          </Text>
+          {status && (
+            <View style={{ maxWidth: '60%' }}>
+              <StatusPill {...status} />
+            </View>
+          )}
+        </Inline>
+        <Text variant="heading" lines={2}>
+          {title}
+        </Text>
+      </View>
+      <Stack gap="xs">
+        {rows
+          .filter((row) => row?.text)
+          .map(({ text, tone = 'muted', icon }, index) => (
+            <IconLine key={index} icon={icon} tone={tone} lines={2}>
+              {text}
+            </IconLine>
+          ))}
+        {children}
+      </Stack>
+      {figure || note ? (
+        <>
+          <Divider />
+          <Inline gap="xs">
+            <Inline wrap grow justify="space-between" style={{ rowGap: 0 }}>
+              <Text variant="heading" tone={figureTone}>
+                {figure}
+              </Text>
+              <Text tone={noteTone}>{note}</Text>
+            </Inline>
+            {onPress && <Icon name="chevron-right" />}
+          </Inline>
+        </>
+      ) : null}
+    </Card>
+  );
+}

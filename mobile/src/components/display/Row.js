@@ -1,0 +1,113 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { Icon, IconDisc } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { Inline } from '../layout/Stack';
+
+/**
+ * `value` is a figure or a pill at the end of the row. `right` lies outside the pressed area, so it
+ * may hold buttons. `unread` is the words that tell a screen reader what the tint and dot show.
+ */
+export function Row({
+  icon,
+  tone,
+  title,
+  hint,
+  meta,
+  value,
+  right,
+  struck,
+  unread,
+  chevron = !right,
+  ...rest
+}) {
+  const { color, tint } = useTheme().tones.primary;
+  const Frame = rest.onPress ? Touchable : View;
+  return (
+    <Inline
+      gap="xs"
+      style={unread && [styles.unread, { backgroundColor: tint, borderColor: color }]}
+    >
+      <Frame style={styles.row} {...rest}>
+        {icon && <IconDisc name={icon} tone={tone} size={36} solid={Boolean(unread)} />}
+        <View style={styles.words}>
+          <Text bold struck={struck}>
+            {title}
+          </Text>
+          {hint ? <Text tone="muted">{hint}</Text> : null}
+          {meta ? (
+            <Text variant="meta" tone="muted">
+              {meta}
+            </Text>
+          ) : null}
+        </View>
+        {typeof value === 'string' ? (
+          <Text bold align="right" struck={struck} style={styles.value}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+        {unread ? (
+          <View role="img" aria-label={unread} style={[styles.dot, { backgroundColor: color }]} />
+        ) : null}
+        {rest.onPress && chevron && !unread && <Icon name="chevron-right" />}
+      </Frame>
+      {right}
+    </Inline>
+  );
+}
+
+/** A small icon and a line of text, as on cards. */
+export function IconLine({ icon, tone, children, ...text }) {
+  return (
+    <Inline align="flex-start">
+      <View style={styles.lineIcon}>
+        <Icon name={icon} size={16} tone={tone} />
+      </View>
+      <Text tone={tone} grow {...text}>
+        {children}
+      </Text>
+    </Inline>
+  );
+}
+
+/** A label and its value. With no value there is no row, so a withheld price leaves no blank. */
+export function LabelValue({ label, value, ...text }) {
+  if (value == null || value === '') return null;
+  return (
+    <Inline align="flex-start" gap="md">
+      <Text tone="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Text align="right" grow {...text}>
+        {value}
+      </Text>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '45%' },
+  unread: {
+    borderLeftWidth: 3,
+    borderRadius: radius.input,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    marginLeft: -space.sm - 3,
+    marginRight: -space.sm,
+  },
+  dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
+  lineIcon: { paddingTop: 2 },
+  label: { maxWidth: '55%' },
+});

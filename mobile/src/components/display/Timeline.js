@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { dotted, formatInstant } from '../../format';
+import { space, useTheme } from '../../theme';
+import { IconDisc } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Inline } from '../layout/Stack';
+
+/** Steps are `{icon, title, note, at, who, tone, current, upcoming, struck}`; `at` is an instant. */
+export function Timeline({ steps }) {
+  const { colors } = useTheme();
+  return (
+    <View role="list">
+      {steps.map(
+        ({ icon = 'check', title, note, at, who, tone, current, upcoming, struck }, index) => {
+          const isLast = index === steps.length - 1;
+          const meta = dotted(at && formatInstant(at), who);
+          return (
+            <Inline key={index} role="listitem" gap="md" align="stretch">
+              <View style={styles.rail}>
+                <IconDisc
+                  name={icon}
+                  size={32}
+                  tone={upcoming || struck ? 'neutral' : tone}
+                  solid={current}
+                />
+                {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
+              </View>
+              <View style={[styles.words, !isLast && styles.spaced]}>
+                <Text bold={Boolean(current)} tone={upcoming ? 'muted' : undefined} struck={struck}>
+                  {title}
+                </Text>
+                {note ? <Text tone="muted">{note}</Text> : null}
+                {meta ? (
+                  <Text variant="meta" tone="muted">
+                    {meta}
+                  </Text>
+                ) : null}
+              </View>
+            </Inline>
+          );
+        },
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 2 },
+  words: { flex: 1, paddingTop: 5 },
+  spaced: { paddingBottom: space.lg },
+});

@@ -1,0 +1,47 @@
+import { useFormState } from 'react-hook-form';
+import { Sheet } from '../overlays/Sheet';
+import { FormNotice, SubmitButton } from './FormActions';
+import { useSchemaForm } from './useSchemaForm';
+
+function OpenFormSheet({
+  schema,
+  defaults,
+  onSubmit,
+  submitLabel,
+  destructive,
+  onClose,
+  actions,
+  children,
+  ...sheet
+}) {
+  const form = useSchemaForm(schema, defaults);
+  const { isDirty } = useFormState({ control: form.control });
+
+  async function save(values) {
+    if ((await onSubmit(values)) !== false) onClose();
+  }
+  const footer = (
+    <>
+      <FormNotice form={form} />
+      <SubmitButton
+        form={form}
+        onSubmit={save}
+        label={submitLabel}
+        tone={destructive ? 'red' : 'primary'}
+      />
+      {actions}
+    </>
+  );
+  return (
+    <Sheet dirty={isDirty} footer={footer} onClose={onClose} {...sheet}>
+      {children(form)}
+    </Sheet>
+  );
+}
+
+/**
+ * A small form in a sheet; `children(form)` draws its fields. It closes once `onSubmit(values)`
+ * resolves, unless to false, and stays open with the failure if that throws.
+ */
+export const FormSheet = ({ visible = true, ...form }) =>
+  visible ? <OpenFormSheet {...form} /> : null;

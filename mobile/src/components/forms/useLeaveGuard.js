@@ -1,0 +1,12 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+import { confirmDiscard } from '../overlays/confirm';
+
+/** Asks before the screen is left with unsaved text. Leaving from inside a submit never asks. */
+export function useLeaveGuard(form) {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+}

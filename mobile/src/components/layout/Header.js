@@ -1,0 +1,70 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, space, useTheme } from '../../theme';
+import { IconButton } from '../basics/IconButton';
+import { InkContext, Text } from '../basics/Text';
+import { Inline } from './Stack';
+
+/** A way back for every screen that lies on top of another in a stack. */
+function useGoBack() {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const state = navigation?.getState();
+  const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
+  return isPushed ? navigation.goBack : null;
+}
+
+export function Header({ title, subtitle, right, onBack, hero }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const back = onBack ?? goBack;
+  const topLevelVariant = hero ? 'hero' : 'title';
+  const ground = {
+    backgroundColor: hero ? colors.hero : colors.card,
+    borderColor: hero ? colors.hero : colors.border,
+  };
+  return (
+    <View style={[styles.header, ground, { paddingTop: top }]}>
+      <InkContext value={hero ? colors.onHero : null}>
+        <Inline gap="xs" style={[styles.bar, back && styles.barWithBack, hero && styles.band]}>
+          {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={back} />}
+          <View style={styles.titles}>
+            <Text role="heading" variant={back ? 'heading' : topLevelVariant} lines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant={hero ? 'body' : 'meta'} tone="muted" lines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {right ? (
+            <Inline gap="none" style={styles.right}>
+              {right}
+            </Inline>
+          ) : null}
+        </Inline>
+      </InkContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1 },
+  bar: {
+    ...column,
+    minHeight: 56,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  barWithBack: { paddingLeft: space.xs },
+  band: { paddingVertical: space.lg },
+  titles: { flex: 1 },
+  right: { maxWidth: '50%' },
+});

@@ -1,0 +1,86 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, space, useTheme } from '../../theme';
+import { Header } from './Header';
+import { usePullToRefresh } from './usePullToRefresh';
+
+const HeroStatusBar = () => (useIsFocused() ? <StatusBar style="light" /> : null);
+
+function ScrollingBody({ onRefresh, dense, centred, children }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(onRefresh)}
+      contentContainerStyle={[styles.content, dense && styles.dense, centred && styles.centred]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * The frame of every screen. The body scrolls, padded and spaced; with `scroll={false}` it is bare,
+ * for a list or a map. `footer` stays pinned, above the keyboard too.
+ */
+export function Screen({
+  title,
+  subtitle,
+  right,
+  onBack,
+  hero,
+  scroll = true,
+  footer,
+  children,
+  ...body
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  const frame = {
+    backgroundColor: colors.background,
+    paddingTop: title ? 0 : insets.top,
+    paddingBottom: bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.fill, frame]}>
+      {hero && <HeroStatusBar />}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title ? (
+          <Header title={title} subtitle={subtitle} right={right} onBack={onBack} hero={hero} />
+        ) : null}
+        {scroll ? (
+          <ScrollingBody {...body}>{children}</ScrollingBody>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.border }]}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...column, flexGrow: 1, padding: space.lg, gap: space.md },
+  dense: { paddingVertical: space.sm, gap: space.sm },
+  centred: { justifyContent: 'center' },
+  footer: { borderTopWidth: 1 },
+  footerContent: {
+    ...column,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});

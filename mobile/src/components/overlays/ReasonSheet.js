@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../../domain/limits.js';
+import { errorText } from '../../format';
+import { Button } from '../basics/Button';
+import { Text } from '../basics/Text';
+import { Input } from '../controls/Input';
+import { Notice } from '../display/Notice';
+import { Field } from '../forms/Field';
+import { Stack } from '../layout/Stack';
+import { Sheet } from './Sheet';
+
+const IN_OWN_WORDS = { needsNote: true };
+
+function OpenReasonSheet({
+  title,
+  message,
+  reasons = [],
+  noteLabel,
+  submitLabel,
+  destructive,
+  onSubmit,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState(reasons.length === 0 ? IN_OWN_WORDS : null);
+  const [note, setNote] = useState('');
+  const [{ busy, failure, noteError }, setAttempt] = useState({});
+
+  async function send(reason) {
+    const typed = reason.needsNote ? note.trim() : '';
+    if (reason.needsNote && !typed) return setAttempt({ noteError: { code: 'required' } });
+    setAttempt({ busy: true });
+    try {
+      await onSubmit({
+        reason: reason.value,
+        note: typed || undefined,
+        text: typed || reason.label,
+      });
+      onClose();
+    } catch (error) {
+      setAttempt({ failure: error });
+    }
+  }
+  function choose(reason) {
+    setChosen(reason);
+    if (!reason.needsNote) send(reason);
+  }
+
+  const label = noteLabel ?? t('common.reason');
+  const footer = (failure || chosen?.needsNote) && (
+    <>
+      {failure && <Notice tone="red" text={errorText(failure)} />}
+      {chosen.needsNote && (
+        <Button
+          label={submitLabel ?? t('common.send')}
+          tone={destructive ? 'red' : 'primary'}
+          busy={busy}
+          onPress={() => send(chosen)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={title} dirty={note.trim() !== ''} footer={footer} onClose={onClose}>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      {reasons.length > 0 && (
+        <Stack gap="sm">
+          {reasons.map((reason) => {
+            const isChosen = reason.label === chosen?.label;
+            return (
+              <Button
+                key={reason.label}
+                variant={isChosen ? 'outlined' : 'tonal'}
+                icon={reason.icon}
+                label={reason.label}
+                disabled={busy}
+                busy={busy && isChosen && !reason.needsNote}
+                onPress={() => choose(reason)}
+              />
+            );
+          })}
+        </Stack>
+      )}
+      {chosen?.needsNote && (
+        <Field label={label} error={noteError}>
+          <Input
+            autoFocus
+            kind="note"
+            label={label}
+            maxLength={LIMITS.noteLength}
+            invalid={Boolean(noteError)}
+            value={note}
+            onChangeText={setNote}
+          />
+        </Field>
+      )}
+    </Sheet>
+  );
+}
+
+/**
+ * Asks why. A tap on one of `reasons` (`{value, label, icon, needsNote}`) sends it at once, unless
+ * it needs a note; with no reasons there is only the note. `onSubmit` gets `{reason, note, text}`,
+ * where `text` is the note or else the label. If it throws, the sheet stays and says why.
+ */
+export const ReasonSheet = ({ visible = true, ...sheet }) =>
+  visible ? <OpenReasonSheet {...sheet} /> : null;

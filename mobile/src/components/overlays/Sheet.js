@@ -1,0 +1,143 @@
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, radius, space, useTheme } from '../../theme';
+import { IconButton } from '../basics/IconButton';
+import { InkContext, Text } from '../basics/Text';
+import { Inline, Stack } from '../layout/Stack';
+import { confirmDiscard } from './confirm';
+import { InSheetContext } from './InSheetContext';
+import { Overlays } from './Overlays';
+
+const TALL = ['100%'];
+const OPENING = { duration: 200 };
+
+// The library remounts a part whose component changes, so the parts are fixed and read this.
+const PartsContext = createContext(null);
+
+function Background({ style }) {
+  return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
+}
+
+function Handle() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { title, close } = useContext(PartsContext);
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: colors.border }]} />
+      <Inline>
+        <Text role="heading" aria-level={2} variant="section" lines={3} grow>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={close} />
+      </Inline>
+    </View>
+  );
+}
+
+function Footer(props) {
+  const { colors } = useTheme();
+  const { footer, bottom, onFooterLayout } = useContext(PartsContext);
+  return (
+    <BottomSheetFooter {...props}>
+      <Stack
+        gap="sm"
+        onLayout={onFooterLayout}
+        style={[
+          styles.footer,
+          { backgroundColor: colors.raised, paddingBottom: bottom + space.md },
+        ]}
+      >
+        {footer}
+      </Stack>
+    </BottomSheetFooter>
+  );
+}
+
+function OpenSheet({ title, onClose, dirty = false, tall = false, footer, children }) {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  async function close() {
+    if (!dirty || (await confirmDiscard())) onClose();
+  }
+  const onFooterLayout = (event) => setFooterHeight(event.nativeEvent.layout.height);
+
+  // A Modal gives the back button, Escape and a focus trap, and keeps the screen's React contexts.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+        <PartsContext value={{ title, close, footer, bottom, onFooterLayout }}>
+          <InSheetContext value>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animationConfigs={OPENING}
+              topInset={top + space.xl}
+              snapPoints={tall ? TALL : undefined}
+              enableDynamicSizing={!tall}
+              enablePanDownToClose={!dirty}
+              enableContentPanningGesture={false}
+              keyboardBlurBehavior="restore"
+              containerStyle={{ marginHorizontal: Math.max(0, width - column.maxWidth) / 2 }}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              footerComponent={footer ? Footer : undefined}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                <Stack
+                  style={[
+                    styles.content,
+                    { paddingBottom: space.md + (footer ? footerHeight : bottom) },
+                  ]}
+                >
+                  {children}
+                </Stack>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </InSheetContext>
+        </PartsContext>
+        <Overlays />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/**
+ * A bottom sheet as tall as its content, or `tall` for a list that changes. With `dirty` it asks
+ * before it closes. What it holds is mounted afresh at each opening.
+ */
+export const Sheet = ({ visible = true, ...sheet }) =>
+  visible ? (
+    <InkContext value={null}>
+      <OpenSheet {...sheet} />
+    </InkContext>
+  ) : null;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill },
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

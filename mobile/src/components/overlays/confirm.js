@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { create } from 'zustand';
+import { i18n } from '../../locales';
+import { radius, space } from '../../theme';
+import { Button } from '../basics/Button';
+import { Text } from '../basics/Text';
+import { Inline } from '../layout/Stack';
+
+const useQuestion = create(() => ({ question: null }));
+
+function answer(value) {
+  useQuestion.getState().question?.resolve(value);
+  useQuestion.setState({ question: null });
+}
+
+/**
+ * Asks `{title, message, confirmLabel, cancelLabel, destructive}`. Resolves to true or false for
+ * the two buttons, and to null when the dialog is dismissed without an answer.
+ */
+export function confirm(question) {
+  answer(null);
+  return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
+}
+
+export const confirmDiscard = () =>
+  confirm({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    destructive: true,
+  });
+
+export function ConfirmDialog() {
+  const { t } = useTranslation();
+  const { question } = useQuestion();
+  if (!question) return null;
+
+  const { title, message, confirmLabel, cancelLabel, destructive } = question;
+  const dismiss = () => answer(null);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={dismiss}
+    >
+      <Dialog visible dismissable={false} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content} style={styles.scroll}>
+          <Text role="heading" aria-level={2} variant="section">
+            {title}
+          </Text>
+          {message ? <Text variant="input">{message}</Text> : null}
+          <Inline wrap justify="flex-end" style={styles.actions}>
+            <Button
+              variant="outlined"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => answer(false)}
+            />
+            <Button
+              tone={destructive ? 'red' : 'primary'}
+              label={confirmLabel ?? t('common.confirm')}
+              onPress={() => answer(true)}
+            />
+          </Inline>
+        </ScrollView>
+      </Dialog>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+    alignSelf: 'center',
+    borderRadius: radius.sheet,
+  },
+  scroll: { marginTop: 0 },
+  content: { padding: space.xl, gap: space.sm },
+  actions: { marginTop: space.md },
+});

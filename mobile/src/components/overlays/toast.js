@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { SECOND } from '../../../../domain/time.js';
+import { column, radius, space, useTheme } from '../../theme';
+import { Notice } from '../display/Notice';
+
+const useToast = create(() => ({ shown: null }));
+const hide = () => useToast.setState({ shown: null });
+
+/** A passing message. Options: `tone`, `icon`, and `action: {label, onPress}`. */
+export function toast(text, { tone = 'good', icon, action } = {}) {
+  useToast.setState({ shown: { text, tone, icon, action } });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function Toast() {
+  const { shown } = useToast();
+  const { bottom } = useSafeAreaInsets();
+  const { tones, elevation } = useTheme();
+
+  useEffect(() => {
+    if (!shown) return undefined;
+    const timer = setTimeout(hide, (shown.action ? 8 : 4) * SECOND);
+    return () => clearTimeout(timer);
+  }, [shown]);
+  if (!shown) return null;
+
+  const { action, ...notice } = shown;
+  function act() {
+    hide();
+    action.onPress();
+  }
+  return (
+    <View
+      style={[
+        styles.layer,
+        { bottom: bottom + ABOVE_FOOTER },
+        action ? styles.onlyToastTakesTaps : styles.takesNoTaps,
+      ]}
+    >
+      <View style={[styles.toast, elevation, { borderColor: tones[shown.tone].color }]}>
+        <Notice {...notice} action={action && { label: action.label, onPress: act }} />
+      </View>
+    </View>
+  );
+}
+
+const ABOVE_FOOTER = 76;
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', zIndex: 1, left: space.lg, right: space.lg },
+  onlyToastTakesTaps: { pointerEvents: 'box-none' },
+  takesNoTaps: { pointerEvents: 'none' },
+  toast: { ...column, borderWidth: 1, borderRadius: radius.card + 1 },
+});

@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { column, space } from '../../theme';
+import { Button } from '../basics/Button';
+import { SectionTitle } from '../layout/Card';
+import { Stack } from '../layout/Stack';
+import { usePullToRefresh } from '../layout/usePullToRefresh';
+import { EmptyState } from './EmptyState';
+import { dataOf, NoData, StaleNotice } from './Loaded';
+
+const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
+
+export function NoMatch(props) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('common.states.noMatchTitle')}
+      hint={t('common.states.noMatchHint')}
+      {...props}
+    />
+  );
+}
+
+/**
+ * A list in all its states, for `<Screen scroll={false}>`. `header` stays through every state, so a
+ * search keeps its focus. `empty` is EmptyState's props, used unless `filtered`. `sectionOf(item)`
+ * gives the title of an item's group. Pass `items` when `list` is a plain query.
+ */
+export function PagedList({
+  list,
+  items = list.items,
+  renderItem,
+  keyOf = (item) => item.id,
+  sectionOf,
+  header,
+  footer,
+  empty,
+  filtered = false,
+  skeleton = 'cards',
+}) {
+  const { t } = useTranslation();
+  const hasData = dataOf(list) !== undefined;
+  const shown = hasData ? items : [];
+  const nothing = filtered ? <NoMatch /> : <EmptyState {...empty} />;
+
+  function renderRow({ item, index }) {
+    const section = sectionOf?.(item);
+    const opensSection = section && (index === 0 || section !== sectionOf(shown[index - 1]));
+    return (
+      <Stack
+        gap="sm"
+        style={[styles.inset, { paddingBottom: skeleton === 'rows' ? space.xs : space.md }]}
+      >
+        {opensSection ? <SectionTitle title={section} /> : null}
+        {renderItem(item, index)}
+      </Stack>
+    );
+  }
+
+  return (
+    <FlashList
+      tabIndex={0}
+      data={shown}
+      renderItem={renderRow}
+      keyExtractor={(item) => String(keyOf(item))}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NEW_ITEMS_SHOW_AT_TOP}
+      refreshControl={usePullToRefresh(list.refetch)}
+      onEndReached={list.hasNextPage && !list.error ? () => list.loadMore() : undefined}
+      ListHeaderComponent={
+        <Stack style={[styles.inset, styles.header, !header && !list.error && styles.bareHeader]}>
+          {header}
+          <StaleNotice query={list} />
+        </Stack>
+      }
+      ListEmptyComponent={
+        <View style={styles.inset}>
+          {hasData ? nothing : <NoData query={list} skeleton={skeleton} />}
+        </View>
+      }
+      ListFooterComponent={
+        <Stack style={[styles.inset, styles.footer]}>
+          {hasData && list.hasNextPage && (
+            <Button
+              variant="text"
+              label={t('common.loadMore')}
+              busy={list.isFetchingNextPage}
+              onPress={list.loadMore}
+            />
+          )}
+          {hasData && footer}
+        </Stack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { ...column, paddingHorizontal: space.lg },
+  header: { paddingVertical: space.md },
+  bareHeader: { paddingTop: 0 },
+  footer: { paddingBottom: space.lg },
+});

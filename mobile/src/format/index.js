@@ -1,0 +1,4 @@
+export * from './errorText';
+export * from './freight';
+export * from './time';
+export * from './useNow';

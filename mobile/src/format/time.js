@@ -1,0 +1,87 @@
+import {
+  DAY,
+  dayOf,
+  daysBetween,
+  HOUR,
+  MINUTE,
+  msBetween,
+  SECOND,
+  wallClock,
+} from '../../../domain/time.js';
+import { i18n } from '../locales';
+import { serverNow } from '../services/serverClock';
+
+// Everything here is Indian time with the digits 0-9, whatever the phone's zone and language.
+
+const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** 'Jan', from a month or a day. */
+export const formatMonthName = (month) => i18n.t(`common.months.${Number(month.slice(5, 7))}`);
+
+/** 'Jan 2027' */
+export const formatMonth = (month) => `${formatMonthName(month)} ${month.slice(0, 4)}`;
+
+/** '2026-27' */
+export const formatFinancialYear = (year) => `${year}-${twoDigits((year + 1) % 100)}`;
+
+/** '8 Jan', with the year when it is not this one. Takes a day or an instant. */
+export function formatDay(dayOrInstant) {
+  const day = dayOrInstant.includes('T') ? dayOf(dayOrInstant) : dayOrInstant;
+  const thisYear = day.slice(0, 4) === dayOf(serverNow()).slice(0, 4);
+  return `${Number(day.slice(8))} ${thisYear ? formatMonthName(day) : formatMonth(day)}`;
+}
+
+/** 'Today', 'Tomorrow', 'Yesterday' or '8 Jan'. */
+export function formatNearDay(day) {
+  const key = NEAR_DAYS[daysBetween(dayOf(serverNow()), day)];
+  return key ? i18n.t(key) : formatDay(day);
+}
+
+/** '14:02', or '14:02:11'. */
+export const formatTime = (instant, { seconds = false } = {}) =>
+  wallClock(instant).slice(11, seconds ? 19 : 16);
+
+/** '8 Jan, 14:02' */
+export const formatInstant = (instant) => `${formatDay(instant)}, ${formatTime(instant)}`;
+
+/** '1 day' or '19 days'. */
+export const formatDays = (count) => i18n.t('common.units.days', { count });
+
+const UNITS = [
+  ['days', DAY],
+  ['hours', HOUR],
+  ['minutes', MINUTE],
+  ['seconds', SECOND],
+];
+
+/** The largest units of a span: '2 days 3 h', '2 h 10 min', '5 min', '40 s'. */
+export function formatDuration(ms, { parts = 2 } = {}) {
+  const span = Math.max(0, ms);
+  const units =
+    span < MINUTE ? UNITS.slice(-1) : UNITS.slice(0, -1).filter(([, size]) => size <= span);
+  let rest = span;
+  const words = [];
+  for (const [unit, size] of units.slice(0, parts)) {
+    const count = Math.floor(rest / size);
+    rest %= size;
+    if (count > 0 || words.length === 0) words.push(i18n.t(`common.units.${unit}`, { count }));
+  }
+  return words.join(' ');
+}
+
+/** A countdown's face: '3:42' or '1:03:42'. */
+export function formatCountdown(ms) {
+  const seconds = Math.max(0, Math.ceil(ms / SECOND));
+  const minutes = Math.floor(seconds / 60);
+  const head = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  return `${head}:${twoDigits(seconds % 60)}`;
+}
+
+/** 'just now' or '5 min ago'. */
+export function formatAge(instant, now = serverNow()) {
+  const age = msBetween(instant, now);
+  if (age < MINUTE) return i18n.t('common.justNow');
+  return i18n.t('common.ago', { duration: formatDuration(age, { parts: 1 }) });
+}

@@ -1,0 +1,2 @@
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { column, radius, space, TOUCH_TARGET, TYPE_SCALE } from './tokens';
