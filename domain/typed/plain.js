@@ -40,11 +40,11 @@ export function simplify(text) {
 }
 
 /** Every parser starts here: a string or JSON number becomes simplified text that is not empty. */
-export function plainText(input, max = SHORT_FIELD_LENGTH) {
+export function plainText(input, limit = SHORT_FIELD_LENGTH) {
   if (Number.isFinite(input)) return new Big(input).toFixed();
   ensure(input != null, 'required');
   ensure(typeof input === 'string', 'invalid');
-  ensure(input.length <= max, 'too_long', { params: { max } });
+  ensure(input.length <= limit, 'too_long', { params: { limit } });
   const text = simplify(input);
   ensure(text, 'required');
   return text;

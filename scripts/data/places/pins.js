@@ -1,0 +1,55 @@
+import { roadKm } from '../../../domain/requests.js';
+import { groupBy } from '../../../server/places/groupBy.js';
+import { spellingOf, wordsOf } from '../../../server/places/spelling.js';
+
+// Many post offices' coordinates are far out, so a PIN is tied to a town by name where it can be.
+const SAME_DISTRICT_KM = 80;
+const OFFICE_SUFFIX =
+  /\(.*|\b(H\.?O|G\.?P\.?O|S\.?O|B\.?O|City|Town|Kty|Cantt|R\.?S|Bazar|I\.E|MIDC)\b.*/i;
+const TALUK_SUFFIX = /\(.*| (north|south|east|west|city|urban|rural|central)\b.*/i;
+
+const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
+
+const commonestFirst = (names) =>
+  [...groupBy(names, (name) => [name])].sort((a, b) => b[1].length - a[1].length).map(([n]) => n);
+
+function townOfPin(offices, townsByName, townsByState) {
+  const [{ geonamesState, districtCode, district }] = offices;
+  const centre = {
+    lat: median(offices.map((office) => office.lat)),
+    lon: median(offices.map((office) => office.lon)),
+  };
+  const isInDistrict = (town) =>
+    town.state.geonamesCode === geonamesState && town.districtCode === districtCode;
+  const named = (names) =>
+    names
+      .flatMap((name) => townsByName.get(spellingOf(name)) ?? [])
+      .filter((town) => isInDistrict(town) || roadKm(town, centre) <= SAME_DISTRICT_KM);
+
+  const taluks = commonestFirst(offices.map((office) => office.taluk.replace(TALUK_SUFFIX, '')));
+  const byOffice = named(offices.map((office) => office.name.replace(OFFICE_SUFFIX, '')));
+  const [byDistrict] = named([district, ...wordsOf(district)]);
+  const inState = townsByState.get(geonamesState);
+  const degreesAway = (town) => Math.hypot(town.lat - centre.lat, town.lon - centre.lon);
+  const nearest = (towns) => towns.sort((a, b) => degreesAway(a) - degreesAway(b))[0];
+
+  return (
+    byOffice.sort((a, b) => b.weight - a.weight)[0] ??
+    named(taluks)[0] ??
+    byDistrict ??
+    nearest(inState.filter(isInDistrict)) ??
+    nearest(inState)
+  );
+}
+
+/** The PIN codes of each town: the one named by an office, else by the taluk, else the district. */
+export function pinsByTown(towns, postOffices) {
+  const townsByName = groupBy(towns, ({ name, knownAs = [], aliases }) =>
+    [name.replace(/\(.*/, ''), ...knownAs, ...aliases].map(spellingOf),
+  );
+  const townsByState = groupBy(towns, (town) => [town.state.geonamesCode]);
+  const officesByPin = groupBy(postOffices, (office) => [office.pin]);
+  return groupBy([...officesByPin.keys()].sort(), (pin) => [
+    townOfPin(officesByPin.get(pin), townsByName, townsByState),
+  ]);
+}

@@ -1,0 +1,11 @@
+/** Like Map.groupBy, which Node 20 lacks, but an item may have several keys. */
+export function groupBy(items, keysOf) {
+  const groups = new Map();
+  for (const item of items) {
+    for (const key of new Set(keysOf(item))) {
+      if (groups.has(key)) groups.get(key).push(item);
+      else groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
