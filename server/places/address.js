@@ -13,8 +13,8 @@ const STATE_OF_SPELLING = new Map(
 
 // After these a town's name is only part of another: 'Delhi Road', 'Jaipur Transport'.
 const NAMED_AFTER_A_TOWN = new Set(
-  wordsOf(`road rd marg highway hwy expressway bypass gate naka chowk street lane colony transport
-    roadlines roadways carriers mills traders रोड मार्ग हाईवे बाईपास गेट नाका चौक कॉलोनी ट्रांसपोर्ट`),
+  wordsOf(`road rd marg highway hwy expressway bypass gate naka chowk street lane colony vihar transport
+    roadlines roadways carriers mills traders रोड मार्ग हाईवे बाईपास गेट नाका चौक कॉलोनी विहार ट्रांसपोर्ट`),
 );
 
 // Some town sounds like almost any word, so the usual words of an address are set aside.
@@ -28,35 +28,47 @@ const ADDRESS_WORDS = new Set([
     जिला तहसील गोदाम मंडी बाजार भारत`),
 ]);
 
+const isNumber = (word) => /\d/.test(word);
+
+// 'Mumbai Pune Highway' is named after two towns, but in 'Khopoli, Pune Highway' a comma parts them.
+const isPartOfAnotherName = (words, last) =>
+  words
+    .slice(last + 1, last + 3)
+    .some(({ text, part }) => part === words[last].part && NAMED_AFTER_A_TOWN.has(text));
+
 function phrasesOf(words) {
-  return words.flatMap((_, start) =>
-    words.slice(start, start + MOST_WORDS_IN_A_NAME).flatMap((__, extra) => {
-      const end = start + extra + 1;
-      const own = words.slice(start, end);
-      if (own.some((word) => /\d/.test(word))) return [];
-      const isWhole = own.length === words.length;
+  const phrases = [];
+  for (let start = 0; start < words.length; start += 1) {
+    const furthest = Math.min(words.length, start + MOST_WORDS_IN_A_NAME);
+    for (let end = start + 1; end <= furthest && !isNumber(words[end - 1].text); end += 1) {
+      const texts = words.slice(start, end).map(({ text }) => text);
+      const isWhole = texts.length === words.length;
       const isIncidental =
-        own.every((word) => ADDRESS_WORDS.has(word)) || NAMED_AFTER_A_TOWN.has(words[end]);
-      return {
-        spelling: own.join(''),
-        start,
-        end,
-        isWhole,
-        isIncidental: isIncidental && !isWhole,
-      };
-    }),
-  );
+        !isWhole &&
+        (texts.every((text) => ADDRESS_WORDS.has(text)) || isPartOfAnotherName(words, end - 1));
+      phrases.push({ spelling: texts.join(''), start, end, isWhole, isIncidental });
+    }
+  }
+  return phrases;
 }
 
 /** What a query holds: a PIN, a state, and each run of words that might be a town's name. */
 export function readAddress(query) {
   // An address ends with its town, so a very long one loses its beginning.
-  const words = wordsOf(query).slice(-MOST_WORDS);
-  const pin = words.join(' ').match(PIN)?.at(-1).replace(' ', '');
+  const words = query
+    .split(/[,;\n]/)
+    .flatMap((line, part) => wordsOf(line).map((text) => ({ text, part })))
+    .slice(-MOST_WORDS);
+  const plain = words.map(({ text }) => text).join(' ');
   const phrases = phrasesOf(words);
   const statePhrase = phrases.findLast(
     ({ spelling, start, isIncidental }) =>
       start > 0 && !isIncidental && STATE_OF_SPELLING.has(spelling),
   );
-  return { words, phrases, pin: Number(pin), state: STATE_OF_SPELLING.get(statePhrase?.spelling) };
+  return {
+    plain,
+    phrases,
+    pin: plain.match(PIN)?.at(-1).replace(' ', ''),
+    state: STATE_OF_SPELLING.get(statePhrase?.spelling),
+  };
 }

@@ -11,6 +11,10 @@ const INSIDE_LATER_TOWN_BONUS = 2.5;
 const BONUS_PER_EXTRA_WORD = 2;
 const PART_OF_ADDRESS_COST = 3;
 const INCIDENTAL_COST = 12;
+const FURTHEST_BEHIND_THE_BEST = 9;
+
+const PIN_LENGTH = 6;
+const PIN_BEING_TYPED = /^[1-9]\d{2,4}$/;
 
 const NEAR_PIN_KM = 30;
 const SAME_DISTRICT_KM = 90;
@@ -59,22 +63,31 @@ export function createSearch(towns) {
   const matcher = createNameMatcher(towns);
   const townOfPin = new Map(towns.flatMap((town) => town.pins.map((pin) => [pin, town])));
 
-  function matchPinBeingTyped([digits, ...otherWords]) {
-    if (otherWords.length > 0 || !/^[1-9]\d{2,4}$/.test(digits)) return [];
-    const span = 10 ** (6 - digits.length);
-    return Array.from({ length: span }, (_, rest) => townOfPin.get(digits * span + rest))
-      .filter(Boolean)
-      .map((town) => ({ town, score: PIN_PREFIX_SCORE + town.weight }));
+  function townsOfPinsFrom(digits) {
+    const span = 10 ** (PIN_LENGTH - digits.length);
+    const pins = Array.from({ length: span }, (_, rest) => Number(digits) * span + rest);
+    return pins.map((pin) => townOfPin.get(pin)).filter(Boolean);
+  }
+
+  // A PIN that is half typed, or newer than the data, offers the towns of its neighbours.
+  function matchPin({ plain, pin }, pinTown) {
+    if (pinTown) return [{ town: pinTown, score: PIN_SCORE }];
+    const digits = pin?.slice(0, 4) ?? PIN_BEING_TYPED.exec(plain)?.[0];
+    if (!digits) return [];
+    return townsOfPinsFrom(digits).map((town) => ({ town, score: PIN_PREFIX_SCORE + town.weight }));
   }
 
   return (query) => {
     const address = readAddress(query);
-    const pinTown = townOfPin.get(address.pin);
+    const pinTown = townOfPin.get(Number(address.pin));
     const matches = [
       ...weighInContext(matchNames(address, matcher), address, pinTown),
-      ...matchPinBeingTyped(address.words),
-      ...(pinTown ? [{ town: pinTown, score: PIN_SCORE }] : []),
-    ];
-    return [...new Set(matches.sort((a, b) => b.score - a.score).map(({ town }) => town.place))];
+      ...matchPin(address, pinTown),
+    ].sort((a, b) => b.score - a.score);
+    const worthShowing = matches.filter(
+      ({ score, isExact, phrase }) =>
+        (isExact && !phrase.isIncidental) || score >= matches[0].score - FURTHEST_BEHIND_THE_BEST,
+    );
+    return [...new Set(worthShowing.map(({ town }) => town.place))];
   };
 }

@@ -4,6 +4,7 @@ import { spellingOf, wordsOf } from '../../../server/places/spelling.js';
 
 // Many post offices' coordinates are far out, so a PIN is tied to a town by name where it can be.
 const SAME_DISTRICT_KM = 80;
+const SUBURB_KM = 20;
 const OFFICE_SUFFIX =
   /\(.*|\b(H\.?O|G\.?P\.?O|S\.?O|B\.?O|City|Town|Kty|Cantt|R\.?S|Bazar|I\.E|MIDC)\b.*/i;
 const TALUK_SUFFIX = /\(.*| (north|south|east|west|city|urban|rural|central)\b.*/i;
@@ -33,9 +34,15 @@ function townOfPin(offices, townsByName, townsByState) {
   const degreesAway = (town) => Math.hypot(town.lat - centre.lat, town.lon - centre.lon);
   const nearest = (towns) => towns.sort((a, b) => degreesAway(a) - degreesAway(b))[0];
 
+  const [ofOffice] = byOffice.sort((a, b) => b.weight - a.weight);
+  const [ofTaluk] = named(taluks);
+  // 421302 has an office in Kalher, but everyone knows it as Bhiwandi.
+  const isSuburb =
+    ofOffice && !ofOffice.nameHi && ofTaluk?.nameHi && roadKm(ofOffice, ofTaluk) <= SUBURB_KM;
+
   return (
-    byOffice.sort((a, b) => b.weight - a.weight)[0] ??
-    named(taluks)[0] ??
+    (isSuburb ? ofTaluk : ofOffice) ??
+    ofTaluk ??
     byDistrict ??
     nearest(inState.filter(isInDistrict)) ??
     nearest(inState)

@@ -68,7 +68,7 @@ function distinguishNamesakes(towns) {
     const namesake = kept.get(idOf(town.name));
     if (namesake) {
       if (!town.district || roadKm(town, namesake) <= SAME_TOWN_KM) continue;
-      town.name = `${town.name} (${withoutAccents(town.district)})`;
+      town.name = `${town.name} (${withoutAccents(town.district).replace(/ (division|district)$/i, '')})`;
     }
     town.id = idOf(town.name);
     if (!kept.has(town.id)) kept.set(town.id, town);
