@@ -19,7 +19,7 @@ function rowOf({ id, name, nameHi = '', lat, lon, weight, knownAs = [], aliases 
   return [id, name, nameHi, ...figures, ...lists].join('\t').trimEnd();
 }
 
-const sources = readSources();
+const sources = await readSources();
 const towns = makeTowns(sources);
 const pins = pinsByTown(towns, sources.postOffices);
 const rows = towns.map((town) => rowOf(town, pins.get(town)));
