@@ -1,4 +1,4 @@
-import { formatRate, groupDigits } from '../../../domain/money.js';
+import { formatRate, formatRupees, groupDigits } from '../../../domain/money.js';
 import { i18n } from '../locales';
 
 /** '10,000 kg' */
@@ -10,6 +10,20 @@ export const formatDistance = (km) =>
 
 /** '₹5.00/kg' */
 export const formatPerKg = (rate) => i18n.t('common.units.perKg', { value: formatRate(rate) });
+
+const LARGE_UNITS = [
+  ['crore', 1e7],
+  ['lakh', 1e5],
+  ['thousand', 1e3],
+];
+
+/** '₹1.2L': rounded, for a chart's narrow columns only. */
+export function formatShortRupees(amount) {
+  const large = LARGE_UNITS.find(([, size]) => Number(amount) >= size);
+  if (!large) return formatRupees(Math.round(amount));
+  const [unit, size] = large;
+  return i18n.t(`common.units.${unit}`, { value: Number((amount / size).toFixed(1)) });
+}
 
 export const formatTown = (place) => (i18n.language === 'hi' && place.townHi) || place.town;
 

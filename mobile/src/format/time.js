@@ -1,3 +1,4 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import {
   DAY,
   dayOf,
@@ -56,14 +57,14 @@ const UNITS = [
   ['seconds', SECOND],
 ];
 
-/** The largest units of a span: '2 days 3 h', '2 h 10 min', '5 min', '40 s'. */
-export function formatDuration(ms, { parts = 2 } = {}) {
+/** The two largest units of a span: '2 days 3 h', '2 h 10 min', '5 min', '40 s'. */
+export function formatDuration(ms) {
   const span = Math.max(0, ms);
   const units =
     span < MINUTE ? UNITS.slice(-1) : UNITS.slice(0, -1).filter(([, size]) => size <= span);
   let rest = span;
   const words = [];
-  for (const [unit, size] of units.slice(0, parts)) {
+  for (const [unit, size] of units.slice(0, 2)) {
     const count = Math.floor(rest / size);
     rest %= size;
     if (count > 0 || words.length === 0) words.push(i18n.t(`common.units.${unit}`, { count }));
@@ -79,9 +80,18 @@ export function formatCountdown(ms) {
   return `${head}:${twoDigits(seconds % 60)}`;
 }
 
+// date-fns names units 'xMinutes' and so on. Its own Hindi would print Devanagari digits.
+const OUR_UNITS = {
+  formatDistance: (token, count) =>
+    i18n.t(`common.units.${token.slice(1).toLowerCase()}`, { count }),
+};
+
 /** 'just now' or '5 min ago'. */
 export function formatAge(instant, now = serverNow()) {
-  const age = msBetween(instant, now);
-  if (age < MINUTE) return i18n.t('common.justNow');
-  return i18n.t('common.ago', { duration: formatDuration(age, { parts: 1 }) });
+  if (msBetween(instant, now) < MINUTE) return i18n.t('common.justNow');
+  const duration = formatDistanceStrict(instant, now, {
+    roundingMethod: 'floor',
+    locale: OUR_UNITS,
+  });
+  return i18n.t('common.ago', { duration });
 }

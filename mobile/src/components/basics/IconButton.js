@@ -11,7 +11,7 @@ function Count({ count }) {
   return (
     <View style={[styles.count, { backgroundColor: color }]}>
       <Text variant="meta" bold maxFontSizeMultiplier={1.2} style={{ color: onColor }}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {count}
       </Text>
     </View>
   );
@@ -19,9 +19,10 @@ function Count({ count }) {
 
 /** `label` is required: it is all that a screen reader has. `filled` marks a main action. */
 export function IconButton({ icon, label, count = 0, tone = null, filled, onPress, ...rest }) {
+  const shown = count > MOST_SHOWN ? `${MOST_SHOWN}+` : count;
   return (
     <Touchable
-      aria-label={count > 0 ? `${label} (${count})` : label}
+      aria-label={count > 0 ? `${label} (${shown})` : label}
       onPress={() => onPress()}
       style={styles.button}
       {...rest}
@@ -31,7 +32,7 @@ export function IconButton({ icon, label, count = 0, tone = null, filled, onPres
       ) : (
         <Icon name={icon} size={24} tone={tone} />
       )}
-      {count > 0 && <Count count={count} />}
+      {count > 0 && <Count count={shown} />}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { TYPE_SCALE, useTheme } from '../../theme';
 
 /** On a coloured ground, the one colour that every text and icon inside takes. */
@@ -28,7 +28,8 @@ export function Text({ variant = 'body', tone, bold, align, struck, lines, grow,
       numberOfLines={lines}
       style={[
         type,
-        { color, textAlign: align, flexShrink: 1 },
+        styles.text,
+        { color, textAlign: align },
         grow && { flex: 1 },
         struck && { textDecorationLine: 'line-through' },
         style,
@@ -37,3 +38,8 @@ export function Text({ variant = 'body', tone, bold, align, struck, lines, grow,
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The font keeps room below its letters for vowel marks, which sets them high beside an icon.
+  text: { flexShrink: 1, transform: [{ translateY: 1 }] },
+});

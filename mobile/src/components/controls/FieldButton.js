@@ -8,14 +8,15 @@ import { useFieldBox } from './Input';
 /** Looks like an input, and opens a picker. */
 export function FieldButton({ label, text, placeholder, icon = 'chevron-down', invalid, ...rest }) {
   const { t } = useTranslation();
+  const shown = text || (placeholder ?? t('common.choose'));
   return (
     <Touchable
-      aria-label={text ? `${label}: ${text}` : label}
+      aria-label={`${label}: ${shown}`}
       style={[useFieldBox({ invalid }), { paddingVertical: space.md }]}
       {...rest}
     >
       <Text variant="input" tone={text ? undefined : 'muted'} lines={3} grow>
-        {text || (placeholder ?? t('common.choose'))}
+        {shown}
       </Text>
       <Icon name={icon} />
     </Touchable>

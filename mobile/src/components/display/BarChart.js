@@ -54,12 +54,13 @@ export function BarChart({ label, bars, horizontal = false, max }) {
 
   const items = bars.map((bar, index) => {
     const Frame = bar.onPress ? Touchable : View;
-    const action = bar.onPress && {
-      onPress: bar.onPress,
-      'aria-label': `${bar.label}: ${bar.text}`,
-    };
     return (
-      <Frame key={index} accessible style={horizontal ? styles.ranked : styles.column} {...action}>
+      <Frame
+        key={index}
+        accessible
+        style={horizontal ? styles.ranked : styles.column}
+        onPress={bar.onPress}
+      >
         <Shape
           bar={bar}
           share={top > 0 ? Number(bar.value) / top : 0}

@@ -5,10 +5,17 @@ import { Button } from '../basics/Button';
 import { Notice } from '../display/Notice';
 import { WHOLE_FORM } from './useSchemaForm';
 
-/** A failure that belongs to no field, such as a save that got no answer. */
-export function FormNotice({ form }) {
-  const error = useFormState({ control: form.control }).errors[WHOLE_FORM];
-  return error ? <Notice tone="red" text={errorText(error)} /> : null;
+/**
+ * A failure that belongs to no field, such as a save that got no answer. On a `long` form it also
+ * points to fields in error, which may be out of view.
+ */
+export function FormNotice({ form, long = false }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+  if (errors[WHOLE_FORM]) return <Notice tone="red" text={errorText(errors[WHOLE_FORM])} />;
+  if (long && Object.keys(errors).length > 0)
+    return <Notice tone="red" text={t('common.checkFields')} />;
+  return null;
 }
 
 export function SubmitButton({ form, onSubmit, label, ...button }) {

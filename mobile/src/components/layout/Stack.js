@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { space, useTheme } from '../../theme';
 
 /** A column. `gap` and `padding` name a step of the theme's `space`. */
-export function Stack({ gap = 'md', padding = 'none', align, justify, grow, style, ...rest }) {
+export function Stack({ gap = 'md', padding, align, justify, grow, style, ...rest }) {
   const layout = {
     gap: space[gap],
     padding: space[padding],

@@ -3,25 +3,22 @@ import { create } from 'zustand';
 import { ConfirmDialog } from './confirm';
 import { Toast } from './toast';
 
-const useLayers = create(() => ({ layers: [] }));
+const useWindows = create(() => ({ ids: [] }));
 
-/**
- * The dialog and the toast. An open sheet is a window of its own that covers the app's, so each
- * window has one of these, and only the newest draws.
- */
-export function Overlays() {
+/** An open sheet is a window of its own that covers the app's. True for the newest window. */
+export function useIsTopWindow() {
   const id = useId();
-  const isTop = useLayers(({ layers }) => layers[layers.length - 1] === id);
   useEffect(() => {
-    useLayers.setState(({ layers }) => ({ layers: [...layers, id] }));
-    return () =>
-      useLayers.setState(({ layers }) => ({ layers: layers.filter((other) => other !== id) }));
+    useWindows.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useWindows.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
-  if (!isTop) return null;
-  return (
-    <>
-      <Toast />
-      <ConfirmDialog />
-    </>
-  );
+  return useWindows(({ ids }) => ids[ids.length - 1] === id);
 }
+
+/** Drawn by the top window only, where they can be seen. */
+export const Overlays = () => (
+  <>
+    <Toast />
+    <ConfirmDialog />
+  </>
+);

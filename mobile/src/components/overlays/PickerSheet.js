@@ -29,7 +29,7 @@ function Options({ options, search, empty, choice, onPick }) {
     );
   }
   return (
-    <Stack gap="xs">
+    <Stack gap="none">
       {options.map((option) => (
         <OptionRow
           key={String(option.value)}

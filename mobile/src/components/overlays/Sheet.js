@@ -1,22 +1,22 @@
-import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { InkContext, Text } from '../basics/Text';
 import { Inline, Stack } from '../layout/Stack';
-import { confirmDiscard } from './confirm';
+import { confirmDiscard, useIsAsking } from './confirm';
 import { InSheetContext } from './InSheetContext';
-import { Overlays } from './Overlays';
+import { Overlays, useIsTopWindow } from './Overlays';
 
 const TALL = ['100%'];
 const OPENING = { duration: 200 };
 
-// The library remounts a part whose component changes, so the parts are fixed and read this.
-const PartsContext = createContext(null);
+// The library remounts its handle when the component changes, so that is fixed and reads this.
+const HandleContext = createContext(null);
 
 function Background({ style }) {
   return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
@@ -25,7 +25,7 @@ function Background({ style }) {
 function Handle() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { title, close } = useContext(PartsContext);
+  const { title, close } = useContext(HandleContext);
   return (
     <View style={styles.handle}>
       <View style={[styles.grip, { backgroundColor: colors.border }]} />
@@ -39,30 +39,13 @@ function Handle() {
   );
 }
 
-function Footer(props) {
-  const { colors } = useTheme();
-  const { footer, bottom, onFooterLayout } = useContext(PartsContext);
-  return (
-    <BottomSheetFooter {...props}>
-      <Stack
-        gap="sm"
-        onLayout={onFooterLayout}
-        style={[
-          styles.footer,
-          { backgroundColor: colors.raised, paddingBottom: bottom + space.md },
-        ]}
-      >
-        {footer}
-      </Stack>
-    </BottomSheetFooter>
-  );
-}
-
 function OpenSheet({ title, onClose, dirty = false, tall = false, footer, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isTop = useIsTopWindow();
+  const isAsking = useIsAsking();
 
   async function close() {
     if (!dirty || (await confirmDiscard())) onClose();
@@ -76,11 +59,16 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={!isTop || isAsking}
       onRequestClose={close}
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
-        <PartsContext value={{ title, close, footer, bottom, onFooterLayout }}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={close}
+          style={StyleSheet.absoluteFill}
+        />
+        <HandleContext value={{ title, close }}>
           <InSheetContext value>
             <BottomSheet
               accessible={false}
@@ -92,27 +80,43 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
               enableDynamicSizing={!tall}
               enablePanDownToClose={!dirty}
               enableContentPanningGesture={false}
+              // Room to overdrag lets a browser scroll the whole sheet towards a focused field.
+              overDragResistanceFactor={0}
               keyboardBlurBehavior="restore"
               containerStyle={{ marginHorizontal: Math.max(0, width - column.maxWidth) / 2 }}
               backgroundComponent={Background}
               handleComponent={Handle}
-              footerComponent={footer ? Footer : undefined}
+
               onClose={onClose}
             >
-              <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-                <Stack
-                  style={[
-                    styles.content,
-                    { paddingBottom: space.md + (footer ? footerHeight : bottom) },
-                  ]}
-                >
-                  {children}
-                </Stack>
-              </BottomSheetScrollView>
+              <View style={styles.fill}>
+                <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                  <Stack
+                    style={[
+                      styles.content,
+                      { paddingBottom: space.md + (footer ? footerHeight : bottom) },
+                    ]}
+                  >
+                    {children}
+                  </Stack>
+                </BottomSheetScrollView>
+                {footer ? (
+                  <Stack
+                    gap="sm"
+                    onLayout={onFooterLayout}
+                    style={[
+                      styles.footer,
+                      { backgroundColor: colors.raised, paddingBottom: bottom + space.md },
+                    ]}
+                  >
+                    {footer}
+                  </Stack>
+                ) : null}
+              </View>
             </BottomSheet>
           </InSheetContext>
-        </PartsContext>
-        <Overlays />
+        </HandleContext>
+        {isTop && <Overlays />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -139,5 +143,12 @@ const styles = StyleSheet.create({
   handle: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
   grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
 });

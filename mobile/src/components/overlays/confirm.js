@@ -10,6 +10,8 @@ import { Inline } from '../layout/Stack';
 
 const useQuestion = create(() => ({ question: null }));
 
+export const useIsAsking = () => useQuestion(({ question }) => Boolean(question));
+
 function answer(value) {
   useQuestion.getState().question?.resolve(value);
   useQuestion.setState({ question: null });

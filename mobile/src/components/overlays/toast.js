@@ -50,7 +50,7 @@ export function Toast() {
 const ABOVE_FOOTER = 76;
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', zIndex: 1, left: space.lg, right: space.lg },
+  layer: { position: 'absolute', left: space.lg, right: space.lg },
   onlyToastTakesTaps: { pointerEvents: 'box-none' },
   takesNoTaps: { pointerEvents: 'none' },
   toast: { ...column, borderWidth: 1, borderRadius: radius.card + 1 },

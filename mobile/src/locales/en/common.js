@@ -6,6 +6,7 @@ export default {
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
+  checkFields: 'Some fields need a look. They are marked in red.',
   choose: 'Choose',
   clearSearch: 'Clear search',
   close: 'Close',
@@ -52,6 +53,10 @@ export default {
     nothingToChoose: 'Nothing to choose from yet',
   },
   units: {
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     hours_one: '{{count}} h',
@@ -60,6 +65,9 @@ export default {
     seconds: '{{count}} s',
     kg: '{{value}} kg',
     km: '{{value}} km',
+    thousand: '₹{{value}}k',
+    lakh: '₹{{value}}L',
+    crore: '₹{{value}}Cr',
     perKg: '₹{{value}}/kg',
   },
   months: {

@@ -6,6 +6,7 @@ export default {
   all: 'सभी',
   back: 'वापस',
   cancel: 'रहने दें',
+  checkFields: 'कुछ जानकारी ठीक करनी है। लाल निशान वाले खाने देखें।',
   choose: 'चुनें',
   clearSearch: 'खोज हटाएँ',
   close: 'बंद करें',
@@ -41,7 +42,7 @@ export default {
     cancel: 'लिखते रहें',
   },
   states: {
-    stale: 'पुरानी जानकारी: {{time}} तक की',
+    stale: '{{time}} की जानकारी',
     unreachableHint: 'नेटवर्क देखकर फिर कोशिश करें। आप अब भी साइन इन हैं।',
     forbiddenTitle: 'आपको यह देखने की अनुमति नहीं है',
     forbiddenHint: 'ज़रूरत हो तो अपनी कंपनी की टीम सँभालने वाले से कहें।',
@@ -52,6 +53,10 @@ export default {
     nothingToChoose: 'अभी चुनने के लिए कुछ नहीं है',
   },
   units: {
+    years_one: '{{count}} साल',
+    years_other: '{{count}} साल',
+    months_one: '{{count}} महीना',
+    months_other: '{{count}} महीने',
     days_one: '{{count}} दिन',
     days_other: '{{count}} दिन',
     hours_one: '{{count}} घंटा',
@@ -60,6 +65,9 @@ export default {
     seconds: '{{count}} सेकंड',
     kg: '{{value}} किलो',
     km: '{{value}} किमी',
+    thousand: '₹{{value}} हज़ार',
+    lakh: '₹{{value}} लाख',
+    crore: '₹{{value}} करोड़',
     perKg: '₹{{value}}/किलो',
   },
   months: {
