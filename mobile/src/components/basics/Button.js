@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 const LOOKS = {
   filled: ({ color, onColor }) => ({ ink: onColor, backgroundColor: color }),
   tonal: ({ tint, onTint }) => ({ ink: onTint, backgroundColor: tint }),
-  outlined: ({ color }) => ({ ink: color, borderColor: color, borderWidth: 1 }),
+  outlined: ({ color, onTint }) => ({ ink: onTint, borderColor: color, borderWidth: 1 }),
   text: ({ onTint }) => ({ ink: onTint, paddingHorizontal: space.sm }),
 };
 

@@ -21,8 +21,8 @@ export function useTypeStyle(variant, bold) {
 }
 
 export function Text({ variant = 'body', tone, bold, align, struck, lines, grow, style, ...rest }) {
-  const type = useTypeStyle(variant, bold);
-  const color = useInk(tone);
+  const type = useTypeStyle(variant, struck ? false : bold);
+  const color = useInk(struck ? 'muted' : tone);
   return (
     <NativeText
       numberOfLines={lines}

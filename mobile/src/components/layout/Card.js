@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
-import { Text } from '../basics/Text';
+import { InkContext, Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Inline } from './Stack';
 
@@ -17,15 +17,27 @@ export function SectionTitle({ title, icon, tone, right, variant = 'section' }) 
   );
 }
 
-/** With `onPress` the whole card is one button, so it must hold no other. `tone` tints it. */
-export function Card({ title, icon, right, tone, dense, gap = 'sm', style, children, ...rest }) {
+/** With `onPress` the whole card is one button, so it must hold no other. `tone` tints it and its text. */
+export function Card({
+  title,
+  icon,
+  right,
+  tone,
+  dense,
+  gap = dense ? 'none' : 'sm',
+  style,
+  children,
+  ...rest
+}) {
   const { colors, tones, elevation } = useTheme();
   const Frame = rest.onPress ? Touchable : View;
   const ground = { backgroundColor: tone ? tones[tone].tint : colors.card, gap: space[gap] };
   return (
     <Frame style={[styles.card, dense && styles.dense, elevation, ground, style]} {...rest}>
-      {title ? <SectionTitle title={title} icon={icon} right={right} variant="heading" /> : null}
-      {children}
+      <InkContext value={tone ? tones[tone].onTint : null}>
+        {title ? <SectionTitle title={title} icon={icon} right={right} variant="heading" /> : null}
+        {children}
+      </InkContext>
     </Frame>
   );
 }

@@ -16,9 +16,9 @@ export function useIsTopWindow() {
 }
 
 /** Drawn by the top window only, where they can be seen. */
-export const Overlays = () => (
+export const Overlays = ({ overSheet = false }) => (
   <>
-    <Toast />
+    <Toast atTop={overSheet} />
     <ConfirmDialog />
   </>
 );

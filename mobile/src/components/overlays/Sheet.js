@@ -116,7 +116,7 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
             </BottomSheet>
           </InSheetContext>
         </HandleContext>
-        {isTop && <Overlays />}
+        {isTop && <Overlays overSheet />}
       </GestureHandlerRootView>
     </Modal>
   );

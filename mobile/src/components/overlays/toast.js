@@ -6,6 +6,8 @@ import { SECOND } from '../../../../domain/time.js';
 import { column, radius, space, useTheme } from '../../theme';
 import { Notice } from '../display/Notice';
 
+const ABOVE_FOOTER = 76;
+
 const useToast = create(() => ({ shown: null }));
 const hide = () => useToast.setState({ shown: null });
 
@@ -15,9 +17,9 @@ export function toast(text, { tone = 'good', icon, action } = {}) {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function Toast() {
+export function Toast({ atTop }) {
   const { shown } = useToast();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { tones, elevation } = useTheme();
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export function Toast() {
     <View
       style={[
         styles.layer,
-        { bottom: bottom + ABOVE_FOOTER },
+        atTop ? { top: top + space.sm } : { bottom: bottom + ABOVE_FOOTER },
         action ? styles.onlyToastTakesTaps : styles.takesNoTaps,
       ]}
     >
@@ -46,8 +48,6 @@ export function Toast() {
     </View>
   );
 }
-
-const ABOVE_FOOTER = 76;
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: space.lg, right: space.lg },
