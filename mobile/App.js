@@ -1,8 +1,25 @@
-import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
-import './src/locales';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { UiProvider } from './src/components';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { queryClient } from './src/services/queryClient';
+import { restoreFromPhone } from './src/services/startUp';
+
+SplashScreen.preventAutoHideAsync();
 
 export function App() {
-  const { t } = useTranslation();
-  return <Text>{t('shell.appName')}</Text>;
+  const [isRestored, setIsRestored] = useState(false);
+  useEffect(() => {
+    restoreFromPhone().finally(() => {
+      setIsRestored(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <UiProvider>{isRestored && <RootNavigator />}</UiProvider>
+    </QueryClientProvider>
+  );
 }

@@ -1,3 +1,6 @@
+export { default as account } from './account';
+export { default as auth } from './auth';
 export { default as common } from './common';
 export { default as errors } from './errors';
+export { default as inbox } from './inbox';
 export { default as shell } from './shell';

@@ -1,1 +1,6 @@
-export default { appName: 'भाड़ा बोली' };
+export default {
+  appName: 'भाड़ा बोली',
+  goHome: 'पहली स्क्रीन पर जाएँ',
+  crashTitle: 'यह स्क्रीन खुल नहीं पाई',
+  crashHint: 'जो आप भेज चुके हैं वह सुरक्षित है। फिर कोशिश करें या पीछे जाएँ।',
+};

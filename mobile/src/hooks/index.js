@@ -1,0 +1,6 @@
+export { useConnection } from '../state/connection';
+export { useCan, useUser } from '../state/session';
+export { useIsOnScreen } from './useIsOnScreen';
+export { useServerData, useServerList } from './useServerData';
+export { useSocketEvent } from './useSocketEvent';
+export { useWrite } from './useWrite';

@@ -1,0 +1,33 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LanguageScreen } from '../screens/auth/LanguageScreen';
+import { accessKeyOf, useUser } from '../state/session';
+import { useSettings } from '../state/settings';
+import { column, useTheme } from '../theme';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+function Stage() {
+  const user = useUser();
+  const language = useSettings((settings) => settings.language);
+  if (!language) return <LanguageScreen />;
+  if (!user) return <SignedOutNavigator />;
+  return <SignedInNavigator key={accessKeyOf(user)} user={user} />;
+}
+
+export function RootNavigator() {
+  const { colors } = useTheme();
+  const isWide = useWindowDimensions().width > column.maxWidth;
+  return (
+    <View
+      role="main"
+      style={[styles.column, isWide && styles.edges, { borderColor: colors.border }]}
+    >
+      <Stage />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...column, flex: 1 },
+  edges: { borderLeftWidth: 1, borderRightWidth: 1 },
+});

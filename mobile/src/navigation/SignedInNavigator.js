@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { openingLink } from '../platform/openingLink';
+import { CrashBoundary } from '../screens/common/CrashBoundary';
+import { ForbiddenScreen, UnknownLinkScreen } from '../screens/common/DeadEndScreens';
+import { startLiveUpdates } from '../services/liveUpdates';
+import { Banners } from './Banners';
+import { Container } from './Container';
+import { linkingFor } from './linking';
+import { MenuContext } from './MenuContext';
+import { screensFor } from './registry';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// A link to another record reuses the open screen. The key keeps what was typed for one record
+// from being sent for the next.
+const screenLayout = ({ route, children }) => (
+  <CrashBoundary key={route.params?.id ?? route.params?.code}>{children}</CrashBoundary>
+);
+
+/** The screens of one user. It is mounted afresh when the user's access changes. */
+export function SignedInNavigator({ user }) {
+  const [screens] = useState(() => screensFor(user));
+  const [linking] = useState(() => linkingFor(screens));
+  useEffect(() => startLiveUpdates(), []);
+
+  return (
+    <MenuContext value={screens.menu}>
+      <Container linking={linking} onReady={openingLink.markOpened}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+          <Stack.Screen name="Tabs">{() => <Tabs tabs={screens.tabs} />}</Stack.Screen>
+          {screens.stacked.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+          {screens.forbidden.map(({ name }) => (
+            <Stack.Screen key={name} name={name} component={ForbiddenScreen} />
+          ))}
+          <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />
+        </Stack.Navigator>
+        <Banners />
+      </Container>
+    </MenuContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { signInSchema } from '../../../../domain/schemas/account.js';
+import { msBetween } from '../../../../domain/time.js';
+import { formatPhone } from '../../../../domain/typed/phone.js';
+import {
+  Button,
+  Card,
+  FormNotice,
+  Notice,
+  Screen,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+} from '../../components';
+import { errorText, formatCountdown, useNow } from '../../format';
+import { requestCode, signIn } from '../../services/signIn';
+import { useServerFacts } from './useServerFacts';
+
+function ResendButton({ resendAt, ...button }) {
+  const { t } = useTranslation();
+  const wait = msBetween(useNow(), resendAt);
+  const label = wait > 0 ? t('auth.resendIn', { time: formatCountdown(wait) }) : t('auth.resend');
+  return <Button variant="text" label={label} disabled={wait > 0} {...button} />;
+}
+
+/** `lapsed` and `draft` come back from the new-account screen when the code ran out there. */
+export function CodeScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { phone, resendAt, lapsed, draft } = route.params;
+  const { codeDelivery = 'sms' } = useServerFacts();
+  const form = useSchemaForm(signInSchema, { phone, code: '' });
+  const resend = useMutation({
+    mutationFn: () => requestCode(phone),
+    onSuccess(next) {
+      form.reset();
+      navigation.setParams({ resendAt: next, lapsed: undefined });
+    },
+  });
+
+  async function verify({ code }) {
+    try {
+      await signIn({ phone, code });
+    } catch (failure) {
+      if (failure.code !== 'signup_required') throw failure;
+      navigation.navigate('NewAccount', { phone, code, draft });
+    }
+  }
+  const problem = resend.error ?? (lapsed && { code: lapsed });
+  return (
+    <Screen title={t('auth.enterCode')} subtitle={formatPhone(phone)}>
+      <Notice icon="message-text-outline" text={t(`auth.delivered.${codeDelivery}`)} />
+      <Card gap="md">
+        <TextField
+          form={form}
+          name="code"
+          kind="otp"
+          large
+          autoFocus
+          label={t('auth.code')}
+          onSubmitEditing={form.submit(verify)}
+        />
+        <FormNotice form={form} />
+        {problem && <Notice tone="red" text={errorText(problem)} />}
+        <SubmitButton form={form} label={t('auth.signIn')} onSubmit={verify} />
+        <ResendButton resendAt={resendAt} busy={resend.isPending} onPress={resend.mutate} />
+      </Card>
+    </Screen>
+  );
+}

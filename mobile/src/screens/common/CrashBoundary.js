@@ -1,0 +1,29 @@
+import { Component } from 'react';
+import { EmptyState, Screen } from '../../components';
+import { i18n } from '../../locales';
+
+/** Keeps one screen's fault from blanking the whole app. */
+export class CrashBoundary extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    const retry = () => this.setState({ hasCrashed: false });
+    return (
+      <Screen title={i18n.t('shell.appName')}>
+        <EmptyState
+          role="alert"
+          icon="alert-outline"
+          tone="amber"
+          title={i18n.t('shell.crashTitle')}
+          hint={i18n.t('shell.crashHint')}
+          action={{ label: i18n.t('common.retry'), onPress: retry }}
+        />
+      </Screen>
+    );
+  }
+}

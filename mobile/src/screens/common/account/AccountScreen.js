@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Row, Screen } from '../../../components';
+import { MenuContext } from '../../../navigation/MenuContext';
+import { Bell } from '../Bell';
+import { IdentityCard } from './IdentityCard';
+import { PreferencesCard } from './PreferencesCard';
+import { SignOutButton, SignOutOthersRow } from './SignOut';
+
+/** The transporter's Profile and the shipper's More. */
+export function AccountScreen({ route }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const menu = useContext(MenuContext);
+  return (
+    <Screen
+      hero
+      title={t(route.name === 'More' ? 'account.more' : 'account.profile')}
+      right={<Bell />}
+    >
+      <IdentityCard />
+      {menu.length > 0 && (
+        <Card title={t('account.yourWork')} gap="xs">
+          {menu.map(({ name, icon, title }) => (
+            <Row
+              key={name}
+              icon={icon}
+              title={t(title)}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </Card>
+      )}
+      <PreferencesCard />
+      <Card title={t('account.privacy')} gap="xs">
+        <Row
+          icon="shield-account-outline"
+          title={t('account.linked.title')}
+          onPress={() => navigation.navigate('LinkedData')}
+        />
+        <SignOutOthersRow />
+      </Card>
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { profileSchema } from '../../../../../domain/schemas/account.js';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import {
+  Card,
+  FormSheet,
+  IconButton,
+  IconDisc,
+  Inline,
+  Stack,
+  Text,
+  TextField,
+} from '../../../components';
+import { dotted } from '../../../format';
+import { useUser, useWrite } from '../../../hooks';
+import { updateUser } from '../../../state/session';
+import { roleText } from './roleText';
+
+export function IdentityCard() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [isEditing, setIsEditing] = useState(false);
+  const save = useWrite('PATCH', '/me', { onSuccess: updateUser });
+  return (
+    <Card>
+      <Inline gap="md">
+        <IconDisc name="account" size={56} solid />
+        <Stack gap="none" grow>
+          <Text variant="section">{user.name}</Text>
+          <Text>{dotted(user.companyName, roleText(user))}</Text>
+          <Text tone="muted">{formatPhone(user.phone)}</Text>
+        </Stack>
+        <IconButton
+          icon="pencil-outline"
+          label={t('account.changeName')}
+          onPress={() => setIsEditing(true)}
+        />
+      </Inline>
+      <FormSheet
+        visible={isEditing}
+        title={t('account.changeName')}
+        schema={profileSchema}
+        defaults={{ name: user.name }}
+        onSubmit={save.send}
+        onClose={() => setIsEditing(false)}
+      >
+        {(form) => (
+          <TextField form={form} name="name" kind="name" label={t('auth.yourName')} autoFocus />
+        )}
+      </FormSheet>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Field, Segmented } from '../../../components';
+import { useWrite } from '../../../hooks';
+import { updateUser } from '../../../state/session';
+import { useSettings } from '../../../state/settings';
+import { LanguageSwitch } from '../LanguageSwitch';
+
+const THEME_MODES = ['system', 'light', 'dark'];
+
+export function PreferencesCard() {
+  const { t } = useTranslation();
+  const { themeMode, setThemeMode } = useSettings();
+  const save = useWrite('PATCH', '/me', { onSuccess: updateUser });
+  const themes = THEME_MODES.map((value) => ({ value, label: t(`account.themes.${value}`) }));
+  return (
+    <Card title={t('account.settings')} gap="md">
+      <Field label={t('account.language')} hint={save.error && t('account.languageOnlyHere')}>
+        <LanguageSwitch onChange={(language) => save.send({ language })} />
+      </Field>
+      <Field label={t('account.theme')}>
+        <Segmented
+          label={t('account.theme')}
+          options={themes}
+          value={themeMode}
+          onChange={setThemeMode}
+        />
+      </Field>
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import { i18n } from '../../../locales';
+
+export function roleText({ role, canSeePrices }) {
+  if (role !== 'staff') return i18n.t(`account.roles.${role}`);
+  return i18n.t(
+    canSeePrices ? 'account.roles.staffWithPrices' : 'account.roles.staffWithoutPrices',
+  );
+}

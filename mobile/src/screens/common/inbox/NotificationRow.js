@@ -1,0 +1,68 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../../../domain/money.js';
+import { Row } from '../../../components';
+import { dotted, formatInstant } from '../../../format';
+import { messageOf } from '../../../services/notificationText';
+
+const LOOKS = {
+  invited: ['email-outline', 'primary'],
+  request_changed: ['pencil-outline', 'info'],
+  quote_again: ['pencil-outline', 'amber'],
+  deadline_extended: ['clock-plus-outline', 'info'],
+  deadline_soon: ['clock-alert-outline', 'amber'],
+  auction_live: ['gavel', 'primary'],
+  outbid: ['trending-down', 'amber'],
+  set_aside: ['alert-outline', 'amber'],
+  won: ['trophy-outline', 'good'],
+  lost: ['close', 'neutral'],
+  quote_active_again: ['restore', 'info'],
+  award_taken_back: ['undo', 'red'],
+  request_cancelled: ['cancel', 'red'],
+  trip_corrected: ['truck-alert-outline', 'amber'],
+  paper_removed: ['file-remove-outline', 'amber'],
+  payment_recorded: ['cash-check', 'good'],
+  payment_corrected: ['cash-sync', 'amber'],
+  payment_removed: ['cash-remove', 'red'],
+  cost_adjusted: ['plus-minus-variant', 'info'],
+  quote_received: ['tag-outline', 'primary'],
+  declined: ['close', 'neutral'],
+  request_closed: ['lock-open-outline', 'primary'],
+  job_confirmed: ['check', 'good'],
+  backed_out: ['undo', 'red'],
+  trip_status: ['truck-outline', 'info'],
+  transporter_joined: ['handshake-outline', 'good'],
+  paper_added: ['file-document-outline', 'info'],
+  staff_invited_transporter: ['account-plus-outline', 'info'],
+  staff_blocked_transporter: ['account-cancel-outline', 'amber'],
+};
+
+/** What the inbox adds to a message, since only its owner reads it. */
+function detailOf({ amount, reason, changed, declineReason, rank }, t) {
+  const changes = changed?.map((field) => t(`inbox.changed.${field}`)).join(', ');
+  return dotted(
+    amount && formatRupees(amount),
+    rank && t('inbox.finalRank', { rank }),
+    changes && t('inbox.changes', { changes }),
+    declineReason && t(`inbox.declineReasons.${declineReason}`),
+    reason && t('inbox.reason', { reason }),
+  );
+}
+
+export function NotificationRow({ notification, isNew }) {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const { title, body, path } = messageOf(notification);
+  const [icon, tone] = LOOKS[notification.type] ?? ['bell-outline', 'primary'];
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      title={title}
+      hint={[detailOf(notification.params, t), body].filter(Boolean).join('\n')}
+      meta={formatInstant(notification.createdAt)}
+      unread={isNew ? t('inbox.unread') : undefined}
+      onPress={() => linkTo(path)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { AppState } from 'react-native';
+import { onNetworkChange } from '../platform/network';
+import { useConnection } from '../state/connection';
+import { updateUser } from '../state/session';
+import { useUnread } from '../state/unread';
+import { call } from './api';
+import { applyEvent } from './cacheUpdates';
+import { refetchOnScreen } from './queryClient';
+import { openSocket } from './socket';
+import { announceSocketEvent } from './socketEvents';
+
+// Access may have changed while no events could arrive. With no answer, the next return asks again.
+const checkAccess = () => call('/me').then(updateUser, () => {});
+
+/** Keeps the signed-in user's screens current, until the returned function is called. */
+export function startLiveUpdates() {
+  let drops = 0;
+  const catchUp = () => Promise.all([checkAccess(), refetchOnScreen()]);
+
+  const socket = openSocket({
+    async onReady() {
+      const dropsBefore = drops;
+      await catchUp();
+      if (drops === dropsBefore) useConnection.setState({ isLive: true });
+    },
+    onDown() {
+      drops += 1;
+      useConnection.setState({ isLive: false });
+    },
+    onEvent(event) {
+      if (event.type === 'access.changed') updateUser(event.user);
+      if (event.type === 'notification.new')
+        useUnread.setState(({ count }) => ({ count: count + 1 }));
+      applyEvent(event);
+      announceSocketEvent(event);
+    },
+  });
+
+  // A socket that slept can look open for minutes after it has died, so it is not trusted.
+  function resume() {
+    socket.reconnect();
+    catchUp();
+  }
+
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && resume());
+  const stopWatchingNetwork = onNetworkChange((isConnected) =>
+    isConnected ? resume() : socket.retryLater(),
+  );
+  checkAccess();
+
+  return () => {
+    appState.remove();
+    stopWatchingNetwork();
+    socket.close();
+  };
+}

@@ -1,0 +1,31 @@
+import { later, SECOND } from '../../../domain/time.js';
+import { saveSession } from '../state/session';
+import { useSettings } from '../state/settings';
+import { callPublic } from './http';
+import { serverNow } from './serverClock';
+
+const post = (path, data) =>
+  callPublic(path, {
+    method: 'POST',
+    data: { ...data, language: useSettings.getState().language },
+  });
+
+/** Has a code sent, and resolves to the instant from which another may be asked for. */
+export async function requestCode(phone) {
+  const seconds = await post('/auth/otp/request', { phone }).then(
+    (reply) => reply.resendAfterSeconds,
+    (failure) => {
+      // A code went out a moment ago, perhaps for a call whose reply was lost. It still works.
+      if (failure.code === 'code_too_soon') return failure.params.seconds;
+      throw failure;
+    },
+  );
+  return later(serverNow(), seconds * SECOND);
+}
+
+/** `beforeEntering()` runs once the server has agreed, before the signed-in screens appear. */
+export async function signIn(answers, beforeEntering) {
+  const session = await post('/auth/otp/verify', answers);
+  beforeEntering?.();
+  await saveSession(session);
+}

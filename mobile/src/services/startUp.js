@@ -1,0 +1,17 @@
+import { openingLink } from '../platform/openingLink';
+import { clearSession, loadSession } from '../state/session';
+import { useSettings } from '../state/settings';
+import { restoreServerClock } from './serverClock';
+import { restoreCache } from './storedCache';
+
+/** Reads everything that the first screen needs from the phone. None of it needs a signal. */
+export async function restoreFromPhone() {
+  await Promise.all([
+    useSettings.persist.rehydrate(),
+    restoreServerClock(),
+    openingLink.restore(),
+    // Android cannot decrypt a session that came from another phone's backup.
+    loadSession().catch(() => clearSession()),
+  ]);
+  await restoreCache();
+}

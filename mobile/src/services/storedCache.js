@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { DAY } from '../../../domain/time.js';
+import { accessKeyOf, useSession } from '../state/session';
+import { useUnread } from '../state/unread';
+import { forgetLiveEvents } from './liveRequests';
+import { queryClient } from './queryClient';
+
+const STORAGE_KEY = 'serverData';
+const MOST_QUERIES = 60;
+
+/** What is worth reading with no signal. Nothing else is written to the phone. */
+const STORED_PATHS =
+  /^\/(jobs|bids|money|earnings|trucks|drivers|notifications|payments|requests(\/[^/]+)?)$/;
+
+function shouldDehydrateQuery({ queryKey: [path, params], state }) {
+  const isRefused = [403, 404].includes(state.error?.status);
+  return STORED_PATHS.test(path) && !params?.q && state.data !== undefined && !isRefused;
+}
+
+const firstPageOf = (data) =>
+  data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
+function withoutFailures({ state, ...query }) {
+  const settled = { status: 'success', error: null, fetchFailureReason: null, fetchMeta: null };
+  return { ...query, state: { ...state, ...settled, data: firstPageOf(state.data) } };
+}
+
+function serialize({ clientState, ...stored }) {
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MOST_QUERIES)
+    .map(withoutFailures);
+  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
+}
+
+const currentAccessKey = () => accessKeyOf(useSession.getState().user);
+
+let stopStoring;
+
+function startStoring(accessKey) {
+  // Saving is throttled, so a save can fall due after the cache that it holds has been wiped.
+  const storage = {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    setItem: (key, value) => accessKey === currentAccessKey() && AsyncStorage.setItem(key, value),
+  };
+  const [stop, restored] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize }),
+    buster: accessKey,
+    maxAge: 30 * DAY,
+    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+  });
+  stopStoring = stop;
+  // The library discards a cache that it cannot read, and the screens then fetch afresh.
+  return restored.catch(() => {});
+}
+
+/** Loads the signed-in user's stored data. What was stored under other access is discarded. */
+export function restoreCache() {
+  stopStoring?.();
+  const accessKey = currentAccessKey();
+  return accessKey ? startStoring(accessKey) : AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+useSession.subscribe(({ user }, before) => {
+  if (accessKeyOf(user) === accessKeyOf(before.user)) return;
+  stopStoring?.();
+  queryClient.clear();
+  forgetLiveEvents();
+  useUnread.setState({ count: 0 });
+  restoreCache();
+});
