@@ -7,6 +7,8 @@ import { KG, QUINTAL, TONNE } from './units.js';
 
 const WEIGHT = new RegExp(`^(.*?) ?(?:(?:${KG})|(${QUINTAL})|(${TONNE}))?\\.?$`);
 const FIGURE_THEN_WORD = /^[\d,. ]*\d ?[^\d]+$/;
+// After an amount 'L' is lakh, but after a load it is litres.
+const LITRES = /\d ?l\.?$/;
 const MOST_TONNES_ON_A_TRUCK = 100;
 
 function splitWeight(text) {
@@ -22,6 +24,7 @@ export function parseWeight(input) {
   ensure(!text.startsWith('-'), 'number_negative');
   const { figure, kgEach, unit } = splitWeight(text);
 
+  ensure(!LITRES.test(figure), 'weight_unit_unknown');
   const value = readFigure(figure);
   // Weighbridges print tonnes as '9.500', so the dot is in doubt only for kg.
   if (!value || (kgEach === 1 && dotMayBeComma(figure))) {
