@@ -1,0 +1,18 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { StartupError } from '../../server/config/startupError.js';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const ON_MACOS = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+
+/** The path to give Playwright as `executablePath`. */
+export function findChromium() {
+  const { CHROMIUM_PATH, PATH } = process.env;
+  const onPath = PATH.split(path.delimiter).flatMap((dir) => NAMES.map((n) => path.join(dir, n)));
+  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ON_MACOS]).find(fs.existsSync);
+  if (found) return found;
+  throw new StartupError(
+    'This needs Chromium. Install it (Debian: apt-get install chromium), or set CHROMIUM_PATH to it.',
+  );
+}
