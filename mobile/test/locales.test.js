@@ -1,0 +1,83 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { STATUS_OF_CODE } from '../../domain/errors.js';
+import { NOTIFICATION_PARAMS } from '../../domain/notifications.js';
+import { DECLINE_REASONS } from '../../domain/quoting.js';
+import { CHANGEABLE_DETAILS } from '../../domain/requests.js';
+import { i18n, SENTENCES } from '../src/locales';
+
+const flatten = (node, prefix = '') =>
+  Object.entries(node).flatMap(([name, value]) =>
+    typeof value === 'string' ? [[prefix + name, value]] : flatten(value, `${prefix}${name}.`),
+  );
+const en = new Map(flatten(SENTENCES.en));
+const hi = new Map(flatten(SENTENCES.hi));
+
+const missing = (keys) => keys.filter((key) => !en.has(key) && !en.has(`${key}_other`));
+const placeholdersIn = (sentence) => [...new Set(sentence.match(/{{.*?}}/g))].sort();
+
+function keysInSource() {
+  const source = path.join(__dirname, '../src');
+  return fs
+    .readdirSync(source, { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .flatMap((file) => [
+      ...fs.readFileSync(path.join(source, file), 'utf8').matchAll(/\bt\(\s*'([^']+)'/g),
+    ])
+    .map(([, key]) => key);
+}
+
+test('both languages have the same keys', () => {
+  expect([...hi.keys()].sort()).toEqual([...en.keys()].sort());
+});
+
+test('both languages use the same placeholders', () => {
+  const differ = ([key, sentence]) =>
+    `${placeholdersIn(sentence)}` !== `${placeholdersIn(hi.get(key) ?? '')}`;
+  expect([...en].filter(differ)).toEqual([]);
+});
+
+test('Hindi is written with the digits 0-9', () => {
+  expect([...hi].filter(([, sentence]) => /[०-९]/.test(sentence))).toEqual([]);
+});
+
+test('every error code has a sentence', () => {
+  const codes = [...STATUS_OF_CODE.keys(), 'unreachable'];
+  expect(missing(codes.map((code) => `errors.${code}`))).toEqual([]);
+});
+
+test('every notification has a sentence', () => {
+  const keys = [
+    ...Object.keys(NOTIFICATION_PARAMS).map((type) => `inbox.titles.${type}`),
+    ...CHANGEABLE_DETAILS.map((detail) => `inbox.changed.${detail}`),
+    ...DECLINE_REASONS.map((reason) => `inbox.declineReasons.${reason}`),
+  ];
+  expect(missing(keys)).toEqual([]);
+});
+
+test('every key that the source names has a sentence', () => {
+  const keys = keysInSource();
+  expect(keys).toContain('auth.sendCode');
+  expect(missing(keys)).toEqual([]);
+});
+
+test("users' text stays as typed", () => {
+  const companyName = '<b>A&B</b> {{x}} $t(shell.appName)';
+  expect(i18n.t('inbox.titles.transporter_joined', { companyName })).toBe(
+    `${companyName} has joined`,
+  );
+});
+
+test('plurals work without Intl.PluralRules, as on Hermes', () => {
+  const rules = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
+    throw new TypeError('undefined cannot be used as a constructor');
+  });
+  i18n.services.pluralResolver.pluralRulesCache = {};
+  const closed = (count) => i18n.t('inbox.titles.request_closed', { count });
+  expect([0, 1, 2].map(closed)).toEqual([
+    'Closed with no quotes',
+    'Closed with 1 quote',
+    'Closed with 2 quotes',
+  ]);
+  rules.mockRestore();
+});
