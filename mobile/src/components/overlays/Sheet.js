@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, useTheme } from '../../theme';
@@ -46,6 +46,8 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
   const [footerHeight, setFooterHeight] = useState(0);
   const isTop = useIsTopWindow();
   const isAsking = useIsAsking();
+  // A phone hides a covered window from screen readers by itself.
+  const isCoveredOnWeb = Platform.OS === 'web' && (!isTop || isAsking);
 
   async function close() {
     if (!dirty || (await confirmDiscard())) onClose();
@@ -59,7 +61,7 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={!isTop || isAsking}
+      aria-hidden={isCoveredOnWeb}
       onRequestClose={close}
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
