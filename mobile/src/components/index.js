@@ -35,7 +35,7 @@ export { ReasonSheet } from './overlays/ReasonSheet';
 export { Sheet } from './overlays/Sheet';
 export { toast } from './overlays/toast';
 export { EmptyState } from './states/EmptyState';
-export { Denied, Loaded, dataOf } from './states/Loaded';
+export { Denied, Loaded, StaleNotice, dataOf } from './states/Loaded';
 export { NoMatch, PagedList } from './states/PagedList';
 export { Skeleton } from './states/Skeleton';
 export { UiProvider } from './UiProvider';

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { GLYPHS_FILE, TILES_FILE } from '../../../server/map/index.js';
 import { withPackages } from '../withPackages.js';
+import { landFeatures } from './land.js';
 import { stateFeatures } from './states.js';
 import { cutTiles } from './tiles.js';
 import { townFeatures } from './towns.js';
@@ -31,7 +32,7 @@ await withPackages(PACKAGES, async (installed) => {
 
   const tiles = cutTiles(
     {
-      land: natural('land'),
+      land: landFeatures(natural('land')),
       lakes: natural('lakes'),
       rivers: natural('rivers'),
       states: stateFeatures(

@@ -3,4 +3,5 @@ export { default as auth } from './auth';
 export { default as common } from './common';
 export { default as errors } from './errors';
 export { default as inbox } from './inbox';
+export { default as map } from './map';
 export { default as shell } from './shell';

@@ -1,1 +1,2 @@
 export { screens as account } from './account';
+export { screens as map } from './map';

@@ -1,0 +1,18 @@
+export default {
+  title: 'Live map',
+  onTheRoad: '{{count}} on the road',
+  unplaced: '{{count}} with no position',
+  view: 'Show as',
+  views: { map: 'Map', list: 'List' },
+  showAll: 'Show all shipments',
+  credits: '© MapSVG · GeoNames · Natural Earth',
+  unavailable: "The map can't be shown here, so the shipments are listed.",
+  seen: 'Position sent {{age}}',
+  noPosition: 'No position yet',
+  due: 'Due {{time}}',
+  wasDue: 'Late: was due {{time}}',
+  status: { loaded: 'Loaded', on_way: 'On the way', delayed: 'Delayed' },
+  emptyTitle: 'No trucks on the road',
+  emptyHint: 'A shipment shows here once its transporter marks it Loaded.',
+  seeRequests: 'See requests',
+};

@@ -1,0 +1,18 @@
+export default {
+  title: 'लाइव नक्शा',
+  onTheRoad: '{{count}} रास्ते में',
+  unplaced: '{{count}} की लोकेशन नहीं मिली',
+  view: 'कैसे देखें',
+  views: { map: 'नक्शा', list: 'सूची' },
+  showAll: 'सभी गाड़ियाँ दिखाएँ',
+  credits: '© MapSVG · GeoNames · Natural Earth',
+  unavailable: 'यहाँ नक्शा नहीं खुल सकता, इसलिए गाड़ियों की सूची दी गई है।',
+  seen: 'लोकेशन {{age}} मिली',
+  noPosition: 'अभी लोकेशन नहीं मिली',
+  due: '{{time}} तक पहुँचना है',
+  wasDue: 'देर: {{time}} तक पहुँचना था',
+  status: { loaded: 'माल लद गया', on_way: 'रास्ते में', delayed: 'देरी' },
+  emptyTitle: 'कोई गाड़ी रास्ते में नहीं',
+  emptyHint: 'ट्रांसपोर्टर के माल लदने की सूचना देते ही गाड़ी यहाँ दिखेगी।',
+  seeRequests: 'लोड देखें',
+};

@@ -1,0 +1,86 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  dataOf,
+  Notice,
+  PagedList,
+  Screen,
+  Segmented,
+  Stack,
+  StaleNotice,
+} from '../../../components';
+import { dotted } from '../../../format';
+import { column, space } from '../../../theme';
+import { Bell } from '../../common/Bell';
+import { canDrawMap } from './MapCanvas';
+import { ShipmentCard } from './ShipmentCard';
+import { ShipmentMap } from './ShipmentMap';
+import { useShipments } from './useShipments';
+
+const VIEWS = { map: 'map-outline', list: 'format-list-bulleted' };
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const linkTo = useLinkTo();
+  const { query, shipments } = useShipments();
+  const [isSupported] = useState(canDrawMap);
+  const [view, setView] = useState(isSupported ? 'map' : 'failed');
+
+  const open = (id) => linkTo(`/requests/${id}`);
+  const hasShipments = Boolean(dataOf(query)) && shipments.length > 0;
+  const showsMap = hasShipments && view === 'map';
+  const unplaced = shipments.filter(({ position }) => !position).length;
+  const subtitle = dotted(
+    t('map.onTheRoad', { count: shipments.length }),
+    unplaced > 0 && t('map.unplaced', { count: unplaced }),
+  );
+  const retry = isSupported && { label: t('common.retry'), onPress: () => setView('map') };
+
+  return (
+    <Screen
+      title={t('map.title')}
+      subtitle={hasShipments && subtitle}
+      right={<Bell />}
+      scroll={false}
+    >
+      {hasShipments && (
+        <Stack
+          gap="sm"
+          style={[column, { paddingHorizontal: space.lg, paddingVertical: space.sm }]}
+        >
+          {view === 'failed' ? (
+            <Notice icon="map-marker-off-outline" text={t('map.unavailable')} action={retry} />
+          ) : (
+            <Segmented
+              label={t('map.view')}
+              value={view}
+              onChange={setView}
+              options={Object.entries(VIEWS).map(([value, icon]) => ({
+                value,
+                icon,
+                label: t(`map.views.${value}`),
+              }))}
+            />
+          )}
+          {showsMap && <StaleNotice query={query} />}
+        </Stack>
+      )}
+      {showsMap ? (
+        <ShipmentMap shipments={shipments} onOpen={open} onFail={() => setView('failed')} />
+      ) : (
+        <PagedList
+          list={query}
+          items={shipments}
+          renderItem={(shipment) => <ShipmentCard shipment={shipment} onOpen={open} />}
+          empty={{
+            icon: 'truck-outline',
+            title: t('map.emptyTitle'),
+            hint: t('map.emptyHint'),
+            action: { label: t('map.seeRequests'), onPress: () => linkTo('/requests') },
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { MINUTE } from '../../../../../domain/time.js';
+import { RecordCard } from '../../../components';
+import { dotted, formatAge, formatInstant, formatRoute, useNow } from '../../../format';
+
+export function ShipmentCard({ shipment, onOpen }) {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE / 4);
+  const { id, number, transporterName, truckNumber, tripStatus, expectedDelivery, position } =
+    shipment;
+  const isLate = expectedDelivery < now;
+  return (
+    <RecordCard
+      number={`#${number}`}
+      status={{
+        label: t(`map.status.${tripStatus}`),
+        tone: tripStatus === 'delayed' ? 'amber' : 'info',
+      }}
+      title={formatRoute(shipment)}
+      rows={[
+        { icon: 'truck-outline', text: dotted(transporterName, truckNumber) },
+        {
+          icon: 'calendar-clock',
+          text: t(isLate ? 'map.wasDue' : 'map.due', { time: formatInstant(expectedDelivery) }),
+          tone: isLate ? 'red' : 'muted',
+        },
+      ]}
+      figure={position ? t('map.seen', { age: formatAge(position.at, now) }) : t('map.noPosition')}
+      figureTone={position ? undefined : 'muted'}
+      onPress={() => onOpen(id)}
+    />
+  );
+}
