@@ -48,6 +48,11 @@ function refuseExtraPlaces(rate, weightKg) {
   });
 }
 
+export function ensureWithinLimit(amount, field) {
+  if (MAX_AMOUNT.gte(amount)) return;
+  throw new Refusal('amount_too_large', { field, params: { max: formatRupees(MAX_AMOUNT) } });
+}
+
 function readAmount(input, { basis, weightKg, allowNegative }) {
   const text = plainText(input);
   const { isNegative, figure, perKg, perWeight, perTruck } = splitAmount(text);
@@ -62,9 +67,7 @@ function readAmount(input, { basis, weightKg, allowNegative }) {
   ensure(!perKg || basis === 'kg', 'amount_is_per_kg');
   ensure(!perTruck || basis !== 'kg', 'amount_is_whole_truck');
   ensure(value.gt(0), 'amount_zero');
-  if (value.gt(MAX_AMOUNT)) {
-    throw new Refusal('amount_too_large', { params: { max: formatRupees(MAX_AMOUNT) } });
-  }
+  ensureWithinLimit(value);
   if (!hasPlaces(value, 2)) refuseExtraPlaces(value, weightKg);
   if (dotMayBeComma(figure)) {
     throw new Refusal('number_unclear', { params: { suggestion: value.toFixed(2) } });

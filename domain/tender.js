@@ -1,0 +1,32 @@
+import { rankQuotes } from './ranking.js';
+
+// A tender is a request with all that decides its fate: `{ request, seats, awards }`.
+// `seats` maps each invited company's id to `{ invitation, quote, transporterName }`,
+// and `awards` holds every award made, oldest first.
+
+export const runningAward = ({ awards }) => awards.find((award) => !award.endedAt);
+
+export const awardsOf = ({ awards }, transporterCompanyId) =>
+  awards.filter((award) => award.transporterCompanyId === transporterCompanyId);
+
+export const rankedQuotes = ({ seats }) => rankQuotes([...seats.values()].map((s) => s.quote));
+
+export const rankingOf = (tender) =>
+  rankedQuotes(tender).map((quote, index) => ({
+    quoteId: quote.id,
+    transporterCompanyId: quote.transporterCompanyId,
+    transporterName: tender.seats.get(quote.transporterCompanyId).transporterName,
+    rank: index + 1,
+    status: quote.status,
+    sealed: quote.sealed,
+    basis: quote.basis,
+    amountTotal: quote.amountTotal,
+    ratePerKg: quote.ratePerKg,
+    revised: quote.revisedFrom !== null,
+    revisedFrom: quote.revisedFrom,
+    createdAt: quote.createdAt,
+  }));
+
+/** A request whose quotes the shipper has seen never takes quotes again. */
+export const canReopen = ({ request, seats }) =>
+  request.state === 'closed' && ![...seats.values()].some(({ quote }) => quote && !quote.sealed);

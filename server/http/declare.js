@@ -1,0 +1,27 @@
+import { nothing } from '../../domain/schemas/fields.js';
+
+/**
+ * A route is data, from which the router, the OpenAPI file and the access tests are all made.
+ *
+ * - `summary`: one line for the API reference.
+ * - `permission`: a name from domain/access.js, or `'public'` for no token.
+ * - `input`: the zod schema of the query (reads) or the body (writes).
+ * - `run(context)`: gives the record. See writes/writer.js for a write's options.
+ * - `view(viewer, record)`: the allow-list that the record passes through. A read that gives a
+ *   file has `download: true`, and its view gives `{ type, name, content }` or `{ type, name, path }`.
+ * - `about`: for a write on a request, the table that the path's `:id` is in. That request is
+ *   locked, and is `context.tender`.
+ */
+function declare(kind, line, options) {
+  const [method, path] = line.split(' ');
+  if (!options.permission || !options.view || !options.summary) {
+    throw new TypeError(`${line} must declare its summary, permission and view`);
+  }
+  return { kind, method, path, input: nothing, ...options };
+}
+
+export const read = (line, options) => declare('read', line, options);
+export const write = (line, options) => declare('write', line, options);
+
+/** Runs outside any transaction, for routes that need no database or that call out. */
+export const plain = (line, options) => declare('plain', line, options);

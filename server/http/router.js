@@ -1,0 +1,81 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import compression from 'compression';
+import express from 'express';
+import { can } from '../../domain/access.js';
+import { ensure, found } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
+import { id as idSchema } from '../../domain/schemas/fields.js';
+import { validate } from '../../domain/schemas/validate.js';
+import { stampTime } from '../middleware/serverTime.js';
+import { readUpload } from '../middleware/upload.js';
+import { findRecord } from '../queries/records.js';
+import { recordPricesSeen } from '../services/priceViews.js';
+import { idempotencyOf } from '../writes/idempotency.js';
+
+const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => true }));
+
+async function identify({ admission }, route, req) {
+  if (route.limitedByAddress) await admission.admitAddress(req.ip);
+  if (route.permission === 'public') return undefined;
+  const viewer = await admission.admitUser(/^Bearer (.+)$/i.exec(req.headers.authorization)?.[1]);
+  ensure(can(viewer, route.permission), 'forbidden');
+  return viewer;
+}
+
+async function readInput(route, req, res) {
+  if (route.method === 'GET') return validate(route.input, req.query);
+  await (route.upload ? readUpload : readJson)(req, res);
+  return validate(route.input, req.body ?? {});
+}
+
+const RUN = {
+  plain: (_app, route, call) => route.run(call),
+
+  async read(app, route, call) {
+    await app.scheduler.catchUp();
+    const run = (tx) => route.run({ ...call, tx, now: app.clock.now() });
+    const record = await app.db.transaction(run, { readOnlySnapshot: true });
+    await route.afterwards?.(call, record);
+    return record;
+  },
+
+  async write(app, route, call, req) {
+    const { viewer, id, input } = call;
+    const { file } = req;
+    const isChild = route.about && route.about !== 'requests';
+    const requestId = isChild
+      ? found(await findRecord(app.db, route.about, id)).requestId
+      : route.about && id;
+    const sameCall = [route.method, route.path, id, input, file && hash('sha256', file.buffer)];
+    const idempotency = viewer && idempotencyOf(req.headers['idempotency-key'], sameCall);
+    return app.write({ ...call, action: route, requestId, idempotency, file });
+  },
+};
+
+function sendFile(res, { type, name, content, path }) {
+  res.attachment(name).type(type);
+  return path ? res.sendFile(path, { dotfiles: 'allow', cacheControl: false }) : res.send(content);
+}
+
+/** Every call takes the same steps, in this order: who, may they, what, do it, what may they see. */
+const handlerOf = (app, route) => async (req, res) => {
+  const viewer = await identify(app, route, req);
+  const input = await readInput(route, req, res);
+  const id = req.params.id && found(idSchema.safeParse(req.params.id).data);
+  const record = await RUN[route.kind](app, route, { app, viewer, id, input }, req);
+  const shown = await route.view(viewer, record);
+  await recordPricesSeen(app, viewer, route.download ? shown.shows : shown);
+  stampTime(app, res);
+  return route.download ? sendFile(res, shown) : res.json(shown);
+};
+
+export function apiRouter(app, routes) {
+  const router = express.Router();
+  const compress = compression();
+  for (const route of routes) {
+    const middleware = route.method === 'GET' ? [compress] : [];
+    router[route.method.toLowerCase()](route.path, ...middleware, handlerOf(app, route));
+  }
+  return router.use(() => found(null));
+}

@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
+import pino from 'pino';
+import { SECOND } from '../domain/time.js';
+import { createExpressApp } from './app.js';
+import { openDatabase } from './db/index.js';
+import { createAdmission } from './middleware/admission.js';
+import { serveSockets } from './realtime/sockets.js';
+import { codeSenderFor } from './services/codeSender.js';
+import { startScheduler } from './services/scheduler.js';
+import { createTokens } from './services/tokens.js';
+import { createWriter } from './writes/writer.js';
+
+const systemClock = { now: () => new Date().toISOString() };
+
+// Longer than the idle time of the usual proxies, so that they never reuse a closing connection.
+const KEEP_ALIVE = 75 * SECOND;
+const SHUTDOWN_GRACE = 5 * SECOND;
+
+/** Serves the API, the sockets and the web app. It closes the database, its own or one given. */
+export async function startServer(config, options = {}) {
+  const { clock = systemClock, logger = pino(), sendCode = codeSenderFor(config) } = options;
+  const db = options.db ?? (await openDatabase(config));
+  const app = { config, db, clock, logger, sendCode, tokens: createTokens(config.jwtSecret) };
+  app.write = createWriter(app);
+  app.admission = createAdmission(app);
+
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE }, createExpressApp(app));
+  let sockets;
+  try {
+    sockets = await serveSockets(app, http);
+    await once(http.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
+  } catch (error) {
+    sockets?.close();
+    await db.close();
+    throw error;
+  }
+  const host = isIPv6(config.host) ? `[${config.host}]` : config.host;
+  const url = `http://${host}:${http.address().port}`;
+  app.publicUrl = (config.publicUrl ?? url).replace(/\/$/, '');
+  app.scheduler = startScheduler(app);
+
+  /** Calls that are under way get a moment to finish. */
+  async function close() {
+    const closed = once(http.close(), 'close');
+    sockets.close();
+    const idle = setInterval(() => http.closeIdleConnections(), 50);
+    const overdue = setTimeout(() => {
+      sockets.terminate();
+      http.closeAllConnections();
+    }, SHUTDOWN_GRACE);
+    await Promise.all([closed, app.scheduler.stop()]);
+    clearInterval(idle);
+    clearTimeout(overdue);
+    await db.close();
+  }
+
+  let closing;
+  return { url, db, app, close: () => (closing ??= close()) };
+}

@@ -1,0 +1,42 @@
+import { MulterError } from 'multer';
+import { Refusal } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
+import { isUnavailable } from '../db/index.js';
+import { stampTime } from './serverTime.js';
+
+const MEGABYTE = 1024 * 1024;
+
+function refusalFor(error) {
+  if (error instanceof Refusal) return error;
+  if (isUnavailable(error)) return new Refusal('database_unavailable');
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    const params = { limit: LIMITS.paperBytes / MEGABYTE };
+    return new Refusal('file_too_large', { field: 'file', params });
+  }
+  if (error.status === 413) return new Refusal('body_too_large');
+  if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
+  return new Refusal('internal');
+}
+
+/** A database error's message and detail can quote the row, so only its code and place are kept. */
+export const loggable = (error) => ({
+  name: error.name,
+  code: error.code,
+  constraint: error.constraint,
+  message: error.severity ? undefined : error.message,
+  at: error.stack?.split('\n').filter((line) => line.startsWith('    at ')),
+});
+
+export const answerErrors = (app) => (error, req, res, next) => {
+  if (res.headersSent) return next(error);
+  const refusal = refusalFor(error);
+  if (refusal.status >= 500) {
+    app.logger.error(
+      { route: `${req.method} ${req.route?.path}`, error: loggable(error) },
+      refusal.code,
+    );
+  }
+  if (refusal.status === 429 && refusal.params) res.set('Retry-After', refusal.params.seconds);
+  stampTime(app, res);
+  return res.status(refusal.status).json({ error: refusal });
+};

@@ -1,0 +1,19 @@
+import { first } from './sql.js';
+
+export const lockInvite = (tx, code, phone) =>
+  first(
+    tx.query(
+      `select i.*, c.name as company_name, c.type as company_type
+       from invites i join companies c on c.id = i.company_id
+       where i.code = $1 and i.phone = $2 for no key update of i`,
+      [code, phone],
+    ),
+  );
+
+export const findPendingInvites = (tx, companyId, role, now) =>
+  tx.query(
+    `select * from invites
+     where company_id = $1 and role = $2 and used_at is null and revoked_at is null and expires_at > $3
+     order by created_at desc`,
+    [companyId, role, now],
+  );

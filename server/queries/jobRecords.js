@@ -1,0 +1,32 @@
+// What hangs on a request's awards, oldest first, each with the names of those who acted.
+
+const nameOf = (column) => `(select name from users where id = ${column})`;
+
+export const findTripEvents = (tx, requestId) =>
+  tx.query(
+    `select e.*, ${nameOf('e.created_by')} as created_by_name, ${nameOf('e.undone_by')} as undone_by_name
+     from trip_events e where request_id = $1 order by seq`,
+    [requestId],
+  );
+
+export const PAYMENT_COLUMNS = `p.*, ${nameOf('p.recorded_by')} as recorded_by_name,
+  ${nameOf('p.voided_by')} as voided_by_name`;
+
+export const findPayments = (tx, requestId) =>
+  tx.query(`select ${PAYMENT_COLUMNS} from payments p where request_id = $1 order by seq`, [
+    requestId,
+  ]);
+
+export const findAdjustments = (tx, requestId) =>
+  tx.query(
+    `select a.*, ${nameOf('a.created_by')} as created_by_name
+     from adjustments a where request_id = $1 order by seq`,
+    [requestId],
+  );
+
+export const findDocuments = (tx, requestId) =>
+  tx.query(
+    `select d.*, ${nameOf('d.uploaded_by')} as uploaded_by_name
+     from documents d where request_id = $1 order by created_at, id`,
+    [requestId],
+  );

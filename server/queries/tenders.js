@@ -1,0 +1,54 @@
+import { first } from './sql.js';
+
+const REQUESTS = `
+  select r.*, (select name from companies where id = r.company_id) as shipper_name
+  from requests r where r.id = any($1::uuid[]) order by r.id`;
+
+// The lock is taken in a statement of its own: one that also read the quotes would see stale ones.
+async function assemble(tx, requestsSql, ids) {
+  const [requests, invitations, quotes, awards] = await Promise.all([
+    tx.query(requestsSql, [ids]),
+    tx.query(
+      `select i.*, (select name from companies where id = i.transporter_company_id) as transporter_name
+       from invitations i where i.request_id = any($1::uuid[]) order by i.seq`,
+      [ids],
+    ),
+    tx.query('select * from quotes where request_id = any($1::uuid[]) and is_latest', [ids]),
+    tx.query('select * from awards where request_id = any($1::uuid[]) order by seq', [ids]),
+  ]);
+  const tenders = new Map(
+    requests.map((request) => [request.id, { request, seats: new Map(), awards: [] }]),
+  );
+  for (const { transporterName, ...invitation } of invitations) {
+    const seat = { invitation, transporterName, quote: null };
+    tenders.get(invitation.requestId)?.seats.set(invitation.transporterCompanyId, seat);
+  }
+  for (const quote of quotes) {
+    const seat = tenders.get(quote.requestId)?.seats.get(quote.transporterCompanyId);
+    if (seat) seat.quote = quote;
+  }
+  for (const award of awards) tenders.get(award.requestId)?.awards.push(award);
+  return [...tenders.values()];
+}
+
+export const lockTenders = (tx, ids) => assemble(tx, `${REQUESTS} for no key update`, ids);
+export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id]));
+
+export const findDueRequestIds = async (db, now) =>
+  (await db.query('select id from requests where due_at <= $1', [now])).map(({ id }) => id);
+
+/** Per request: the median awarded rate on its route for its shipper, and how many loads that is. */
+export const findRouteMedians = (tx, requestIds, since) =>
+  tx.query(
+    `select r.id as request_id, history.*
+     from requests r, lateral (
+       select count(*) as samples,
+         (percentile_disc(0.5) within group (order by rate_per_kg)
+           + percentile_disc(0.5) within group (order by rate_per_kg desc)) / 2 as median
+       from awards
+       where shipper_company_id = r.company_id and route_key = r.route_key
+         and ended_at is null and awarded_at >= $2
+     ) history
+     where r.id = any($1::uuid[])`,
+    [requestIds, since],
+  );

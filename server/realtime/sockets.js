@@ -1,0 +1,98 @@
+import { WebSocket, WebSocketServer } from 'ws';
+import { Refusal } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
+import { SECOND } from '../../domain/time.js';
+import { subscribe } from './channel.js';
+import { CLOSE, Hub } from './hub.js';
+
+const SIGN_IN_WITHIN = 10 * SECOND;
+const SWEEP_EVERY = 60 * SECOND;
+
+export async function serveSockets(app, httpServer) {
+  const hub = new Hub();
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/api/ws',
+    maxPayload: LIMITS.socketMessageBytes,
+  });
+  const lifeSigns = new WeakMap();
+  let isListening = true;
+
+  const closeAll = (code) => sockets.clients.forEach((socket) => socket.close(code));
+
+  async function signIn(socket, token) {
+    let viewer;
+    let changesSeen;
+    while (changesSeen !== hub.accessChanges) {
+      changesSeen = hub.accessChanges;
+      viewer = await app.admission.admitUser(token);
+    }
+    if (!isListening) socket.close(CLOSE.tryAgain);
+    if (socket.readyState !== WebSocket.OPEN) return;
+    hub.add({ socket, viewer });
+    socket.send(JSON.stringify({ type: 'ready' }));
+  }
+
+  function accept(socket) {
+    const life = { answered: true, messages: 0 };
+    lifeSigns.set(socket, life);
+    const impatience = setTimeout(() => socket.close(CLOSE.policy), SIGN_IN_WITHIN);
+    let isFirst = true;
+
+    async function onMessage(data) {
+      life.messages += 1;
+      if (life.messages > LIMITS.socketMessagesPerMinute) return socket.close(CLOSE.policy);
+      const message = JSON.parse(data);
+      if (isFirst) {
+        isFirst = false;
+        clearTimeout(impatience);
+        return signIn(socket, message?.token);
+      }
+      if (message?.type !== 'ping') return undefined;
+      return socket.send(JSON.stringify({ type: 'pong', now: app.clock.now() }));
+    }
+
+    socket.on('message', (data) => onMessage(data).catch((e) => socket.close(closeCodeFor(e))));
+    socket.on('pong', () => (life.answered = true));
+    socket.on('close', () => clearTimeout(impatience));
+    socket.on('error', () => socket.close(CLOSE.policy));
+  }
+
+  function sweep() {
+    for (const socket of sockets.clients) {
+      const life = lifeSigns.get(socket);
+      if (life.answered) socket.ping();
+      else socket.terminate();
+      Object.assign(life, { answered: false, messages: 0 });
+    }
+  }
+
+  await subscribe(app.db, {
+    onEvents: (events) => events.forEach((event) => hub.deliver(event)),
+    // Events are being missed, so every phone must reconnect and fetch again.
+    onLost() {
+      isListening = false;
+      closeAll(CLOSE.tryAgain);
+    },
+    onBack() {
+      isListening = true;
+      hub.accessChanges += 1;
+    },
+  });
+  httpServer.on('upgrade', (req, stream, head) => sockets.handleUpgrade(req, stream, head, accept));
+  const sweeper = setInterval(sweep, SWEEP_EVERY).unref();
+
+  return {
+    close() {
+      clearInterval(sweeper);
+      sockets.close();
+      closeAll(CLOSE.goingAway);
+    },
+    terminate: () => sockets.clients.forEach((socket) => socket.terminate()),
+  };
+}
+
+function closeCodeFor(error) {
+  if (error instanceof Refusal && error.status === 401) return CLOSE.signedOut;
+  return error instanceof SyntaxError ? CLOSE.policy : CLOSE.tryAgain;
+}

@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { canInvite, isShipper } from '../../domain/access.js';
+import { ensure, found } from '../../domain/errors.js';
+import { DAY, later } from '../../domain/time.js';
+import { inviteCodeFromBytes } from '../../domain/typed/inviteCode.js';
+import { findPendingInvites } from '../queries/invites.js';
+import { findOwn } from './ownership.js';
+
+const VALID_FOR = 14 * DAY;
+
+const withLink = (app, invite) => ({ ...invite, link: `${app.publicUrl}/join/${invite.code}` });
+const listChangedBy = (viewer, { role }) =>
+  isShipper(viewer) && role === 'transporter' ? 'transporters' : 'team';
+
+/** It never looks the phone up, so nobody can use it to learn who has an account. */
+export function invite({ app, unit, viewer, input: { phone, role }, now }) {
+  ensure(canInvite(viewer, role), 'forbidden');
+  const made = unit.create(
+    'invites',
+    {
+      companyId: viewer.companyId,
+      phone,
+      role,
+      code: inviteCodeFromBytes(randomBytes(8)),
+      createdBy: viewer.id,
+      createdAt: now,
+      expiresAt: later(now, VALID_FOR),
+    },
+    { action: 'invite.created', subject: phone },
+  );
+  if (viewer.role === 'staff') {
+    unit.notify(viewer.companyId, 'staff_invited_transporter', { actorName: viewer.name, phone });
+  }
+  unit.companyChanged(listChangedBy(viewer, made));
+  return withLink(app, made);
+}
+
+export async function revokeInvite(context) {
+  const { unit, viewer, now } = context;
+  const pending = await findOwn(context, 'invites');
+  ensure(canInvite(viewer, pending.role), 'forbidden');
+  found(!pending.revokedAt);
+  ensure(!pending.usedAt, 'invite_used');
+  unit.companyChanged(listChangedBy(viewer, pending));
+  const audit = { action: 'invite.revoked', subject: pending.phone };
+  return unit.change('invites', pending, { revokedAt: now }, audit);
+}
+
+export async function pendingInvites({ app, tx, viewer, now }, role) {
+  if (!canInvite(viewer, role)) return undefined;
+  const pending = await findPendingInvites(tx, viewer.companyId, role, now);
+  return pending.map((one) => withLink(app, one));
+}

@@ -1,0 +1,14 @@
+import { countTasks, findOngoing, findTasks } from '../queries/jobs.js';
+import { countUnread } from '../queries/notifications.js';
+import { pageOf } from '../queries/sql.js';
+
+export async function listJobs({ tx, viewer, input, now }) {
+  const { companyId } = viewer;
+  const [tasks, count, ongoing, unreadCount] = await Promise.all([
+    findTasks(tx, companyId, { ...input, now }),
+    countTasks(tx, companyId, now),
+    input.cursor ? undefined : findOngoing(tx, companyId),
+    countUnread(tx, viewer),
+  ]);
+  return { ...pageOf(tasks, input.limit, ({ position }) => position), count, ongoing, unreadCount };
+}

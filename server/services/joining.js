@@ -1,0 +1,85 @@
+import { isTransporter } from '../../domain/access.js';
+import { ensure } from '../../domain/errors.js';
+import { formatPhone } from '../../domain/typed/phone.js';
+import { lockInvite } from '../queries/invites.js';
+import { findLink } from '../queries/transporters.js';
+
+const linksCompanies = (invite) =>
+  invite.companyType === 'shipper' && invite.role === 'transporter';
+const isUsable = (invite, now) =>
+  invite && !invite.usedAt && !invite.revokedAt && invite.expiresAt > now;
+
+function createUser({ unit, input, now }, company, { role, isFounder }) {
+  const user = unit.create('users', {
+    companyId: company.id,
+    role,
+    name: input.name ?? formatPhone(input.phone),
+    phone: input.phone,
+    language: input.language ?? 'en',
+    canSeePrices: role !== 'staff',
+    isFounder,
+    createdAt: now,
+  });
+  unit.actor = user;
+  unit.audit('users', user.id, { action: 'user.joined', subject: user.name, after: { role } });
+  unit.companyChanged('team');
+  return { ...user, companyName: company.name };
+}
+
+function foundCompany(context, type, role) {
+  const { unit, input, now } = context;
+  const name = input.companyName ?? input.name ?? formatPhone(input.phone);
+  const company = unit.create('companies', { name, type, createdAt: now });
+  return createUser(context, company, { role, isFounder: true });
+}
+
+async function linkToShipper({ unit, tx, now }, user, invite) {
+  const { companyId: shipperCompanyId } = invite;
+  const { companyId: transporterCompanyId, companyName } = user;
+  const audit = { action: 'link.joined', companyId: shipperCompanyId, subject: companyName };
+  unit.companyChanged('transporters', shipperCompanyId);
+  // A blocked transporter stays blocked: a second invitation must not get around that.
+  if (await findLink(tx, shipperCompanyId, transporterCompanyId)) {
+    unit.audit('invites', invite.id, audit);
+    return;
+  }
+  const link = { shipperCompanyId, transporterCompanyId, status: 'active', createdAt: now };
+  unit.create('transporter_links', link, audit);
+  unit.notify(shipperCompanyId, 'transporter_joined', { companyName });
+}
+
+export async function signUp(context) {
+  const { unit, tx, input, now } = context;
+  ensure(input.inviteCode || input.companyName, 'signup_required');
+  if (!input.inviteCode) return foundCompany(context, 'shipper', 'director');
+
+  const invite = await lockInvite(tx, input.inviteCode, input.phone);
+  ensure(isUsable(invite, now), 'invite_invalid', { field: 'inviteCode' });
+  unit.change('invites', invite, { usedAt: now });
+  if (!linksCompanies(invite)) {
+    const company = { id: invite.companyId, name: invite.companyName };
+    return createUser(context, company, { role: invite.role, isFounder: false });
+  }
+  const founder = foundCompany(context, 'transporter', 'transporter');
+  await linkToShipper(context, founder, invite);
+  return founder;
+}
+
+export async function joinAnotherShipper(context, user, code, field) {
+  const { unit, tx, now } = context;
+  const invite = await lockInvite(tx, code, user.phone);
+  // Someone who signs in again through their old WhatsApp link should simply get in.
+  const isOldLink = invite?.usedAt && field === 'inviteCode';
+  if (isOldLink) return invite;
+
+  ensure(!invite?.usedAt, 'invite_used', { field });
+  ensure(isUsable(invite, now), 'invite_invalid', { field });
+  ensure(isTransporter(user) && linksCompanies(invite), 'already_in_company', { field });
+  await linkToShipper(context, user, invite);
+  return unit.change('invites', invite, { usedAt: now });
+}
+
+export async function acceptInvite(context) {
+  const invite = await joinAnotherShipper(context, context.viewer, context.input.code, 'code');
+  return { shipperCompanyId: invite.companyId, companyName: invite.companyName };
+}

@@ -1,0 +1,73 @@
+import { isShipper } from '../../domain/access.js';
+import { countUnread } from '../queries/notifications.js';
+import {
+  findInvitedRequests,
+  findLastPublished,
+  findLatestAwards,
+  findRequestsInTransit,
+  findShipperRequests,
+  findTruckTypesUsed,
+} from '../queries/requests.js';
+import { pageOf, wholeList } from '../queries/sql.js';
+import { findGroups, findLinks } from '../queries/transporters.js';
+import { consignees, products } from './masters.js';
+import { placeIdsNamed } from './placeAt.js';
+import { requestRecordOf, transporterRecordOf } from './requestRecord.js';
+import { transporterOf } from './transporters.js';
+
+async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
+  const page = pageOf(rows, input.limit, ({ position }) => position);
+  const awards = await findLatestAwards(
+    tx,
+    page.items.map(({ id }) => id),
+    viewer.companyId,
+  );
+  const items = page.items.map((request) => {
+    const award = awards.find(({ requestId }) => requestId === request.id);
+    const transporterName = award && !award.endedAt ? award.transporterName : undefined;
+    return { ...recordOf(request, award, now), transporterName };
+  });
+  return { ...page, items };
+}
+
+export async function listRequests(context) {
+  const { tx, viewer, input } = context;
+  if (!isShipper(viewer)) {
+    const invited = await findInvitedRequests(tx, viewer.companyId, input);
+    return pageOfRequests(context, invited, transporterRecordOf);
+  }
+  const filter = { ...input, placeIds: placeIdsNamed(input.q) };
+  const [[rows, count], unreadCount] = await Promise.all([
+    findShipperRequests(tx, viewer.companyId, filter),
+    countUnread(tx, viewer),
+  ]);
+  return { ...(await pageOfRequests(context, rows, requestRecordOf)), count, unreadCount };
+}
+
+export async function listShipments({ tx, viewer }) {
+  const rows = await findRequestsInTransit(tx, viewer.companyId);
+  const routeOf = ({ pickup, drop }) => [pickup, drop].map(({ lon, lat }) => [lon, lat]);
+  return wholeList(rows.map((row) => ({ ...row, route: routeOf(row) })));
+}
+
+/** All that the request form offers to pick from, in one call. */
+export async function requestChoices(context) {
+  const { tx, viewer } = context;
+  const [allProducts, allConsignees, links, groups, truckTypes, last] = await Promise.all([
+    products.all(context),
+    consignees.all(context),
+    findLinks(tx, viewer.companyId),
+    findGroups(tx, viewer.companyId),
+    findTruckTypesUsed(tx, viewer.companyId),
+    findLastPublished(tx, viewer.companyId),
+  ]);
+  const transporters = links.filter(({ status }) => status === 'active').map(transporterOf);
+  return {
+    products: allProducts,
+    consignees: allConsignees,
+    transporters,
+    groups,
+    truckTypes,
+    last,
+  };
+}

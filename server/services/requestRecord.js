@@ -1,0 +1,43 @@
+import { owedOn } from '../../domain/ledger.js';
+import {
+  closesAt,
+  isLive,
+  latenessHours,
+  roadKm,
+  stateSeenByLoser,
+} from '../../domain/requests.js';
+
+/** The request as the API gives it, with the figures of one award: the latest that the viewer knows. */
+export function requestRecordOf(request, award, now) {
+  const { pickup, drop, expectedDelivery } = request;
+  const job = award && !award.endedAt ? award : null;
+  const deliveredAt = job?.deliveredAt ?? null;
+  return {
+    ...request,
+    closesAt: closesAt(request),
+    live: isLive(request),
+    distanceKm: pickup && drop ? roadKm(pickup, drop) : null,
+    awardedQuoteId: job?.quoteId,
+    awardedRatePerKg: job?.ratePerKg,
+    tripStatus: job?.tripStatus,
+    deliveredAt: job ? deliveredAt : undefined,
+    latenessHours: job ? latenessHours({ expectedDelivery, deliveredAt }, now) : undefined,
+    purchaseCost: award?.cost,
+    owed: award ? owedOn(award) : undefined,
+  };
+}
+
+export function shipperRecordOf({ request, seats, awards }, now) {
+  return {
+    ...requestRecordOf(request, awards.at(-1), now),
+    invitedIds: request.publishedAt ? [...seats.keys()] : request.draftInvitedIds,
+    groupIds: request.draftGroupIds,
+  };
+}
+
+/** `award` is the transporter's own latest, if it has had one. */
+export function transporterRecordOf(request, award, now) {
+  const isWinner = Boolean(award) && !award.endedAt;
+  const state = isWinner ? request.state : stateSeenByLoser(request.state);
+  return { ...requestRecordOf(request, award, now), state };
+}

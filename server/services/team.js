@@ -1,0 +1,59 @@
+import { isShipper } from '../../domain/access.js';
+import { ensure, found } from '../../domain/errors.js';
+import { findTeam } from '../queries/companies.js';
+import { findOpenSessions } from '../queries/signIn.js';
+import { wholeList } from '../queries/sql.js';
+import { pendingInvites } from './invites.js';
+import { endSessions } from './sessions.js';
+
+export async function listTeam(context) {
+  const { tx, viewer } = context;
+  const [members, invites] = await Promise.all([
+    findTeam(tx, viewer.companyId),
+    pendingInvites(context, isShipper(viewer) ? 'staff' : 'transporter'),
+  ]);
+  return { ...wholeList(members), invites };
+}
+
+async function findMember({ tx, viewer, id }) {
+  const team = await findTeam(tx, viewer.companyId);
+  const member = found(team.find((user) => user.id === id));
+  const directors = team.filter((user) => user.role === 'director');
+  return { member, isLastDirector: directors.length === 1 && directors[0] === member };
+}
+
+export async function changeAccess(context) {
+  const { unit, input } = context;
+  const { member, isLastDirector } = await findMember(context);
+  const role = input.role ?? member.role;
+  ensure(role === 'director' || !isLastDirector, 'last_director');
+  ensure(role === 'staff' || input.canSeePrices !== false, 'director_sees_prices');
+  const keepsPrices = role === member.role && member.canSeePrices;
+  const canSeePrices = role === 'director' || (input.canSeePrices ?? keepsPrices);
+
+  const priceAction = canSeePrices ? 'user.prices_granted' : 'user.prices_revoked';
+  const action = role === member.role ? priceAction : `user.made_${role}`;
+  unit.change('users', member, { role, canSeePrices }, { action, subject: member.name });
+  unit.emit([member.companyId], { type: 'access.changed', user: member });
+  unit.companyChanged('team');
+  return member;
+}
+
+export async function removeMember(context) {
+  const { unit, tx, now } = context;
+  const { member, isLastDirector } = await findMember(context);
+  ensure(!isLastDirector, 'last_director');
+  ensure(isShipper(member) || !member.isFounder, 'founder_stays');
+  endSessions(unit, member, await findOpenSessions(tx, member.id));
+  unit.companyChanged('team');
+  const audit = { action: 'user.removed', subject: member.name };
+  return unit.change('users', member, { removedAt: now, pushToken: null }, audit);
+}
+
+export function changeProfile({ unit, viewer, input }) {
+  if (Object.keys(input).length === 0) return viewer;
+  // The push token is a credential, so it stays out of the audit entry.
+  const { pushToken, ...shown } = input;
+  if (pushToken !== undefined) unit.rows.update('users', viewer.id, { pushToken });
+  return unit.change('users', { ...viewer }, shown, { action: 'user.profile_changed' });
+}

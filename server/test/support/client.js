@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { WebSocket } from 'ws';
+
+const EVENT_WAIT_MS = 10_000;
+
+/**
+ * Calls the API as one person. `call` gives `{ status, headers, body }` whatever the answer;
+ * `get`, `post` and the rest give the body, and throw the refusal (`{ status, code, ... }`) if not 2xx.
+ */
+export function createClient(url, session = {}) {
+  const client = { ...session };
+
+  client.call = async (method, path, body, headers = {}) => {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(`${url}/api${path}`, {
+      method,
+      headers: {
+        ...(client.accessToken && { Authorization: `Bearer ${client.accessToken}` }),
+        ...(isJson && { 'Content-Type': 'application/json' }),
+        ...headers,
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const isJsonAnswer = response.headers.get('content-type')?.includes('json');
+    const answer = isJsonAnswer ? await response.json() : Buffer.from(await response.arrayBuffer());
+    return { status: response.status, headers: response.headers, body: answer };
+  };
+
+  for (const method of ['get', 'post', 'put', 'patch', 'delete']) {
+    client[method] = async (path, ...rest) => {
+      const { status, body } = await client.call(method.toUpperCase(), path, ...rest);
+      if (status < 300) return body;
+      const message = `${method} ${path}: ${status} ${JSON.stringify(body)}`;
+      throw Object.assign(new Error(message), { status }, body.error);
+    };
+  }
+
+  /** Every item of a list, page after page. */
+  client.all = async (path) => {
+    const items = [];
+    const join = path.includes('?') ? '&' : '?';
+    for (let cursor = ''; cursor !== null;) {
+      const page = await client.get(`${path}${join}cursor=${encodeURIComponent(cursor)}`);
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return items;
+  };
+
+  client.connect = () => connect(url, client.accessToken);
+  return client;
+}
+
+/** A signed-in socket. `events` holds all that came; `next` waits for one not yet taken. */
+async function connect(url, token) {
+  const socket = new WebSocket(`${url.replace(/^http/, 'ws')}/api/ws`);
+  const events = [];
+  const taken = new Set();
+  socket.on('message', (data) => events.push(JSON.parse(data)));
+  const closed = new Promise((resolve) => socket.once('close', resolve));
+
+  async function next(type, isWanted = () => true) {
+    const signal = AbortSignal.timeout(EVENT_WAIT_MS);
+    for (;;) {
+      const event = events.find((one) => one.type === type && !taken.has(one) && isWanted(one));
+      if (event) {
+        taken.add(event);
+        return event;
+      }
+      await once(socket, 'message', { signal }).catch(() => assert.fail(`No ${type} event came`));
+    }
+  }
+
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ token }));
+  await next('ready');
+  return { socket, events, next, closed };
+}
+
+/** Asserts that a call is refused with that code, and any other details given. */
+export const refused = (call, code, details) => assert.rejects(call, { code, ...details });

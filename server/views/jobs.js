@@ -1,0 +1,96 @@
+import { canOpenPaper } from '../../domain/access.js';
+import { allow, everyone, open, priceAccess, pricedShipperSide } from './allow.js';
+import { place } from './company.js';
+
+export const position = open('lat lon at');
+
+const byTransporter = (viewer, event) => event.byShipper === false || priceAccess(viewer);
+
+export const tripEvent = allow(
+  [
+    everyone,
+    `id requestId awardId status lat lon at receivedAt byShipper createdByName
+     undoneAt undoneByName`,
+  ],
+  // On a status that the Director set, the note is the Director's reason.
+  [byTransporter, 'note'],
+  [priceAccess, 'undoReason'],
+);
+
+const paperFields = allow(
+  [
+    everyone,
+    `id requestId awardId kind contentType size showsPrice uploadedBy uploadedByName
+     uploaderCompanyId createdAt removed`,
+  ],
+  [priceAccess, 'removedReason'],
+  [canOpenPaper, 'fileUrl'],
+);
+
+const withUrl = (record) =>
+  record?.id ? { ...record, fileUrl: `/api/documents/${record.id}/file` } : record;
+
+export const paper = (viewer, records) =>
+  paperFields(viewer, Array.isArray(records) ? records.map(withUrl) : withUrl(records));
+
+export const paperFile = (
+  _viewer,
+  { paper: { requestId, contentType, showsPrice }, name, path },
+) => ({
+  type: contentType,
+  name,
+  path,
+  shows: { requestId, shownPrice: showsPrice },
+});
+
+const PAYMENT = `id requestId awardId payeeCompanyId amount paidOn method reference state replacesId
+  recordedByName createdAt voidedBy voidedByName voidedAt voidReason`;
+
+export const paymentFields = [priceAccess, PAYMENT];
+export const payment = allow(paymentFields, [
+  priceAccess,
+  '',
+  { replacement: allow(paymentFields) },
+]);
+
+export const adjustment = allow([
+  priceAccess,
+  'id requestId awardId kind amount reason createdByName createdAt',
+]);
+
+export const ledger = allow([
+  priceAccess,
+  'owed toReturn advance due overdue advanceDueOn balanceDueOn unpaidSince ageDays',
+]);
+
+export const award = allow(
+  [
+    everyone,
+    `id requestId quoteId transporterCompanyId transporterName awardedAt confirmedAt
+     truckId truckNumber driverId driverName driverPhone tripStatus loadedAt deliveredAt
+     endedAt endKind`,
+    { position, tripEvents: tripEvent },
+  ],
+  [
+    priceAccess,
+    'amount ratePerKg cost paid endReason',
+    { ledger, payments: payment, adjustments: adjustment },
+  ],
+  // Why this quote was preferred may name a rival or its price.
+  [pricedShipperSide, 'reason'],
+);
+
+const LOAD = `requestId number shipperName productName weightKg truckType loadDate mode
+  auctionStartsAt closesAt expectedDelivery`;
+
+export const task = open(`${LOAD} type paperKind dueAt outcome`, { pickup: place, drop: place });
+export const ongoing = open(`${LOAD} type tripStatus`, { pickup: place, drop: place });
+
+export const shipment = open(
+  'id number transporterName truckNumber tripStatus expectedDelivery route',
+  {
+    pickup: place,
+    drop: place,
+    position,
+  },
+);

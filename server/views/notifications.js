@@ -1,0 +1,13 @@
+import { allow, everyone, open, priceAccess } from './allow.js';
+import { place } from './company.js';
+
+const params = allow(
+  [
+    everyone,
+    'number companyName actorName phone changed rank kind status declineReason quoteCount',
+    { pickup: place, drop: place },
+  ],
+  [priceAccess, 'amount reason'],
+);
+
+export const notification = open('id seq type requestId createdAt read', { params });

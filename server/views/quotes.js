@@ -1,0 +1,36 @@
+import { allow, everyone, priceAccess, pricedShipperSide, shipperSide } from './allow.js';
+
+const isOwn = (viewer, quote) => quote.transporterCompanyId === viewer.companyId;
+
+/** A record that does not say that it is unsealed counts as sealed. */
+const mayReadAmounts = (viewer, quote) =>
+  isOwn(viewer, quote) || (pricedShipperSide(viewer) && quote.sealed === false);
+
+const AMOUNTS = 'basis amountTotal ratePerKg revisedFrom';
+
+export const quote = allow(
+  [everyone, 'id requestId transporterCompanyId status outdated createdAt'],
+  [mayReadAmounts, AMOUNTS],
+  [priceAccess, 'setAsideReason'],
+);
+
+export const rankingRow = allow(
+  [shipperSide, 'quoteId transporterCompanyId transporterName rank status revised createdAt'],
+  [mayReadAmounts, AMOUNTS],
+);
+
+export const decline = allow(
+  [everyone, 'id requestId transporterCompanyId reason createdAt'],
+  [priceAccess, 'note'],
+);
+
+export const invitee = allow([
+  shipperSide,
+  'transporterCompanyId transporterName seenAt requoteUntil',
+  { decline, quote },
+]);
+
+export const invitation = allow(
+  [everyone, 'transporterCompanyId seenAt declineReason'],
+  [priceAccess, 'declineNote'],
+);

@@ -1,0 +1,74 @@
+import { can } from '../../domain/access.js';
+import {
+  allow,
+  everyone,
+  open,
+  priceAccess,
+  pricedShipperSide,
+  shipperSide,
+  transporterSide,
+} from './allow.js';
+import { consignee, contact, fleet, group, place, product, transporter } from './company.js';
+import { adjustment, award, paper, payment, task, tripEvent } from './jobs.js';
+import { decline, invitee, quote, rankingRow } from './quotes.js';
+
+const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
+
+// A transporter's record is built from its own seat and awards alone; see services/requestRecord.js.
+export const request = allow(
+  [
+    everyone,
+    `id companyId shipperName number state mode live version
+     productId productName consigneeId consigneeName distanceKm weightKg truckType loadDate
+     expectedDelivery instructions deadline auctionMinutes auctionStartsAt auctionEndsAt closesAt
+     createdAt publishedAt closedAt cancelledAt
+     awardedQuoteId tripStatus deliveredAt latenessHours`,
+    {
+      pickup: place,
+      drop: place,
+      terms,
+      contact,
+      award,
+      earlierAwards: award,
+      tripEvents: tripEvent,
+      documents: paper,
+    },
+  ],
+  [
+    priceAccess,
+    'purchaseCost awardedRatePerKg owed',
+    { payments: payment, adjustments: adjustment },
+  ],
+  [
+    shipperSide,
+    'createdBy invitedIds groupIds quoteCount openedAt transporterName canReopen link',
+    { ranking: rankingRow, invitees: invitee },
+  ],
+  [pricedShipperSide, 'cancelReason'],
+  [
+    (viewer) => can(viewer, 'seePriceViewers'),
+    '',
+    { priceViewers: open('userId name role firstAt') },
+  ],
+  [
+    transporterSide,
+    'myRank bidderCount outcome changed quoteUntil',
+    {
+      myQuote: quote,
+      myQuotes: quote,
+      myDecline: decline,
+      tasks: task,
+      lastOnRoute: open('requestId amountTotal ratePerKg weightKg outcome createdAt'),
+      daysToPay: open('days jobs'),
+      fleet,
+    },
+  ],
+);
+
+export const requestChoices = open('truckTypes', {
+  products: product,
+  consignees: consignee,
+  transporters: transporter,
+  groups: group,
+  last: open('', { pickup: place, terms }),
+});

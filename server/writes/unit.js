@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { isForDirectorsOnly } from '../../domain/notifications.js';
+import { StagedRows } from '../queries/staged.js';
+import { publish } from '../realtime/channel.js';
+
+/** The audit log's name for a row of each table. */
+const ENTITY_OF_TABLE = {
+  adjustments: 'adjustment',
+  awards: 'award',
+  companies: 'company',
+  consignees: 'consignee',
+  documents: 'document',
+  drivers: 'driver',
+  groups: 'group',
+  invitations: 'invitation',
+  invites: 'invite',
+  month_sheets: 'monthSheet',
+  payments: 'payment',
+  products: 'product',
+  quotes: 'quote',
+  requests: 'request',
+  sessions: 'session',
+  transporter_links: 'link',
+  trip_events: 'tripEvent',
+  trucks: 'truck',
+  users: 'user',
+};
+
+const pick = (row, keys) => Object.fromEntries(keys.map((key) => [key, row[key]]));
+
+/**
+ * All that one transaction will commit: rows, audit entries, notifications and events.
+ * An `audit` argument is `{ action, subject?, companyId?, requestId? }`; the log that it goes to
+ * is the actor's company's unless it names another.
+ */
+export class Unit {
+  rows = new StagedRows();
+  auditCount = 0;
+  /** The user whose command is being run; null when the clock acts. */
+  actor = null;
+  #events = [];
+  #signals = new Set();
+
+  constructor(tx, now) {
+    this.tx = tx;
+    this.now = now;
+  }
+
+  create(table, values, audit) {
+    const row = { id: randomUUID(), ...values };
+    this.rows.insert(table, row);
+    if (audit) this.audit(table, row.id, { ...audit, after: { ...row } });
+    return row;
+  }
+
+  /** Changes the row in memory too, so that later steps of the transaction see it. */
+  change(table, row, patch, audit) {
+    if (audit) {
+      this.audit(table, row.id, { ...audit, before: pick(row, Object.keys(patch)), after: patch });
+    }
+    this.rows.update(table, row.id, patch);
+    return Object.assign(row, patch);
+  }
+
+  audit(table, entityId, { action, subject, companyId, requestId, before, after }) {
+    const logOwner = companyId ?? this.actor.companyId;
+    this.create('audit_entries', {
+      companyId: logOwner,
+      actorId: this.actor?.id,
+      action,
+      entity: ENTITY_OF_TABLE[table],
+      entityId,
+      requestId,
+      subject,
+      before,
+      after,
+      at: this.now,
+    });
+    this.auditCount += 1;
+    this.signal(logOwner, 'audit.new');
+  }
+
+  notify(companyId, type, params, requestId = null) {
+    const directorsOnly = isForDirectorsOnly(type);
+    const notification = this.create('notifications', {
+      companyId,
+      directorsOnly,
+      type,
+      requestId,
+      params,
+      createdAt: this.now,
+    });
+    this.emit([companyId], { type: 'notification.new', requestId, directorsOnly, notification });
+  }
+
+  emit(companyIds, event) {
+    this.#events.push({ to: companyIds, ...event });
+  }
+
+  /** An event that only says "look again", sent once however often it is raised. */
+  signal(companyId, type, { requestId, subject } = {}) {
+    const key = `${companyId} ${type} ${requestId} ${subject}`;
+    if (this.#signals.has(key)) return;
+    this.#signals.add(key);
+    this.emit([companyId], { type, requestId, subject });
+  }
+
+  companyChanged(subject, companyId = this.actor.companyId) {
+    this.signal(companyId, 'company.changed', { subject });
+  }
+
+  flush() {
+    return Promise.all([...this.rows.flush(this.tx), publish(this.tx, this.#events)]);
+  }
+}

@@ -1,0 +1,114 @@
+import { Refusal } from '../../domain/errors.js';
+import { isRetryable, isUnavailable } from '../db/index.js';
+import { lockCompany } from '../queries/companies.js';
+import { lockTenders } from '../queries/tenders.js';
+import { applyClock } from '../services/clockwork.js';
+import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
+import { loadReplays } from './idempotency.js';
+import { EditableTender } from './tender.js';
+import { Unit } from './unit.js';
+
+const MOST_ATTEMPTS = 3;
+
+/**
+ * The one way to change data. A command is `{ action, viewer?, requestId?, idempotency?, ... }`,
+ * and its action is `{ run, together?, prepare?, audited? }`:
+ * - `run(context)` checks, then changes things through `unit` or `tender`. A refusal that it throws
+ *   keeps nothing; one that it returns keeps the changes (a wrong try must be counted).
+ * - `together` lets waiting commands of that action share one transaction. Such an action changes
+ *   only through `unit` or `tender`, and reads the database only in `prepare`, once per batch.
+ * - `audited: false` is for the few changes that no log needs; any other must write an entry.
+ */
+export function createWriter({ db, clock }) {
+  async function lock(tx, { requestId, viewer }, requestIds) {
+    if (requestId) return lockTenders(tx, requestIds);
+    if (viewer) await lockCompany(tx, viewer.companyId);
+    return [];
+  }
+
+  async function transact(tx, commands) {
+    const requestIds = [...new Set(commands.map(({ requestId }) => requestId))];
+    // Sent in this order, so that a repeated call finds the record of the one that it waited for.
+    const [locked, replays, prepared] = await Promise.all([
+      lock(tx, commands[0], requestIds),
+      loadReplays(tx, commands),
+      commands[0].action.prepare?.(tx, requestIds, clock.now()),
+    ]);
+    // The time is read after the lock: a bid that waited past the close is late.
+    const unit = new Unit(tx, clock.now());
+    const tenders = new Map(locked.map((one) => [one.request.id, new EditableTender(unit, one)]));
+    for (const tender of tenders.values()) applyClock(tender, unit.now);
+
+    const results = [];
+    for (const command of commands) {
+      const stagedBefore = unit.rows.count;
+      try {
+        results.push(await perform(command, { unit, tenders, replays, prepared }));
+      } catch (error) {
+        const leftNoTrace = command.action.together && unit.rows.count === stagedBefore;
+        if (!(error instanceof Refusal && leftNoTrace)) throw error;
+        results.push(rejected(error));
+      }
+    }
+    unit.actor = null;
+    for (const tender of tenders.values()) tender.finish();
+    await unit.flush();
+    return results;
+  }
+
+  /** If a shared transaction fails, its commands run alone, so that only the bad one fails. */
+  async function commit(commands, attempt = 1) {
+    try {
+      return await db.transaction((tx) => transact(tx, commands));
+    } catch (error) {
+      if (commands.length > 1 && !isUnavailable(error)) {
+        const results = [];
+        for (const command of commands) results.push(...(await commit([command])));
+        return results;
+      }
+      if (isRetryable(error) && attempt < MOST_ATTEMPTS) return commit(commands, attempt + 1);
+      return commands.map(() => rejected(error));
+    }
+  }
+
+  const queues = new Map();
+
+  return async function write(command) {
+    const { action } = command;
+    if (!action.together) return settledValue((await commit([command]))[0]);
+    if (!queues.has(action)) {
+      queues.set(action, inBatches(commit, { keyOf: (c) => c.requestId, lanes: 2, largest: 200 }));
+    }
+    return queues.get(action)(command);
+  };
+}
+
+async function perform(command, { unit, tenders, replays, prepared }) {
+  const { action, viewer, requestId } = command;
+  const replay = replays.find(command);
+  if (replay) return fulfilled(replay.result);
+
+  const { count: stagedBefore } = unit.rows;
+  const { auditCount } = unit;
+  unit.actor = viewer ?? null;
+  const result = await action.run({
+    ...command,
+    unit,
+    tx: unit.tx,
+    now: unit.now,
+    prepared,
+    tender: tenders.get(requestId),
+    adopt: (made) =>
+      tenders.set(made.request.id, new EditableTender(unit, made)).get(made.request.id),
+  });
+  if (result instanceof Refusal) return rejected(result);
+
+  const changedUnseen = unit.rows.count > stagedBefore && unit.auditCount === auditCount;
+  if (changedUnseen && action.audited !== false) {
+    throw new Error(`${action.run.name} changed data without an audit entry`);
+  }
+  // A copy, because a later command of the batch may change the same record.
+  const record = { ...result };
+  replays.remember(unit, command, record);
+  return fulfilled(record);
+}
