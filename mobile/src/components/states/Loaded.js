@@ -10,7 +10,6 @@ const DENIALS = {
   not_found: { icon: 'file-search-outline', words: 'common.states.notFound' },
 };
 
-const failureOf = (query) => query.error ?? (query.isPaused ? { code: 'unreachable' } : null);
 const retryOf = (query, t) => ({
   label: t('common.retry'),
   busy: query.isFetching,
@@ -38,7 +37,7 @@ export function Denied({ code = 'forbidden', action }) {
 /** Stands where the content would be while there is none: a skeleton, or the reason. */
 export function NoData({ query, skeleton }) {
   const { t } = useTranslation();
-  const failure = failureOf(query);
+  const failure = query.error;
   if (!failure) return <Skeleton shape={skeleton} />;
   if (DENIALS[failure.code]) return <Denied code={failure.code} />;
 
@@ -55,16 +54,14 @@ export function NoData({ query, skeleton }) {
   );
 }
 
-const isStale = (query) => dataOf(query) !== undefined && Boolean(failureOf(query));
-
 export function StaleNotice({ query }) {
   const { t } = useTranslation();
-  if (!isStale(query)) return null;
+  if (!query.error || dataOf(query) === undefined) return null;
   return (
     <Notice
       tone="amber"
       icon="cloud-off-outline"
-      title={errorText(failureOf(query))}
+      title={errorText(query.error)}
       text={t('common.states.stale', { time: formatInstant(toInstant(query.dataUpdatedAt)) })}
       action={retryOf(query, t)}
     />

@@ -1,0 +1,111 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as z from 'zod';
+import { amount } from '../../domain/schemas/fields.js';
+import {
+  FormSheet,
+  Loaded,
+  PagedList,
+  ReasonSheet,
+  Text,
+  TextField,
+  UiProvider,
+} from '../src/components';
+
+const UNREACHABLE = { code: 'unreachable' };
+const NO_ANSWER = /Couldn't reach the server/;
+
+const show = (element) => render(<UiProvider>{element}</UiProvider>);
+const settle = (action) => act(async () => void action());
+const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
+const type = (label, text) =>
+  settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+const queryWith = (state) => ({ refetch: jest.fn(), dataUpdatedAt: Date.now(), ...state });
+
+describe('the states of a screen', () => {
+  const showLoaded = (query) =>
+    show(<Loaded query={query}>{(data) => <Text>{data}</Text>}</Loaded>);
+
+  test('with no signal, the saved copy shows under a Retry', async () => {
+    const query = queryWith({ data: 'Sample Mills', error: UNREACHABLE });
+    showLoaded(query);
+    await press('Retry');
+    expect(query.refetch).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Sample Mills')).toBeTruthy();
+    expect(screen.getByText(/Saved copy from/)).toBeTruthy();
+  });
+
+  test.each([
+    ['forbidden', "You don't have access to this"],
+    ['not_found', "This isn't available"],
+  ])('%s hides the saved copy', async (code, title) => {
+    showLoaded(queryWith({ data: 'Sample Mills', error: { code } }));
+    await screen.findByText(title);
+    expect(screen.queryByText('Sample Mills')).toBeNull();
+  });
+
+  test('a list that failed to load never says that it is empty', async () => {
+    const list = queryWith({ items: [], error: UNREACHABLE });
+    show(<PagedList list={list} empty={{ icon: 'truck', title: 'No requests yet' }} />);
+    await screen.findByText(NO_ANSWER);
+    expect(screen.queryByText('No requests yet')).toBeNull();
+  });
+});
+
+describe('a form in a sheet', () => {
+  function showForm(onSubmit) {
+    const onClose = jest.fn();
+    show(
+      <FormSheet
+        title="Payment"
+        schema={z.object({ amount })}
+        defaults={{ amount: '' }}
+        onSubmit={onSubmit}
+        onClose={onClose}
+      >
+        {(form) => <TextField form={form} name="amount" label="Amount" kind="amount" />}
+      </FormSheet>,
+    );
+    return onClose;
+  }
+
+  test('offers the likely amount, and saves the clean value', async () => {
+    const onSubmit = jest.fn();
+    const onClose = showForm(onSubmit);
+    await type('Amount', '50.000');
+    await press('Save');
+    await press('Use 50,000');
+    await press('Save');
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(onSubmit.mock.calls).toEqual([[{ amount: '50000.00' }]]);
+  });
+
+  test('keeps the text when the save fails, and can be sent again', async () => {
+    const onClose = showForm(jest.fn().mockRejectedValueOnce(UNREACHABLE));
+    await type('Amount', '500');
+    await press('Save');
+    await screen.findByText(NO_ANSWER);
+    expect(screen.getByDisplayValue('500')).toBeTruthy();
+    await press('Save');
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+
+  test('asks before it drops what was typed', async () => {
+    const onClose = showForm(jest.fn());
+    await type('Amount', '500');
+    await press('Close');
+    await press('Keep editing');
+    await press('Close');
+    expect(onClose).not.toHaveBeenCalled();
+    await press('Discard');
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+});
+
+test('a reason goes with one tap', async () => {
+  const [onSubmit, onClose] = [jest.fn(), jest.fn()];
+  const reasons = [{ value: 'no_truck', label: 'No truck' }];
+  show(<ReasonSheet title="Why?" reasons={reasons} onSubmit={onSubmit} onClose={onClose} />);
+  await press('No truck');
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(onSubmit.mock.calls).toEqual([[{ reason: 'no_truck', text: 'No truck' }]]);
+});

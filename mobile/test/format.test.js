@@ -1,0 +1,82 @@
+import { DAY, HOUR, later, MINUTE, SECOND } from '../../domain/time.js';
+import {
+  errorText,
+  formatAge,
+  formatCountdown,
+  formatDay,
+  formatDuration,
+  formatInstant,
+  formatNearDay,
+  formatRoute,
+  formatShortRupees,
+  formatWeight,
+} from '../src/format';
+import { i18n } from '../src/locales';
+
+const NOW = '2027-01-06T06:00:00.000Z';
+const ROUTE = {
+  pickup: { town: 'Vapi', townHi: 'वापी' },
+  drop: { town: 'Pithampur', townHi: null },
+};
+
+jest.mock('../src/services/serverClock', () => ({ serverNow: () => '2027-01-06T06:00:00.000Z' }));
+
+beforeEach(() => i18n.changeLanguage('en'));
+
+test('days and times are Indian, with the year only when it is another', () => {
+  expect(formatInstant('2027-03-31T18:40:00.000Z')).toBe('1 Apr, 00:10');
+  expect(formatDay('2026-12-31')).toBe('31 Dec 2026');
+  expect(formatNearDay('2027-01-07')).toBe('Tomorrow');
+});
+
+test.each([
+  [-SECOND, '0 s'],
+  [59 * SECOND, '59 s'],
+  [MINUTE + 30 * SECOND, '1 min'],
+  [2 * HOUR, '2 h'],
+  [2 * HOUR + 10 * MINUTE, '2 h 10 min'],
+  [DAY + 5 * MINUTE, '1 day'],
+  [2 * DAY + 3 * HOUR + MINUTE, '2 days 3 h'],
+])('a span of %i ms reads %s', (ms, words) => {
+  expect(formatDuration(ms)).toBe(words);
+});
+
+test('a countdown shows zero only when the time is up', () => {
+  expect([0, 1, 222 * SECOND, HOUR + 5 * SECOND].map(formatCountdown)).toEqual([
+    '0:00',
+    '0:01',
+    '3:42',
+    '1:00:05',
+  ]);
+});
+
+test('ages round down, and a time slightly ahead of the clock is just now', () => {
+  const ages = [-5 * SECOND, 5.9 * MINUTE, 30 * HOUR, 95 * DAY];
+  expect(ages.map((age) => formatAge(later(NOW, -age)))).toEqual([
+    'just now',
+    '5 min ago',
+    '1 day ago',
+    '3 months ago',
+  ]);
+});
+
+test('chart figures use thousands, lakhs and crores', () => {
+  expect(['950.40', '48500.00', '125000.00', '30000000.00'].map(formatShortRupees)).toEqual([
+    '₹950',
+    '₹48.5k',
+    '₹1.3L',
+    '₹3Cr',
+  ]);
+});
+
+test('Hindi keeps the digits 0-9, and the English name of a town that has no other', async () => {
+  await i18n.changeLanguage('hi');
+  expect(formatDay('2027-01-08')).toBe('8 जनवरी');
+  expect(formatAge(later(NOW, -2 * HOUR))).toBe('2 घंटे पहले');
+  expect(formatWeight(125000)).toBe('1,25,000 किलो');
+  expect(formatRoute(ROUTE)).toBe('वापी → Pithampur');
+});
+
+test('a code from a newer server still gives a sentence', () => {
+  expect(errorText({ code: 'not_invented_yet' })).toBe(i18n.t('errors.internal'));
+});
