@@ -1,6 +1,6 @@
 // Installs the packages and, with --web, builds the web app, each only if it is stale.
 // It runs on a fresh clone, so it and its imports use nothing but Node.
-import '../bin/requireNode.js';
+import '../bin/requirePlatform.js';
 
 import { installIfStale } from './lib/install.js';
 import { buildWebIfStale } from './lib/webBuild.js';

@@ -4,6 +4,15 @@ import path from 'node:path';
 
 import { StartupError } from './startupError.js';
 
+export const papersFolder = (dataDir) => path.join(dataDir, 'papers');
+export const paperFile = (dataDir, documentId) => path.join(papersFolder(dataDir), documentId);
+
+/** Syncing a folder makes the names in it durable. */
+export async function syncToDisk(fileOrFolder) {
+  const handle = await fs.promises.open(fileOrFolder);
+  await handle.sync().finally(() => handle.close());
+}
+
 export function ensureDataFolder(dataDir) {
   try {
     fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });

@@ -6,15 +6,21 @@ import { readSettings } from './settings.js';
 
 const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 
+/** Where the data is, for commands that do not serve. It touches nothing on disk. */
+export function readStorage(env, { demo = false } = {}) {
+  const { DATA_DIR = demo ? 'demo-data' : 'data', DATABASE_URL } = readSettings(env);
+  return { dataDir: path.resolve(DATA_DIR), databaseUrl: DATABASE_URL };
+}
+
 /** `publicUrl` is undefined when it is not set: the address is known only once the server listens. */
 export function readConfig(env, { demo = false } = {}) {
   const settings = readSettings(env);
-  const dataDir = path.resolve(settings.DATA_DIR ?? (demo ? 'demo-data' : 'data'));
+  const { dataDir, databaseUrl } = readStorage(env, { demo });
   return {
     port: settings.PORT,
     host: settings.HOST,
     dataDir,
-    databaseUrl: settings.DATABASE_URL,
+    databaseUrl,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
     jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),

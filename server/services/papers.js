@@ -1,28 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { fileTypeFromBuffer } from 'file-type';
 import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '../../domain/access.js';
 import { ensure, found } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
 import { PAPER_TYPES, showsPriceByDefault } from '../../domain/papers.js';
 import { runningAward } from '../../domain/tender.js';
+import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
 import { findDocuments } from '../queries/jobRecords.js';
 import { findRecord } from '../queries/records.js';
 import { findTender } from '../queries/tenders.js';
 import { runningJob } from './awards.js';
 import { ownAwards, ownTender } from './ownership.js';
 
-const folderOf = ({ config }) => path.join(config.dataDir, 'papers');
-
 /** The file and its name are on disk before the row commits, so no row ever lacks its file. */
-async function store(app, id, bytes) {
-  const folder = folderOf(app);
-  await mkdir(folder, { recursive: true });
-  await writeFile(path.join(folder, id), bytes, { flush: true, mode: 0o600 });
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
+async function store({ config: { dataDir } }, id, bytes) {
+  await mkdir(papersFolder(dataDir), { recursive: true });
+  await writeFile(paperFile(dataDir, id), bytes, { flush: true, mode: 0o600 });
+  await syncToDisk(papersFolder(dataDir));
 }
 
 /**
@@ -117,5 +112,5 @@ export async function openPaper(context) {
   ensure(canOpenPaper(viewer, paper), isShipper(viewer) ? 'forbidden' : 'not_found');
   const extension = paper.contentType.split('/')[1];
   const name = `${tender.request.number}-${paper.kind}.${extension}`;
-  return { paper, name, path: path.join(folderOf(app), paper.id) };
+  return { paper, name, path: paperFile(app.config.dataDir, paper.id) };
 }

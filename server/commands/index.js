@@ -1,0 +1,45 @@
+import fs from 'node:fs';
+
+import { exitOnStartupError, StartupError } from '../config/startupError.js';
+import { backup, restore } from './backup.js';
+import { check } from './check.js';
+import { demo, serve } from './serve.js';
+
+const USAGE = `Usage: freight-bidding [command]
+
+  serve          Run the server and the web app (the default).
+  demo           Run them on sample data, in a data folder of its own.
+  backup FILE    Write every record and paper to one file.
+  restore FILE   Fill an empty database from a backup.
+  check          Verify the stored records and papers.
+
+Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY,
+JWT_SECRET, OTP_SENDER_URL, RATE_LIMIT_PER_MINUTE and SIGN_IN_LIMIT_PER_HOUR.`;
+
+const COMMANDS = {
+  serve: { run: serve },
+  demo: { run: demo },
+  backup: { run: backup, takesFile: true },
+  restore: { run: restore, takesFile: true },
+  check: { run: check },
+};
+
+const version = () =>
+  JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url), 'utf8')).version;
+
+async function dispatch(words) {
+  if (words.some((word) => ['help', '--help', '-h'].includes(word))) return console.log(USAGE);
+  if (words.includes('--version')) return console.log(version());
+
+  const [name = 'serve', ...rest] = words;
+  if (!Object.hasOwn(COMMANDS, name)) {
+    throw new StartupError(`There is no command "${name}". See freight-bidding --help.`);
+  }
+  const { run, takesFile } = COMMANDS[name];
+  if (rest.length !== (takesFile ? 1 : 0) || rest[0]?.startsWith('-')) {
+    throw new StartupError(`Usage: freight-bidding ${name}${takesFile ? ' FILE' : ''}`);
+  }
+  return run(process.env, ...rest);
+}
+
+export const runCommand = (words) => dispatch(words).catch(exitOnStartupError);
