@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { ADJUSTMENT_KINDS } from '../../../../../domain/ledger.js';
+import { negate } from '../../../../../domain/money.js';
+import * as field from '../../../../../domain/schemas/fields.js';
+import { adjustmentSchema } from '../../../../../domain/schemas/payment.js';
+import { ChoiceField, FormSheet, TextField, toast } from '../../../components';
+import { useWrite } from '../../../hooks';
+import { AmountField } from './AmountField';
+
+const DIRECTIONS = ['add', 'deduct'];
+const USUAL_DIRECTIONS = { detention: 'add', shortage: 'deduct', cancellation_charge: 'add' };
+
+// A phone's number pad has no minus, so the sign is a choice of its own.
+const formSchema = adjustmentSchema
+  .extend({ amount: field.amount, direction: z.enum(DIRECTIONS) })
+  .transform(({ direction, amount, ...rest }) => ({
+    ...rest,
+    amount: direction === 'add' ? amount : negate(amount),
+  }));
+
+export function AdjustmentSheet({ award, onClose }) {
+  const { t } = useTranslation();
+  const { send } = useWrite('POST', `/requests/${award.requestId}/adjustments`, {
+    onSuccess: () => toast(t('money.adjusted'), { tone: 'good' }),
+  });
+  const optionsOf = (values, words) =>
+    values.map((value) => ({ value, label: t(`money.${words}.${value}`) }));
+  const kind = award.endedAt ? 'cancellation_charge' : 'detention';
+
+  function chooseKind(form, chosen) {
+    form.setValue('kind', chosen, { shouldDirty: true });
+    if (USUAL_DIRECTIONS[chosen]) form.setValue('direction', USUAL_DIRECTIONS[chosen]);
+  }
+  return (
+    <FormSheet
+      title={t('money.adjust')}
+      schema={formSchema}
+      defaults={{ awardId: award.id, kind, direction: 'add', amount: '', reason: '' }}
+      onSubmit={send}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <ChoiceField
+            form={form}
+            name="kind"
+            label={t('money.kind')}
+            options={optionsOf(ADJUSTMENT_KINDS, 'kinds')}
+            onChange={(chosen) => chooseKind(form, chosen)}
+          />
+          <ChoiceField
+            segmented
+            hideLabel
+            form={form}
+            name="direction"
+            label={t('money.direction')}
+            options={optionsOf(DIRECTIONS, 'directions')}
+          />
+          <AmountField form={form} name="amount" />
+          <TextField
+            form={form}
+            name="reason"
+            label={t('common.reason')}
+            hint={t('money.bothSidesSee')}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
+import { IconLine, LabelValue, Stack } from '../../../components';
+import { formatDay, formatDays } from '../../../format';
+import { formatChange } from './EntryRows';
+
+/** When the advance and the balance fall due, for as long as something is owed. */
+function Schedule({ award: { ledger, cost, paid, endedAt }, terms }) {
+  const { t } = useTranslation();
+  const { advance, advanceDueOn, balanceDueOn, ageDays } = ledger;
+  const awaitsAdvance = !endedAt && isPositive(subtract(advance, paid));
+  const hasBalance = endedAt || isPositive(subtract(cost, advance));
+  const amount = formatRupees(advance);
+  const lines = [
+    awaitsAdvance &&
+      (advanceDueOn
+        ? t('money.advanceDueOn', { amount, day: formatDay(advanceDueOn) })
+        : t('money.advanceAtLoading', { amount })),
+    hasBalance &&
+      (balanceDueOn
+        ? t('money.balanceDueOn', { day: formatDay(balanceDueOn) })
+        : t('money.balanceAfterDelivery', { days: formatDays(terms.balanceDays) })),
+    ageDays > 0 && t('money.unpaidFor', { days: formatDays(ageDays) }),
+  ];
+  return lines.filter(Boolean).map((line) => (
+    <IconLine key={line} icon="calendar-clock-outline" tone="muted">
+      {line}
+    </IconLine>
+  ));
+}
+
+export function LedgerFigures({ award, terms }) {
+  const { t } = useTranslation();
+  const { amount, cost, paid, ledger } = award;
+  const isOverpaid = isPositive(ledger.toReturn);
+  return (
+    <Stack gap="xs">
+      {cost !== amount && (
+        <>
+          <LabelValue label={t('money.agreed')} value={formatRupees(amount)} />
+          <LabelValue label={t('money.adjustments')} value={formatChange(subtract(cost, amount))} />
+        </>
+      )}
+      <LabelValue label={t('money.cost')} value={formatRupees(cost)} />
+      <LabelValue label={t('money.paid')} value={formatRupees(paid)} />
+      <LabelValue
+        variant="section"
+        label={isOverpaid ? t('money.toReturn') : t('money.owed')}
+        value={formatRupees(isOverpaid ? ledger.toReturn : ledger.owed)}
+      />
+      {isPositive(ledger.owed) && <Schedule award={award} terms={terms} />}
+    </Stack>
+  );
+}
