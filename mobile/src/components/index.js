@@ -8,6 +8,7 @@ export { Input } from './controls/Input';
 export { OptionRow } from './controls/OptionRow';
 export { SearchField } from './controls/SearchField';
 export { SwitchRow } from './controls/SwitchRow';
+export { useAfterPause } from './controls/useAfterPause';
 export { BarChart } from './display/BarChart';
 export { Age, TimeLeft } from './display/LiveTime';
 export { Notice } from './display/Notice';

@@ -1,22 +1,19 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { IconButton } from '../basics/IconButton';
 import { Input } from './Input';
-
-const PAUSE_MS = 250;
+import { useAfterPause } from './useAfterPause';
 
 /** Holds its own text, and calls `onSearch(text)` when the typing pauses. */
 export function SearchField({ label, onSearch, defaultValue = '', ...input }) {
   const { t } = useTranslation();
   const [text, setText] = useState(defaultValue);
-  const timer = useRef(null);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const searchAfterPause = useAfterPause(onSearch);
 
   function change(next) {
     setText(next);
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => onSearch(next.trim()), next ? PAUSE_MS : 0);
+    searchAfterPause(next);
   }
   const name = label ?? t('common.search');
   return (

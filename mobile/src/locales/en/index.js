@@ -3,6 +3,8 @@ export { default as auth } from './auth';
 export { default as common } from './common';
 export { default as errors } from './errors';
 export { default as inbox } from './inbox';
+export { default as load } from './load';
 export { default as map } from './map';
 export { default as money } from './money';
+export { default as ranking } from './ranking';
 export { default as shell } from './shell';

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../../../domain/money.js';
+import { REQUOTE_WINDOW } from '../../../../../domain/quoting.js';
+import { awardNeedsReason } from '../../../../../domain/ranking.js';
+import { awardSchema } from '../../../../../domain/schemas/quote.js';
+import { FormSheet, ReasonSheet, Text, toast } from '../../../components';
+import { dotted, formatDuration, formatPerKg } from '../../../format';
+import { useWrite } from '../../../hooks';
+import { reasonsUnder } from './reasons';
+
+function chanceAfterSetAside({ state }, { revised }) {
+  if (state === 'open') return 'untilClose';
+  return revised ? 'noMore' : 'once';
+}
+
+export function SetAsideSheet({ request, row, onClose }) {
+  const { t } = useTranslation();
+  const setAside = useWrite('POST', `/quotes/${row.quoteId}/set-aside`, {
+    onSuccess: () => toast(t('ranking.setAside.done')),
+  });
+  return (
+    <ReasonSheet
+      destructive
+      title={t('ranking.setAside.named', { name: row.transporterName })}
+      message={t(`ranking.setAside.${chanceAfterSetAside(request, row)}`, {
+        amount: formatRupees(row.amountTotal),
+        window: formatDuration(REQUOTE_WINDOW),
+      })}
+      reasons={reasonsUnder('ranking.setAside.reasons', t)}
+      submitLabel={t('ranking.setAside.button')}
+      onSubmit={({ text }) => setAside.send({ reason: text })}
+      onClose={onClose}
+    />
+  );
+}
+
+function whyAReasonIsAsked(row, lowest, t) {
+  const amount = formatRupees(row.amountTotal);
+  const revised =
+    row.revised && t('ranking.award.revised', { amount, was: formatRupees(row.revisedFrom) });
+  const notLowest =
+    row.rank !== 1 &&
+    t('ranking.award.notLowest', {
+      amount,
+      name: lowest.transporterName,
+      lowest: formatRupees(lowest.amountTotal),
+    });
+  return [revised, notLowest, t('ranking.award.tapAwards')].filter(Boolean).join(' ');
+}
+
+export function AwardSheet({ request, row, onClose }) {
+  const { t } = useTranslation();
+  const { quoteId, transporterName: name } = row;
+  const award = useWrite('POST', `/requests/${request.id}/award`, {
+    onSuccess: () => toast(t('ranking.award.done', { name }), { tone: 'good' }),
+  });
+  const sheet = {
+    title: t('ranking.award.named', { name }),
+    submitLabel: t('ranking.award.button'),
+    onClose,
+  };
+  // A quote that has left the ranking meanwhile goes to the server, which says so.
+  const [lowest = row] = request.ranking;
+  const current = request.ranking.find((ranked) => ranked.quoteId === quoteId) ?? row;
+  if (awardNeedsReason(current)) {
+    return (
+      <ReasonSheet
+        {...sheet}
+        message={whyAReasonIsAsked(current, lowest, t)}
+        reasons={reasonsUnder(`ranking.award.${row.revised ? 'revisedReasons' : 'reasons'}`, t)}
+        onSubmit={({ text }) => award.send({ quoteId, reason: text })}
+      />
+    );
+  }
+  return (
+    <FormSheet {...sheet} schema={awardSchema} defaults={{ quoteId }} onSubmit={award.send}>
+      {() => (
+        <>
+          <Text variant="figure">
+            {dotted(formatRupees(row.amountTotal), formatPerKg(row.ratePerKg))}
+          </Text>
+          <Text tone="muted">{t('ranking.award.effect')}</Text>
+        </>
+      )}
+    </FormSheet>
+  );
+}
