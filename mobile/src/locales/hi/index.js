@@ -1,4 +1,5 @@
 export { default as account } from './account';
+export { default as auction } from './auction';
 export { default as auth } from './auth';
 export { default as common } from './common';
 export { default as errors } from './errors';
@@ -6,5 +7,6 @@ export { default as inbox } from './inbox';
 export { default as load } from './load';
 export { default as map } from './map';
 export { default as money } from './money';
+export { default as outcome } from './outcome';
 export { default as ranking } from './ranking';
 export { default as shell } from './shell';
