@@ -4,6 +4,7 @@ import { isIPv6 } from 'node:net';
 import pino from 'pino';
 import { SECOND } from '../domain/time.js';
 import { createExpressApp } from './app.js';
+import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createAdmission } from './middleware/admission.js';
 import { serveSockets } from './realtime/sockets.js';
@@ -11,8 +12,6 @@ import { codeSenderFor } from './services/codeSender.js';
 import { startScheduler } from './services/scheduler.js';
 import { createTokens } from './services/tokens.js';
 import { createWriter } from './writes/writer.js';
-
-const systemClock = { now: () => new Date().toISOString() };
 
 // Longer than the idle time of the usual proxies, so that they never reuse a closing connection.
 const KEEP_ALIVE = 75 * SECOND;

@@ -2,20 +2,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pino from 'pino';
-import { toInstant } from '../../../domain/time.js';
+import { movableClock } from '../../clock.js';
 import { readConfig } from '../../config/index.js';
 import { startServer } from '../../index.js';
 import { createTestDatabase } from './database.js';
-
-/** Runs at the real pace from wherever it was last put. */
-export function movableClock() {
-  let offset = 0;
-  return {
-    now: () => toInstant(Date.now() + offset),
-    advance: (ms) => void (offset += ms),
-    set: (instant) => void (offset = Date.parse(instant) - Date.now()),
-  };
-}
 
 const GENEROUS_LIMITS = { RATE_LIMIT_PER_MINUTE: '1000000', SIGN_IN_LIMIT_PER_HOUR: '1000000' };
 
