@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { after, afterEach } from 'node:test';
+import { chromium } from 'playwright-core';
+
+import { findChromium } from '../../scripts/lib/chromium.js';
+import { startTestServer } from '../../server/test/support/server.js';
+import { newPhone } from './phone.js';
+import { startSmsGateway } from './smsGateway.js';
+
+// Software WebGL lets the map draw on a machine with no graphics card.
+const CHROMIUM_FLAGS = ['--disable-quic', '--enable-unsafe-swiftshader'];
+
+function storageFor({ as, language, theme }) {
+  const { user, accessToken, refreshToken } = as ?? {};
+  return {
+    ...(language && { settings: { state: { language, themeMode: theme }, version: 0 } }),
+    ...(as && { session: { user, accessToken, refreshToken } }),
+  };
+}
+
+/**
+ * Starts the real server and Chromium for one test file; await it at the file's top level. Takes
+ * `startTestServer`'s options. Phones close after each test, and fail it if they logged an error.
+ */
+export async function startApp({ env, ...options } = {}) {
+  const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+  const gateway = await startSmsGateway();
+  const sender = options.demo ? {} : { OTP_SENDER_URL: gateway.url };
+  const started = await startTestServer({ env: { ...sender, ...env }, ...options });
+  const server = {
+    ...started,
+    codeFor: (phone) => gateway.codeFor(phone) ?? started.codeFor(phone),
+  };
+  const phones = [];
+
+  afterEach(async () => {
+    const used = phones.splice(0);
+    const faults = used.flatMap((phone) => phone.faults);
+    await Promise.all(used.map(({ context }) => context.close()));
+    assert.deepEqual(faults, []);
+  });
+  after(async () => {
+    await browser.close();
+    await server.close();
+    gateway.close();
+  });
+
+  /**
+   * Opens `path` on a new phone, signed in `as` an API test client if one is given. With
+   * `language: null` it is a new install. Other options are Playwright's, for the context.
+   */
+  async function open(path, { as, language = 'en', theme = 'system', ...contextOptions } = {}) {
+    const stored = storageFor({ as, language, theme });
+    const phone = await newPhone(browser, server.url, stored, contextOptions);
+    phones.push(phone);
+    await phone.page.goto(path);
+    return phone;
+  }
+
+  return { server, open };
+}

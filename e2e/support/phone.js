@@ -1,0 +1,78 @@
+import path from 'node:path';
+
+import { inProject } from '../../scripts/lib/project.js';
+import { controlSignal } from './signal.js';
+
+const PHONE_SCREEN = { width: 360, height: 640 };
+const SCREENSHOTS = process.env.SCREENSHOT_DIR ?? inProject('.cache/screenshots');
+const TAPPABLE = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'];
+
+// Chromium itself logs every refusal and every call made with no signal.
+const EXPECTED_NOISE = /^Failed to load resource: (net::|the server responded with a status of 4)/;
+
+function watchForFaults(context, origin) {
+  const faults = [];
+  context.on('weberror', (failure) => faults.push(failure.error().stack));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !EXPECTED_NOISE.test(message.text())) {
+      faults.push(`${message.text()} (${message.location().url})`);
+    }
+  });
+  context.on('request', (request) => {
+    const url = request.url();
+    if (url.startsWith('http') && !url.startsWith(origin)) faults.push(`Left the server: ${url}`);
+  });
+  return faults;
+}
+
+/** Text matches anywhere inside an element's; a name must match whole. Either may be a RegExp. */
+function actionsOn(page) {
+  // Other tabs' screens stay in the page behind the one in front.
+  const inFront = page.locator(':visible:not([aria-hidden="true"] *)');
+  const text = (words) => page.getByText(words).and(inFront);
+  const field = (label) =>
+    page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).and(inFront);
+  const control = (name) =>
+    TAPPABLE.map((role) => page.getByRole(role, { name, exact: true })).reduce((all, one) =>
+      all.or(one),
+    );
+
+  return {
+    text,
+    field,
+    control,
+    // A sheet or dialog comes last in the page, so its control wins over one beneath it.
+    tap: (name) => control(name).last().click(),
+    type: (label, value) => field(label).last().fill(value),
+    see: (words) => text(words).first().waitFor(),
+    seeNo: (words) => text(words).first().waitFor({ state: 'detached' }),
+    storedText: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
+    /** As after unlocking the phone. It also makes the app hear a server clock that has been moved. */
+    returnToApp: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+    async screenshot(name) {
+      await page.evaluate(() => document.fonts.ready);
+      await page.screenshot({ path: path.join(SCREENSHOTS, `${name}.png`) });
+    },
+  };
+}
+
+/** One person's phone: a browser profile of its own, whose storage starts as `stored`. */
+export async function newPhone(browser, origin, stored, contextOptions) {
+  const localStorage = Object.entries(stored).map(([name, value]) => ({
+    name,
+    value: JSON.stringify(value),
+  }));
+  const context = await browser.newContext({
+    baseURL: origin,
+    viewport: PHONE_SCREEN,
+    // Far from India, so that a screen that leans on the phone's zone shows it.
+    timezoneId: 'America/Los_Angeles',
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(20_000);
+  const faults = watchForFaults(context, origin);
+  const signal = await controlSignal(context);
+  const page = await context.newPage();
+  return { context, page, faults, ...signal, ...actionsOn(page) };
+}
