@@ -397,11 +397,10 @@ create table audit_entries (
   after jsonb,
   at timestamptz not null
 );
-create index audit_by_company on audit_entries (company_id, seq);
-create index audit_by_entity on audit_entries (company_id, entity, seq);
-create index audit_by_actor on audit_entries (actor_id, seq);
-create index audit_by_request on audit_entries (request_id, seq);
-create index audit_by_time on audit_entries (company_id, at);
+create index audit_by_company on audit_entries (company_id, at, seq);
+create index audit_by_entity on audit_entries (company_id, entity, at, seq);
+create index audit_by_actor on audit_entries (company_id, actor_id, at, seq);
+create index audit_by_request on audit_entries (request_id, at, seq);
 
 create function refuse_audit_change() returns trigger language plpgsql as $$
 begin

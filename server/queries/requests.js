@@ -1,13 +1,14 @@
+import { simplify } from '../../domain/typed/plain.js';
 import { below, containing, countUpToCap, first, run, sql, when } from './sql.js';
 
 /** Matches a request `r` by its number, a town in either language, or its product. */
 export function matching(text, placeIds) {
   const pattern = containing(text);
   return sql`(
-    r.number::text = ${text.replace(/^#\s*/, '')}
+    r.number::text = ${simplify(text).replace(/^#\s*/, '')}
     or concat_ws(' ', r.pickup->>'town', r.pickup->>'townHi', r.drop->>'town', r.drop->>'townHi') ilike ${pattern}
     or array[r.pickup->>'placeId', r.drop->>'placeId'] && ${placeIds}::text[]
-    or r.product_id in (select id from products where name ilike ${pattern})
+    or (select name from products where id = r.product_id) ilike ${pattern}
   )`;
 }
 

@@ -5,6 +5,7 @@ import { openApiOf } from '../http/openapi.js';
 import { codeDeliveryOf } from '../services/codeSender.js';
 import { open } from '../views/allow.js';
 import { accountRoutes } from './account.js';
+import { auditRoutes } from './audit.js';
 import { directoryRoutes } from './directory.js';
 import { paymentRoutes } from './payments.js';
 import { quoteRoutes } from './quotes.js';
@@ -24,6 +25,7 @@ export const routes = [
   ...accountRoutes,
   ...teamRoutes,
   ...directoryRoutes,
+  ...auditRoutes,
   plain('GET /health', {
     summary: 'Whether the server is up, and how it delivers sign-in codes',
     permission: 'public',

@@ -6,6 +6,7 @@ import {
   roadKm,
   stateSeenByLoser,
 } from '../../domain/requests.js';
+import { rankedQuotes } from '../../domain/tender.js';
 
 /** The request as the API gives it, with the figures of one award: the latest that the viewer knows. */
 export function requestRecordOf(request, award, now) {
@@ -27,9 +28,11 @@ export function requestRecordOf(request, award, now) {
   };
 }
 
-export function shipperRecordOf({ request, seats, awards }, now) {
+export function shipperRecordOf(tender, now) {
+  const { request, seats, awards } = tender;
   return {
     ...requestRecordOf(request, awards.at(-1), now),
+    quoteCount: rankedQuotes(tender).length,
     invitedIds: request.publishedAt ? [...seats.keys()] : request.draftInvitedIds,
     groupIds: request.draftGroupIds,
   };

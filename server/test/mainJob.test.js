@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { refused } from './support/client.js';
-import { startTestServer } from './support/server.js';
+import { serverForFile, types } from './support/suite.js';
 import { createWorld, dispatch, paperForm, quote, report, SAMPLE_PNG } from './support/world.js';
 
-let server;
-before(async () => (server = await startTestServer()));
-after(() => server.close());
+const server = serverForFile();
 
-const taskTypes = async (transporter) =>
-  (await transporter.get('/jobs')).items.map(({ type }) => type);
-const inbox = async (client) => (await client.get('/notifications')).items.map(({ type }) => type);
+const taskTypes = async (transporter) => types(await transporter.all('/jobs'));
+const inbox = async (client) => types(await client.all('/notifications'));
 
 test('a load goes from invitation to settled', async () => {
   const world = await createWorld(server);

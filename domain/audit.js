@@ -1,0 +1,35 @@
+/** The audit log's filter by kind, and the entities that each kind covers. */
+export const AUDIT_KINDS = {
+  requests: ['request', 'invitation'],
+  quotes: ['quote'],
+  awards: ['award'],
+  trips: ['tripEvent', 'document'],
+  money: ['payment', 'adjustment', 'monthSheet'],
+  transporters: ['link', 'group'],
+  masters: ['product', 'consignee'],
+  team: ['user', 'invite', 'session'],
+};
+
+const VERBS_IN_A_SHIPPERS_LOG = {
+  request: 'created edited published extended auction_extended reminded opened closed cancelled',
+  invitation: 'sent seen declined decline_taken_back',
+  quote: 'sent bid withdrawn outdated set_aside',
+  award: 'made confirmed assigned backed_out taken_back cancelled',
+  trip: 'reported marked_delivered undone',
+  document: 'added marked removed',
+  payment: 'recorded voided corrected',
+  adjustment: 'made',
+  monthSheet: 'chosen',
+  link: 'joined blocked unblocked',
+  group: 'created edited deleted',
+  product: 'created edited merged',
+  consignee: 'created edited merged',
+  invite: 'created revoked',
+  user: 'joined removed profile_changed prices_granted prices_revoked made_director made_staff',
+  session: 'started ended token_reused',
+};
+
+/** Every action that a shipper can read. The app holds a sentence for each. */
+export const AUDIT_ACTIONS = Object.entries(VERBS_IN_A_SHIPPERS_LOG).flatMap(([noun, verbs]) =>
+  verbs.split(' ').map((verb) => `${noun}.${verb}`),
+);
