@@ -17,16 +17,20 @@ export async function serve(env) {
 }
 
 export async function demo(env) {
-  const { server } = await launch(readConfig(env, { demo: true }));
+  // Loaded only here, so that a real server does not carry it.
+  const { runSampleRivals, seedIfNew } = await import('../demo/index.js');
+  const { server, onStop } = await launch(readConfig(env, { demo: true }), seedIfNew);
+  onStop(runSampleRivals(server));
   console.log(`The Freight Bidding demo is running at ${server.url} (sign-in code 123456)`);
 }
 
 /** Starts the server. At SIGINT or SIGTERM, what was given to `onStop` stops first. */
-async function launch(config) {
+async function launch(config, prepareData) {
   const db = await openDatabase(config);
   let server;
   try {
     await claimDatabase(db, config);
+    await prepareData?.(db, config);
     server = await startServer(config, { db });
   } catch (error) {
     await db.close();

@@ -29,6 +29,8 @@ async function postToGateway(address, message) {
 
 /** Gives `async ({ phone, code, language })`, which throws if the code did not go. */
 export function codeSenderFor(config) {
+  // The demo's one code is on its sign-in screen.
+  if (config.demo) return async () => {};
   if (codeDeliveryOf(config) === 'sms')
     return (message) => postToGateway(config.otpSenderUrl, message);
   return async ({ phone, code }) => console.log(`Sign-in code for ${phone}: ${code}`);
