@@ -66,7 +66,8 @@ test('a new shipper becomes a Director, after being told what was mistyped', asy
   await phone.type('Your name', 'Sample Director');
   await phone.type('Company name', '<b>A&B</b>');
   await phone.tap('Create account');
-  await phone.see('<b>A&B</b> · Director');
+  await phone.see('<b>A&B</b>');
+  await phone.see(/^Director$/);
 });
 
 test('an invitation link fills in its code, and a lapsed sign-in code loses nothing typed', async () => {
@@ -87,7 +88,8 @@ test('an invitation link fills in its code, and a lapsed sign-in code loses noth
   await phone.tap('Sign in');
   await phone.tap('Create account');
   await phone.tap('Profile');
-  await phone.see('Sample Owner · Transporter');
+  await phone.see('Sample Owner');
+  await phone.see(/^Transporter$/);
 });
 
 test("a transporter with an account signs in by a new shipper's link and accepts it", async () => {
@@ -111,4 +113,15 @@ test('a forbidden or unknown link explains itself, and Back leads home', async (
   await phone.see("This isn't available");
   await phone.tap('Back');
   await phone.control('More').waitFor();
+});
+
+test('signing out leaves nothing of the account on the phone', async () => {
+  const phone = await open('/more', { as: await signUpDirector(server) });
+  await phone.untilLive();
+  await phone.tap('Sign out');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await phone.field('Mobile number').waitFor();
+  await phone.seeNo('You were signed out');
+  assert.equal(new URL(phone.page.url()).pathname, '/');
+  assert.doesNotMatch(await phone.storedText(), /Token|Sample/);
 });

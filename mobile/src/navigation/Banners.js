@@ -12,15 +12,20 @@ export function Banners() {
 
   useEffect(() => Notifier.register(), []);
   useEffect(() => Notifier.onTap(linkTo), [linkTo]);
-  useEffect(
-    () =>
-      Notifier.onMessage(({ title, body, path }) => {
-        // The request's own screen shows the news, and a banner there would cover a bid button.
-        if (path === `/requests/${navigation.getCurrentRoute()?.params?.id}`) return;
-        const action = { label: i18n.t('inbox.open'), onPress: () => linkTo(path) };
-        toast(dotted(title, body), { tone: 'primary', icon: 'bell-outline', action });
-      }),
-    [navigation, linkTo],
-  );
+  useEffect(() => {
+    let dismiss;
+    const stopListening = Notifier.onMessage(({ title, body, path }) => {
+      // The request's own screen shows the news, and a banner there would cover a bid button.
+      if (path === `/requests/${navigation.getCurrentRoute()?.params?.id}`) return;
+      const action = { label: i18n.t('inbox.open'), onPress: () => linkTo(path) };
+      dismiss = toast(dotted(title, body), { tone: 'primary', icon: 'bell-outline', action });
+    });
+    const stopFollowing = navigation.addListener('state', () => dismiss?.());
+    return () => {
+      stopListening();
+      stopFollowing();
+      dismiss?.();
+    };
+  }, [navigation, linkTo]);
   return null;
 }

@@ -8,6 +8,8 @@ import { clearSession, saveSession } from '../../src/state/session';
 import { useSettings } from '../../src/state/settings';
 
 configure({ asyncUtilTimeout: 20_000 });
+// Otherwise each query leaves a day-long timer behind, which keeps jest's process alive.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
 
 // Replies from a real server arrive when they will, so they cannot be wrapped in act().
 const NOT_IN_ACT = /not wrapped in act|not configured to support act/;

@@ -11,10 +11,11 @@ const ABOVE_FOOTER = 76;
 const useToast = create(() => ({ shown: null }));
 const hide = () => useToast.setState({ shown: null });
 
-/** A passing message. Options: `tone`, `icon`, and `action: {label, onPress}`. */
+/** A passing message. Options: `tone`, `icon`, `action: {label, onPress}`. Gives a way to end it. */
 export function toast(text, { tone = 'good', icon, action } = {}) {
   useToast.setState({ shown: { text, tone, icon, action } });
   AccessibilityInfo.announceForAccessibility(text);
+  return () => useToast.getState().shown?.text === text && hide();
 }
 
 export function Toast({ atTop }) {

@@ -35,6 +35,9 @@ export default {
     title: 'Join another shipper',
     hint: 'Enter the code that the shipper sent you. Their loads then appear in Jobs. No shipper sees who else you work for.',
     submit: 'Join',
+    alreadyTitle: 'You are already in {{companyName}}',
+    alreadyHint:
+      'One number belongs to one company. If this invitation is for another number, sign out first.',
     done: 'You have joined. This shipper can now invite you to quote.',
   },
   linked: {

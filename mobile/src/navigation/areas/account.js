@@ -1,6 +1,7 @@
 import { AccountScreen } from '../../screens/common/account/AccountScreen';
 import { JoinScreen } from '../../screens/common/account/JoinScreen';
 import { LinkedDataScreen } from '../../screens/common/account/LinkedDataScreen';
+import { AlreadyJoinedScreen } from '../../screens/common/DeadEndScreens';
 import { InboxScreen } from '../../screens/common/inbox/InboxScreen';
 
 export const screens = [
@@ -28,6 +29,12 @@ export const screens = [
     title: 'account.join.title',
     icon: 'handshake-outline',
     menu: 90,
+  },
+  {
+    name: 'Join',
+    path: 'join/:code?',
+    component: AlreadyJoinedScreen,
+    permission: 'watchShipments',
   },
   {
     name: 'LinkedData',

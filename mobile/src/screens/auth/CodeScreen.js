@@ -10,6 +10,7 @@ import {
   Notice,
   Screen,
   SubmitButton,
+  Text,
   TextField,
   useSchemaForm,
 } from '../../components';
@@ -20,8 +21,12 @@ import { useServerFacts } from './useServerFacts';
 function ResendButton({ resendAt, ...button }) {
   const { t } = useTranslation();
   const wait = msBetween(useNow(), resendAt);
-  const label = wait > 0 ? t('auth.resendIn', { time: formatCountdown(wait) }) : t('auth.resend');
-  return <Button variant="text" label={label} disabled={wait > 0} {...button} />;
+  if (wait <= 0) return <Button variant="text" label={t('auth.resend')} {...button} />;
+  return (
+    <Text tone="muted" align="center">
+      {t('auth.resendIn', { time: formatCountdown(wait) })}
+    </Text>
+  );
 }
 
 /** `lapsed` and `draft` come back from the new-account screen when the code ran out there. */

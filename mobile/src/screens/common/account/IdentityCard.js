@@ -12,7 +12,6 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { dotted } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';
 import { updateUser } from '../../../state/session';
 import { roleText } from './roleText';
@@ -28,7 +27,8 @@ export function IdentityCard() {
         <IconDisc name="account" size={56} solid />
         <Stack gap="none" grow>
           <Text variant="section">{user.name}</Text>
-          <Text>{dotted(user.companyName, roleText(user))}</Text>
+          <Text>{user.companyName}</Text>
+          <Text tone="muted">{roleText(user)}</Text>
           <Text tone="muted">{formatPhone(user.phone)}</Text>
         </Stack>
         <IconButton
