@@ -22,6 +22,10 @@ export const statusesAllowed = (award) => STATUSES_AT_STEP[tripStep(award)] ?? [
 export const isUnderWay = (award) => tripStep(award) in STATUSES_AT_STEP;
 export const canEndAward = (award) => ['confirm', 'assign', 'load'].includes(tripStep(award));
 
+export const standingOf = (events) => events.filter((event) => !event.undoneAt);
+
+export const isTooSmall = (truck, request) => truck.capacityKg < request.weightKg;
+
 /** What the statuses that stand, oldest first, say of the trip. */
 export function progressOf(events) {
   const timeOf = (status) => events.find((event) => event.status === status)?.at ?? null;

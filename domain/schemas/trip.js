@@ -1,9 +1,13 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits.js';
 import { PAPER_KINDS } from '../papers.js';
 import { TRIP_STATUSES } from '../trip.js';
 import * as field from './fields.js';
 
 const at = field.optional(field.instant);
+
+/** Shown again to the sender alone, whose phone can then tell what arrived when a reply is lost. */
+const senderRef = field.optional(field.textUpTo(LIMITS.idempotencyKeyLength));
 
 export const assignmentSchema = z.object({ truckId: field.id, driverId: field.id });
 
@@ -12,6 +16,7 @@ export const tripEventSchema = z
     status: z.enum(TRIP_STATUSES),
     note: field.note,
     at,
+    senderRef,
     lat: field.optional(field.lat),
     lon: field.optional(field.lon),
   })
@@ -28,6 +33,8 @@ export const markDeliveredSchema = z.object({ reason: field.reason, at });
 export const paperSchema = z.object({
   kind: z.enum(PAPER_KINDS),
   showsPrice: field.optional(z.stringbool()),
+  at,
+  senderRef,
 });
 
 export const paperMarkSchema = z.object({ showsPrice: field.flag });

@@ -7,6 +7,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { PAPER_TYPES, showsPriceByDefault } from '../../domain/papers.js';
 import { runningAward } from '../../domain/tender.js';
 import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
+import { clampTripTime } from '../../domain/trip.js';
 import { findDocuments } from '../queries/jobRecords.js';
 import { findRecord } from '../queries/records.js';
 import { findTender } from '../queries/tenders.js';
@@ -66,7 +67,8 @@ export async function addPaper(context) {
     showsPrice: input.showsPrice ?? showsPriceByDefault(input.kind),
     uploadedBy: viewer.id,
     uploaderCompanyId: viewer.companyId,
-    createdAt: now,
+    senderRef: input.senderRef ?? null,
+    createdAt: clampTripTime(input.at, award?.awardedAt ?? tender.request.createdAt, now),
     removed: false,
   };
   const paper = tender.create('documents', seat, values, 'document.added');

@@ -47,7 +47,7 @@ function movePosition({ unit, tender }, job, position) {
   tender.emit({ type: 'position.updated', position });
 }
 
-async function addTripEvent(context, job, { status, note, at, lat, lon }, action) {
+async function addTripEvent(context, job, { status, note, at, lat, lon, senderRef }, action) {
   const { tender, tx, viewer, now } = context;
   const earlier = await standingEvents(tx, job);
   const values = {
@@ -58,6 +58,7 @@ async function addTripEvent(context, job, { status, note, at, lat, lon }, action
     lon: lon ?? null,
     at: clampTripTime(at, earlier.at(-1)?.at ?? job.awardedAt, now),
     receivedAt: now,
+    senderRef: senderRef ?? null,
     byShipper: isShipper(viewer),
     createdBy: viewer.id,
   };

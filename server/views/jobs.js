@@ -15,6 +15,7 @@ export const tripEvent = allow(
   // On a status that the Director set, the note is the Director's reason.
   [byTransporter, 'note'],
   [priceAccess, 'undoReason'],
+  [(viewer, event) => event.createdBy === viewer.id, 'senderRef'],
 );
 
 const paperFields = allow(
@@ -25,6 +26,7 @@ const paperFields = allow(
   ],
   [priceAccess, 'removedReason'],
   [canOpenPaper, 'fileUrl'],
+  [(viewer, record) => record.uploadedBy === viewer.id, 'senderRef'],
 );
 
 const withUrl = (record) =>

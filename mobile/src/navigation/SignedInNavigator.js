@@ -4,6 +4,8 @@ import { openingLink } from '../platform/openingLink';
 import { CrashBoundary } from '../screens/common/CrashBoundary';
 import { ForbiddenScreen, UnknownLinkScreen } from '../screens/common/DeadEndScreens';
 import { startLiveUpdates } from '../services/liveUpdates';
+import { startOutbox } from '../services/outbox/sending';
+import { startSharingPosition } from '../services/position';
 import { Banners } from './Banners';
 import { Container } from './Container';
 import { linkingFor } from './linking';
@@ -24,6 +26,8 @@ export function SignedInNavigator({ user }) {
   const [screens] = useState(() => screensFor(user));
   const [linking] = useState(() => linkingFor(screens));
   useEffect(() => startLiveUpdates(), []);
+  useEffect(() => startOutbox(), []);
+  useEffect(() => startSharingPosition(), []);
 
   return (
     <MenuContext value={screens.menu}>

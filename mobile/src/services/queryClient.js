@@ -35,3 +35,10 @@ export async function refetchOnScreen(isAffected = () => true) {
   await queryClient.refetchQueries(underWay, { cancelRefetch: false });
   await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }
+
+/** Puts a write's reply on screen at once, so that its button is not offered again meanwhile. */
+export async function patchCachedRequest(id, patch) {
+  const filters = { queryKey: [`/requests/${id}`], predicate: ({ state }) => Boolean(state.data) };
+  await queryClient.cancelQueries(filters);
+  queryClient.setQueriesData(filters, (request) => ({ ...request, ...patch(request) }));
+}

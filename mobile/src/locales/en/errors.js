@@ -3,6 +3,9 @@ import typedErrors from './typedErrors';
 export default {
   ...typedErrors,
   unreachable: "Couldn't reach the server",
+  camera_refused: "The camera can't be used. Choose a file, or allow it in the phone's settings.",
+  phone_full: 'This could not be saved on the phone. Free some space, then try again.',
+  file_lost: 'The file is no longer on this phone. Add it again.',
   required: 'Fill this in.',
   invalid: "This isn't valid. Check it and try again.",
   too_long: 'Use at most {{limit}} characters.',

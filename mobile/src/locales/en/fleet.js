@@ -1,0 +1,26 @@
+export default {
+  title: 'Trucks and drivers',
+  deleteQuestion: 'Delete {{name}}?',
+  deleteHint: 'Jobs that it is already on keep its details.',
+  truck: {
+    list: 'Trucks',
+    empty: 'Save a truck once, then pick it for each job with a tap.',
+    none: 'No trucks saved yet',
+    add: 'Add a truck',
+    edit: 'Edit truck',
+    number: 'Truck number',
+    numberHint: 'As on the plate: MH 12 AB 1234',
+    type: 'Truck type',
+    capacity: 'Capacity',
+    capacityHint: 'In kg or tonnes: 9,000 kg or 9 MT',
+  },
+  driver: {
+    list: 'Drivers',
+    empty: "The shipper gets the driver's name and number when you pick them for a job.",
+    none: 'No drivers saved yet',
+    add: 'Add a driver',
+    edit: 'Edit driver',
+    name: "Driver's name",
+    phone: "Driver's mobile number",
+  },
+};

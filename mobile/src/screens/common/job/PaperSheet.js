@@ -1,0 +1,121 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canMarkPaper, canOpenPaper, canRemovePaper } from '../../../../../domain/access.js';
+import {
+  Button,
+  Loaded,
+  Notice,
+  ReasonSheet,
+  Sheet,
+  SwitchRow,
+  Text,
+  toast,
+} from '../../../components';
+import { dotted, errorText, formatInstant } from '../../../format';
+import { useUser, useWrite } from '../../../hooks';
+import { downloads } from '../../../platform/downloads';
+import { downloadFile } from '../../../services/files';
+import { cacheRecord } from '../../../services/outbox/delivery';
+import { PaperImage } from './PaperImage';
+import { isPhoto } from './PaperRows';
+import { reasonsOf } from './reasonsOf';
+
+const showFailure = (failure) => toast(errorText(failure), { tone: 'red' });
+
+function usePaperFile(request, paper, enabled) {
+  const path = `/documents/${paper.id}/file`;
+  const type = paper.contentType;
+  // The id keeps two papers of one kind apart, on the phone and in an image cache.
+  const name = `${request.number}-${paper.kind}-${paper.id.slice(0, 4)}.${type.split('/')[1]}`;
+  return useQuery({
+    queryKey: [path],
+    queryFn: ({ signal }) => downloadFile(path, { name, type, signal }),
+    enabled,
+    // Fetched once at each opening, since each look is authorised, and never again while open.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+function RemoveSheet({ paper, onRemoved, onClose }) {
+  const { t } = useTranslation();
+  const remove = useWrite('POST', `/documents/${paper.id}/remove`, {
+    onSuccess: (removed) => cacheRecord('paper', removed).then(onRemoved),
+  });
+  return (
+    <ReasonSheet
+      title={t('papers.removeTitle')}
+      message={t('papers.removeHint')}
+      reasons={reasonsOf(t, 'papers.reasons', ['wrongLoad', 'unreadable', 'mistake'])}
+      destructive
+      onSubmit={({ text }) => remove.send({ reason: text })}
+      onClose={onClose}
+    />
+  );
+}
+
+/** One paper: its picture, sharing, whether it shows a price, and removal. */
+export function PaperSheet({ request, paper, onClose }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const canOpen = canOpenPaper(user, paper);
+  const file = usePaperFile(request, paper, canOpen && isPhoto(paper));
+  const mark = useWrite('PATCH', `/documents/${paper.id}`, {
+    onSuccess: (marked) => cacheRecord('paper', marked),
+    onError: showFailure,
+  });
+  const kind = t(`papers.kinds.${paper.kind}`);
+
+  async function share() {
+    try {
+      await downloads.handOver(file.data ?? (await file.refetch({ throwOnError: true })).data);
+    } catch (failure) {
+      showFailure(failure);
+    }
+  }
+
+  const footer = (
+    <>
+      {canOpen && (
+        <Button
+          icon="share-variant-outline"
+          label={t('papers.share')}
+          busy={file.isFetching}
+          onPress={share}
+        />
+      )}
+      {canRemovePaper(user, paper) && (
+        <Button
+          variant="text"
+          tone="red"
+          label={t('papers.remove')}
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={kind} footer={footer} onClose={onClose}>
+      <Text tone="muted">{dotted(formatInstant(paper.createdAt), paper.uploadedByName)}</Text>
+      {!canOpen && <Notice icon="lock-outline" tone="neutral" text={t('papers.lockedHint')} />}
+      {canOpen && isPhoto(paper) && (
+        <Loaded query={file} skeleton="rows">
+          {({ uri }) => <PaperImage uri={uri} label={kind} />}
+        </Loaded>
+      )}
+      {canMarkPaper(user, paper) && (
+        <SwitchRow
+          title={t('papers.showsPrice')}
+          meta={t('papers.showsPriceHint')}
+          value={mark.isPending ? mark.input.showsPrice : paper.showsPrice}
+          onChange={(showsPrice) => mark.send({ showsPrice })}
+        />
+      )}
+      {isRemoving && (
+        <RemoveSheet paper={paper} onRemoved={onClose} onClose={() => setIsRemoving(false)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { MINUTE, SECOND } from '../../../../domain/time.js';
+import { i18n } from '../../locales';
+import { useConnection } from '../../state/connection';
+import { refetchOnScreen } from '../queryClient';
+import { guardSignOut } from '../signOut';
+import { deliver, ENTRY_TYPES, takeBack } from './delivery';
+import { changeEntry, currentOf, dropEntry, entriesNow, loadEntries, useOutbox } from './entries';
+
+const FIRST_PAUSE = 2 * SECOND;
+const LONGEST_PAUSE = MINUTE;
+
+/** Anything else (no answer, a busy server, an expired token) may pass on another try. */
+const isRefusal = ({ status }) => [400, 403, 404, 409, 413].includes(status);
+
+const setProgress = ({ id }, share) =>
+  useOutbox.setState(({ progress }) => ({ progress: { ...progress, [id]: share } }));
+
+/** Resolves to false if the entry has to be tried again later. */
+async function attempt(entry, signal) {
+  const wasTakenBackMeanwhile = () => !entry.isTakenBack && currentOf(entry)?.isTakenBack;
+  const onUploadProgress = ({ progress = 0 }) => setProgress(entry, progress);
+  setProgress(entry, 0);
+  try {
+    await (entry.isTakenBack ? takeBack(entry) : deliver(entry, { signal, onUploadProgress }));
+    if (!wasTakenBackMeanwhile()) await dropEntry(entry);
+  } catch (failure) {
+    if (wasTakenBackMeanwhile()) return true;
+    if (!isRefusal(failure)) return false;
+    await changeEntry(entry, { refusal: { code: failure.code, params: failure.params } });
+  } finally {
+    setProgress(entry, undefined);
+  }
+  refetchOnScreen();
+  return true;
+}
+
+/** Sends the entries of one type, one at a time and oldest first. */
+function openLane(type) {
+  let underWay = null;
+  let timer = null;
+  let pause = FIRST_PAUSE;
+  let isClosed = false;
+
+  async function send() {
+    if (underWay || isClosed) return;
+    clearTimeout(timer);
+    const entry = entriesNow().find((one) => one.type === type && !one.refusal);
+    if (!entry) return;
+    underWay = { entry, upload: new AbortController() };
+    const isSettled = await attempt(entry, underWay.upload.signal);
+    underWay = null;
+    if (isSettled) {
+      pause = FIRST_PAUSE;
+      send();
+    } else if (!isClosed) {
+      timer = setTimeout(send, pause);
+      pause = Math.min(2 * pause, LONGEST_PAUSE);
+    }
+  }
+
+  function wake() {
+    pause = FIRST_PAUSE;
+    const current = underWay && currentOf(underWay.entry);
+    if (!current || current.isTakenBack) underWay?.upload.abort();
+    send();
+  }
+
+  function close() {
+    isClosed = true;
+    clearTimeout(timer);
+    underWay?.upload.abort();
+  }
+  return { wake, close };
+}
+
+function signOutWarning() {
+  const count = entriesNow().filter((entry) => !entry.refusal && !entry.isTakenBack).length;
+  return count > 0 ? i18n.t('outbox.signOutWarning', { count }) : null;
+}
+
+/** Sends what waits on this phone, until the returned function is called. */
+export function startOutbox() {
+  // Statuses have a lane of their own, so that a slow photo never holds up "Reached".
+  const lanes = ENTRY_TYPES.map(openLane);
+  const wake = () => lanes.forEach((lane) => lane.wake());
+  const stops = [
+    ...lanes.map((lane) => lane.close),
+    useOutbox.subscribe(({ entries }, before) => entries !== before.entries && wake()),
+    useConnection.subscribe(({ isLive }) => isLive && wake()),
+    guardSignOut({
+      warning: signOutWarning,
+      discard() {
+        lanes.forEach((lane) => lane.close());
+        return Promise.all(entriesNow().map(dropEntry));
+      },
+    }),
+  ];
+  loadEntries();
+  return () => stops.forEach((stop) => stop());
+}
