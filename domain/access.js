@@ -56,6 +56,12 @@ export function canInvite(user, role) {
   return can(user, role === 'staff' ? 'manageTeam' : 'manageTransporters');
 }
 
+/** The user who opened a transporter's account cannot be removed from it. */
+export const isPermanent = isFounder;
+
+export const isLastDirector = (member, team) =>
+  isDirector(member) && team.filter(isDirector).length === 1;
+
 export const canOpenPaper = (user, paper) =>
   (!paper.showsPrice || can(user, 'seePrices')) && !(paper.removed && isTransporter(user));
 

@@ -15,7 +15,12 @@ export const consigneeSchema = z.object({
   lon: field.optional(field.lon),
 });
 
-export const mergeSchema = z.object({ keeperId: field.id, duplicateId: field.id });
+export const mergeSchema = z
+  .object({ keeperId: field.id, duplicateId: field.id })
+  .refine(({ keeperId, duplicateId }) => keeperId !== duplicateId, {
+    message: 'merge_with_itself',
+    path: ['duplicateId'],
+  });
 
 export const groupSchema = z.object({
   name: field.name,

@@ -32,6 +32,7 @@ function nameKey(name) {
 
 function differByOneSlip(a, b) {
   if (Math.min(a.length, b.length) < SHORTEST_NAME_WITH_A_SLIP) return false;
+  if (Math.abs(a.length - b.length) > 1) return false;
   // 'Godown 1' and 'Godown 2' are different places.
   if (a.replace(/\D/g, '') !== b.replace(/\D/g, '')) return false;
   let at = 0;
@@ -41,12 +42,21 @@ function differByOneSlip(a, b) {
   return isSwap || restAgrees(1, 1) || restAgrees(1, 0) || restAgrees(0, 1);
 }
 
+const areAlike = (key, other) => key === other || differByOneSlip(key, other);
+
 /** The records whose `name` is probably this name written another way. */
 export function likelyDuplicates(name, records) {
   const key = nameKey(name);
   if (!key) return [];
-  return records.filter((record) => {
-    const other = nameKey(record.name);
-    return other === key || differByOneSlip(key, other);
+  return records.filter((record) => areAlike(key, nameKey(record.name)));
+}
+
+/** `[original, duplicate]` for each likely duplicate. The shortest name counts as the original. */
+export function likelyPairs(records) {
+  const sorted = [...records].sort((a, b) => a.name.length - b.name.length);
+  const keys = sorted.map((record) => nameKey(record.name));
+  return sorted.flatMap((record, index) => {
+    const first = keys.findIndex((key) => areAlike(key, keys[index]));
+    return first < index ? [[sorted[first], record]] : [];
   });
 }

@@ -39,7 +39,6 @@ function mastersIn(table, entity, { columnsOf, describe }) {
       const { unit, tx, viewer, input } = context;
       const keeper = await findUnmerged(context, input.keeperId, 'keeperId');
       const duplicate = await findUnmerged(context, input.duplicateId, 'duplicateId');
-      ensure(keeper.id !== duplicate.id, 'merge_with_itself', { field: 'duplicateId' });
       const movedRequests = await repointToKeeper(tx, table, {
         companyId: viewer.companyId,
         ...input,

@@ -1,4 +1,4 @@
-import { isShipper } from '../../domain/access.js';
+import { isLastDirector, isPermanent, isShipper } from '../../domain/access.js';
 import { ensure, found } from '../../domain/errors.js';
 import { findTeam } from '../queries/companies.js';
 import { findOpenSessions } from '../queries/signIn.js';
@@ -18,15 +18,14 @@ export async function listTeam(context) {
 async function findMember({ tx, viewer, id }) {
   const team = await findTeam(tx, viewer.companyId);
   const member = found(team.find((user) => user.id === id));
-  const directors = team.filter((user) => user.role === 'director');
-  return { member, isLastDirector: directors.length === 1 && directors[0] === member };
+  return { member, team };
 }
 
 export async function changeAccess(context) {
   const { unit, input } = context;
-  const { member, isLastDirector } = await findMember(context);
+  const { member, team } = await findMember(context);
   const role = input.role ?? member.role;
-  ensure(role === 'director' || !isLastDirector, 'last_director');
+  ensure(role === 'director' || !isLastDirector(member, team), 'last_director');
   ensure(role === 'staff' || input.canSeePrices !== false, 'director_sees_prices');
   const keepsPrices = role === member.role && member.canSeePrices;
   const canSeePrices = role === 'director' || (input.canSeePrices ?? keepsPrices);
@@ -41,9 +40,9 @@ export async function changeAccess(context) {
 
 export async function removeMember(context) {
   const { unit, tx, now } = context;
-  const { member, isLastDirector } = await findMember(context);
-  ensure(!isLastDirector, 'last_director');
-  ensure(isShipper(member) || !member.isFounder, 'founder_stays');
+  const { member, team } = await findMember(context);
+  ensure(!isLastDirector(member, team), 'last_director');
+  ensure(!isPermanent(member), 'founder_stays');
   endSessions(unit, member, await findOpenSessions(tx, member.id));
   unit.companyChanged('team');
   const audit = { action: 'user.removed', subject: member.name };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasText } from '../../format';
 import { Button } from '../basics/Button';
 import { afterTap, isChosen } from '../controls/Choices';
 import { OptionRow } from '../controls/OptionRow';
@@ -11,9 +12,6 @@ import { NoMatch } from '../states/PagedList';
 import { Sheet } from './Sheet';
 
 const MOST_WITHOUT_SEARCH = 6;
-
-const matches = ({ label, hint }, search) =>
-  `${label} ${hint ?? ''}`.toLowerCase().includes(search.toLowerCase());
 
 function Options({ options, search, empty, choice, onPick }) {
   const { t } = useTranslation();
@@ -81,7 +79,9 @@ function OpenPicker({
     onAdd(search);
   }
 
-  const found = onSearch ? options : options.filter((option) => matches(option, search));
+  const found = onSearch
+    ? options
+    : options.filter(({ label, hint }) => hasText(search, label, hint));
   const list = (
     <Options options={found} search={search} empty={empty} choice={choice} onPick={pick} />
   );

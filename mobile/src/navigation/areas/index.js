@@ -1,2 +1,3 @@
 export { screens as account } from './account';
 export { screens as map } from './map';
+export { screens as office } from './office';

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isLastDirector, isPermanent } from '../../../../../domain/access.js';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { Card, Divider, IconButton, Row, Sheet, SwitchRow } from '../../../components';
+import { dotted } from '../../../format';
+import { useCan, useUser } from '../../../hooks';
+import { useMemberActions } from './useMemberActions';
+
+const ICONS = {
+  director: 'account-tie-outline',
+  staff: 'account-outline',
+  transporter: 'account-outline',
+};
+
+export function MemberCard({ member, team }) {
+  const { t } = useTranslation();
+  const isMe = useUser().id === member.id;
+  const canManageTeam = useCan('manageTeam');
+  const canManageAccess = useCan('manageAccess');
+  const [isChoosing, setChoosing] = useState(false);
+  const { changeRole, remove, setPriceAccess } = useMemberActions(member);
+  const isChangeable = canManageTeam && !isPermanent(member) && !isLastDirector(member, team);
+  const actions = canManageAccess ? [changeRole, remove] : [remove];
+  const role = isPermanent(member) ? 'founder' : member.role;
+
+  return (
+    <Card dense gap="xs">
+      <Row
+        icon={ICONS[member.role]}
+        title={isMe ? t('team.you', { name: member.name }) : member.name}
+        hint={dotted(t(`team.roles.${role}`), formatPhone(member.phone))}
+        right={
+          isChangeable && (
+            <IconButton
+              icon="dots-vertical"
+              label={t('team.manage', { name: member.name })}
+              onPress={() => setChoosing(true)}
+            />
+          )
+        }
+      />
+      {canManageAccess && member.role === 'staff' && (
+        <>
+          <Divider />
+          <SwitchRow
+            aria-label={t('team.priceAccessOf', { name: member.name })}
+            title={t('team.priceAccess')}
+            meta={t(member.canSeePrices ? 'team.seesPrices' : 'team.seesNoPrices')}
+            value={member.canSeePrices}
+            onChange={setPriceAccess}
+          />
+        </>
+      )}
+      <Sheet visible={isChoosing} title={member.name} onClose={() => setChoosing(false)}>
+        {actions.map(({ run, ...row }) => (
+          <Row
+            key={row.title}
+            {...row}
+            onPress={() => {
+              setChoosing(false);
+              run();
+            }}
+          />
+        ))}
+      </Sheet>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { Card, Row } from '../../../components';
+import { dotted, formatDay } from '../../../format';
+import { InviteCodeSheet } from './InviteCodeSheet';
+
+export function PendingInvites({ invites = [] }) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState(null);
+  if (invites.length === 0) return null;
+  return (
+    <Card title={t('team.invite.pending')} gap="xs">
+      {invites.map((invite) => (
+        <Row
+          key={invite.id}
+          icon="account-clock-outline"
+          tone="amber"
+          title={formatPhone(invite.phone)}
+          hint={dotted(invite.code, t('team.invite.until', { day: formatDay(invite.expiresAt) }))}
+          onPress={() => setOpened(invite)}
+        />
+      ))}
+      {opened && <InviteCodeSheet invite={opened} onClose={() => setOpened(null)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '../../../components';
+import { useWrite } from '../../../hooks';
+import { toastFailure } from '../toastFailure';
+
+/** What can be done to a member. Whatever gives more access, or removes someone, asks first. */
+export function useMemberActions({ id, name, role }) {
+  const { t } = useTranslation();
+  const change = useWrite('PATCH', `/team/${id}`);
+  const removal = useWrite('DELETE', `/team/${id}`);
+
+  const apply = (words, send) =>
+    send().then(() => toast(t(`team.${words}.done`, { name })), toastFailure);
+
+  async function askThenApply(words, send, destructive = false) {
+    const isSure = await confirm({
+      title: t(`team.${words}.question`, { name }),
+      message: t(`team.${words}.hint`),
+      confirmLabel: t(`team.${words}.label`),
+      destructive,
+    });
+    if (isSure) apply(words, send);
+  }
+
+  const [newRole, roleWords] =
+    role === 'director' ? ['staff', 'makeStaff'] : ['director', 'makeDirector'];
+  return {
+    changeRole: {
+      icon: 'account-switch-outline',
+      title: t(`team.${roleWords}.label`),
+      run: () => askThenApply(roleWords, () => change.send({ role: newRole })),
+    },
+    remove: {
+      icon: 'account-remove-outline',
+      tone: 'red',
+      title: t('team.remove.label'),
+      run: () => askThenApply('remove', () => removal.send(), true),
+    },
+    setPriceAccess(canSeePrices) {
+      const send = () => change.send({ canSeePrices });
+      return canSeePrices ? askThenApply('grant', send) : apply('takeAway', send);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import { productSchema } from '../../../../../domain/schemas/directory.js';
+import { MasterSheet } from './MasterSheet';
+
+export const ProductSheet = (props) => (
+  <MasterSheet kind="products" schema={productSchema} {...props} />
+);
