@@ -21,6 +21,7 @@ const CODES_BY_STATUS = {
     'no_invitees',
     'reason_required',
     'future_date',
+    'period_reversed',
     'cost_below_zero',
     'merge_with_itself',
     'unsupported_file',

@@ -1,5 +1,5 @@
-import { atLeastZero, isPositive, min, negate, percentOf, subtract, ZERO } from './money.js';
-import { addDays, dayOf, daysBetween } from './time.js';
+import { atLeastZero, isPositive, min, negate, percentOf, subtract, sum, ZERO } from './money.js';
+import { addDays, dayOf, daysBetween, earliest } from './time.js';
 
 export const PAYMENT_METHODS = ['bank', 'upi', 'cash', 'cheque', 'tds'];
 export const ADJUSTMENT_KINDS = [
@@ -49,5 +49,20 @@ export function ledgerOf(award, today) {
     balanceDueOn,
     unpaidSince,
     ageDays: unpaidSince ? daysBetween(unpaidSince, today) : null,
+  };
+}
+
+/** Several ledgers as one. What was overpaid on one job never cancels the debt on another. */
+export function totalOf(ledgers, today) {
+  const total = (figure) => sum(ledgers.map((ledger) => atLeastZero(ledger[figure])));
+  const unpaidSince = ledgers.reduce((day, ledger) => earliest(day, ledger.unpaidSince), null);
+  return {
+    owed: total('owed'),
+    toReturn: total('toReturn'),
+    due: total('due'),
+    overdue: total('overdue'),
+    unpaidSince,
+    ageDays: unpaidSince ? daysBetween(unpaidSince, today) : null,
+    jobCount: ledgers.length,
   };
 }

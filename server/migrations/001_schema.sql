@@ -200,6 +200,7 @@ create table invitations (
 create index invitations_history on invitations (transporter_company_id, seq);
 create index invitations_by_outcome on invitations (transporter_company_id, outcome, seq);
 create index invitations_by_shipper on invitations (transporter_company_id, shipper_company_id, seq);
+create index invitations_by_time on invitations (transporter_company_id, created_at);
 create index invitations_with_tasks on invitations (transporter_company_id) where tasks <> '[]';
 create index invitations_ongoing on invitations (transporter_company_id) where ongoing is not null;
 
@@ -336,6 +337,7 @@ create table payments (
 );
 create index payments_by_request on payments (request_id, seq);
 create index payments_by_payee on payments (payee_company_id, seq);
+create index payments_between on payments (payee_company_id, payer_company_id, seq);
 create index payments_by_payer on payments (payer_company_id, paid_on);
 
 create table adjustments (
@@ -353,6 +355,7 @@ create table adjustments (
   created_at timestamptz not null
 );
 create index adjustments_by_request on adjustments (request_id, seq);
+create index adjustments_in_order on adjustments (seq);
 
 create table month_sheets (
   id uuid primary key,

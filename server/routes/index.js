@@ -7,6 +7,7 @@ import { open } from '../views/allow.js';
 import { accountRoutes } from './account.js';
 import { auditRoutes } from './audit.js';
 import { directoryRoutes } from './directory.js';
+import { historyRoutes } from './history.js';
 import { paymentRoutes } from './payments.js';
 import { quoteRoutes } from './quotes.js';
 import { requestRoutes } from './requests.js';
@@ -22,6 +23,7 @@ export const routes = [
   ...requestRoutes,
   ...tripRoutes,
   ...paymentRoutes,
+  ...historyRoutes,
   ...accountRoutes,
   ...teamRoutes,
   ...directoryRoutes,

@@ -55,10 +55,11 @@ export const payment = allow(paymentFields, [
   { replacement: allow(paymentFields) },
 ]);
 
-export const adjustment = allow([
+export const adjustmentFields = [
   priceAccess,
   'id requestId awardId kind amount reason createdByName createdAt',
-]);
+];
+export const adjustment = allow(adjustmentFields);
 
 export const ledger = allow([
   priceAccess,

@@ -25,6 +25,7 @@ export default {
   no_invitees: 'Invite at least one transporter.',
   reason_required: 'Give a reason.',
   future_date: "The date can't be in the future.",
+  period_reversed: 'The last day is before the first.',
   cost_below_zero: 'That would take the freight below zero.',
   merge_with_itself: 'Pick two different entries to merge.',
   unsupported_file: 'Send a photo (JPEG, PNG or WebP) or a PDF.',

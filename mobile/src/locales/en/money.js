@@ -1,4 +1,7 @@
+import { LEDGER_WORDS } from '../../../../domain/ledgerWords.js';
+
 export default {
+  ...LEDGER_WORDS.en,
   title: 'Money',
   endedAward: 'Ended award: {{name}}',
   agreed: 'Agreed freight',
@@ -28,7 +31,6 @@ export default {
   paidOn: 'Paid on',
   reference: 'Reference',
   optional: 'Optional',
-  methods: { bank: 'Bank', upi: 'UPI', cash: 'Cash', cheque: 'Cheque', tds: 'TDS withheld' },
   over: {
     title: 'More than is owed',
     message: 'You entered {{amount}}, and {{owed}} is owed. The rest will show as to be returned.',
@@ -51,14 +53,6 @@ export default {
   adjust: 'Adjust freight',
   adjusted: 'Freight adjusted',
   kind: 'For',
-  kinds: {
-    detention: 'Detention',
-    shortage: 'Shortage',
-    weighbridge: 'Weighbridge',
-    cancellation_charge: 'Cancellation charge',
-    other: 'Other',
-    award_ended: 'Award ended',
-  },
   direction: 'Add or deduct',
   directions: { add: 'Add', deduct: 'Deduct' },
   bothSidesSee: 'The transporter sees this too.',

@@ -25,6 +25,7 @@ export default {
   no_invitees: 'कम से कम एक ट्रांसपोर्टर चुनें।',
   reason_required: 'वजह बताएँ।',
   future_date: 'आगे की तारीख नहीं डाल सकते।',
+  period_reversed: 'आखिरी तारीख पहली तारीख से पहले की है।',
   cost_below_zero: 'इससे भाड़ा शून्य से कम हो जाएगा।',
   merge_with_itself: 'मिलाने के लिए दो अलग नाम चुनें।',
   unsupported_file: 'फ़ोटो (JPEG, PNG या WebP) या PDF भेजें।',

@@ -1,4 +1,7 @@
+import { LEDGER_WORDS } from '../../../../domain/ledgerWords.js';
+
 export default {
+  ...LEDGER_WORDS.hi,
   title: 'हिसाब',
   endedAward: 'रद्द हुआ काम: {{name}}',
   agreed: 'तय भाड़ा',
@@ -28,7 +31,6 @@ export default {
   paidOn: 'कब दिया',
   reference: 'रेफ़रेंस नंबर',
   optional: 'ज़रूरी नहीं',
-  methods: { bank: 'बैंक', upi: 'UPI', cash: 'नकद', cheque: 'चेक', tds: 'TDS कटा' },
   over: {
     title: 'रकम बाकी से ज़्यादा है',
     message: 'आपने {{amount}} लिखा है, जबकि बाकी {{owed}} है। ऊपर की रकम "लौटाना है" में दिखेगी।',
@@ -51,14 +53,6 @@ export default {
   adjust: 'भाड़ा घटाएँ-बढ़ाएँ',
   adjusted: 'भाड़ा बदल गया',
   kind: 'किस बात का',
-  kinds: {
-    detention: 'हाल्टिंग',
-    shortage: 'माल कम',
-    weighbridge: 'धर्मकाँटा',
-    cancellation_charge: 'कैंसिल चार्ज',
-    other: 'अन्य',
-    award_ended: 'काम रद्द',
-  },
   direction: 'बढ़ाएँ या घटाएँ',
   directions: { add: 'बढ़ाएँ', deduct: 'घटाएँ' },
   bothSidesSee: 'यह ट्रांसपोर्टर को भी दिखेगा।',

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { OUTCOMES } from '../outcome.js';
+import * as field from './fields.js';
+
+export const STATEMENT_FORMATS = ['pdf', 'csv'];
+
+const days = { from: field.optional(field.day), to: field.optional(field.day) };
+const inOrder = (schema) =>
+  schema.refine(({ from, to }) => !from || !to || from <= to, {
+    error: 'period_reversed',
+    path: ['to'],
+  });
+
+const shipperId = field.optional(field.id);
+
+export const winRateFilterSchema = inOrder(z.object({ ...days, shipperId }));
+
+export const bidFilterSchema = inOrder(
+  field.page.extend({
+    ...days,
+    shipperId,
+    q: field.search,
+    outcome: field.optional(z.enum(OUTCOMES)),
+  }),
+);
+
+export const moneyFilterSchema = field.page.extend({ shipperId });
+
+/** `year` is the one in whose April a financial year begins. A `month` overrules it. */
+export const earningsFilterSchema = z.object({
+  year: field.optional(field.wholeNumber(2000, 2999)),
+  month: field.optional(field.month),
+});
+
+export const statementSchema = inOrder(
+  z.object({
+    ...days,
+    format: field.optional(z.enum(STATEMENT_FORMATS)),
+    language: field.optional(field.language),
+  }),
+);

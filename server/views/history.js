@@ -1,0 +1,82 @@
+import { statementCsv } from '../statements/csv.js';
+import { statementPdf } from '../statements/pdf.js';
+import { allow, listOf, open, priceAccess, transporterSide } from './allow.js';
+import { contact, place } from './company.js';
+import { adjustmentFields, ledger, paymentFields } from './jobs.js';
+import { quote } from './quotes.js';
+
+// A transporter's own records. None of these names a rival, a rival's amount or the request's state.
+
+const own = (fields, nested) => allow([transporterSide, fields, nested]);
+const ROUTE = { pickup: place, drop: place };
+
+export const partner = open('id name');
+
+const bid = own(
+  `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode
+   invitedAt outcome finalRank amountTotal ratePerKg quotesSent declineReason declineNote endReason`,
+  { ...ROUTE, quotes: quote },
+);
+
+export const bids = listOf(bid, [
+  transporterSide,
+  '',
+  { recentWinRate: own('won decided'), shippers: partner },
+]);
+
+export const winRates = own('won decided', {
+  routes: own('routeKey won decided', ROUTE),
+  shippers: partner,
+});
+
+const BALANCE = 'owed toReturn due overdue unpaidSince ageDays jobCount';
+
+export const money = listOf(
+  allow(paymentFields, [transporterSide, 'number shipperName corrected']),
+  [
+    transporterSide,
+    BALANCE,
+    {
+      shippers: own(`id name ${BALANCE}`),
+      shipper: partner,
+      contact,
+      jobs: own('id requestId number truckNumber amount cost paid deliveredAt endKind', {
+        ...ROUTE,
+        ledger,
+      }),
+    },
+  ],
+);
+
+export const adjustments = listOf(allow(adjustmentFields, [transporterSide, 'number shipperName']));
+
+const EARNED = 'earned received pending jobCount';
+
+export const earnings = own(`${EARNED} tds from to year month firstYear`, {
+  months: own(`month ${EARNED}`),
+  shippers: own(`id name ${EARNED}`),
+  routes: own(`routeKey ${EARNED}`, ROUTE),
+});
+
+const statement = allow([
+  priceAccess,
+  'language from to madeOn shipperName transporterName opening charged paid closing',
+  {
+    lines: open(
+      'requestId number truckNumber day type kind amount reference reason voidedByName balance',
+      ROUTE,
+    ),
+  },
+]);
+
+const WRITERS = { pdf: statementPdf, csv: statementCsv };
+
+export async function statementFile(viewer, record) {
+  const shown = statement(viewer, record);
+  return {
+    type: record.format,
+    name: `statement-${shown.from}-to-${shown.to}.${record.format}`,
+    content: await WRITERS[record.format](shown),
+    shows: shown.lines,
+  };
+}
