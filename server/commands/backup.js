@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import { latestDailyBackup } from '../backup/daily.js';
 import { restoreBackup } from '../backup/restore.js';
 import { writeBackup } from '../backup/write.js';
@@ -36,6 +38,7 @@ function pointToDailyBackup(error, dataDir) {
 }
 
 export async function restore(env, file) {
+  if (!fs.existsSync(file)) throw new StartupError(`There is no file ${file}.`);
   const storage = readStorage(env);
   const { records, papers, createdAt } = await withDatabase(storage, (db) =>
     restoreBackup(db, { ...storage, file, onProgress: progressPrinter() }),

@@ -13,7 +13,7 @@ export const { TEST_DATABASE_URL } = process.env;
 const fromRoot = (file) => fileURLToPath(new URL(`../../../${file}`, import.meta.url));
 
 // Setting up a new PGlite takes seconds, so tests start from a blank one that is kept on disk.
-async function blankImage() {
+export async function blankImage() {
   const { dependencies } = JSON.parse(fs.readFileSync(fromRoot('package.json'), 'utf8'));
   const file = fromRoot(`.cache/pglite-${dependencies['@electric-sql/pglite']}.tar`);
   if (!fs.existsSync(file)) {

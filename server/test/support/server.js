@@ -7,7 +7,10 @@ import { readConfig } from '../../config/index.js';
 import { startServer } from '../../index.js';
 import { createTestDatabase } from './database.js';
 
-const GENEROUS_LIMITS = { RATE_LIMIT_PER_MINUTE: '1000000', SIGN_IN_LIMIT_PER_HOUR: '1000000' };
+export const GENEROUS_LIMITS = {
+  RATE_LIMIT_PER_MINUTE: '1000000',
+  SIGN_IN_LIMIT_PER_HOUR: '1000000',
+};
 
 /**
  * The real server on a database of its own. `codeFor(phone)` is the last sign-in code that it sent,
@@ -29,6 +32,7 @@ export async function startTestServer({ env = {}, demo = false } = {}) {
   return {
     ...server,
     config,
+    databaseUrl: database.databaseUrl,
     clock,
     logs,
     codeFor: (phone) => codes.get(phone),

@@ -1,0 +1,42 @@
+import { createWorld, paperForm, quote } from './world.js';
+
+/** Gives a test server a short past with auctions, revisions, payments, corrections and papers. */
+export async function makeHistory(server) {
+  const world = await createWorld(server, { companyName: 'नमूना "Sample" Mills \\ 1' });
+  const { director, transporters } = world;
+  const [first, second] = transporters;
+  const reason = 'Sample reason';
+
+  const auction = await world.auction();
+  await quote(first, auction, '52000');
+  await quote(first, auction, '51000');
+  const slip = await quote(second, auction, '5000');
+  await director.post(`/quotes/${slip.id}/set-aside`, { reason });
+  await quote(second, auction, '50000');
+
+  const revised = await world.closed(['4800', '49000']);
+  await director.post(`/quotes/${revised.quotes[0].id}/set-aside`, { reason });
+  await quote(first, revised, '48000');
+
+  const backedOut = await world.awarded(['47000', '47500']);
+  await world.pay(backedOut, '10000');
+  await first.post(`/requests/${backedOut.id}/back-out`, { reason });
+
+  const cancelled = await world.awarded(['46000']);
+  await director.post(`/requests/${cancelled.id}/cancel`, { reason });
+
+  const delivered = await world.delivered(['50000.55', '53000']);
+  const papers = `/requests/${delivered.id}/documents`;
+  const paper = await first.post(papers, paperForm({ kind: 'lr' }));
+  const misplaced = await first.post(papers, paperForm({ kind: 'other' }));
+  await director.post(`/documents/${misplaced.id}/remove`, { reason });
+  const payment = await world.pay(delivered, '20000');
+  const replacement = { amount: '25000', paidOn: world.today() };
+  await director.post(`/payments/${payment.id}/void`, { reason, replacement });
+  const detention = { kind: 'detention', amount: '1500', reason };
+  await director.post(`/requests/${delivered.id}/adjustments`, detention, {
+    'Idempotency-Key': 'detention',
+  });
+
+  return { ...world, delivered, paper };
+}
