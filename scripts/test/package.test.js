@@ -6,9 +6,9 @@ import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 
-import { later, SECOND } from '../../domain/time.js';
-import { eventually, runCommand, startProcess, temporaryFolder } from '../../server/test/support/processes.js';
-import { createWorld, quote } from '../../server/test/support/world.js';
+import { awardInRealTime } from '../../server/test/support/history.js';
+import { runCommand, startProcess, temporaryFolder } from '../../server/test/support/processes.js';
+import { createWorld } from '../../server/test/support/world.js';
 import { filesUnder, inProject, ROOT } from '../lib/project.js';
 
 const npm = (args, cwd) => promisify(execFile)('npm', args, { cwd, maxBuffer: Infinity });
@@ -28,9 +28,7 @@ async function installAndUse(t, source) {
   for (const file of assets) assert.equal((await get(file)).status, 200, file);
 
   const world = await createWorld(server);
-  const request = await world.publish({ deadline: later(world.now(), 3 * SECOND) });
-  const { id: quoteId } = await quote(world.transporters[0], request, '50000');
-  await eventually(() => world.director.post(`/requests/${request.id}/award`, { quoteId }));
+  await awardInRealTime(world, '50000');
   const [bid] = await world.transporters[0].all('/bids');
   assert.deepEqual([bid.outcome, bid.amountTotal], ['won', '50000.00']);
 
@@ -44,7 +42,8 @@ test('installed from a tarball, it serves the app and does the main job', async 
   const folder = temporaryFolder(t);
   await npm(['pack', '--pack-destination', folder], ROOT);
   const installed = await installAndUse(t, path.join(folder, fs.readdirSync(folder)[0]));
-  const webFiles = (root) => filesUnder(path.join(root, 'web')).map((file) => path.relative(root, file));
+  const webFiles = (root) =>
+    filesUnder(path.join(root, 'web')).map((file) => path.relative(root, file));
   assert.deepEqual(webFiles(installed), webFiles(ROOT));
 });
 

@@ -1,23 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { later, SECOND } from '../../../domain/time.js';
 import { withDatabase } from '../../commands/storedData.js';
 import { TEST_DATABASE_URL } from '../support/database.js';
+import { awardInRealTime } from '../support/history.js';
 import { freePort, startPostgresCluster } from '../support/postgresCluster.js';
 import { afterTest, createStorage, eventually, startProcess } from '../support/processes.js';
-import { createWorld, quote } from '../support/world.js';
-import { assertSound, assertStored, bidOf, followRank, insist, sized, storedRanks } from './support.js';
+import { createWorld } from '../support/world.js';
+import {
+  assertSound,
+  assertStored,
+  bidOf,
+  followRank,
+  insist,
+  sized,
+  storedRanks,
+} from './support.js';
 
 const BIDDERS = 6;
-
-async function awardInRealTime(world) {
-  const { director, transporters } = world;
-  const request = await world.publish({ deadline: later(world.now(), 3 * SECOND) });
-  const { id: quoteId } = await quote(transporters[0], request, '900000', { confirmLow: true });
-  await eventually(() => director.post(`/requests/${request.id}/award`, { quoteId }));
-  return request;
-}
 
 /** Bids and payments stream in, each retried until answered, while `crash` strikes again and again. */
 async function survive(t, { storage, rounds, crash }) {
@@ -29,7 +29,7 @@ async function survive(t, { storage, rounds, crash }) {
   };
   const world = await createWorld(server, { transporters: BIDDERS });
   const { director, transporters } = world;
-  const job = await awardInRealTime(world);
+  const job = await awardInRealTime(world, '900000');
   const auction = await world.auction();
   const screens = transporters.map((bidder) => followRank(t, bidder, auction));
 
@@ -61,9 +61,15 @@ async function survive(t, { storage, rounds, crash }) {
   assert.deepEqual(refusals, []);
 
   const { ranking } = await eventually(() => world.detail(auction));
-  const rankOf = ({ companyId }) => ranking.find((row) => row.transporterCompanyId === companyId).rank;
+  const rankOf = ({ companyId }) =>
+    ranking.find((row) => row.transporterCompanyId === companyId).rank;
   const ranks = transporters.map(rankOf);
-  await eventually(() => assert.deepEqual(screens.map(({ rank }) => rank), ranks));
+  await eventually(() =>
+    assert.deepEqual(
+      screens.map(({ rank }) => rank),
+      ranks,
+    ),
+  );
 
   await server.stop('SIGKILL');
   await withDatabase(storage, async (db) => {
@@ -80,9 +86,17 @@ test('kill -9 of the server loses and doubles nothing', async (t) => {
   await survive(t, { storage, rounds: sized(3, 50), crash: (restart) => restart() });
 });
 
-test('a crash of PostgreSQL loses nothing, and the server carries on', { skip: !TEST_DATABASE_URL }, async (t) => {
-  const cluster = await startPostgresCluster();
-  afterTest(t, cluster.remove);
-  const storage = await createStorage(t, cluster.url);
-  await survive(t, { storage, rounds: sized(3, 50), crash: () => cluster.crash().then(cluster.start) });
-});
+test(
+  'a crash of PostgreSQL loses nothing, and the server carries on',
+  { skip: !TEST_DATABASE_URL },
+  async (t) => {
+    const cluster = await startPostgresCluster();
+    afterTest(t, cluster.remove);
+    const storage = await createStorage(t, cluster.url);
+    await survive(t, {
+      storage,
+      rounds: sized(3, 50),
+      crash: () => cluster.crash().then(cluster.start),
+    });
+  },
+);

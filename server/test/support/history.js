@@ -1,3 +1,5 @@
+import { later, SECOND } from '../../../domain/time.js';
+import { eventually } from './processes.js';
 import { createWorld, paperForm, quote } from './world.js';
 
 /** Gives a test server a short past with auctions, revisions, payments, corrections and papers. */
@@ -39,4 +41,14 @@ export async function makeHistory(server) {
   });
 
   return { ...world, delivered, paper };
+}
+
+/** For a server whose clock cannot be moved: quotes just before a near deadline, and waits for it. */
+export async function awardInRealTime(world, amount) {
+  const { id: quoteId, requestId } = await eventually(async () => {
+    const request = await world.publish({ deadline: later(world.now(), 2 * SECOND) });
+    return quote(world.transporters[0], request, amount);
+  });
+  await eventually(() => world.director.post(`/requests/${requestId}/award`, { quoteId }));
+  return { id: requestId };
 }
