@@ -11,7 +11,6 @@ export default {
   noPosition: 'No position yet',
   due: 'Due {{time}}',
   wasDue: 'Late: was due {{time}}',
-  status: { loaded: 'Loaded', on_way: 'On the way', delayed: 'Delayed' },
   emptyTitle: 'No trucks on the road',
   emptyHint: 'A shipment shows here once its transporter marks it Loaded.',
   seeRequests: 'See requests',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE } from '../../../../../domain/time.js';
 import { RecordCard } from '../../../components';
 import { dotted, formatAge, formatInstant, formatRoute, useNow } from '../../../format';
+import { STATUS_LOOKS } from '../../common/job/looks';
 
 export function ShipmentCard({ shipment, onOpen }) {
   const { t } = useTranslation();
@@ -13,8 +14,8 @@ export function ShipmentCard({ shipment, onOpen }) {
     <RecordCard
       number={`#${number}`}
       status={{
-        label: t(`map.status.${tripStatus}`),
-        tone: tripStatus === 'delayed' ? 'amber' : 'info',
+        label: t(`trip.status.${tripStatus}`),
+        ...STATUS_LOOKS[tripStatus],
       }}
       title={formatRoute(shipment)}
       rows={[
