@@ -18,6 +18,10 @@ function jobTasks(request, award) {
       ? [{ type: 'dispatch', dueAt: endOfDay(request.loadDate) }]
       : [{ type: 'confirm', dueAt: later(award.awardedAt, CONFIRM_WITHIN) }];
   }
+  return paperTasks(award);
+}
+
+export function paperTasks(award) {
   return PAPERS_OWED.filter(
     ({ paperKind, from }) => award[from] && !award.paperKinds.includes(paperKind),
   ).map(({ paperKind, from, within }) => ({

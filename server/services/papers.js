@@ -4,7 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '../../domain/access.js';
 import { ensure, found } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
-import { PAPER_TYPES, showsPriceByDefault } from '../../domain/papers.js';
+import { PAPER_TYPES, paperKindsOf, showsPriceByDefault } from '../../domain/papers.js';
 import { runningAward } from '../../domain/tender.js';
 import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
 import { clampTripTime } from '../../domain/trip.js';
@@ -41,8 +41,8 @@ async function ownPaper(context) {
 
 /** Upload tasks follow from the kinds of paper that a job has. */
 function noteKinds(tender, award, papers) {
-  const standing = papers.filter((paper) => paper.awardId === award.id && !paper.removed);
-  tender.changeAward(award, { paperKinds: [...new Set(standing.map(({ kind }) => kind))] });
+  const own = papers.filter((paper) => paper.awardId === award.id);
+  tender.changeAward(award, { paperKinds: paperKindsOf(own) });
 }
 
 export async function addPaper(context) {

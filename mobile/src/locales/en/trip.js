@@ -10,7 +10,6 @@ export default {
   assign: {
     title: 'Pick the truck and driver',
     hint: '{{weight}} · {{truckType}} · loading {{day}}',
-    card: 'Truck and driver',
     truck: 'Truck',
     driver: 'Driver',
     action: 'Send truck details',
@@ -19,7 +18,6 @@ export default {
     tooSmall: 'This truck may be too small',
     tooSmallHint: 'It carries {{capacity}}, and the load is {{weight}}.',
     tooSmallTag: 'Too small',
-    callDriver: 'Call the driver',
   },
   load: {
     title: 'Load at {{town}}',
@@ -31,7 +29,6 @@ export default {
     title: 'Delivered',
     onTime: '{{time}}, on time',
     late: '{{time}}, {{duration}} late',
-    done: 'The trip is done and its papers are in.',
   },
   received: 'Received {{time}}',
   undo: 'Undo {{status}}',

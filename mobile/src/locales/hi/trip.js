@@ -10,7 +10,6 @@ export default {
   assign: {
     title: 'गाड़ी और ड्राइवर चुनें',
     hint: '{{weight}} · {{truckType}} · लोडिंग {{day}}',
-    card: 'गाड़ी और ड्राइवर',
     truck: 'गाड़ी',
     driver: 'ड्राइवर',
     action: 'गाड़ी की जानकारी भेजें',
@@ -19,7 +18,6 @@ export default {
     tooSmall: 'यह गाड़ी छोटी पड़ सकती है',
     tooSmallHint: 'इसमें {{capacity}} आता है, और माल {{weight}} है।',
     tooSmallTag: 'छोटी है',
-    callDriver: 'ड्राइवर को फ़ोन करें',
   },
   load: { title: '{{town}} में माल भरें', hint: 'लोडिंग {{day}}। माल भर जाए तो बटन दबाएँ।' },
   travel: { title: 'माल {{town}} पहुँचाएँ', hint: '{{time}} तक पहुँचना है' },
@@ -28,7 +26,6 @@ export default {
     title: 'माल पहुँच गया',
     onTime: '{{time}}, समय पर',
     late: '{{time}}, {{duration}} लेट',
-    done: 'फेरा पूरा हुआ और कागज़ भी जुड़ गए।',
   },
   received: '{{time}} पर दर्ज हुआ',
   undo: '"{{status}}" वापस लें',

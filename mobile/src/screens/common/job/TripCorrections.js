@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { markDeliveredSchema } from '../../../../../domain/schemas/trip.js';
+import { dayOf } from '../../../../../domain/time.js';
 import { standingOf } from '../../../../../domain/trip.js';
 import {
   Button,
@@ -31,7 +32,12 @@ function MarkDeliveredSheet({ request, onClose }) {
       {(form) => (
         <>
           <Text tone="muted">{t('trip.correct.deliverHint')}</Text>
-          <DateTimeField form={form} name="at" label={t('trip.correct.deliveredAt')} max={now} />
+          <DateTimeField
+            form={form}
+            name="at"
+            label={t('trip.correct.deliveredAt')}
+            max={dayOf(now)}
+          />
           <TextField form={form} name="reason" kind="note" label={t('common.reason')} />
         </>
       )}

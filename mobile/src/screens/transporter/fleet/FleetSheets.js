@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { driverSchema, truckSchema } from '../../../../../domain/schemas/directory.js';
+import { refusing, typedValue } from '../../../../../domain/schemas/fields.js';
+import { ensure } from '../../../../../domain/errors.js';
+import { groupDigits } from '../../../../../domain/money.js';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { parseWeight, weightMayBeTonnes } from '../../../../../domain/typed/weight.js';
+import { Button, confirm, FormSheet, TextField, toast } from '../../../components';
+import { errorText } from '../../../format';
+import { useWrite } from '../../../hooks';
+
+// A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
+function parseCapacity(text) {
+  const params = { suggestion: `${String(text).trim()} MT` };
+  ensure(!weightMayBeTonnes(text), 'number_unclear', { params });
+  return parseWeight(text);
+}
+
+const truckFormSchema = z.object({
+  ...truckSchema.shape,
+  capacityKg: typedValue.transform(refusing(parseCapacity)),
+});
+
+function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
+  const { t } = useTranslation();
+  const isSaved = Boolean(record?.id);
+  const path = isSaved ? `/${noun}s/${record.id}` : `/${noun}s`;
+  const save = useWrite(isSaved ? 'PUT' : 'POST', path, { onSuccess: onSaved });
+  const remove = useWrite('DELETE', path, {
+    onSuccess: onClose,
+    onError: (failure) => toast(errorText(failure), { tone: 'red' }),
+  });
+
+  async function askToDelete() {
+    const agreed = await confirm({
+      title: t('fleet.deleteQuestion', { name }),
+      message: t('fleet.deleteHint'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) remove.send();
+  }
+  const deleteButton = (
+    <Button
+      variant="text"
+      tone="red"
+      label={t('common.delete')}
+      busy={remove.isPending}
+      onPress={askToDelete}
+    />
+  );
+  return (
+    <FormSheet
+      title={t(`fleet.${noun}.${isSaved ? 'edit' : 'add'}`)}
+      actions={isSaved && deleteButton}
+      onSubmit={save.send}
+      onClose={onClose}
+      {...sheet}
+    />
+  );
+}
+
+// Both edit a `record` that has an id, and otherwise add one, starting from what `record` holds.
+
+export function TruckSheet({ record, ...sheet }) {
+  const { t } = useTranslation();
+  const number = formatTruckNumber(record.number ?? '');
+  const capacityKg = record.capacityKg ? `${groupDigits(record.capacityKg)} kg` : '';
+  const defaults = { number, type: record.type ?? '', capacityKg };
+  return (
+    <FleetSheet
+      noun="truck"
+      record={record}
+      name={number}
+      schema={truckFormSchema}
+      defaults={defaults}
+      {...sheet}
+    >
+      {(form) => (
+        <>
+          <TextField
+            form={form}
+            name="number"
+            kind="code"
+            label={t('fleet.truck.number')}
+            hint={t('fleet.truck.numberHint')}
+          />
+          <TextField form={form} name="type" label={t('fleet.truck.type')} />
+          <TextField
+            form={form}
+            name="capacityKg"
+            label={t('fleet.truck.capacity')}
+            hint={t('fleet.truck.capacityHint')}
+          />
+        </>
+      )}
+    </FleetSheet>
+  );
+}
+
+export function DriverSheet({ record, ...sheet }) {
+  const { t } = useTranslation();
+  const defaults = { name: record.name ?? '', phone: formatPhone(record.phone ?? '') };
+  return (
+    <FleetSheet
+      noun="driver"
+      record={record}
+      name={record.name}
+      schema={driverSchema}
+      defaults={defaults}
+      {...sheet}
+    >
+      {(form) => (
+        <>
+          <TextField form={form} name="name" kind="name" label={t('fleet.driver.name')} />
+          <TextField form={form} name="phone" kind="phone" label={t('fleet.driver.phone')} />
+        </>
+      )}
+    </FleetSheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { assignmentSchema } from '../../../../../domain/schemas/trip.js';
+import { isUnderWay } from '../../../../../domain/trip.js';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { Button, Card, Divider, FormSheet, Row } from '../../../components';
+import { dotted } from '../../../format';
+import { assignmentDefaults, AssignmentFields } from './AssignmentFields';
+import { useAwardWrite } from './useAwardWrite';
+import { WithTruckSwitch } from './WithTruckSwitch';
+
+export function TruckCard({ request }) {
+  const { t } = useTranslation();
+  const [isChanging, setIsChanging] = useState(false);
+  const assign = useAwardWrite('PUT', request, 'assignment');
+  const { award, fleet } = request;
+  if (!award.truckId) return null;
+
+  const canChange = isUnderWay(award) && Boolean(fleet);
+  const change = (
+    <Button
+      variant="text"
+      label={t('trip.assign.change')}
+      aria-label={t('trip.assign.changeTitle')}
+      onPress={() => setIsChanging(true)}
+    />
+  );
+  return (
+    <Card>
+      <Row
+        icon="truck-outline"
+        title={formatTruckNumber(award.truckNumber)}
+        hint={dotted(award.driverName, formatPhone(award.driverPhone))}
+        right={canChange && change}
+      />
+      {isUnderWay(award) && (
+        <>
+          <Divider />
+          <WithTruckSwitch requestId={request.id} />
+        </>
+      )}
+      {isChanging && canChange && (
+        <FormSheet
+          title={t('trip.assign.changeTitle')}
+          schema={assignmentSchema}
+          defaults={assignmentDefaults(request)}
+          onSubmit={assign.send}
+          onClose={() => setIsChanging(false)}
+        >
+          {(form) => <AssignmentFields form={form} request={request} />}
+        </FormSheet>
+      )}
+    </Card>
+  );
+}

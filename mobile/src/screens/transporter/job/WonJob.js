@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { canEndAward } from '../../../../../domain/trip.js';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { Card, Row, Screen, StaleNotice } from '../../../components';
+import { dotted, formatRoute } from '../../../format';
+import { useWithWaiting } from '../../../services/outbox/withWaiting';
+import { ContactButtons } from '../../common/contact';
+import { PapersCard } from '../../common/job/PapersCard';
+import { TripTimeline } from '../../common/job/TripTimeline';
+import { UnsentNotices } from '../../common/job/UnsentNotices';
+import { MoneyCard } from '../../common/money/MoneyCard';
+import { LoadCard } from '../../common/request/LoadCard';
+import { BackOut } from './BackOut';
+import { NextStep } from './NextStep';
+import { TruckCard } from './TruckCard';
+
+function ShipperCard({ request }) {
+  const { t } = useTranslation();
+  const { contact, number, shipperName } = request;
+  if (!contact) return null;
+  return (
+    <Card>
+      <Row
+        icon="domain"
+        title={shipperName}
+        hint={dotted(contact.name, formatPhone(contact.phone))}
+      />
+      <ContactButtons
+        phone={contact.phone}
+        message={t('trip.whatsApp', { number, route: formatRoute(request) })}
+      />
+    </Card>
+  );
+}
+
+/** The screen of a request whose running award is the viewer's. `query` must hold its data. */
+export function WonJob({ query }) {
+  const saved = query.data;
+  const request = useWithWaiting(saved);
+  return (
+    <Screen
+      title={formatRoute(request)}
+      subtitle={dotted(request.shipperName, `#${request.number}`)}
+      onRefresh={query.refetch}
+    >
+      <UnsentNotices requestId={request.id} />
+      <NextStep request={request} />
+      {/* Below the buttons, so that a signal that comes and goes never moves them. */}
+      <StaleNotice query={query} />
+      <TruckCard request={request} />
+      <ShipperCard request={request} />
+      <LoadCard request={request} />
+      <PapersCard request={saved} />
+      <MoneyCard request={saved} />
+      <TripTimeline request={saved} />
+      {canEndAward(request.award) && <BackOut request={request} />}
+    </Screen>
+  );
+}
