@@ -11,7 +11,7 @@ import { writeBackup } from '../backup/write.js';
 import { withDatabase } from '../commands/storedData.js';
 import { paperFile } from '../config/dataFolder.js';
 import { assertSound } from './faults/support.js';
-import { createClient } from './support/client.js';
+import { callingAt } from './support/client.js';
 import { TEST_DATABASE_URL } from './support/database.js';
 import { makeHistory } from './support/history.js';
 import {
@@ -77,7 +77,7 @@ test('every record and paper survives a move there and back, and work goes on', 
 
   const env = { JWT_SECRET: server.config.jwtSecret };
   const moved = await startProcess(t, { ...back, env });
-  const director = createClient(moved.url, { accessToken: history.director.accessToken });
+  const director = callingAt(moved.url, history.director);
   assert.deepEqual(await director.get(`/documents/${history.paper.id}/file`), SAMPLE_PNG);
   const product = await director.post('/products', { name: 'Jute' });
   if (!TEST_DATABASE_URL) {

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { createClient } from './support/client.js';
+import { callingAt, createClient } from './support/client.js';
 import { signUpDirector } from './support/people.js';
 import { freePort } from './support/postgresCluster.js';
 import { createStorage, runCommand, startProcess, temporaryFolder } from './support/processes.js';
@@ -25,8 +25,7 @@ test('a first start makes its data folder, stops cleanly, and keeps users signed
   assert.deepEqual([code, stderr, await closed], [0, '', 1001]);
 
   const second = await startProcess(t, storage);
-  const { accessToken } = director;
-  assert.equal((await createClient(second.url, { accessToken }).get('/me')).id, director.user.id);
+  assert.equal((await callingAt(second.url, director).get('/me')).id, director.user.id);
   await failsInOneLine(['backup', path.join(storage.dataDir, 'copy')], storage, /is locked/);
   assert.equal((await second.stop('SIGTERM')).code, 0);
 });

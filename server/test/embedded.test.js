@@ -3,10 +3,19 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
+import { latestDailyBackup } from '../backup/daily.js';
 import { openDatabase } from '../db/index.js';
 import { runUpkeep, UPKEEP_EVERY_MS } from '../db/upkeep.js';
+import { callingAt } from './support/client.js';
 import { TEST_DATABASE_URL } from './support/database.js';
-import { afterTest, createStorage, eventually, runCommand } from './support/processes.js';
+import { signUpDirector } from './support/people.js';
+import {
+  afterTest,
+  createStorage,
+  eventually,
+  runCommand,
+  startProcess,
+} from './support/processes.js';
 
 async function openOnDisk(t) {
   const storage = await createStorage(t);
@@ -36,6 +45,22 @@ describe('the embedded database', { skip: Boolean(TEST_DATABASE_URL) }, () => {
     assert.match(stderr, /^The data folder .* is locked.*\n$/);
     await db.close();
     await (await openDatabase(storage)).close();
+  });
+
+  test('stops with one line when the disk fails, and answers no write that it lost', async (t) => {
+    const storage = await createStorage(t);
+    const env = { NODE_OPTIONS: `--import=${new URL('support/fullDisk.js', import.meta.url)}` };
+    const server = await startProcess(t, { ...storage, env });
+    const director = await signUpDirector(server);
+    await eventually(() => assert.ok(latestDailyBackup(storage.dataDir)));
+    fs.writeFileSync(path.join(storage.dataDir, 'disk-is-full'), '');
+    await assert.rejects(director.post('/products', { name: 'Jute' }));
+    const { code, stderr } = await server.ended;
+    assert.equal(code, 1);
+    assert.match(stderr, /^The embedded database stopped: .*No space left.*\n$/);
+
+    const again = await startProcess(t, storage);
+    assert.deepEqual(await callingAt(again.url, director).get('/me'), director.user);
   });
 
   test('refuses a folder of another PostgreSQL version', async (t) => {

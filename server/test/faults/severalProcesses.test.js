@@ -3,13 +3,12 @@ import { describe, test } from 'node:test';
 
 import { REMINDER_LEAD } from '../../../domain/requests.js';
 import { later, SECOND } from '../../../domain/time.js';
-import { createClient, refused } from '../support/client.js';
+import { callingAt, createClient, refused } from '../support/client.js';
 import { TEST_DATABASE_URL } from '../support/database.js';
 import { addStaff, newPhone, signUpDirector } from '../support/people.js';
 import { startPostgresCluster } from '../support/postgresCluster.js';
 import { afterTest, createStorage, eventually, startProcess } from '../support/processes.js';
 import { createWorld, paperForm, quote, SAMPLE_PNG } from '../support/world.js';
-import { callingAt } from './support.js';
 
 /** They start together on a blank database and folder, so they also race to set those up. */
 async function startThree(t, { postgresUrl, env } = {}) {
@@ -30,12 +29,19 @@ describe('several processes on one PostgreSQL', { skip: !TEST_DATABASE_URL }, ()
     await quote(callingAt(three.url, transporters[1]), auction, '49000');
     await leader.next('rank.updated', ({ rank }) => rank === 2);
 
-    const paper = await director.post(`/requests/${auction.id}/documents`, paperForm({ kind: 'other' }));
-    assert.deepEqual(await callingAt(two.url, director).get(`/documents/${paper.id}/file`), SAMPLE_PNG);
+    const paper = await director.post(
+      `/requests/${auction.id}/documents`,
+      paperForm({ kind: 'other' }),
+    );
+    assert.deepEqual(
+      await callingAt(two.url, director).get(`/documents/${paper.id}/file`),
+      SAMPLE_PNG,
+    );
 
     const staff = callingAt(two.url, await addStaff(one, director, { canSeePrices: true }));
     const staffSocket = await staff.connect();
-    const seesPrices = async () => JSON.stringify(await world.detail(auction, staff)).includes('49000.00');
+    const seesPrices = async () =>
+      JSON.stringify(await world.detail(auction, staff)).includes('49000.00');
     assert.equal(await seesPrices(), true);
     await director.patch(`/team/${staff.user.id}`, { canSeePrices: false });
     assert.equal(await seesPrices(), false);
@@ -55,7 +61,10 @@ describe('several processes on one PostgreSQL', { skip: !TEST_DATABASE_URL }, ()
     const told = async (person, type) =>
       (await person.all('/notifications')).filter((notice) => notice.type === type).length;
     const counts = () =>
-      Promise.all([told(world.director, 'request_closed'), told(world.transporters[0], 'deadline_soon')]);
+      Promise.all([
+        told(world.director, 'request_closed'),
+        told(world.transporters[0], 'deadline_soon'),
+      ]);
     await eventually(async () => assert.ok((await counts()).every((count) => count >= 2)));
     assert.deepEqual(await counts(), [2, 2]);
   });
@@ -68,7 +77,8 @@ describe('several processes on one PostgreSQL', { skip: !TEST_DATABASE_URL }, ()
       const calls = Array.from({ length: 30 }, (_, n) => call(servers[n % 3].url));
       return (await Promise.all(calls)).filter(({ status }) => status !== 429).length;
     };
-    const askForCode = (url) => createClient(url).call('POST', '/auth/otp/request', { phone: newPhone() });
+    const askForCode = (url) =>
+      createClient(url).call('POST', '/auth/otp/request', { phone: newPhone() });
     assert.equal(await admitted((url) => callingAt(url, director).call('GET', '/me')), 10);
     assert.equal(await admitted(askForCode), 5);
   });

@@ -6,7 +6,7 @@ import pino from 'pino';
 
 import { findFaults } from '../../check/index.js';
 import { startServer } from '../../index.js';
-import { createClient } from '../support/client.js';
+import { callingAt } from '../support/client.js';
 import { afterTest, eventually } from '../support/processes.js';
 import { startTestServer } from '../support/server.js';
 
@@ -23,15 +23,15 @@ export async function startServers(t) {
   const urls = [server.url];
   if (server.databaseUrl) {
     const { config, databaseUrl, clock } = server;
-    const peer = await startServer({ ...config, databaseUrl }, { clock, logger: pino({ level: 'silent' }) });
+    const peer = await startServer(
+      { ...config, databaseUrl },
+      { clock, logger: pino({ level: 'silent' }) },
+    );
     afterTest(t, peer.close);
     urls.push(peer.url);
   }
   return { server, via: (person, n) => callingAt(urls[n % urls.length], person) };
 }
-
-export const callingAt = (url, { accessToken, companyId, user }) =>
-  createClient(url, { accessToken, companyId, user });
 
 /** Sends a write under one key until the server gives a verdict on it, as the app's Retry does. */
 export function insist(person, path, body) {
@@ -48,7 +48,8 @@ export const bidOf = (amount) => ({ basis: 'truck', amount: String(amount), conf
 /** Follows a rank as the app does: by events, fetching only on connecting, newest version first. */
 export function followRank(t, bidder, request) {
   const shown = { version: -1, rank: null };
-  const show = ({ version, rank }) => version >= shown.version && Object.assign(shown, { version, rank });
+  const show = ({ version, rank }) =>
+    version >= shown.version && Object.assign(shown, { version, rank });
   let isOver = false;
   let connection;
 
@@ -97,5 +98,8 @@ export async function assertStored(db, table, request, acknowledged) {
 
 export async function assertSound(db, dataDir) {
   const results = await findFaults(db, dataDir);
-  assert.deepEqual(results.filter(({ faults }) => faults.length > 0), []);
+  assert.deepEqual(
+    results.filter(({ faults }) => faults.length > 0),
+    [],
+  );
 }

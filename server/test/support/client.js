@@ -25,6 +25,10 @@ export function createClient(url, session) {
   return client;
 }
 
+/** The same person, calling another server. */
+export const callingAt = (url, { accessToken, companyId, user }) =>
+  createClient(url, { accessToken, companyId, user });
+
 /** A signed-in socket. `events` holds all that came; `next` waits for one not yet taken. */
 async function connect(url, token) {
   const socket = new WebSocket(`${url.replace(/^http/, 'ws')}/api/ws`);
