@@ -1,4 +1,4 @@
-import { addDays, earliest, HOUR, instantOn, later, MINUTE, msBetween } from './time.js';
+import { addDays, dayOf, earliest, HOUR, instantOn, later, MINUTE, msBetween } from './time.js';
 
 export const REQUEST_STATES = [
   'draft',
@@ -13,6 +13,7 @@ export const MODES = ['sealed', 'auction'];
 export const DEFAULT_AUCTION_MINUTES = 30;
 export const REMINDER_LEAD = 30 * MINUTE;
 
+const NEAR_DEADLINE = 30 * MINUTE;
 const EARTH_RADIUS_KM = 6371;
 const ROAD_DETOUR = 1.2;
 const TRUCK_KM_PER_DAY = 350;
@@ -37,6 +38,13 @@ export function nextDueAt(request) {
 export function remindAtFor(deadline, now) {
   const remindAt = later(deadline, -REMINDER_LEAD);
   return remindAt > now ? remindAt : null;
+}
+
+/** Any future deadline is taken, but the form warns of one that is 'near' or 'afterLoading'. */
+export function doubtAboutDeadline({ deadline, loadDate }, now) {
+  if (!deadline || deadline <= now) return null;
+  if (msBetween(now, deadline) < NEAR_DEADLINE) return 'near';
+  return loadDate && dayOf(deadline) > loadDate ? 'afterLoading' : null;
 }
 
 export function auctionStartFor({ deadline, auctionMinutes }, now) {

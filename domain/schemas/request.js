@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { ensure } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { MODES, REQUEST_STATES } from '../requests.js';
-import { parseWeight } from '../typed/weight.js';
+import { parseWeight, weightMayBeTonnes } from '../typed/weight.js';
 import * as field from './fields.js';
 
 const MAX_INTEGER = 2 ** 31 - 1;
@@ -47,6 +48,33 @@ export const requestDraftSchema = z.object({
 
 /** The whole form, as it must be to publish. */
 export const requestSchema = requestDraftSchema.extend(neededToPublish);
+
+const weightWithClearUnit = field.typed((typed) => {
+  ensure(!weightMayBeTonnes(typed), 'weight_unit_unknown');
+  return parseWeight(typed);
+});
+
+const hasInvitees = ({ invitedIds, groupIds }) => invitedIds.length + groupIds.length > 0;
+
+// `when` reports it together with the other faults, not only once they are mended.
+const NO_INVITEES = { message: 'no_invitees', path: ['invitedIds'], when: () => true };
+
+/** The app's form, for a draft or to publish. Unlike the server it won't take '32' as 32 kg. */
+export const requestFormSchema = z.discriminatedUnion('publish', [
+  requestDraftSchema.extend({
+    publish: z.literal(false),
+    weightKg: field.optional(weightWithClearUnit),
+  }),
+  requestSchema
+    .extend({ publish: z.literal(true), weightKg: weightWithClearUnit })
+    .refine(hasInvitees, NO_INVITEES),
+]);
+
+export const deadlineSchema = requestSchema.pick({ deadline: true });
+
+export const inviteesSchema = requestSchema
+  .pick({ invitedIds: true, groupIds: true })
+  .refine(hasInvitees, NO_INVITEES);
 
 export const cancelSchema = z.object({ reason: field.note });
 

@@ -13,9 +13,9 @@ const defaultDelivery = (request) =>
   request.pickup && request.drop && request.loadDate ? expectedDeliveryFor(request) : null;
 
 /** The columns that describe the load, from the fields that the caller gave. */
-export async function detailsFrom(context, request) {
+export async function detailsFrom(context, request, cleared) {
   const { input } = context;
-  const patch = given(input, TAKEN_AS_GIVEN);
+  const patch = { ...cleared, ...given(input, TAKEN_AS_GIVEN) };
   if (input.productId) patch.productId = await products.resolve(context, input.productId);
   if (input.consigneeId) patch.consigneeId = await consignees.resolve(context, input.consigneeId);
   for (const end of ['pickup', 'drop']) {

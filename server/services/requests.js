@@ -1,6 +1,7 @@
 import { ensure } from '../../domain/errors.js';
 import { hasActiveQuote } from '../../domain/quoting.js';
 import { canCancel, changesBetween, isAuction, remindAtFor } from '../../domain/requests.js';
+import { FIELDS_NEEDED_TO_PUBLISH } from '../../domain/schemas/request.js';
 import { canReopen, runningAward } from '../../domain/tender.js';
 import { latest } from '../../domain/time.js';
 import { findRecord } from '../queries/records.js';
@@ -17,12 +18,18 @@ import { NOT_DECLINED } from './quotes.js';
 import { detailsFrom, given } from './requestDetails.js';
 import { shipperRecordOf } from './requestRecord.js';
 
+/** In a draft, a field that is sent empty is cleared; one that is left out stays. */
+function clearedBy(input) {
+  const blank = FIELDS_NEEDED_TO_PUBLISH.filter((name) => name in input && !input[name]);
+  return Object.fromEntries(blank.map((name) => [name, null]));
+}
+
 async function saveDraft(context, tender, action) {
   const { input } = context;
   const { request } = tender;
   await resolveInvitees(context, input);
   const patch = {
-    ...(await detailsFrom(context, request)),
+    ...(await detailsFrom(context, request, clearedBy(input))),
     ...given(input, ['mode', 'deadline', 'auctionMinutes']),
     draftInvitedIds: input.invitedIds ?? request.draftInvitedIds,
     draftGroupIds: input.groupIds ?? request.draftGroupIds,

@@ -16,3 +16,5 @@ export { default as ranking } from './ranking';
 export { default as shell } from './shell';
 export { default as trip } from './trip';
 export { default as team } from './team';
+export { default as requestForm } from './requestForm';
+export { default as requests } from './requests';

@@ -32,8 +32,6 @@ export default {
       reliable: 'More reliable',
       truck: 'Has the right truck ready',
       route: 'Knows this route',
-    },
-    revisedReasons: {
       typo: 'The first quote was a typo',
       agreed: 'New rate agreed by phone',
     },

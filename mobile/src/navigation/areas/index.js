@@ -2,3 +2,4 @@ export { screens as account } from './account';
 export { screens as fleet } from './fleet';
 export { screens as map } from './map';
 export { screens as office } from './office';
+export { screens as requests } from './requests';

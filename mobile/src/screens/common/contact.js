@@ -6,6 +6,8 @@ import { openOutside } from '../../platform/openOutside';
 const open = (url) =>
   openOutside(url).catch(() => toast(i18n.t('load.contact.noApp'), { tone: 'red' }));
 
+export const callPhone = (phone) => open(`tel:${phone}`);
+
 /** Opens a chat with the text ready to send. With no phone, WhatsApp asks whom to send it to. */
 export const shareOnWhatsApp = (text = '', phone = '') =>
   open(`https://wa.me/${phone.replace(/\D/g, '')}?text=${encodeURIComponent(text)}`);
@@ -19,7 +21,7 @@ export function ContactButtons({ phone, message }) {
         variant="tonal"
         icon="phone-outline"
         label={t('load.contact.call')}
-        onPress={() => open(`tel:${phone}`)}
+        onPress={() => callPhone(phone)}
       />
       <Button
         grow

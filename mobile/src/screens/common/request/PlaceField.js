@@ -63,15 +63,20 @@ export function PlaceField({ form, name, label }) {
   const hasTown = Boolean(value?.placeId);
   const pick = (place) => onChange({ ...place, text });
 
-  const found = searched === text.trim() ? query.data : undefined;
+  const found = text && searched === text.trim() ? query.data : undefined;
   const takeCertainTown = useEffectEvent(() => {
-    const isStillMeant = found.some(({ placeId }) => placeId === value?.placeId);
-    const town = certainTown(searched, found);
-    if (town && !isStillMeant) pick(town);
+    const town = certainTown(value, found);
+    if (town) pick(town);
   });
   useEffect(() => {
     if (found) takeCertainTown();
   }, [found]);
+
+  // An address may also arrive from another field, with no town.
+  const searchForTown = useEffectEvent(searchAfterPause);
+  useEffect(() => {
+    if (!hasTown) searchForTown(text);
+  }, [hasTown, text]);
 
   function type(next) {
     onChange(withText(value, next));

@@ -6,7 +6,10 @@ import { awardSchema } from '../../../../../domain/schemas/quote.js';
 import { FormSheet, ReasonSheet, Text, toast } from '../../../components';
 import { dotted, formatDuration, formatPerKg } from '../../../format';
 import { useWrite } from '../../../hooks';
-import { reasonsUnder } from './reasons';
+import { reasonsOf } from '../../common/job/reasonsOf';
+
+const AWARD_REASONS = ['reliable', 'truck', 'route'];
+const REVISED_REASONS = ['typo', 'agreed'];
 
 function chanceAfterSetAside({ state }, { revised }) {
   if (state === 'open') return 'untilClose';
@@ -26,7 +29,7 @@ export function SetAsideSheet({ request, row, onClose }) {
         amount: formatRupees(row.amountTotal),
         window: formatDuration(REQUOTE_WINDOW),
       })}
-      reasons={reasonsUnder('ranking.setAside.reasons', t)}
+      reasons={reasonsOf(t, 'ranking.setAside.reasons', ['typo', 'truck', 'terms'])}
       submitLabel={t('ranking.setAside.button')}
       onSubmit={({ text }) => setAside.send({ reason: text })}
       onClose={onClose}
@@ -67,7 +70,11 @@ export function AwardSheet({ request, row, onClose }) {
       <ReasonSheet
         {...sheet}
         message={whyAReasonIsAsked(current, lowest, t)}
-        reasons={reasonsUnder(`ranking.award.${row.revised ? 'revisedReasons' : 'reasons'}`, t)}
+        reasons={reasonsOf(
+          t,
+          'ranking.award.reasons',
+          row.revised ? REVISED_REASONS : AWARD_REASONS,
+        )}
         onSubmit={({ text }) => award.send({ quoteId, reason: text })}
       />
     );

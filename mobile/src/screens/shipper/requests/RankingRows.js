@@ -15,13 +15,13 @@ function standingOf(row, lowest, t) {
   return { text, tone: 'muted' };
 }
 
-function QuoteRow({ row, lowest, children }) {
+function QuoteRow({ row, lowest, ruled, children }) {
   const { t } = useTranslation();
   const { text, tone } = standingOf(row, lowest, t);
   const was = row.revisedFrom && t('ranking.was', { amount: formatRupees(row.revisedFrom) });
   return (
     <Stack gap="xs" role="listitem">
-      {row.rank !== lowest.rank && <Divider />}
+      {ruled && <Divider />}
       <Inline gap="md">
         <StatusPill
           soft={tone === 'muted'}
@@ -66,8 +66,13 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
   return (
     <>
       <Stack gap="sm" role="list" aria-label={t('ranking.title')}>
-        {rows.map((row) => (
-          <QuoteRow key={row.transporterCompanyId} row={row} lowest={request.ranking[0]}>
+        {rows.map((row, index) => (
+          <QuoteRow
+            key={row.transporterCompanyId}
+            row={row}
+            lowest={request.ranking[0]}
+            ruled={index > 0}
+          >
             {mayAct && (
               <Inline justify="flex-end">
                 <Button variant="text" tone="red" {...buttonFor(SetAsideSheet, 'setAside', row)} />

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../../../../domain/money.js';
+import { isRanked } from '../../../../../../domain/ranking.js';
+import { Button, Card, Row } from '../../../../components';
+import { dotted, formatInstant } from '../../../../format';
+import { serverNow } from '../../../../services/serverClock';
+
+const MOST_AT_FIRST = 6;
+
+function setAsideAnswer({ quote, requoteUntil }, t) {
+  const mayRequote = requoteUntil > serverNow();
+  return {
+    icon: 'minus-circle-outline',
+    tone: 'amber',
+    hint: dotted(
+      t('requests.invitees.setAside'),
+      quote.amountTotal && formatRupees(quote.amountTotal),
+      quote.setAsideReason,
+    ),
+    meta: mayRequote && t('requests.invitees.mayRequote', { time: formatInstant(requoteUntil) }),
+  };
+}
+
+/** Where one transporter stands, as a Row's props. */
+function answerOf(invitee, t) {
+  const { quote, decline, seenAt } = invitee;
+  const said = (answer, at) => t(`requests.invitees.${answer}`, { time: at && formatInstant(at) });
+  if (decline) {
+    const reason = t(`inbox.declineReasons.${decline.reason}`);
+    const hint = t('requests.invitees.declined', { reason });
+    return { icon: 'close', tone: 'red', hint, meta: decline.note };
+  }
+  if (isRanked(quote))
+    return { icon: 'check', tone: 'good', hint: said('quoted', quote.createdAt) };
+  if (quote?.status === 'set_aside') return setAsideAnswer(invitee, t);
+  if (quote) {
+    const hint = said(quote.outdated ? 'askedAgain' : 'withdrawn');
+    return { icon: 'undo-variant', tone: 'amber', hint };
+  }
+  return seenAt
+    ? { icon: 'eye-outline', tone: 'info', hint: said('seen', seenAt) }
+    : { icon: 'eye-off-outline', tone: 'neutral', hint: said('notSeen') };
+}
+
+/** Who has seen, quoted or declined. Those in the ranking are not listed twice. */
+export function InviteesCard({ request }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const rankedIds = (request.ranking ?? []).map((row) => row.transporterCompanyId);
+  const invitees = request.invitees.filter((one) => !rankedIds.includes(one.transporterCompanyId));
+  if (invitees.length === 0) return null;
+
+  const shown = showsAll ? invitees : invitees.slice(0, MOST_AT_FIRST);
+  const title = rankedIds.length > 0 ? 'requests.invitees.others' : 'requests.invitees.title';
+  return (
+    <Card title={t(title, { total: invitees.length })} icon="account-multiple-outline" gap="xs">
+      {shown.map((invitee) => (
+        <Row
+          key={invitee.transporterCompanyId}
+          title={invitee.transporterName}
+          {...answerOf(invitee, t)}
+        />
+      ))}
+      {shown.length < invitees.length && (
+        <Button
+          variant="text"
+          label={t('requests.showAll', { total: invitees.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Card>
+  );
+}

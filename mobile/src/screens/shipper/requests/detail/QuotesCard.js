@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAuction, opensAt } from '../../../../../../domain/requests.js';
+import { Button, Card, IconLine } from '../../../../components';
+import { formatInstant } from '../../../../format';
+import { RankingRows } from '../RankingRows';
+
+const RUNNERS_UP = 2;
+
+function Sealed({ request }) {
+  const { t } = useTranslation();
+  const sentence = isAuction(request) ? 'requests.quotes.beforeAuction' : 'requests.quotes.sealed';
+  return (
+    <IconLine icon="lock-outline" tone="muted">
+      {request.state === 'open'
+        ? t(sentence, { time: formatInstant(opensAt(request)) })
+        : t('requests.quotes.neverOpened')}
+    </IconLine>
+  );
+}
+
+function Ranking({ request }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const { ranking, award } = request;
+  const winner = ranking.find(({ quoteId }) => quoteId === request.awardedQuoteId);
+  const others = ranking.filter((row) => row !== winner);
+  const rows = winner ? [winner, ...others.slice(0, showsAll ? undefined : RUNNERS_UP)] : ranking;
+  return (
+    <>
+      <RankingRows request={request} rows={rows} actions />
+      {winner && award.reason ? (
+        <IconLine icon="message-text-outline" tone="muted">
+          {t('requests.quotes.awardReason', { reason: award.reason })}
+        </IconLine>
+      ) : null}
+      {rows.length < ranking.length && (
+        <Button
+          variant="text"
+          label={t('requests.showAll', { total: ranking.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
+  );
+}
+
+export function QuotesCard({ request }) {
+  const { t } = useTranslation();
+  const { ranking, state, quoteCount } = request;
+  const isEmpty = ranking ? ranking.length === 0 : state !== 'open' && quoteCount === 0;
+  if (isEmpty) return null;
+  return (
+    <Card title={t('requests.quotes.title')} icon="podium">
+      {ranking ? <Ranking request={request} /> : <Sealed request={request} />}
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  dataOf,
+  IconButton,
+  Loaded,
+  Row,
+  Screen,
+  Sheet,
+  Stack,
+} from '../../../../components';
+import { dotted } from '../../../../format';
+import { useServerData } from '../../../../hooks';
+import { PapersCard } from '../../../common/job/PapersCard';
+import { TripTimeline } from '../../../common/job/TripTimeline';
+import { MoneyCard } from '../../../common/money/MoneyCard';
+import { LoadCard } from '../../../common/request/LoadCard';
+import { titleOf } from '../requestWords';
+import { InviteesCard } from './InviteesCard';
+import { PriceViewersCard } from './PriceViewersCard';
+import { QuotesCard } from './QuotesCard';
+import { Standing } from './Standing';
+import { TransporterCard } from './TransporterCard';
+import { useSteps } from './useSteps';
+
+function MoreSteps({ steps }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const title = t('requests.moreSteps');
+  return (
+    <>
+      <IconButton icon="dots-vertical" label={title} onPress={() => setOpen(true)} />
+      <Sheet visible={isOpen} title={title} onClose={() => setOpen(false)}>
+        <Stack gap="xs">
+          {steps.map(({ label, onPress, ...row }) => (
+            <Row
+              key={label}
+              title={label}
+              onPress={() => {
+                setOpen(false);
+                onPress();
+              }}
+              {...row}
+            />
+          ))}
+        </Stack>
+      </Sheet>
+    </>
+  );
+}
+
+function headerOf(request, t) {
+  if (!request) return { title: t('requests.one') };
+  const { number, mode } = request;
+  return {
+    title: titleOf(request, t),
+    subtitle: dotted(`#${number}`, mode && t(`requests.modes.${mode}`)),
+  };
+}
+
+export function RequestDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useServerData(`/requests/${route.params.id}`);
+  const { steps, sheet } = useSteps(dataOf(query));
+  const [next, ...others] = steps;
+  return (
+    <Screen
+      {...headerOf(dataOf(query), t)}
+      right={others.length > 0 && <MoreSteps steps={others} />}
+      footer={next && <Button {...next} />}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {(request) => (
+          <>
+            <Standing request={request} />
+            <LoadCard request={request} />
+            <QuotesCard request={request} />
+            <TransporterCard request={request} />
+            <InviteesCard request={request} />
+            <PapersCard request={request} />
+            <MoneyCard request={request} />
+            <TripTimeline request={request} />
+            <PriceViewersCard request={request} />
+          </>
+        )}
+      </Loaded>
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { deadlineSchema, inviteesSchema } from '../../../../../../domain/schemas/request.js';
+import { FormSheet, Loaded, ReasonSheet, Text, toast } from '../../../../components';
+import { formatInstant } from '../../../../format';
+import { useServerData, useWrite } from '../../../../hooks';
+import { reasonsOf } from '../../../common/job/reasonsOf';
+import { PaymentSheet } from '../../../common/money/PaymentSheet';
+import { DeadlineField } from '../form/DeadlineField';
+import { InviteeFields } from '../form/InviteeFields';
+import { AwardSheet } from '../QuoteSheets';
+
+const useRequestWrite = (method, path, done) =>
+  useWrite(method, `/requests/${path}`, { onSuccess: () => toast(done) }).send;
+
+export function DeadlineSheet({ request, title, onClose }) {
+  const { t } = useTranslation();
+  const send = useRequestWrite('PATCH', request.id, t('requests.deadlineSheet.done'));
+  const sentence = `requests.deadlineSheet.${request.state === 'open' ? 'closes' : 'closed'}`;
+  return (
+    <FormSheet
+      title={title}
+      schema={deadlineSchema}
+      defaults={{ deadline: '' }}
+      onSubmit={send}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <Text tone="muted">{t(sentence, { time: formatInstant(request.closesAt) })}</Text>
+          <DeadlineField form={form} closesAt={request.closesAt} loadDate={request.loadDate} />
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+export function MoreInviteesSheet({ request, title, onClose }) {
+  const { t } = useTranslation();
+  const choices = useServerData('/request-choices');
+  const send = useRequestWrite('PATCH', request.id, t('requests.inviteSheet.done'));
+  const isNew = ({ transporterCompanyId }) => !request.invitedIds.includes(transporterCompanyId);
+  return (
+    <FormSheet
+      title={title}
+      schema={inviteesSchema}
+      defaults={{ invitedIds: [], groupIds: [] }}
+      submitLabel={t('requests.inviteSheet.send')}
+      onSubmit={send}
+      onClose={onClose}
+    >
+      {(form) => (
+        <Loaded query={choices} skeleton="rows">
+          {({ transporters, groups }) => (
+            <InviteeFields
+              form={form}
+              transporters={transporters.filter(isNew)}
+              groups={groups}
+              noneText={t('requests.inviteSheet.none')}
+            />
+          )}
+        </Loaded>
+      )}
+    </FormSheet>
+  );
+}
+
+function EndingSheet({ request, route, words, message, reasons, ...sheet }) {
+  const { t } = useTranslation();
+  const send = useRequestWrite('POST', `${request.id}/${route}`, t(`${words}.done`));
+  return (
+    <ReasonSheet
+      destructive
+      message={t(`${words}.${message}`, { name: request.transporterName })}
+      reasons={reasonsOf(t, `${words}.reasons`, reasons)}
+      submitLabel={sheet.title}
+      onSubmit={({ text }) => send({ reason: text })}
+      {...sheet}
+    />
+  );
+}
+
+export const CancelSheet = (sheet) => (
+  <EndingSheet
+    route="cancel"
+    words="requests.cancelSheet"
+    reasons={['order', 'notReady', 'mistake']}
+    message={{ draft: 'ofDraft', awarded: 'ofAward' }[sheet.request.state] ?? 'ofQuoting'}
+    {...sheet}
+  />
+);
+
+export const TakeBackSheet = (sheet) => (
+  <EndingSheet
+    route="take-back"
+    words="requests.takeBackSheet"
+    message="effect"
+    reasons={['silent', 'noTruck', 'mistake']}
+    {...sheet}
+  />
+);
+
+export const AwardLowestSheet = ({ request, opened, onClose }) => (
+  <AwardSheet request={request} row={opened.ranking[0]} onClose={onClose} />
+);
+
+export const PaySheet = ({ request: { id, award }, onClose }) => (
+  <PaymentSheet requestId={id} owed={award.ledger.owed} due={award.ledger.due} onClose={onClose} />
+);

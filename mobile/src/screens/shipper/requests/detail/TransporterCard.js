@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { tripStep } from '../../../../../../domain/trip.js';
+import { Card, LabelValue, Text } from '../../../../components';
+import { dotted, formatRoute } from '../../../../format';
+import { ContactButtons } from '../../../common/contact';
+
+/** The winner, how far it has got, and how to reach it. */
+export function TransporterCard({ request }) {
+  const { t } = useTranslation();
+  const { award, contact } = request;
+  if (!award || award.endedAt) return null;
+  return (
+    <Card title={award.transporterName} icon="truck-outline">
+      <Text tone="muted">{t(`requests.job.${tripStep(award)}`)}</Text>
+      <LabelValue label={t('load.truck')} value={award.truckNumber} />
+      <LabelValue
+        selectable
+        label={t('requests.job.driver')}
+        value={dotted(award.driverName, award.driverPhone)}
+      />
+      <ContactButtons
+        phone={contact.phone}
+        message={dotted(request.shipperName, `#${request.number}`, formatRoute(request))}
+      />
+    </Card>
+  );
+}

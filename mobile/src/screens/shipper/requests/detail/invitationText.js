@@ -1,0 +1,13 @@
+import { dotted, formatDay, formatInstant, formatRoute, formatWeight } from '../../../../format';
+
+/** It may be forwarded to anyone, so it holds no amounts, terms or free text that might name one. */
+export const invitationText = (request, t) =>
+  t('requests.invitation', {
+    shipper: request.shipperName,
+    number: request.number,
+    route: formatRoute(request),
+    load: dotted(request.productName, formatWeight(request.weightKg), request.truckType),
+    day: formatDay(request.loadDate),
+    time: formatInstant(request.closesAt),
+    link: request.link,
+  });

@@ -1,0 +1,63 @@
+import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { expectedDeliveryFor, roadKm } from '../../../../../../domain/requests.js';
+import * as field from '../../../../../../domain/schemas/fields.js';
+import { addDays, dayOf } from '../../../../../../domain/time.js';
+import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
+import { formatDistance, formatNearDay } from '../../../../format';
+import { serverNow } from '../../../../services/serverClock';
+import { fill } from './fill';
+
+const QUICK_DAYS = [0, 1, 2];
+
+/** The delivery time follows the suggestion until the user sets another. */
+function useSuggestedDelivery({ getValues, setValue, clearErrors }, suggested) {
+  const previous = useRef(suggested);
+  useEffect(() => {
+    if (!suggested) return;
+    const current = getValues('expectedDelivery');
+    if (!current || current === previous.current) {
+      setValue('expectedDelivery', suggested);
+      clearErrors('expectedDelivery');
+    }
+    previous.current = suggested;
+  }, [suggested, getValues, setValue, clearErrors]);
+}
+
+export function DateFields({ form }) {
+  const { t } = useTranslation();
+  const [pickup, drop, loadDate] = useWatch({
+    control: form.control,
+    name: ['pickup', 'drop', 'loadDate'],
+  });
+  const hasRoute = Boolean(pickup?.placeId && drop?.placeId);
+  const canSuggest = hasRoute && field.day.safeParse(loadDate).success;
+  useSuggestedDelivery(form, canSuggest ? expectedDeliveryFor({ pickup, drop, loadDate }) : null);
+
+  const today = dayOf(serverNow());
+  const quickDays = QUICK_DAYS.map((days) => addDays(today, days));
+  const deliveryHint = hasRoute
+    ? t('requestForm.deliveryFrom', { distance: formatDistance(roadKm(pickup, drop)) })
+    : t('requestForm.deliveryWaits');
+  return (
+    <Card title={t('requestForm.dates')} icon="calendar-blank-outline" gap="md">
+      <Stack gap="xs">
+        <DayField form={form} name="loadDate" label={t('load.loadDate')} min={today} />
+        <Chips
+          label={t('requestForm.quickDays')}
+          options={quickDays.map((day) => ({ value: day, label: formatNearDay(day) }))}
+          value={loadDate}
+          onChange={(day) => fill(form, 'loadDate', day)}
+        />
+      </Stack>
+      <DateTimeField
+        form={form}
+        name="expectedDelivery"
+        label={t('requestForm.expectedDelivery')}
+        hint={deliveryHint}
+        min={loadDate || today}
+      />
+    </Card>
+  );
+}

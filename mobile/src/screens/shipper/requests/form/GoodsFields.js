@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { requestSchema } from '../../../../../../domain/schemas/request.js';
+import { weightMayBeTonnes } from '../../../../../../domain/typed/weight.js';
+import {
+  Button,
+  Card,
+  FormSheet,
+  Inline,
+  PickerField,
+  Text,
+  TextField,
+} from '../../../../components';
+import { formatWeight } from '../../../../format';
+import { truckTypesAfter } from '../../../common/request/truckTypes';
+import { ProductSheet } from '../../masters/ProductSheet';
+import { fill } from './fill';
+
+const truckTypeSchema = requestSchema.pick({ truckType: true });
+
+function ProductField({ form, products }) {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(null);
+  return (
+    <>
+      <PickerField
+        form={form}
+        name="productId"
+        label={t('requestForm.product')}
+        options={products.map(({ id, name }) => ({ value: id, label: name }))}
+        addLabel={t('requestForm.addProduct')}
+        onAdd={(name) => setAdding({ name })}
+      />
+      {adding && (
+        <ProductSheet
+          record={adding}
+          existing={products}
+          onSaved={({ id }) => fill(form, 'productId', id)}
+          onClose={() => setAdding(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function WeightField({ form }) {
+  const { t } = useTranslation();
+  const typed = useWatch({ control: form.control, name: 'weightKg' });
+  const kg = requestSchema.shape.weightKg.safeParse(typed).data;
+  const isUnclear = weightMayBeTonnes(typed);
+  const answer = (sentence) => {
+    const label = t(sentence, { value: typed.trim() });
+    return <Button variant="tonal" label={label} onPress={() => fill(form, 'weightKg', label)} />;
+  };
+  const question = (
+    <Inline wrap>
+      <Text>{t('requestForm.whichUnit')}</Text>
+      {answer('requestForm.tonnes')}
+      {answer('common.units.kg')}
+    </Inline>
+  );
+  return (
+    <TextField
+      form={form}
+      name="weightKg"
+      label={t('requestForm.weight')}
+      placeholder={t('requestForm.weightExample')}
+      suffix={kg && !isUnclear && typed !== formatWeight(kg) ? `= ${formatWeight(kg)}` : null}
+      remedy={isUnclear ? question : undefined}
+    />
+  );
+}
+
+function TruckTypeField({ form, used }) {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(null);
+  const chosen = useWatch({ control: form.control, name: 'truckType' });
+  const label = t('requestForm.truckType');
+  return (
+    <>
+      <PickerField
+        form={form}
+        name="truckType"
+        label={label}
+        text={chosen}
+        options={truckTypesAfter(used, t).map((type) => ({ value: type, label: type }))}
+        addLabel={t('requestForm.otherTruck')}
+        onAdd={(truckType) => setAdding({ truckType })}
+      />
+      {adding && (
+        <FormSheet
+          title={t('requestForm.otherTruck')}
+          schema={truckTypeSchema}
+          defaults={adding}
+          submitLabel={t('common.done')}
+          onSubmit={({ truckType }) => fill(form, 'truckType', truckType)}
+          onClose={() => setAdding(null)}
+        >
+          {(sheet) => <TextField autoFocus form={sheet} name="truckType" label={label} />}
+        </FormSheet>
+      )}
+    </>
+  );
+}
+
+export function GoodsFields({ form, choices }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('requestForm.goods')} icon="package-variant-closed" gap="md">
+      <ProductField form={form} products={choices.products} />
+      <WeightField form={form} />
+      <TruckTypeField form={form} used={choices.truckTypes} />
+    </Card>
+  );
+}

@@ -1,0 +1,86 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isAuction, MODES } from '../../../../../../domain/requests.js';
+import { MINUTE } from '../../../../../../domain/time.js';
+import { Card, ChoiceField, Inline, TextField } from '../../../../components';
+import { formatDuration } from '../../../../format';
+import { DeadlineField } from './DeadlineField';
+
+const USUAL_AUCTION_MINUTES = [15, 30, 60, 120];
+
+/** Once `published`, only the deadline can change. */
+export function QuotingFields({ form, published }) {
+  const { t } = useTranslation();
+  const [mode, auctionMinutes, loadDate] = useWatch({
+    control: form.control,
+    name: ['mode', 'auctionMinutes', 'loadDate'],
+  });
+  const durations = [...new Set([...USUAL_AUCTION_MINUTES, auctionMinutes])].map((value) => ({
+    value,
+    label: formatDuration(value * MINUTE),
+  }));
+  return (
+    <Card title={t('requestForm.quoting')} icon="gavel" gap="md">
+      {!published && (
+        <ChoiceField
+          segmented
+          hideLabel
+          form={form}
+          name="mode"
+          label={t('requestForm.mode')}
+          hint={t(`requestForm.modeHints.${mode}`)}
+          options={MODES.map((value) => ({ value, label: t(`requests.modes.${value}`) }))}
+        />
+      )}
+      <DeadlineField form={form} closesAt={published?.closesAt} loadDate={loadDate} />
+      {!published && isAuction({ mode }) && (
+        <ChoiceField
+          form={form}
+          name="auctionMinutes"
+          label={t('requestForm.auctionDuration')}
+          hint={t('requestForm.auctionDurationHint')}
+          options={durations}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function TermsFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('requestForm.terms')} icon="file-sign" gap="md">
+      <Inline align="flex-start" gap="md">
+        <TextField
+          grow
+          form={form}
+          name="terms.advancePct"
+          kind="number"
+          label={t('requestForm.advance')}
+          suffix="%"
+        />
+        <TextField
+          grow
+          form={form}
+          name="terms.balanceDays"
+          kind="number"
+          label={t('requestForm.balance')}
+          suffix={t('requestForm.days')}
+        />
+      </Inline>
+      <TextField
+        form={form}
+        name="terms.note"
+        label={t('load.paymentNote')}
+        placeholder={t('requestForm.optional')}
+      />
+      <TextField
+        form={form}
+        name="instructions"
+        kind="note"
+        label={t('load.instructions')}
+        placeholder={t('requestForm.instructionsExample')}
+      />
+    </Card>
+  );
+}

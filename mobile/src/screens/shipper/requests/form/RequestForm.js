@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { changesBetween } from '../../../../../../domain/requests.js';
+import { requestFormSchema } from '../../../../../../domain/schemas/request.js';
+import {
+  Button,
+  Card,
+  confirm,
+  FormNotice,
+  Inline,
+  Notice,
+  Screen,
+  toast,
+  useLeaveGuard,
+  useSchemaForm,
+} from '../../../../components';
+import { useWrite } from '../../../../hooks';
+import { DateFields } from './DateFields';
+import { bodyOf, valuesOf } from './formValues';
+import { GoodsFields } from './GoodsFields';
+import { InviteeFields } from './InviteeFields';
+import { QuotingFields, TermsFields } from './QuotingFields';
+import { RouteFields } from './RouteFields';
+
+function agreesToAskAgain(request, values, t) {
+  const { changed, needsNewQuotes } = changesBetween(request, { ...request, ...values });
+  if (!needsNewQuotes) return true;
+  return confirm({
+    title: t('requestForm.askAgain.title'),
+    message: t('requestForm.askAgain.message', {
+      count: request.quoteCount,
+      changes: changed.map((name) => t(`inbox.changed.${name}`)).join(', '),
+    }),
+    confirmLabel: t('requestForm.askAgain.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    destructive: request.quoteCount > 0,
+  });
+}
+
+function SaveButtons({ form, published, onSubmit }) {
+  const { t } = useTranslation();
+  const { isSubmitting } = useFormState({ control: form.control });
+  const publishing = useWatch({ control: form.control, name: 'publish' });
+  const saving = (publish) => ({
+    grow: true,
+    busy: isSubmitting && publishing === publish,
+    disabled: isSubmitting,
+    onPress() {
+      form.setValue('publish', publish);
+      form.submit(onSubmit)();
+    },
+  });
+  return (
+    <Inline align="stretch">
+      {!published && (
+        <Button variant="outlined" label={t('requestForm.saveDraft')} {...saving(false)} />
+      )}
+      <Button
+        label={t(published ? 'requestForm.saveChanges' : 'requestForm.publish')}
+        {...saving(true)}
+      />
+    </Inline>
+  );
+}
+
+/** Edits `request`, or with none makes a new one. Its fields start from `source`. */
+export function RequestForm({ header, request, source, choices }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useSchemaForm(requestFormSchema, valuesOf(source, choices));
+  useLeaveGuard(form);
+  const published = request?.publishedAt ? request : null;
+  const write = useWrite(
+    request ? 'PATCH' : 'POST',
+    request ? `/requests/${request.id}` : '/requests',
+    {
+      body: bodyOf,
+    },
+  );
+
+  async function save(values) {
+    if (published && !(await agreesToAskAgain(published, values, t))) return;
+    const { id } = await write.send(values);
+    const outcome = values.publish ? 'published' : 'draft';
+    toast(t(`requestForm.saved.${published ? 'changes' : outcome}`), { tone: 'good' });
+    if (request) navigation.popTo('Request', { id });
+    else navigation.replace('Request', { id });
+  }
+  const footer = (
+    <>
+      <FormNotice form={form} long />
+      <SaveButtons form={form} published={published} onSubmit={save} />
+    </>
+  );
+  return (
+    <Screen {...header} footer={footer}>
+      {published && <Notice text={t('requestForm.askAgain.notice')} />}
+      <RouteFields form={form} consignees={choices.consignees} />
+      <GoodsFields form={form} choices={choices} />
+      <DateFields form={form} />
+      <QuotingFields form={form} published={published} />
+      <TermsFields form={form} />
+      {!published && (
+        <Card title={t('requestForm.invite')} icon="account-multiple-outline">
+          <InviteeFields
+            form={form}
+            transporters={choices.transporters}
+            groups={choices.groups}
+            noneText={t('requestForm.noTransporters')}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
