@@ -1,6 +1,6 @@
 import { hasActiveQuote, quoteOpenUntil } from './quoting.js';
 import { isAuction } from './requests.js';
-import { DAY, endOfDay, HOUR, later } from './time.js';
+import { DAY, dayOf, endOfDay, HOUR, later } from './time.js';
 
 export const TASK_TYPES = ['quote', 'confirm', 'dispatch', 'upload'];
 
@@ -43,4 +43,11 @@ export function tasksOf(request, seat, award) {
 export function ongoingOf(request, seat, award) {
   if (isRunning(award)) return request.state === 'in_transit' ? 'trip' : null;
   return isAuction(request) && request.state === 'open' && hasActiveQuote(seat) ? 'auction' : null;
+}
+
+export const hasLapsed = ({ type, dueAt }, now) => type === 'quote' && dueAt <= now;
+
+export function dueGroupOf({ dueAt }, now) {
+  if (dueAt <= now) return 'overdue';
+  return dayOf(dueAt) === dayOf(now) ? 'today' : 'later';
 }

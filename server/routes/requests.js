@@ -31,6 +31,7 @@ export const requestRoutes = [
   read('GET /requests/:id', {
     summary: 'A request with its quotes, trip, papers and money, as far as the caller may see them',
     permission: 'readRequests',
+    input: z.object({ prefetch: z.stringbool().optional() }),
     run: describeRequest,
     afterwards: noteFirstLook,
     view: views.request,

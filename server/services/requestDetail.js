@@ -128,7 +128,8 @@ export async function describeRequest(call) {
   return { ...record, ...records, ...names };
 }
 
-export async function noteFirstLook({ app, viewer, id }, record) {
-  const isFirstLook = record.seenAt === null;
+/** A phone that only fetches an invitation ahead of time has not shown it to anyone. */
+export async function noteFirstLook({ app, viewer, id, input }, record) {
+  const isFirstLook = record.seenAt === null && !input.prefetch;
   if (isFirstLook) await app.write({ action: markSeen, viewer, requestId: id });
 }

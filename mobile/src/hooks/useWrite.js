@@ -13,9 +13,14 @@ const DOUBLE_TAP_MS = SECOND;
  * after a failure, or by a double tap, reuses the idempotency key, so it is stored once.
  *
  * `send` and `retry` resolve to the reply or reject with the failure. A caller that shows `error`,
- * or has an `onError`, need not await them.
+ * or has an `onError`, need not await them. `refetch: false` is for a write whose result arrives
+ * over the socket.
  */
-export function useWrite(method, path, { body = (input) => input, onSuccess, onError } = {}) {
+export function useWrite(
+  method,
+  path,
+  { body = (input) => input, onSuccess, onError, refetch = true } = {},
+) {
   const last = useRef(null);
   const mutation = useMutation({
     mutationFn: ({ url, data, idempotencyKey }) => call(url, { method, data, idempotencyKey }),
@@ -23,7 +28,7 @@ export function useWrite(method, path, { body = (input) => input, onSuccess, onE
     onError: (error, { input }) => void onError?.(error, input),
     // A refusal often means that the screen is out of date, so it refetches too.
     onSettled(_data, error) {
-      if (error?.code !== 'unreachable') refetchOnScreen();
+      if (error ? error.code !== 'unreachable' : refetch) refetchOnScreen();
     },
   });
 
@@ -49,6 +54,12 @@ export function useWrite(method, path, { body = (input) => input, onSuccess, onE
     return start({ input, url, data, signature, idempotencyKey: newIdempotencyKey() });
   }
 
-  const { data, error, isPending, isSuccess, reset, variables } = mutation;
+  /** What is sent after this is a new write, even if it is the same as the last. */
+  function reset() {
+    last.current = null;
+    mutation.reset();
+  }
+
+  const { data, error, isPending, isSuccess, variables } = mutation;
   return { send, retry, reset, data, error, isPending, isSuccess, input: variables?.input };
 }

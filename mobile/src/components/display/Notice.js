@@ -6,8 +6,8 @@ import { InkContext, Text } from '../basics/Text';
 
 const ICONS = { good: 'check-circle-outline', amber: 'alert-outline', red: 'alert-circle-outline' };
 
-/** A toned banner. `action` is a button's props: `{label, onPress, busy}`. */
-export function Notice({ tone = 'info', icon, title, text, action }) {
+/** A toned banner. `lines` cuts its text short. `action` is a button's props: `{label, onPress, busy}`. */
+export function Notice({ tone = 'info', icon, title, text, lines, action }) {
   const { tint, onTint } = useTheme().tones[tone];
   return (
     <View
@@ -18,7 +18,7 @@ export function Notice({ tone = 'info', icon, title, text, action }) {
         <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} />
         <View style={styles.words}>
           {title ? <Text bold>{title}</Text> : null}
-          {text ? <Text>{text}</Text> : null}
+          {text ? <Text lines={lines}>{text}</Text> : null}
         </View>
       </InkContext>
       {action && (

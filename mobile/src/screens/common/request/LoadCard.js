@@ -31,7 +31,7 @@ function Remark({ label, text }) {
   );
 }
 
-function termsText({ advancePct, balanceDays }, t) {
+export function termsText({ advancePct, balanceDays }, t) {
   if (advancePct === 100) return t('load.terms.allAtLoading');
   const sentence = advancePct === 0 ? 'load.terms.noAdvance' : 'load.terms.advance';
   return t(sentence, { advancePct, count: balanceDays });

@@ -1,0 +1,49 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useTranslation } from 'react-i18next';
+import { AUCTION_EXTENSION } from '../../../../../domain/quoting.js';
+import { IconLine, Notice, StatusPill } from '../../../components';
+import { formatDuration, formatTime } from '../../../format';
+import { useConnection, useIsOnScreen } from '../../../hooks';
+
+/** True when bids may have come that the screen does not show. */
+export function useIsStale(query) {
+  const isLive = useConnection((state) => state.isLive);
+  return !isLive || Boolean(query.error) || !query.isFetchedAfterMount;
+}
+
+export function LivePill({ isStale }) {
+  const { t } = useTranslation();
+  return isStale ? (
+    <StatusPill soft tone="amber" icon="cloud-off-outline" label={t('auction.notLive')} />
+  ) : (
+    <StatusPill soft tone="good" icon="access-point" label={t('auction.live')} />
+  );
+}
+
+/** The rule about late bids, and the new end once one has moved it. */
+export function Extension({ request: { closesAt, deadline } }) {
+  const { t } = useTranslation();
+  if (closesAt > deadline) {
+    const time = formatTime(closesAt, { seconds: true });
+    return <Notice icon="timer-plus-outline" title={t('auction.extended', { time })} />;
+  }
+  return (
+    <IconLine icon="timer-plus-outline" tone="muted">
+      {t('auction.extensionRule', { duration: formatDuration(AUCTION_EXTENSION) })}
+    </IconLine>
+  );
+}
+
+function Awake() {
+  // Releasing throws where the lock was never granted, as in a browser on plain HTTP.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Keeps the phone awake while this screen is in front. */
+export function KeepAwake() {
+  const isOnScreen = useIsOnScreen();
+  // A browser drops the lock when the page is hidden. Each return reconnects, and so takes a new one.
+  const isLive = useConnection((state) => state.isLive);
+  return isOnScreen ? <Awake key={isLive} /> : null;
+}

@@ -1,0 +1,40 @@
+import { createElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasActiveQuote } from '../../../../domain/quoting.js';
+import { dataOf, Loaded, Screen } from '../../components';
+import { useServerData } from '../../hooks';
+import { serverNow } from '../../services/serverClock';
+import { LiveAuction } from './auction/LiveAuction';
+import { Invitation } from './invitation/Invitation';
+import { WonJob } from './job/WonJob';
+import { Outcome } from './outcome/Outcome';
+import { useQuoteSender } from './quoting/useQuoteSender';
+
+function viewOf({ award, state, live, myQuote, quoteUntil }) {
+  if (award && !award.endedAt) return WonJob;
+  if (live && hasActiveQuote({ quote: myQuote })) return LiveAuction;
+  const mayQuoteAgain = quoteUntil && serverNow() < quoteUntil;
+  return state === 'open' || mayQuoteAgain ? Invitation : Outcome;
+}
+
+function OneRequest({ id }) {
+  const { t } = useTranslation();
+  const query = useServerData(`/requests/${id}`);
+  const request = dataOf(query);
+  // It lives here so that a quote refused at the close is still reported by the view that follows.
+  const sender = useQuoteSender(id, request);
+  if (!request) {
+    return (
+      <Screen title={t('load.title')}>
+        <Loaded query={query} />
+      </Screen>
+    );
+  }
+  return createElement(viewOf(request), { query, request, sender });
+}
+
+/** One load as its transporter sees it, from the invitation to the job or the outcome. */
+export function RequestScreen({ route }) {
+  // A link can give this screen another id, and nothing typed for one load may pass to the next.
+  return <OneRequest key={route.params.id} id={route.params.id} />;
+}

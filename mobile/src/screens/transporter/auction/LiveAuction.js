@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../../../domain/money.js';
+import { Card, Icon, IconLine, Inline, Notice, Screen, Stack, Text } from '../../../components';
+import { dotted, formatPerKg, formatRoute, formatWeight } from '../../../format';
+import { AuctionClock } from '../../common/auction/AuctionClock';
+import { Extension, KeepAwake, LivePill, useIsStale } from '../../common/auction/LiveState';
+import { DetailsSheet } from '../quoting/DetailsSheet';
+import { receivedText } from '../quoting/receivedText';
+import { BidButtons } from './BidButtons';
+import { useAuctionAlerts } from './useAuctionAlerts';
+
+function Rank({ request: { myRank: rank, bidderCount: bidders }, isStale }) {
+  const { t } = useTranslation();
+  // The reply to a first bid can come just before the rank that it earned.
+  if (!rank) return <Stack grow />;
+  const tone = rank === 1 ? 'good' : undefined;
+  return (
+    <Stack
+      grow
+      gap="none"
+      align="center"
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={t(isStale ? 'auction.staleRank' : 'auction.rank', { rank, bidders })}
+    >
+      <Text variant="input" tone="muted">
+        {t(isStale ? 'auction.youWere' : 'auction.youAre')}
+      </Text>
+      <Text variant="display" tone={isStale ? 'muted' : tone} maxFontSizeMultiplier={1.15}>
+        #{rank}
+      </Text>
+      <Text variant="input" tone="muted">
+        {t('auction.outOf', { bidders })}
+      </Text>
+    </Stack>
+  );
+}
+
+function OwnBid({ request, onPress }) {
+  const { t } = useTranslation();
+  const { myQuote, weightKg } = request;
+  return (
+    <Card dense onPress={onPress}>
+      <Inline>
+        <Stack gap="none" grow>
+          <Text variant="meta" tone="muted">
+            {dotted(t('auction.yourBid'), formatWeight(weightKg))}
+          </Text>
+          <Inline wrap align="baseline" style={{ rowGap: 0 }}>
+            <Text variant="figure">{formatRupees(myQuote.amountTotal)}</Text>
+            <Text tone="muted">{formatPerKg(myQuote.ratePerKg)}</Text>
+          </Inline>
+          <IconLine icon="check-circle" tone="good">
+            {receivedText(myQuote, t, { seconds: true })}
+          </IconLine>
+        </Stack>
+        <Icon name="chevron-right" />
+      </Inline>
+    </Card>
+  );
+}
+
+/** A live auction in which this transporter has a bid. */
+export function LiveAuction({ query, request, sender }) {
+  const { t } = useTranslation();
+  const [showsDetails, setShowsDetails] = useState(false);
+  const isStale = useIsStale(query);
+  useAuctionAlerts(request);
+  return (
+    <Screen
+      dense
+      centred
+      title={formatRoute(request)}
+      subtitle={dotted(`#${request.number}`, request.shipperName)}
+      right={<LivePill isStale={isStale} />}
+      onRefresh={query.refetch}
+      footer={<BidButtons request={request} sender={sender} />}
+    >
+      <KeepAwake />
+      <Inline>
+        <Rank request={request} isStale={isStale} />
+        <Stack grow>
+          <AuctionClock request={request} />
+        </Stack>
+      </Inline>
+      <OwnBid request={request} onPress={() => setShowsDetails(true)} />
+      {isStale ? (
+        <Notice tone="amber" icon="cloud-off-outline" text={t('auction.stale')} />
+      ) : (
+        <Extension request={request} />
+      )}
+      {showsDetails && <DetailsSheet request={request} onClose={() => setShowsDetails(false)} />}
+    </Screen>
+  );
+}

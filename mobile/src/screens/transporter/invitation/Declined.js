@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DECLINE_REASONS } from '../../../../../domain/quoting.js';
+import { Button, Notice, ReasonSheet } from '../../../components';
+import { errorText } from '../../../format';
+import { useWrite } from '../../../hooks';
+import { declineText } from '../quoting/declineText';
+import { InvitationFrame } from './InvitationFrame';
+
+export function DeclineButton({ request, onDeclined }) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const decline = useWrite('POST', `/requests/${request.id}/decline`, {
+    body: ({ reason, note }) => ({ reason, note }),
+    onSuccess: onDeclined,
+  });
+  const reasons = DECLINE_REASONS.map((value) => ({
+    value,
+    label: t(`inbox.declineReasons.${value}`),
+    needsNote: value === 'other',
+  }));
+  return (
+    <>
+      <Button
+        grow={2}
+        variant="outlined"
+        label={t('invitation.decline.button')}
+        onPress={() => setAsking(true)}
+      />
+      <ReasonSheet
+        visible={isAsking}
+        title={t('invitation.decline.title')}
+        message={t('invitation.decline.message')}
+        reasons={reasons}
+        onSubmit={decline.send}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function Declined({ query, request }) {
+  const { t } = useTranslation();
+  const takeBack = useWrite('DELETE', `/requests/${request.id}/decline`);
+  const footer = (
+    <>
+      {takeBack.error && <Notice tone="red" text={errorText(takeBack.error)} />}
+      <Button
+        variant="tonal"
+        label={t('invitation.decline.takeBack')}
+        busy={takeBack.isPending}
+        onPress={takeBack.send}
+      />
+    </>
+  );
+  return (
+    <InvitationFrame query={query} request={request} footer={footer}>
+      <Notice
+        tone="neutral"
+        icon="hand-back-left-outline"
+        title={t('outcome.hints.declined')}
+        text={t('inbox.reason', { reason: declineText(request.myDecline, t) })}
+      />
+    </InvitationFrame>
+  );
+}

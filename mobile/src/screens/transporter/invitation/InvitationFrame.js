@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAuction } from '../../../../../domain/requests.js';
+import { Screen, StaleNotice, TimeLeft } from '../../../components';
+import { ClockPill } from '../../common/auction/AuctionClock';
+import { DetailsSheet } from '../quoting/DetailsSheet';
+import { OwnQuotes } from '../quoting/OwnQuotes';
+import { LoadSummary, TermsSummary } from './Summaries';
+
+function Subtitle({ request }) {
+  const { t } = useTranslation();
+  const { number, live, state, closesAt, quoteUntil } = request;
+  if (live) return `#${number} · ${t('load.live')}`;
+  return (
+    <>
+      {`#${number} · ${t(isAuction(request) ? 'jobs.auction' : 'jobs.sealed')} · `}
+      <TimeLeft until={state === 'open' ? closesAt : quoteUntil} sentence="invitation.closesIn" />
+    </>
+  );
+}
+
+/** The load and its terms, above whatever the transporter can do next. It fits 360 × 640. */
+export function InvitationFrame({ query, request, footer, children }) {
+  const [showsDetails, setShowsDetails] = useState(false);
+  const showDetails = () => setShowsDetails(true);
+  return (
+    <Screen
+      dense
+      title={request.shipperName}
+      subtitle={<Subtitle request={request} />}
+      right={request.live && <ClockPill request={request} />}
+      onRefresh={query.refetch}
+      footer={footer}
+    >
+      <LoadSummary request={request} onPress={showDetails} />
+      <TermsSummary request={request} onPress={showDetails} />
+      {children}
+      <StaleNotice query={query} />
+      {showsDetails && (
+        <DetailsSheet request={request} onClose={() => setShowsDetails(false)}>
+          <OwnQuotes request={request} />
+        </DetailsSheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../../../domain/money.js';
+import { Card, IconLine, Inline, Stack, Text, Touchable } from '../../../components';
+import { dotted, formatDay, formatDistance, formatRoute, formatWeight } from '../../../format';
+import { termsText } from '../../common/request/LoadCard';
+import { outcomeStatus } from '../outcomeStatus';
+
+export function LoadSummary({ request, onPress }) {
+  const { t } = useTranslation();
+  const { distanceKm, weightKg, truckType, productName, instructions } = request;
+  const days = { load: formatDay(request.loadDate), deliver: formatDay(request.expectedDelivery) };
+  return (
+    <Touchable onPress={onPress}>
+      <Inline justify="space-between">
+        <Text variant="section" lines={2}>
+          {formatRoute(request)}
+        </Text>
+        {distanceKm > 0 && (
+          <Text variant="meta" tone="muted" style={{ flexShrink: 0 }}>
+            {t('load.about', { distance: formatDistance(distanceKm) })}
+          </Text>
+        )}
+      </Inline>
+      <IconLine icon="truck-outline" lines={1}>
+        {dotted(formatWeight(weightKg), truckType, productName)}
+      </IconLine>
+      <IconLine icon="calendar-outline">{t('invitation.days', days)}</IconLine>
+      <Inline>
+        <Stack grow>
+          <IconLine icon={instructions ? 'alert-circle-outline' : 'map-marker-outline'} lines={1}>
+            {instructions || request.pickup.text}
+          </IconLine>
+        </Stack>
+        <Text bold tone="primary">
+          {t('invitation.more')}
+        </Text>
+      </Inline>
+    </Touchable>
+  );
+}
+
+/** The terms as promised, and how long this shipper has really taken to pay this transporter. */
+export function TermsSummary({ request: { terms, daysToPay }, onPress }) {
+  const { t } = useTranslation();
+  const isSlow = daysToPay?.days > terms.balanceDays;
+  return (
+    <Card dense onPress={onPress}>
+      <IconLine icon="cash" bold>
+        {termsText(terms, t)}
+      </IconLine>
+      {terms.note ? (
+        <IconLine icon="text" tone="muted" lines={1}>
+          {terms.note}
+        </IconLine>
+      ) : null}
+      {daysToPay && (
+        <IconLine icon={isSlow ? 'clock-alert-outline' : 'check'} tone={isSlow ? 'amber' : 'good'}>
+          {t('invitation.paysIn', { count: daysToPay.days })}
+        </IconLine>
+      )}
+    </Card>
+  );
+}
+
+export function LastTime({ request: { lastOnRoute, weightKg } }) {
+  const { t } = useTranslation();
+  if (!lastOnRoute) return null;
+  const total = formatRupees(lastOnRoute.amountTotal);
+  return (
+    <Text variant="meta" tone="muted">
+      {dotted(
+        t('invitation.lastTime', { total }),
+        lastOnRoute.weightKg !== weightKg && formatWeight(lastOnRoute.weightKg),
+        outcomeStatus(lastOnRoute.outcome, t).label,
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { dueGroupOf, hasLapsed } from '../../../../../domain/tasks.js';
+import { SECOND } from '../../../../../domain/time.js';
+import { PagedList, Screen } from '../../../components';
+import { useNow } from '../../../format';
+import { useServerList } from '../../../hooks';
+import { Bell } from '../../common/Bell';
+import { UnsentNotices } from '../../common/job/UnsentNotices';
+import { JobCard } from './JobCard';
+import { jobKeyOf } from './jobText';
+
+/** An auction that is live comes before everything; what needs no action yet comes last. */
+function arrange({ items, summary, hasNextPage }, now) {
+  const ongoing = (summary?.ongoing ?? []).map((job) => {
+    const isLive = job.type === 'auction' && job.auctionStartsAt <= now;
+    return { ...job, group: isLive ? 'live' : 'underWay' };
+  });
+  const inGroup = (name) => ongoing.filter(({ group }) => group === name);
+  const tasks = items
+    .filter((task) => !hasLapsed(task, now))
+    .map((task) => ({ ...task, group: dueGroupOf(task, now) }));
+  return [...inGroup('live'), ...tasks, ...(hasNextPage ? [] : inGroup('underWay'))];
+}
+
+export function JobsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const list = useServerList('/jobs');
+  const now = useNow(15 * SECOND);
+  const open = (job) => navigation.navigate('Request', { id: job.requestId });
+  return (
+    <Screen
+      scroll={false}
+      title={t('jobs.title')}
+      subtitle={list.summary && t('jobs.count', { count: list.summary.count })}
+      right={<Bell />}
+    >
+      <PagedList
+        list={list}
+        items={arrange(list, now)}
+        keyOf={jobKeyOf}
+        sectionOf={({ group }) => t(`jobs.groups.${group}`)}
+        header={<UnsentNotices />}
+        empty={{
+          icon: 'check-all',
+          title: t('jobs.emptyTitle'),
+          hint: t('jobs.emptyHint'),
+          action: {
+            variant: 'tonal',
+            label: t('account.join.title'),
+            onPress: () => navigation.navigate('Join'),
+          },
+        }}
+        renderItem={(job) => <JobCard job={job} now={now} onPress={() => open(job)} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { isAuction } from '../../../../../domain/requests.js';
+
+// A job is a task, or an auction or a trip under way, as `GET /jobs` gives them.
+
+export const jobKeyOf = ({ requestId, type, paperKind }) => [requestId, type, paperKind].join(' ');
+
+/** What the transporter is to do about it. */
+export function actionText(job, t) {
+  if (job.type === 'upload') return t(`jobs.upload.${job.paperKind}`);
+  if (job.outcome === 'set_aside') return t('jobs.quoteAgain');
+  if (job.type === 'quote' && isAuction(job)) return t('jobs.bid');
+  return t(`jobs.actions.${job.type}`);
+}

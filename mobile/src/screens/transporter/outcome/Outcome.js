@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Card, IconDisc, Inline, Screen, Stack, StaleNotice, Text } from '../../../components';
+import { dotted, formatRoute } from '../../../format';
+import { UnsentNotices } from '../../common/job/UnsentNotices';
+import { MoneyCard } from '../../common/money/MoneyCard';
+import { LoadCard } from '../../common/request/LoadCard';
+import { outcomeStatus } from '../outcomeStatus';
+import { CallShipper } from '../quoting/CallShipper';
+import { declineText } from '../quoting/declineText';
+import { NotSent } from '../quoting/NotSent';
+import { OwnQuotes } from '../quoting/OwnQuotes';
+
+function reasonOf({ outcome, myDecline, myQuote, award }, t) {
+  if (outcome === 'declined') return declineText(myDecline, t);
+  return outcome === 'set_aside' ? myQuote.setAsideReason : award?.endReason;
+}
+
+function rankText({ outcome, myRank: rank, bidderCount: bidders }, t) {
+  if (!rank) return null;
+  if (outcome === 'lost') return t('outcome.finalRank', { rank });
+  return outcome === 'open' ? t('outcome.closingRank', { rank, bidders }) : null;
+}
+
+function Verdict({ request }) {
+  const { t } = useTranslation();
+  const { outcome } = request;
+  const { label, tone, icon } = outcomeStatus(outcome, t);
+  const reason = reasonOf(request, t);
+  const detail = reason ? t('inbox.reason', { reason }) : rankText(request, t);
+  return (
+    <Card tone={tone}>
+      <Inline gap="md" align="flex-start">
+        <IconDisc name={icon} tone={tone} solid />
+        <Stack gap="xs" grow>
+          <Text role="heading" aria-level={2} variant="section">
+            {outcome === 'open' ? t('outcome.waiting') : label}
+          </Text>
+          <Text>{t(`outcome.hints.${outcome}`)}</Text>
+          {detail ? <Text variant="heading">{detail}</Text> : null}
+        </Stack>
+      </Inline>
+    </Card>
+  );
+}
+
+/** An invitation that is over, or that waits for the award. */
+export function Outcome({ query, request, sender }) {
+  return (
+    <Screen
+      title={formatRoute(request)}
+      subtitle={dotted(`#${request.number}`, request.shipperName)}
+      onRefresh={query.refetch}
+    >
+      <StaleNotice query={query} />
+      <NotSent unsent={sender.unsent} />
+      <UnsentNotices requestId={request.id} />
+      <Verdict request={request} />
+      <MoneyCard request={request} />
+      <OwnQuotes request={request} />
+      <LoadCard request={request} />
+      <CallShipper request={request} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { amountInWords } from '../../../../../domain/amountInWords.js';
+import { formatRupees, percentOf, priceOf } from '../../../../../domain/money.js';
+import { BASES } from '../../../../../domain/quoting.js';
+import { Button, Inline, Segmented, Stack, TextField } from '../../../components';
+import { dotted, formatPerKg } from '../../../format';
+import { i18n } from '../../../locales';
+
+/** 'Fifty thousand rupees · advance ₹35,000' */
+export function totalInWords(total, { advancePct }) {
+  const advance = formatRupees(percentOf(total, advancePct));
+  return dotted(
+    amountInWords(total, i18n.language),
+    advancePct > 0 && i18n.t('invitation.advance', { advance }),
+  );
+}
+
+/** Whole truck or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm. */
+export function QuoteFields({ request, quoteForm, autoFocus }) {
+  const { t } = useTranslation();
+  const { form, basis, typed, fill, onSubmit } = quoteForm;
+  const { errors, isSubmitted } = useFormState({ control: form.control });
+  const price = typed && priceOf(typed, request.weightKg);
+  const otherFigure =
+    price && (basis === 'kg' ? formatRupees(price.amountTotal) : formatPerKg(price.ratePerKg));
+
+  const wholeTruck = errors.amount?.params?.wholeTruck;
+  const remedy = wholeTruck && (
+    <Inline>
+      <Button
+        variant="tonal"
+        label={t('common.useSuggestion', { suggestion: formatRupees(wholeTruck) })}
+        onPress={() => fill({ basis: 'truck', amount: wholeTruck })}
+      />
+    </Inline>
+  );
+
+  function changeBasis(next) {
+    form.setValue('basis', next);
+    if (isSubmitted) form.trigger('amount');
+  }
+
+  return (
+    <Stack gap="sm">
+      <Segmented
+        label={t('invitation.basis')}
+        options={BASES.map((value) => ({ value, label: t(`invitation.bases.${value}`) }))}
+        value={basis}
+        onChange={changeBasis}
+      />
+      <TextField
+        form={form}
+        name="amount"
+        kind="amount"
+        label={t('invitation.amount')}
+        hideLabel
+        large
+        autoFocus={autoFocus}
+        prefix="₹"
+        suffix={otherFigure && `= ${otherFigure}`}
+        hint={
+          price ? totalInWords(price.amountTotal, request.terms) : t(`invitation.hints.${basis}`)
+        }
+        remedy={remedy}
+        returnKeyType="send"
+        onSubmitEditing={form.submit(onSubmit)}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export const declineText = ({ reason, note }, t) => note || t(`inbox.declineReasons.${reason}`);
