@@ -8,6 +8,6 @@ export const screens = [
     permission: 'manageFleet',
     title: 'fleet.title',
     icon: 'truck-outline',
-    menu: 30,
+    menu: 25,
   },
 ];

@@ -2,26 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMarkPaper, canOpenPaper, canRemovePaper } from '../../../../../domain/access.js';
-import {
-  Button,
-  Loaded,
-  Notice,
-  ReasonSheet,
-  Sheet,
-  SwitchRow,
-  Text,
-  toast,
-} from '../../../components';
-import { dotted, errorText, formatInstant } from '../../../format';
+import { Button, Loaded, Notice, ReasonSheet, Sheet, SwitchRow, Text } from '../../../components';
+import { dotted, formatInstant } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';
 import { downloads } from '../../../platform/downloads';
 import { downloadFile } from '../../../services/files';
 import { cacheRecord } from '../../../services/outbox/delivery';
+import { toastFailure } from '../toastFailure';
 import { PaperImage } from './PaperImage';
 import { isPhoto } from './PaperRows';
 import { reasonsOf } from './reasonsOf';
-
-const showFailure = (failure) => toast(errorText(failure), { tone: 'red' });
 
 function usePaperFile(request, paper, enabled) {
   const path = `/documents/${paper.id}/file`;
@@ -64,7 +54,7 @@ export function PaperSheet({ request, paper, onClose }) {
   const file = usePaperFile(request, paper, canOpen && isPhoto(paper));
   const mark = useWrite('PATCH', `/documents/${paper.id}`, {
     onSuccess: (marked) => cacheRecord('paper', marked),
-    onError: showFailure,
+    onError: toastFailure,
   });
   const kind = t(`papers.kinds.${paper.kind}`);
 
@@ -72,7 +62,7 @@ export function PaperSheet({ request, paper, onClose }) {
     try {
       await downloads.handOver(file.data ?? (await file.refetch({ throwOnError: true })).data);
     } catch (failure) {
-      showFailure(failure);
+      toastFailure(failure);
     }
   }
 

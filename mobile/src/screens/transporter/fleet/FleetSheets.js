@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { driverSchema, truckSchema } from '../../../../../domain/schemas/directory.js';
-import { refusing, typedValue } from '../../../../../domain/schemas/fields.js';
+import { typed } from '../../../../../domain/schemas/fields.js';
 import { ensure } from '../../../../../domain/errors.js';
 import { groupDigits } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { parseWeight, weightMayBeTonnes } from '../../../../../domain/typed/weight.js';
-import { Button, confirm, FormSheet, TextField, toast } from '../../../components';
-import { errorText } from '../../../format';
+import { Button, confirm, FormSheet, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
+import { toastFailure } from '../../common/toastFailure';
 
 // A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
 function parseCapacity(text) {
@@ -18,10 +17,7 @@ function parseCapacity(text) {
   return parseWeight(text);
 }
 
-const truckFormSchema = z.object({
-  ...truckSchema.shape,
-  capacityKg: typedValue.transform(refusing(parseCapacity)),
-});
+const truckFormSchema = truckSchema.extend({ capacityKg: typed(parseCapacity) });
 
 function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
   const { t } = useTranslation();
@@ -30,7 +26,7 @@ function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
   const save = useWrite(isSaved ? 'PUT' : 'POST', path, { onSuccess: onSaved });
   const remove = useWrite('DELETE', path, {
     onSuccess: onClose,
-    onError: (failure) => toast(errorText(failure), { tone: 'red' }),
+    onError: toastFailure,
   });
 
   async function askToDelete() {

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../../domain/time.js';
 import { canUndoOwnStatus, standingOf } from '../../../../../domain/trip.js';
-import { Notice, toast } from '../../../components';
-import { dotted, errorText, formatInstant, useNow } from '../../../format';
+import { Notice } from '../../../components';
+import { dotted, formatInstant, useNow } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { changeEntry } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from '../../common/job/looks';
+import { toastFailure } from '../../common/toastFailure';
 
 /** Says whether the last status has gone, and offers to undo it while that is allowed. */
 export function LastStatus({ request }) {
@@ -15,7 +16,7 @@ export function LastStatus({ request }) {
   const undo = useWrite('POST', ({ id }) => `/trip-events/${id}/undo`, {
     body: () => ({}),
     onSuccess: (event) => cacheRecord('status', event),
-    onError: (failure) => toast(errorText(failure), { tone: 'red' }),
+    onError: toastFailure,
   });
   const last = standingOf(request.tripEvents).pop();
   if (!last) return null;

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statusesAllowed } from '../../../../../domain/trip.js';
-import { Button, Inline, ReasonSheet, Stack, toast } from '../../../components';
-import { errorText } from '../../../format';
+import { Button, Inline, ReasonSheet, Stack } from '../../../components';
 import { queueStatus } from '../../../services/outbox/entries';
 import { leaveTruck, placeOfTruck } from '../../../services/position';
 import { STATUS_LOOKS } from '../../common/job/looks';
 import { reasonsOf } from '../../common/job/reasonsOf';
+import { toastFailure } from '../../common/toastFailure';
 
 const DOUBLE_TAP_MS = 600;
 const DELAYS = ['traffic', 'breakdown', 'checkpost', 'queue'];
@@ -38,7 +38,7 @@ export function StatusButtons({ request }) {
   function tap(status) {
     if (status === 'delayed') return setIsDelaying(true);
     rest();
-    report(status).catch((failure) => toast(errorText(failure), { tone: 'red' }));
+    report(status).catch(toastFailure);
   }
   const propsOf = (status) => ({
     icon: STATUS_LOOKS[status].icon,

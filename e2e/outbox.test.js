@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE, msBetween } from '../domain/time.js';
+import { eventually } from '../server/test/support/processes.js';
+import { createWorld, dispatch } from '../server/test/support/world.js';
+import { startApp } from './support/app.js';
+import { chooseFile, restartOffline, sheetsClosed } from './support/job.js';
+
+const { server, open } = await startApp();
+
+/** A job that is ready to load, open on its owner's phone. */
+async function readyToLoad() {
+  const world = await createWorld(server, { transporters: 1 });
+  const request = await world.awarded();
+  await dispatch(world.transporters[0], request);
+  const phone = await open(`/requests/${request.id}`, { as: world.transporters[0] });
+  await phone.see('Load at Vapi');
+  await phone.untilLive();
+  return { world, request, phone };
+}
+
+const untilAllSent = (phone) =>
+  eventually(async () => assert.doesNotMatch(await phone.storedText(), /outbox:/));
+
+test('statuses and a paper made with no signal survive a restart, and arrive once and in order', async () => {
+  const { world, request, phone } = await readyToLoad();
+  await eventually(async () => assert.match(await phone.storedText(), /truckNumber/));
+  await phone.goOffline();
+  await phone.tap('Loaded');
+  await phone.tap('Send the LR (bilty)');
+  await chooseFile(phone, 'Choose a file');
+  await phone.tap('Send');
+  await sheetsClosed(phone);
+  await phone.tap('Delayed');
+  await phone.tap('Truck broke down');
+  await phone.tap('Reached');
+  await phone.tap('Undo Reached');
+  await phone.tap('On the way');
+  await phone.control('Undo On the way').waitFor();
+
+  await restartOffline(phone);
+  await phone.see('Deliver to Indore');
+  await phone.control("Don't send: LR (bilty)").waitFor();
+  assert.equal(await phone.control('Send the LR (bilty)').count(), 0);
+  assert.deepEqual((await world.detail(request)).tripEvents, []);
+
+  server.clock.advance(8 * MINUTE);
+  await phone.loseNextReply(`/requests/${request.id}/trip-events`);
+  await phone.goOnline();
+  await untilAllSent(phone);
+  await phone.seeNo('Waiting to send');
+
+  const { tripEvents, documents } = await world.detail(request);
+  assert.deepEqual(
+    tripEvents.map(({ status, note, undoneAt }) => [status, note, undoneAt]),
+    [
+      ['loaded', null, null],
+      ['delayed', 'Truck broke down', null],
+      ['on_way', null, null],
+    ],
+  );
+  assert.deepEqual(
+    documents.map(({ kind, showsPrice }) => [kind, showsPrice]),
+    [['lr', true]],
+  );
+  for (const tappedAt of [...tripEvents.map(({ at }) => at), documents[0].createdAt]) {
+    assert.ok(msBetween(tappedAt, world.now()) > 7 * MINUTE);
+  }
+});
+
+test('undoing a status that arrived, though its reply did not, undoes it for the shipper too', async () => {
+  const { world, request, phone } = await readyToLoad();
+  phone.silenceSockets();
+  await phone.loseNextReply(`/requests/${request.id}/trip-events`);
+  const lost = phone.page.waitForEvent('requestfailed');
+  await phone.tap('Loaded');
+  await lost;
+  await phone.goOffline();
+  assert.equal((await world.detail(request)).state, 'in_transit');
+
+  await phone.tap('Undo Loaded');
+  await phone.see('Load at Vapi');
+  await phone.goOnline();
+  await untilAllSent(phone);
+  const { state, tripEvents } = await world.detail(request);
+  assert.deepEqual([state, tripEvents.length], ['awarded', 1]);
+});
+
+test('a waiting status that the server refuses shows its cause, and can be discarded', async () => {
+  const { world, request, phone } = await readyToLoad();
+  await phone.goOffline();
+  await phone.tap('Loaded');
+  await phone.see('Waiting to send');
+  await world.director.post(`/requests/${request.id}/cancel`, { reason: 'Order lost' });
+  await phone.goOnline();
+
+  await phone.see('Not accepted: Loaded');
+  await phone.see('This job was cancelled or taken back.');
+  await phone.page.goto('/jobs');
+  await phone.see(`#${request.number} · Not accepted: Loaded`);
+  await phone.tap('Discard');
+  await untilAllSent(phone);
+});
+
+test('signing out with something unsent asks first, and leaves none of it on the phone', async () => {
+  const { phone } = await readyToLoad();
+  await phone.goOffline();
+  await phone.tap('Loaded');
+  await phone.tap('Back');
+  await phone.see('1 update is waiting to send');
+  await phone.tap(/Profile/);
+  await phone.tap('Sign out');
+  await phone.see('1 status or paper has not been sent');
+  await phone.tap('Sign out anyway');
+  await phone.field('Mobile number').waitFor();
+  await untilAllSent(phone);
+});
