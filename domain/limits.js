@@ -17,4 +17,6 @@ export const LIMITS = {
   balanceDays: 365,
   pageSize: 30,
   maxPageSize: 200,
+  /** Counting stops here, so that a list's title costs the same at any size. */
+  countCap: 1000,
 };

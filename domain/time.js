@@ -42,3 +42,9 @@ export const daysOfMonth = (month) => ({
 });
 
 export const daysOfFinancialYear = (year) => ({ from: `${year}-04-01`, to: `${year + 1}-03-31` });
+
+/** April to March, as far as `lastMonth`. */
+export const monthsOfFinancialYear = (year, lastMonth) =>
+  Array.from({ length: 12 }, (_, index) => addMonths(`${year}-04`, index)).filter(
+    (month) => month <= lastMonth,
+  );

@@ -1,9 +1,7 @@
 import { ensure } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
 
 export const first = async (rows) => (await rows)[0];
-
-/** Counting stops here, so that a list's title costs the same at any size. */
-export const COUNT_CAP = 1000;
 
 class Fragment {
   constructor(strings, values) {
@@ -36,7 +34,7 @@ export function run(tx, fragment) {
 }
 
 export const countUpToCap = async (tx, rows) =>
-  (await first(run(tx, sql`select count(*) from (select 1 ${rows} limit ${COUNT_CAP}) capped`)))
+  (await first(run(tx, sql`select count(*) from (select 1 ${rows} limit ${LIMITS.countCap}) capped`)))
     .count;
 
 /** A LIKE pattern in which the user's `%`, `_` and `\` are plain text. */

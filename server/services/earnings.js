@@ -1,10 +1,10 @@
 import { ZERO } from '../../domain/money.js';
 import {
-  addMonths,
   daysOfFinancialYear,
   daysOfMonth,
   financialYearOf,
   monthOf,
+  monthsOfFinancialYear,
 } from '../../domain/time.js';
 import {
   findEarningsByMonth,
@@ -14,14 +14,6 @@ import {
 } from '../queries/earnings.js';
 
 const NOTHING = { jobCount: 0, earned: ZERO, received: ZERO, pending: ZERO };
-
-/** Every month of the financial year so far, with or without earnings. */
-function monthsOf(year, thisMonth, rows) {
-  const months = Array.from({ length: 12 }, (_, index) => addMonths(`${year}-04`, index));
-  return months
-    .filter((month) => month <= thisMonth)
-    .map((month) => rows.find((row) => row.month === month) ?? { month, ...NOTHING });
-}
 
 export async function describeEarnings({ tx, viewer: { companyId }, input, now }) {
   const { month } = input;
@@ -34,7 +26,7 @@ export async function describeEarnings({ tx, viewer: { companyId }, input, now }
     findEarningsByShipper(tx, companyId, days),
     findEarningsByRoute(tx, companyId, days),
   ]);
-  const months = monthsOf(year, thisMonth, byMonth);
+  const months = monthsOfFinancialYear(year, thisMonth).map((one) => byMonth.find((row) => row.month === one) ?? { month: one, ...NOTHING });
   const firstYear = financialYearOf(firstDay ?? thisMonth);
   return { ...total, ...days, year, month, firstYear, months, shippers, routes };
 }

@@ -1,14 +1,15 @@
 import { statementCsv } from '../statements/csv.js';
 import { statementPdf } from '../statements/pdf.js';
 import { allow, listOf, open, priceAccess, transporterSide } from './allow.js';
-import { contact, place } from './company.js';
+import { contact } from './company.js';
 import { adjustmentFields, ledger, paymentFields } from './jobs.js';
 import { quote } from './quotes.js';
 
 // A transporter's own records. None of these names a rival, a rival's amount or the request's state.
 
 const own = (fields, nested) => allow([transporterSide, fields, nested]);
-const ROUTE = { pickup: place, drop: place };
+const town = open('town townHi');
+const ROUTE = { pickup: town, drop: town };
 
 export const partner = open('id name');
 

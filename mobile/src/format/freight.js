@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../domain/limits.js';
 import { formatRate, formatRupees, groupDigits } from '../../../domain/money.js';
 import { i18n } from '../locales';
 
@@ -10,6 +11,9 @@ export const formatDistance = (km) =>
 
 /** '₹5.00/kg' */
 export const formatPerKg = (rate) => i18n.t('common.units.perKg', { value: formatRate(rate) });
+
+/** A list's `count`: '240', or '1,000+' where the server stopped counting. */
+export const formatCount = (count) => `${groupDigits(count)}${count === LIMITS.countCap ? '+' : ''}`;
 
 const LARGE_UNITS = [
   ['crore', 1e7],

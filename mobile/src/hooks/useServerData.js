@@ -3,6 +3,9 @@ import { useMemo } from 'react';
 import { call } from '../services/api';
 import { useIsOnScreen } from './useIsOnScreen';
 
+// A long list is fetched again page by page, so after a quick first one its pages are few and large.
+const LATER_PAGE_SIZE = 100;
+
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
 
@@ -27,7 +30,7 @@ export function useServerList(path, params, options) {
     // The third part keeps pages apart from a plain read of the same path.
     queryKey: [path, sent, 'pages'],
     queryFn: ({ pageParam, signal }) =>
-      call(path, { params: { ...sent, cursor: pageParam }, signal }),
+      call(path, { params: { ...sent, ...(pageParam && { cursor: pageParam, limit: LATER_PAGE_SIZE }) }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     subscribed: useIsOnScreen(),

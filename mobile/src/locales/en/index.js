@@ -1,7 +1,9 @@
 export { default as account } from './account';
 export { default as auction } from './auction';
 export { default as auth } from './auth';
+export { default as bids } from './bids';
 export { default as common } from './common';
+export { default as earnings } from './earnings';
 export { default as errors } from './errors';
 export { default as fleet } from './fleet';
 export { default as inbox } from './inbox';
@@ -13,6 +15,7 @@ export { default as masters } from './masters';
 export { default as money } from './money';
 export { default as outbox } from './outbox';
 export { default as outcome } from './outcome';
+export { default as owed } from './owed';
 export { default as papers } from './papers';
 export { default as ranking } from './ranking';
 export { default as shell } from './shell';

@@ -56,4 +56,22 @@ export default {
   direction: 'Add or deduct',
   directions: { add: 'Add', deduct: 'Deduct' },
   bothSidesSee: 'The transporter sees this too.',
+  shipper: 'Shipper',
+  period: {
+    title: 'Period',
+    all: 'All time',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    year: 'FY {{year}}',
+    from: 'From',
+    to: 'To',
+  },
+  statement: {
+    title: 'Statement',
+    transporter: 'Transporter',
+    format: 'File',
+    formats: { pdf: 'PDF', csv: 'CSV (Excel)' },
+    language: 'Language',
+    get: 'Get statement',
+  },
 };

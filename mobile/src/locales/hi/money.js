@@ -56,4 +56,22 @@ export default {
   direction: 'बढ़ाएँ या घटाएँ',
   directions: { add: 'बढ़ाएँ', deduct: 'घटाएँ' },
   bothSidesSee: 'यह ट्रांसपोर्टर को भी दिखेगा।',
+  shipper: 'पार्टी',
+  period: {
+    title: 'कब का',
+    all: 'शुरू से',
+    thisMonth: 'यह महीना',
+    lastMonth: 'पिछला महीना',
+    year: 'साल {{year}}',
+    from: 'कब से',
+    to: 'कब तक',
+  },
+  statement: {
+    title: 'स्टेटमेंट',
+    transporter: 'ट्रांसपोर्टर',
+    format: 'फ़ाइल',
+    formats: { pdf: 'PDF', csv: 'CSV (Excel)' },
+    language: 'भाषा',
+    get: 'स्टेटमेंट निकालें',
+  },
 };

@@ -1,0 +1,17 @@
+export default {
+  title: 'Earnings',
+  rule: 'Freight counts on the day of delivery',
+  earnedIn: 'Earned in {{period}}',
+  jobs_one: '{{count}} job',
+  jobs_other: '{{count}} jobs',
+  received: 'Received',
+  pending: 'Pending',
+  amountPending: '{{amount}} pending',
+  withTds: 'With {{amount}} TDS',
+  byMonth: 'By month',
+  byShipper: 'By shipper',
+  byRoute: 'By route',
+  tapMonth: 'Tap a month to see it alone.',
+  emptyTitle: 'No earnings in {{period}}',
+  emptyHint: 'A job counts here once you report that the truck has reached.',
+};

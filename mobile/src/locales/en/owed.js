@@ -1,0 +1,28 @@
+export default {
+  total: 'Owed to you',
+  toReturn: '{{amount}} was paid beyond the freight, and is to be returned.',
+  amount: '{{amount}} owed',
+  amountToReturn: '{{amount}} to return',
+  since: 'Since {{day}}',
+  delivered: 'Delivered {{day}}',
+  notDelivered: 'Not delivered yet',
+  paidOf: '{{paid}} paid of {{cost}}',
+  adjustedBy: 'Agreed {{amount}}, adjusted by {{change}}',
+  show: 'Show',
+  views: { owed: 'Owed', paid: 'Paid', adjustments: 'Adjusted' },
+  empty: {
+    owedTitle: 'Nothing is owed to you',
+    owedHint: 'A job shows here from when you win it until it is paid in full.',
+    paidTitle: 'No payments yet',
+    paidHint: 'You are told each time a shipper records one.',
+    adjustmentsTitle: 'No adjustments',
+    adjustmentsHint: 'Detention, shortage and other changes to your freight show here.',
+  },
+  remind: 'Remind on WhatsApp',
+  reminder: {
+    opening: 'Namaste. Freight of {{owed}} is unpaid to {{companyName}}:',
+    more: 'and {{count}} more',
+    due: 'Of this, {{due}} is due now. Please arrange the payment. Thank you.',
+    notDue: 'Please pay as per the agreed terms. Thank you.',
+  },
+};

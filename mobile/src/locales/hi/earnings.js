@@ -1,0 +1,17 @@
+export default {
+  title: 'कमाई',
+  rule: 'भाड़ा डिलीवरी के दिन गिना जाता है',
+  earnedIn: '{{period}} की कमाई',
+  jobs_one: '{{count}} काम',
+  jobs_other: '{{count}} काम',
+  received: 'मिल गया',
+  pending: 'बाकी',
+  amountPending: '{{amount}} बाकी',
+  withTds: '{{amount}} TDS मिलाकर',
+  byMonth: 'हर महीने',
+  byShipper: 'पार्टी के हिसाब से',
+  byRoute: 'रूट के हिसाब से',
+  tapMonth: 'किसी एक महीने का हिसाब देखने के लिए उसे दबाएँ।',
+  emptyTitle: '{{period}} में कोई कमाई नहीं',
+  emptyHint: 'गाड़ी पहुँचने की खबर देते ही उसका भाड़ा यहाँ जुड़ जाएगा।',
+};

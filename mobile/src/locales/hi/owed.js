@@ -1,0 +1,28 @@
+export default {
+  total: 'आपका कुल बाकी',
+  toReturn: '{{amount}} भाड़े से ज़्यादा मिला है, जो लौटाना है।',
+  amount: '{{amount}} बाकी',
+  amountToReturn: '{{amount}} लौटाना है',
+  since: '{{day}} से बाकी',
+  delivered: 'डिलीवरी {{day}}',
+  notDelivered: 'डिलीवरी अभी नहीं हुई',
+  paidOf: '{{cost}} में से {{paid}} जमा',
+  adjustedBy: 'तय {{amount}}, घट-बढ़ {{change}}',
+  show: 'दिखाएँ',
+  views: { owed: 'बाकी', paid: 'जमा', adjustments: 'घट-बढ़' },
+  empty: {
+    owedTitle: 'आपका कुछ बाकी नहीं है',
+    owedHint: 'काम मिलने से पूरा पेमेंट होने तक उसका हिसाब यहाँ दिखेगा।',
+    paidTitle: 'अभी कोई पेमेंट नहीं',
+    paidHint: 'पार्टी पेमेंट दर्ज करेगी तो आपको सूचना मिलेगी।',
+    adjustmentsTitle: 'कोई घट-बढ़ नहीं',
+    adjustmentsHint: 'हाल्टिंग, माल कम निकलने या किसी और वजह से भाड़ा बदला तो यहाँ दिखेगा।',
+  },
+  remind: 'WhatsApp पर याद दिलाएँ',
+  reminder: {
+    opening: 'नमस्ते। {{companyName}} का {{owed}} भाड़ा बाकी है:',
+    more: 'और {{count}} लोड',
+    due: 'इसमें से {{due}} की तारीख आ चुकी है। कृपया पेमेंट करवा दें। धन्यवाद।',
+    notDue: 'कृपया तय शर्तों के हिसाब से पेमेंट करवा दें। धन्यवाद।',
+  },
+};

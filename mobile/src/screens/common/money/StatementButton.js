@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { id } from '../../../../../domain/schemas/fields.js';
+import { STATEMENT_FORMATS, statementSchema } from '../../../../../domain/schemas/history.js';
+import { dayOf, daysOfFinancialYear, financialYearOf } from '../../../../../domain/time.js';
+import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../components';
+import { useCan, useServerData } from '../../../hooks';
+import { LANGUAGE_OPTIONS } from '../../../locales';
+import { saveOrShareFile } from '../../../services/files';
+import { serverNow } from '../../../services/serverClock';
+import { PeriodField } from './PeriodField';
+
+const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
+
+const formSchema = statementSchema.safeExtend({ partyId: id });
+
+function PartyField({ form }) {
+  const { t } = useTranslation();
+  const parties = useServerData('/statements');
+  return (
+    <PickerField
+      form={form}
+      name="partyId"
+      label={useCan('quote') ? t('money.shipper') : t('money.statement.transporter')}
+      query={parties}
+      options={parties.data?.items.map((party) => ({ value: party.id, label: party.name }))}
+    />
+  );
+}
+
+function download({ partyId, ...params }) {
+  const { from, to, format } = params;
+  const name = `${['statement', from, to].filter(Boolean).join('_')}.${format}`;
+  return saveOrShareFile(`/statements/${partyId}`, { params, name, type: MEDIA_TYPES[format] });
+}
+
+function StatementSheet({ partyId, period, onClose }) {
+  const { t, i18n } = useTranslation();
+  const { from, to } = period ?? daysOfFinancialYear(financialYearOf(dayOf(serverNow())));
+  const formats = STATEMENT_FORMATS.map((value) => ({
+    value,
+    label: t(`money.statement.formats.${value}`),
+  }));
+  return (
+    <FormSheet
+      dirty={false}
+      title={t('money.statement.title')}
+      schema={formSchema}
+      defaults={{ partyId: partyId ?? '', from, to, format: 'pdf', language: i18n.language }}
+      submitLabel={t('money.statement.get')}
+      onSubmit={download}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          {!partyId && <PartyField form={form} />}
+          <PeriodField form={form} />
+          <Stack gap="sm">
+            <ChoiceField
+              segmented
+              hideLabel
+              form={form}
+              name="format"
+              label={t('money.statement.format')}
+              options={formats}
+            />
+            <ChoiceField
+              segmented
+              hideLabel
+              form={form}
+              name="language"
+              label={t('money.statement.language')}
+              options={LANGUAGE_OPTIONS}
+            />
+          </Stack>
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+/** The account with the company `partyId`, or one that the user picks. Takes Button's props too. */
+export function StatementButton({ partyId, period, ...button }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon="file-document-outline"
+        label={t('money.statement.title')}
+        onPress={() => setOpen(true)}
+        {...button}
+      />
+      {isOpen && (
+        <StatementSheet partyId={partyId} period={period} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../../../domain/money.js';
+import { RecordCard } from '../../../components';
+import { dotted, formatDay, formatPerKg, formatRoute, formatWeight } from '../../../format';
+import { outcomeStatus } from '../outcomeStatus';
+
+function quoteTrail({ quotes, quotesSent }) {
+  if (quotesSent < 2) return null;
+  const amounts = quotes.map(({ amountTotal }) => formatRupees(amountTotal));
+  return [...(quotesSent > quotes.length ? ['…'] : []), ...amounts].join(' → ');
+}
+
+function reasonRows({ quotes, declineReason, declineNote, endReason }, t) {
+  const setAside = quotes.filter(({ setAsideReason }) => setAsideReason).at(-1);
+  const declined = declineReason && (declineNote || t(`inbox.declineReasons.${declineReason}`));
+  const reason = endReason || declined;
+  return [
+    setAside && {
+      icon: 'alert-outline',
+      tone: 'amber',
+      text: t('bids.setAside', {
+        amount: formatRupees(setAside.amountTotal),
+        reason: setAside.setAsideReason,
+      }),
+    },
+    reason && { icon: 'comment-text-outline', text: t('inbox.reason', { reason }) },
+  ];
+}
+
+export function BidCard({ bid }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { amountTotal, finalRank, outcome } = bid;
+  const price = amountTotal && dotted(formatRupees(amountTotal), formatPerKg(bid.ratePerKg));
+  const withoutQuote = outcome === 'open' ? t('bids.notQuotedYet') : t('bids.noQuote');
+  return (
+    <RecordCard
+      number={dotted(`#${bid.number}`, formatDay(bid.invitedAt))}
+      status={outcomeStatus(outcome, t)}
+      title={formatRoute(bid)}
+      rows={[
+        { icon: 'domain', text: bid.shipperName },
+        {
+          icon: 'truck-outline',
+          text: dotted(formatWeight(bid.weightKg), bid.productName, bid.truckType),
+        },
+        { icon: 'history', text: quoteTrail(bid) },
+        ...reasonRows(bid, t),
+      ]}
+      figure={price || withoutQuote}
+      figureTone={price ? undefined : 'muted'}
+      note={finalRank ? t('bids.rank', { rank: finalRank }) : null}
+      onPress={() => navigation.navigate('Request', { id: bid.requestId })}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OUTCOMES } from '../../../../../domain/outcome.js';
+import {
+  Card,
+  Chips,
+  Inline,
+  PagedList,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+} from '../../../components';
+import { formatCount } from '../../../format';
+import { useServerList } from '../../../hooks';
+import { Bell } from '../../common/Bell';
+import { outcomeStatus } from '../outcomeStatus';
+import { BidCard } from './BidCard';
+import { countFilters, FilterButton, FilterNotice, NO_FILTER } from './BidFilter';
+import { useLastKnown } from '../useLastKnown';
+import { winShare } from './winRate';
+
+function RecentWinRate({ rate, onPress }) {
+  const { t } = useTranslation();
+  if (!rate?.decided) return null;
+  return (
+    <Card dense>
+      <Row
+        icon="trophy-outline"
+        tone="good"
+        title={t('bids.winRate')}
+        meta={t('bids.wonOfLatest', rate)}
+        value={`${winShare(rate)}%`}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+export function BidsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [q, setSearch] = useState('');
+  const [outcome, setOutcome] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const list = useServerList('/bids', { q, outcome, ...filter });
+  const { shippers, recentWinRate } = useLastKnown(list.summary) ?? {};
+  const count = list.summary?.count;
+  const filtering = { filter, shippers, onChange: setFilter };
+  const isNarrowed = Boolean(q || outcome) || countFilters(filter) > 0;
+  const outcomes = [
+    { value: '', label: t('common.all') },
+    ...OUTCOMES.map((value) => ({ value, label: outcomeStatus(value, t).label })),
+  ];
+
+  const header = (
+    <>
+      <Inline gap="xs">
+        <Stack grow>
+          <SearchField label={t('bids.search')} onSearch={setSearch} />
+        </Stack>
+        <FilterButton {...filtering} />
+      </Inline>
+      <Chips scroll label={t('bids.outcome')} options={outcomes} value={outcome} onChange={setOutcome} />
+      <FilterNotice {...filtering} />
+      {!isNarrowed && (
+        <RecentWinRate rate={recentWinRate} onPress={() => navigation.navigate('WinRate')} />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      title={t('bids.title')}
+      subtitle={count ? t('bids.count', { count, shown: formatCount(count) }) : null}
+      right={<Bell />}
+    >
+      <PagedList
+        list={list}
+        header={header}
+        filtered={isNarrowed}
+        keyOf={(bid) => bid.requestId}
+        renderItem={(bid) => <BidCard bid={bid} />}
+        empty={{
+          icon: 'gavel',
+          title: t('bids.emptyTitle'),
+          hint: t('bids.emptyHint'),
+          action: { label: t('account.join.title'), onPress: () => navigation.navigate('Join') },
+        }}
+      />
+    </Screen>
+  );
+}
