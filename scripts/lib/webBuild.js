@@ -40,8 +40,8 @@ export async function buildWebIfStale({ quick }) {
 
   console.error('Building the web app...');
   // Built aside, so that a failed or interrupted build leaves the last one in place.
-  const draft = inProject('.cache/web');
-  fs.rmSync(draft, { recursive: true, force: true });
+  const draft = inProject(`.cache/web-${process.pid}`);
+  process.once('exit', () => fs.rmSync(draft, { recursive: true, force: true }));
   const exported = await runExpo(['export', '--platform', 'web', '--output-dir', draft], {
     ...TO_STDERR,
     env: { NODE_ENV: 'production' },
