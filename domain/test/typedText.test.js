@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe } from 'node:test';
+import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { parseAmount } from '../typed/amount.js';
 import { parseDay } from '../typed/day.js';
@@ -7,7 +7,7 @@ import { parseInviteCode } from '../typed/inviteCode.js';
 import { parseWholeNumber } from '../typed/number.js';
 import { parsePhone } from '../typed/phone.js';
 import { parseSignInCode } from '../typed/signInCode.js';
-import { cleanText, likelyDuplicates } from '../typed/text.js';
+import { cleanText, likelyDuplicates, likelyPairs } from '../typed/text.js';
 import { parseTruckNumber } from '../typed/truckNumber.js';
 import { parseWeight } from '../typed/weight.js';
 import { always, reads, unlessRefused } from './support/tables.js';
@@ -40,6 +40,24 @@ describe('likely duplicates', () => {
     [['नमूना ट्रेडर्स'], 'मेसर्स नमूना ट्रेडर्स'],
     [[], 'Sample Mills', 'Sample Godown 2', 'Ice', '📦', ''],
   ]);
+
+  test('a list pairs each duplicate with the shortest name like it', () => {
+    const names = [
+      'M/s. Sample Traders',
+      'Godown 1',
+      'Sample Traders',
+      'Godown 2',
+      'Sampel Traders Ltd',
+    ];
+    const pairs = likelyPairs(names.map((name) => ({ name })));
+    assert.deepEqual(
+      pairs.map((pair) => pair.map(({ name }) => name)),
+      [
+        ['Sample Traders', 'Sampel Traders Ltd'],
+        ['Sample Traders', 'M/s. Sample Traders'],
+      ],
+    );
+  });
 });
 
 describe('every parser', () => {

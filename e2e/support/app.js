@@ -18,6 +18,13 @@ function storageFor({ as, language, theme }) {
   };
 }
 
+/** On some dates a test that moves the clock enters a new month, whose prompt would be in its way. */
+const closeMonthPrompts = (page) =>
+  page.addLocatorHandler(
+    page.getByRole('button', { name: /^(Carry it over|बाकी आगे लाएँ)$/ }),
+    (carry) => carry.click(),
+  );
+
 /**
  * Starts the real server and Chromium for one test file; await it at the file's top level. Takes
  * `startTestServer`'s options. Phones close after each test, and fail it if they logged an error.
@@ -47,12 +54,17 @@ export async function startApp({ env, ...options } = {}) {
 
   /**
    * Opens `path` on a new phone, signed in `as` an API test client if one is given. With
-   * `language: null` it is a new install. Other options are Playwright's, for the context.
+   * `language: null` it is a new install, and with `monthPrompt` that prompt is left to the test.
+   * Other options are Playwright's, for the context.
    */
-  async function open(path, { as, language = 'en', theme = 'system', ...contextOptions } = {}) {
+  async function open(
+    path,
+    { as, language = 'en', theme = 'system', monthPrompt = false, ...contextOptions } = {},
+  ) {
     const stored = storageFor({ as, language, theme });
     const phone = await newPhone(browser, server.url, stored, contextOptions);
     phones.push(phone);
+    if (!monthPrompt) await closeMonthPrompts(phone.page);
     await phone.page.goto(path);
     return phone;
   }

@@ -169,6 +169,7 @@ create table requests (
   )
 );
 create index requests_by_state on requests (company_id, state, number);
+create index requests_closed on requests (company_id, closed_at) where closed_at is not null;
 create index requests_due on requests (due_at) where due_at is not null;
 
 create table invitations (
@@ -276,7 +277,11 @@ create index awards_by_shipper on awards (shipper_company_id, seq);
 create index awards_by_route on awards (shipper_company_id, route_key, awarded_at) where ended_at is null;
 create index awards_earned on awards (transporter_company_id, earned_on);
 create index awards_between on awards (transporter_company_id, shipper_company_id, seq);
-create index awards_unsettled_by_shipper on awards (shipper_company_id, seq) where cost <> paid;
+create index awards_by_time on awards (shipper_company_id, awarded_at);
+create index awards_delivered on awards (shipper_company_id, delivered_at) where delivered_at is not null;
+create index awards_unsettled_by_shipper on awards (shipper_company_id, coalesce(earned_on, 'infinity'), seq)
+  where cost <> paid;
+create index awards_paid_by_shipper on awards (shipper_company_id, seq) where cost = paid and cost > 0;
 create index awards_unsettled_by_transporter on awards (transporter_company_id) where cost <> paid;
 
 create table trip_events (
@@ -354,6 +359,7 @@ create table adjustments (
   created_by uuid not null references users initially deferred,
   created_at timestamptz not null
 );
+create index adjustments_by_time on adjustments (created_at);
 create index adjustments_by_request on adjustments (request_id, seq);
 create index adjustments_in_order on adjustments (seq);
 

@@ -6,6 +6,7 @@ import { codeDeliveryOf } from '../services/codeSender.js';
 import { open } from '../views/allow.js';
 import { accountRoutes } from './account.js';
 import { auditRoutes } from './audit.js';
+import { bookRoutes } from './books.js';
 import { directoryRoutes } from './directory.js';
 import { historyRoutes } from './history.js';
 import { paymentRoutes } from './payments.js';
@@ -28,6 +29,7 @@ export const routes = [
   ...teamRoutes,
   ...directoryRoutes,
   ...auditRoutes,
+  ...bookRoutes,
   plain('GET /health', {
     summary: 'Whether the server is up, and how it delivers sign-in codes',
     permission: 'public',

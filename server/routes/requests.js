@@ -13,7 +13,7 @@ import { award, takeBackAward } from '../services/awards.js';
 import { describeRequest, noteFirstLook } from '../services/requestDetail.js';
 import { listRequests, listShipments, requestChoices } from '../services/requestLists.js';
 import { cancelRequest, createRequest, editRequest } from '../services/requests.js';
-import { listOf } from '../views/allow.js';
+import { listOf, shipperSide } from '../views/allow.js';
 import { town } from '../views/company.js';
 import { shipment } from '../views/jobs.js';
 import * as views from '../views/requests.js';
@@ -26,7 +26,7 @@ export const requestRoutes = [
     permission: 'readRequests',
     input: requestFilterSchema,
     run: listRequests,
-    view: listOf(views.request),
+    view: listOf(views.request, [shipperSide, 'monthToChoose']),
   }),
   read('GET /requests/:id', {
     summary: 'A request with its quotes, trip, papers and money, as far as the caller may see them',

@@ -62,7 +62,9 @@ export async function voidPayment(context) {
   ensure(payment.state === 'valid', 'already_voided');
   const { reason, confirmOver } = input;
   const patch = { state: 'voided', voidedBy: viewer.id, voidedAt: now, voidReason: reason };
-  tender.change('payments', tender.seatOf(award), payment, patch, 'payment.voided');
+  // The amount is unchanged; naming it puts it in the audit entry.
+  const named = { ...patch, amount: payment.amount };
+  tender.change('payments', tender.seatOf(award), payment, named, 'payment.voided');
   tender.changeAward(award, { paid: subtract(award.paid, payment.amount) });
   if (!input.replacement) {
     announce(tender, award, 'payment_removed', { amount: payment.amount, reason });

@@ -11,6 +11,7 @@ import {
 import { pageOf, wholeList } from '../queries/sql.js';
 import { findGroups, findLinks } from '../queries/transporters.js';
 import { consignees, products } from './masters.js';
+import { monthToChoose } from './monthSheets.js';
 import { placeIdsNamed } from './placeAt.js';
 import { requestRecordOf, transporterRecordOf } from './requestRecord.js';
 import { transporterOf } from './transporters.js';
@@ -37,11 +38,13 @@ export async function listRequests(context) {
     return pageOfRequests(context, invited, transporterRecordOf);
   }
   const filter = { ...input, placeIds: placeIdsNamed(input.q) };
-  const [[rows, count], unreadCount] = await Promise.all([
+  const [[rows, count], unreadCount, month] = await Promise.all([
     findShipperRequests(tx, viewer.companyId, filter),
     countUnread(tx, viewer),
+    input.cursor ? undefined : monthToChoose(context),
   ]);
-  return { ...(await pageOfRequests(context, rows, requestRecordOf)), count, unreadCount };
+  const page = await pageOfRequests(context, rows, requestRecordOf);
+  return { ...page, count, unreadCount, monthToChoose: month };
 }
 
 export async function listShipments({ tx, viewer }) {

@@ -1,4 +1,5 @@
-import { allow, done, everyone, open, priceAccess } from './allow.js';
+import { done, open } from './allow.js';
+import { monthSheet } from './books.js';
 import { consignee, group, inviteWithoutCode, product, user } from './company.js';
 import { adjustment, award, paper, payment, tripEvent } from './jobs.js';
 import { invitation, quote } from './quotes.js';
@@ -13,7 +14,7 @@ const VIEW_OF_ENTITY = {
   invitation,
   invite: inviteWithoutCode,
   link: open('transporterCompanyId status'),
-  monthSheet: allow([everyone, 'month choice'], [priceAccess, 'carryOver']),
+  monthSheet,
   payment,
   product,
   quote,

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, Row, toast } from '../../../components';
-import { errorText } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { signOut, signOutWarnings } from '../../../services/signOut';
+import { toastFailure } from '../toastFailure';
 
 export function SignOutOthersRow() {
   const { t } = useTranslation();
   const signOutOthers = useWrite('POST', '/auth/sign-out-others', {
     onSuccess: () => toast(t('account.others.done')),
-    onError: (error) => toast(errorText(error), { tone: 'red' }),
+    onError: toastFailure,
   });
   async function ask() {
     const agreed = await confirm({

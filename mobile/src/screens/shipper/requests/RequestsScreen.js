@@ -6,6 +6,7 @@ import { dotted, formatNearDay, formatWeight } from '../../../format';
 import { useCan, useServerList, useUser } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { requestStatus } from '../../common/request/requestStatus';
+import { MonthPrompt } from '../payments/MonthPrompt';
 import { keyFigureOf, titleOf } from './requestWords';
 
 function RequestCard({ request, onPress }) {
@@ -92,6 +93,7 @@ export function RequestsScreen({ navigation }) {
           />
         )}
       />
+      <MonthPrompt month={list.summary?.monthToChoose} />
     </Screen>
   );
 }

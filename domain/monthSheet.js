@@ -1,0 +1,38 @@
+import { owedOn } from './ledger.js';
+import { add, atLeastZero, subtract, sum, ZERO } from './money.js';
+
+export const SHEET_CHOICES = ['carry', 'fresh'];
+
+const totalOwed = (jobs) => sum(jobs.map((job) => atLeastZero(owedOn(job))));
+
+/** A job as it stood when the month began. Payments count by the day they were paid on. */
+const atStart = ({ cost, paid, costInMonth, paidInMonth }) => ({
+  cost: subtract(cost, costInMonth),
+  paid: subtract(paid, paidInMonth),
+});
+
+/**
+ * The running month's sheet, from the jobs that are unsettled or that moved in it. A `fresh` sheet
+ * covers only the month's own jobs (`isNew`), and gives the rest of the debt as `owedOffSheet`.
+ */
+export function sheetOf(jobs, choice) {
+  const earlier = jobs.filter(({ isNew }) => !isNew);
+  const isFresh = choice === 'fresh';
+  const covered = isFresh ? jobs.filter(({ isNew }) => isNew) : jobs;
+  const leftover = totalOwed(earlier.map(atStart));
+  const carryOver = isFresh ? ZERO : leftover;
+  const freight = sum(covered.map((job) => job.costInMonth));
+  // An advance may be dated before the month of its award.
+  const paid = sum(covered.map((job) => (job.isNew ? job.paid : job.paidInMonth)));
+  const balance = totalOwed(covered);
+  return {
+    leftover,
+    carryOver,
+    freight,
+    paid,
+    // What was overpaid on one job settles no other, so it is added back.
+    overpaid: subtract(add(balance, paid), add(carryOver, freight)),
+    balance,
+    owedOffSheet: isFresh ? totalOwed(earlier) : ZERO,
+  };
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { AUDIT_KINDS } from '../../../../../domain/audit.js';
+import { Row } from '../../../components';
+import { dotted, formatTime } from '../../../format';
+import { auditText } from './auditText';
+
+const LOOKS = {
+  requests: { icon: 'clipboard-text-outline' },
+  quotes: { icon: 'tag-outline', tone: 'info' },
+  awards: { icon: 'trophy-outline', tone: 'good' },
+  trips: { icon: 'truck-outline', tone: 'info' },
+  money: { icon: 'currency-inr', tone: 'good' },
+  transporters: { icon: 'handshake-outline' },
+  masters: { icon: 'book-open-outline' },
+  team: { icon: 'account-key-outline', tone: 'neutral' },
+};
+
+const kindOf = (entity) =>
+  Object.keys(AUDIT_KINDS).find((kind) => AUDIT_KINDS[kind].includes(entity));
+
+export function AuditRow({ entry }) {
+  const navigation = useNavigation();
+  const { entity, requestId, requestNumber, actorName, at } = entry;
+  const { sentence, detail } = auditText(entry);
+  // A transporter's doings are told under its company's name, so the person is named below.
+  const unnamedActor = !sentence.includes(actorName) && actorName;
+  return (
+    <Row
+      {...LOOKS[kindOf(entity)]}
+      title={sentence}
+      hint={detail}
+      meta={dotted(formatTime(at), requestNumber && `#${requestNumber}`, unnamedActor)}
+      onPress={requestId ? () => navigation.navigate('Request', { id: requestId }) : undefined}
+    />
+  );
+}

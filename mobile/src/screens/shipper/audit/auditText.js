@@ -1,0 +1,59 @@
+import { formatRupees, isNegative, negate } from '../../../../../domain/money.js';
+import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { dotted, formatInstant, formatMonth } from '../../../format';
+import { i18n } from '../../../locales';
+
+const REASONS = [
+  'setAsideReason',
+  'voidReason',
+  'endReason',
+  'cancelReason',
+  'undoReason',
+  'removedReason',
+  'declineNote',
+  'note',
+  'reason',
+];
+
+/** Which wording of an action fits. The plain one needs no amount, so it serves every reader. */
+function variantOf(after, amount) {
+  if (amount) return isNegative(amount) ? 'deduction' : 'amount';
+  return after.choice ?? after.status;
+}
+
+function sentenceOf({ action, entity, actorName, subject, after }) {
+  const amount = after.amountTotal ?? after.amount;
+  return i18n.t(`audit.actions.${action}`, {
+    context: variantOf(after, amount),
+    replace: {
+      actor: actorName,
+      subject: entity === 'invite' ? formatPhone(subject) : subject,
+      name: after.name,
+      amount: amount && formatRupees(isNegative(amount) ? negate(amount) : amount),
+      month: after.month && formatMonth(after.month),
+      paper: entity === 'document' && i18n.t(`papers.kinds.${after.kind}`),
+    },
+  });
+}
+
+function detailOf({ action, entity, before, after }) {
+  const wasRenamed = before?.name && before.name !== after.name;
+  const closesAt = action.endsWith('extended') && (after.auctionEndsAt ?? after.deadline);
+  return dotted(
+    after.method && i18n.t(`money.methods.${after.method}`),
+    entity === 'adjustment' && after.kind && i18n.t(`money.kinds.${after.kind}`),
+    after.declineReason && i18n.t(`inbox.declineReasons.${after.declineReason}`),
+    after.truckNumber,
+    after.driverName,
+    after.movedRequests > 0 && i18n.t('audit.moved', { count: after.movedRequests }),
+    wasRenamed && i18n.t('audit.was', { name: before.name }),
+    closesAt && i18n.t('audit.closesAt', { time: formatInstant(closesAt) }),
+    ...REASONS.map((field) => after[field] && `“${after[field]}”`),
+  );
+}
+
+/** An entry in words: one `sentence`, and a line of `detail` if the reader was sent any. */
+export function auditText(entry) {
+  const whole = { ...entry, after: entry.after ?? {} };
+  return { sentence: sentenceOf(whole), detail: detailOf(whole) };
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { formatRupees, isPositive, negate, ZERO } from '../../../../../domain/money.js';
+import { SHEET_CHOICES } from '../../../../../domain/monthSheet.js';
+import {
+  Card,
+  dataOf,
+  Divider,
+  Hero,
+  LabelValue,
+  Loaded,
+  Notice,
+  Screen,
+  Segmented,
+  Text,
+} from '../../../components';
+import { formatMonth } from '../../../format';
+import { useCan, useServerData, useWrite } from '../../../hooks';
+import { toastFailure } from '../../common/toastFailure';
+
+function ChoiceCard({ sheet: { choice, leftover } }) {
+  const { t } = useTranslation();
+  const canChoose = useCan('managePayments');
+  const choose = useWrite('PUT', '/month-sheet', { onError: toastFailure });
+  const shown = choice ?? 'carry';
+  return (
+    <Card title={t('payments.sheet.leftover', { amount: formatRupees(leftover) })}>
+      <Text tone="muted">{t(`payments.sheet.chosen.${shown}`)}</Text>
+      {canChoose && (
+        <Segmented
+          label={t('payments.sheet.choice')}
+          options={SHEET_CHOICES.map((value) => ({
+            value,
+            label: t(`payments.sheet.choices.${value}`),
+          }))}
+          value={shown}
+          onChange={(next) => choose.send({ choice: next })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Figures({ sheet }) {
+  const { t } = useTranslation();
+  const { carryOver, freight, paid, overpaid, balance, owedOffSheet, isFirstMonth } = sheet;
+  const line = (name, amount, text) => (
+    <LabelValue label={t(`payments.sheet.${name}`)} value={formatRupees(amount)} {...text} />
+  );
+  return (
+    <>
+      <Hero label={t('payments.sheet.balance')} value={formatRupees(balance)} />
+      {isPositive(owedOffSheet) && (
+        <Notice
+          tone="amber"
+          title={t('payments.sheet.offSheet', { amount: formatRupees(owedOffSheet) })}
+          text={t('payments.sheet.offSheetHint')}
+        />
+      )}
+      <Card>
+        {line('carryOver', carryOver)}
+        {line('freight', freight)}
+        {line('paid', negate(paid))}
+        {overpaid !== ZERO && line('overpaid', overpaid)}
+        <Divider />
+        {line('balance', balance, { bold: true })}
+      </Card>
+      {!isFirstMonth && <ChoiceCard sheet={sheet} />}
+    </>
+  );
+}
+
+export function MonthSheetScreen() {
+  const { t } = useTranslation();
+  const query = useServerData('/month-sheet');
+  const month = dataOf(query)?.month;
+  return (
+    <Screen
+      title={t('payments.sheet.open')}
+      subtitle={month && formatMonth(month)}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query} skeleton="figures">
+        {(sheet) => <Figures sheet={sheet} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { PAYMENT_LISTS } from '../../../../../domain/schemas/books.js';
+import {
+  Chips,
+  dataOf,
+  Hero,
+  IconButton,
+  PagedList,
+  PickerSheet,
+  Row,
+  Screen,
+} from '../../../components';
+import { dotted, formatDays } from '../../../format';
+import { useServerData, useServerList } from '../../../hooks';
+import { Bell } from '../../common/Bell';
+import { PaymentSheet } from '../../common/money/PaymentSheet';
+import { LoadPaymentCard } from './LoadPaymentCard';
+
+function Owed({ total: { owed, overdue, toReturn, ageDays, name } }) {
+  const { t } = useTranslation();
+  return (
+    <Hero
+      label={name ? t('payments.owedTo', { name }) : t('payments.owed')}
+      value={formatRupees(owed)}
+      hint={dotted(
+        isPositive(overdue) && t('money.status.overdue', { amount: formatRupees(overdue) }),
+        ageDays > 0 && t('payments.oldest', { days: formatDays(ageDays) }),
+        isPositive(toReturn) && t('payments.toReturn', { amount: formatRupees(toReturn) }),
+      )}
+    />
+  );
+}
+
+export function PaymentsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [show, setShow] = useState('unpaid');
+  const [transporterId, setTransporterId] = useState('');
+  const [isPicking, setPicking] = useState(false);
+  const [paying, setPaying] = useState(null);
+  const list = useServerList('/payments', { show, transporterId });
+  // The totals read every unpaid load, so the list does not wait for them.
+  const totals = useServerData('/payments/totals');
+  const { transporters = [], ...all } = dataOf(totals) ?? {};
+  const total = transporters.find(({ id }) => id === transporterId) ?? all;
+  const refetch = () => Promise.all([list.refetch(), totals.refetch()]);
+
+  const header = (
+    <>
+      {total.owed && <Owed total={total} />}
+      <Row
+        icon="calendar-month-outline"
+        title={t('payments.sheet.open')}
+        onPress={() => navigation.navigate('MonthSheet')}
+      />
+      <Chips
+        scroll
+        label={t('payments.show')}
+        options={PAYMENT_LISTS.map((value) => ({ value, label: t(`payments.lists.${value}`) }))}
+        value={show}
+        onChange={setShow}
+      />
+    </>
+  );
+  const right = (
+    <>
+      <IconButton
+        icon="filter-variant"
+        label={t('payments.byTransporter')}
+        count={transporterId ? 1 : 0}
+        onPress={() => setPicking(true)}
+      />
+      <Bell />
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      title={t('payments.title')}
+      subtitle={total.owed && t('payments.unsettled', { count: total.jobCount })}
+      right={right}
+    >
+      <PagedList
+        list={{ ...list, refetch }}
+        header={header}
+        empty={{
+          compact: true,
+          icon: 'cash-check',
+          title: t(`payments.empty.${show}`),
+          hint: t('payments.empty.hint'),
+        }}
+        renderItem={(load) => <LoadPaymentCard load={load} onPay={() => setPaying(load)} />}
+      />
+      <PickerSheet
+        visible={isPicking}
+        title={t('payments.byTransporter')}
+        query={totals}
+        options={[
+          { value: '', label: t('payments.allTransporters') },
+          ...transporters.map(({ id, name, owed }) => ({
+            value: id,
+            label: name,
+            hint: t('payments.amountOwed', { amount: formatRupees(owed) }),
+          })),
+        ]}
+        value={transporterId}
+        onChange={setTransporterId}
+        onClose={() => setPicking(false)}
+      />
+      {paying && (
+        <PaymentSheet
+          requestId={paying.requestId}
+          awardId={paying.id}
+          owed={paying.ledger.owed}
+          due={paying.ledger.due}
+          onClose={() => setPaying(null)}
+        />
+      )}
+    </Screen>
+  );
+}

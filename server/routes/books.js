@@ -1,0 +1,42 @@
+import * as schemas from '../../domain/schemas/books.js';
+import { read, write } from '../http/declare.js';
+import { describeAnalytics } from '../services/analytics.js';
+import { chooseMonthSheet, describeMonthSheet } from '../services/monthSheets.js';
+import { listPayables, totalPayables } from '../services/payables.js';
+import * as views from '../views/books.js';
+
+export const bookRoutes = [
+  read('GET /payments', {
+    summary: 'Loads that are unpaid (the default) or overdue, oldest first, or paid, newest first',
+    permission: 'readPayments',
+    input: schemas.paymentFilterSchema,
+    run: listPayables,
+    view: views.payables,
+  }),
+  read('GET /payments/totals', {
+    summary: 'What is owed, due and overdue, in all and to each transporter',
+    permission: 'readPayments',
+    run: totalPayables,
+    view: views.payableTotals,
+  }),
+  read('GET /month-sheet', {
+    summary: "This month's freight and payments, and last month's leftover",
+    permission: 'readPayments',
+    run: describeMonthSheet,
+    view: views.monthSheet,
+  }),
+  write('PUT /month-sheet', {
+    summary: "Carry last month's leftover over, or start this month on a new sheet",
+    permission: 'managePayments',
+    input: schemas.sheetChoiceSchema,
+    run: chooseMonthSheet,
+    view: views.monthSheet,
+  }),
+  read('GET /analytics', {
+    summary: 'On-time share and quotes per request; with price access, spend and rates too',
+    permission: 'readAnalytics',
+    input: schemas.analyticsFilterSchema,
+    run: describeAnalytics,
+    view: views.analytics,
+  }),
+];
