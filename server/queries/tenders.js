@@ -4,17 +4,23 @@ const REQUESTS = `
   select r.*, (select name from companies where id = r.company_id) as shipper_name
   from requests r where r.id = any($1::uuid[]) order by r.id`;
 
+const NOT_AT_KNOWN_VERSION = `request_id = any(array(
+  select id from unnest($1::uuid[], $2::int[]) known (id, version)
+  where version is distinct from (select version from requests where id = known.id)
+))`;
+
 // The lock is taken in a statement of its own: one that also read the quotes would see stale ones.
-async function assemble(tx, requestsSql, ids) {
+async function assemble(tx, requestsSql, ids, knownVersions) {
+  const wanted = [ids, knownVersions];
   const [requests, invitations, quotes, awards] = await Promise.all([
     tx.query(requestsSql, [ids]),
     tx.query(
       `select i.*, (select name from companies where id = i.transporter_company_id) as transporter_name
-       from invitations i where i.request_id = any($1::uuid[]) order by i.seq`,
-      [ids],
+       from invitations i where ${NOT_AT_KNOWN_VERSION} order by i.seq`,
+      wanted,
     ),
-    tx.query('select * from quotes where request_id = any($1::uuid[]) and is_latest', [ids]),
-    tx.query('select * from awards where request_id = any($1::uuid[]) order by seq', [ids]),
+    tx.query(`select * from quotes where ${NOT_AT_KNOWN_VERSION} and is_latest`, wanted),
+    tx.query(`select * from awards where ${NOT_AT_KNOWN_VERSION} order by seq`, wanted),
   ]);
   const tenders = new Map(
     requests.map((request) => [request.id, { request, seats: new Map(), awards: [] }]),
@@ -31,8 +37,11 @@ async function assemble(tx, requestsSql, ids) {
   return [...tenders.values()];
 }
 
-export const lockTenders = (tx, ids) => assemble(tx, `${REQUESTS} for no key update`, ids);
-export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id]));
+/** A request that is still at its `knownVersions` entry comes without its seats and awards. */
+export const lockTenders = (tx, ids, knownVersions) =>
+  assemble(tx, `${REQUESTS} for no key update`, ids, knownVersions);
+
+export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id], [null]));
 
 export const findDueRequestIds = async (db, now) =>
   (await db.query('select id from requests where due_at <= $1', [now])).map(({ id }) => id);

@@ -68,7 +68,7 @@ export async function serveSockets(app, httpServer) {
   }
 
   await subscribe(app.db, {
-    onEvents: (events) => events.forEach((event) => hub.deliver(event)),
+    onEvents: (events) => hub.deliver(events),
     // Events are being missed, so every phone must reconnect and fetch again.
     onLost() {
       isListening = false;

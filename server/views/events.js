@@ -1,4 +1,4 @@
-import { can, isTransporter } from '../../domain/access.js';
+import { can } from '../../domain/access.js';
 import { allow, everyone, shipperSide, transporterSide } from './allow.js';
 import { user } from './company.js';
 import { position } from './jobs.js';
@@ -24,12 +24,20 @@ function isFor(viewer, event) {
   return !event.directorsOnly || viewer.role === 'director';
 }
 
-function withOwnRank(viewer, event) {
-  const { ranking, requestId } = event;
-  const own =
-    isTransporter(viewer) && ranking.find((row) => row.transporterCompanyId === viewer.companyId);
-  const myQuote = own ? { ...own, id: own.quoteId, requestId } : undefined;
-  return { ...event, bidderCount: ranking.length, rank: own?.rank ?? null, myQuote };
+function withOwnRank(viewer, { type, requestId, version, auctionEndsAt, ranking }) {
+  const own = ranking.find((row) => row.transporterCompanyId === viewer.companyId);
+  const myQuote = own && { id: own.quoteId, requestId, ...own };
+  const rank = own?.rank ?? null;
+  return {
+    type,
+    requestId,
+    version,
+    auctionEndsAt,
+    ranking,
+    bidderCount: ranking.length,
+    rank,
+    myQuote,
+  };
 }
 
 /** What one socket is sent of an event addressed to its company, or null. */

@@ -19,22 +19,26 @@ function tellOutbid(tender, leaderBefore, leader, now) {
   tender.tell(seat, 'outbid');
 }
 
-/**
- * Says what a whole transaction did to an auction, however many bids it held. A rank goes only to
- * those whose bid or place changed, unless the number of bidders did.
- */
+/** A rank goes only to those whose bid or place changed, unless the number of bidders did. */
+function emitRanks(tender, quotesBefore, quotes) {
+  const moved = [...differing(quotes, quotesBefore), ...differing(quotesBefore, quotes)];
+  if (moved.length === 0) return;
+  const { version, auctionEndsAt } = tender.request;
+  const newBids = quotes.filter((quote) => !quotesBefore.includes(quote));
+  const bidders = newBids.map(({ transporterCompanyId }) => transporterCompanyId);
+  const seats = [...new Set(moved.map((quote) => tender.seatOf(quote)))];
+  tender.emit(
+    { type: 'rank.updated', version, auctionEndsAt, bidders, ranking: rankingOf(tender) },
+    seats,
+  );
+}
+
+/** Says what a whole transaction did to an auction, however many bids it held. */
 export function announceAuction(tender, { before, quotes, now }) {
   const { version, auctionEndsAt } = tender.request;
   if (isLive(tender.request)) {
-    const moved = [...differing(quotes, before.quotes), ...differing(before.quotes, quotes)];
-    if (moved.length > 0) {
-      const seats = [...new Set(moved.map((quote) => tender.seatOf(quote)))];
-      tender.emit(
-        { type: 'rank.updated', version, auctionEndsAt, ranking: rankingOf(tender) },
-        seats,
-      );
-      tellOutbid(tender, before.quotes[0], quotes[0], now);
-    }
+    emitRanks(tender, before.quotes, quotes);
+    tellOutbid(tender, before.quotes[0], quotes[0], now);
   }
   if (before.endsAt && before.endsAt !== auctionEndsAt) {
     tender.emit({ type: 'auction.extended', version, auctionEndsAt }, [...tender.seats.values()]);

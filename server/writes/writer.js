@@ -1,8 +1,8 @@
 import { Refusal } from '../../domain/errors.js';
 import { isRetryable, isUnavailable } from '../db/index.js';
 import { lockCompany } from '../queries/companies.js';
-import { lockTenders } from '../queries/tenders.js';
 import { applyClock } from '../services/clockwork.js';
+import { createAuctionCache } from './auctionCache.js';
 import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
 import { loadReplays } from './idempotency.js';
 import { EditableTender } from './tender.js';
@@ -20,8 +20,10 @@ const MOST_ATTEMPTS = 3;
  * - `audited: false` is for the few changes that no log needs; any other must write an entry.
  */
 export function createWriter({ db, clock }) {
+  const auctions = createAuctionCache();
+
   async function lock(tx, { requestId, viewer }, requestIds) {
-    if (requestId) return lockTenders(tx, requestIds);
+    if (requestId) return auctions.lock(tx, requestIds);
     if (viewer) await lockCompany(tx, viewer.companyId);
     return [];
   }
@@ -53,13 +55,15 @@ export function createWriter({ db, clock }) {
     unit.actor = null;
     for (const tender of tenders.values()) tender.finish();
     await unit.flush();
-    return results;
+    return { results, tenders };
   }
 
   /** If a shared transaction fails, its commands run alone, so that only the bad one fails. */
   async function commit(commands, attempt = 1) {
     try {
-      return await db.transaction((tx) => transact(tx, commands));
+      const { results, tenders } = await db.transaction((tx) => transact(tx, commands));
+      if (commands[0].action.together) auctions.keepCommitted(tenders.values());
+      return results;
     } catch (error) {
       if (commands.length > 1 && !isUnavailable(error)) {
         const results = [];

@@ -85,5 +85,5 @@ export async function startProcess(t, options, name = 'serve') {
   );
   if (child.exitCode !== null) throw new Error(`The server ended: ${(await ended).stderr}`);
   const codeFor = (phone) => printed(new RegExp(`code for \\${phone}: (\\d{6})`, 'g'));
-  return { url, codeFor, stop, ended };
+  return { url, codeFor, stop, ended, pid: child.pid };
 }
