@@ -5,8 +5,17 @@ import { placeById, searchPlaces } from '../places/index.js';
 export function placeAt({ placeId, text }, field) {
   const town = placeById(placeId);
   ensure(town, 'unknown_place', { field });
-  const { name, nameHi, state, lat, lon } = town;
-  return { text: text || name, placeId: town.id, town: name, townHi: nameHi, state, lat, lon };
+  const { name, nameHi, state, stateHi, lat, lon } = town;
+  return {
+    text: text || name,
+    placeId: town.id,
+    town: name,
+    townHi: nameHi,
+    state,
+    stateHi,
+    lat,
+    lon,
+  };
 }
 
 /** The towns that a search may mean by an old name or another spelling. */

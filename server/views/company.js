@@ -1,6 +1,6 @@
 import { open } from './allow.js';
 
-export const place = open('text placeId town townHi state lat lon');
+export const place = open('text placeId town townHi state stateHi lat lon');
 export const town = open('id name nameHi state stateHi lat lon');
 export const contact = open('name phone');
 

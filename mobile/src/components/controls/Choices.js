@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   },
   chip: { borderWidth: 1, paddingHorizontal: 14, paddingVertical: 7 },
   chips: { flexDirection: 'row', columnGap: space.sm },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', maxWidth: '100%' },
   inset: { paddingHorizontal: space.lg },
   toEdges: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
   track: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: TOUCH_TARGET / 2 },

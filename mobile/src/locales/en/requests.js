@@ -3,8 +3,8 @@ export default {
   one: 'Request',
   new: 'New request',
   create: 'Create a request',
-  count_one: '{{count}} request',
-  count_other: '{{count}} requests',
+  count_one: '{{shown}} request',
+  count_other: '{{shown}} requests',
   search: 'Town, product or number',
   filter: 'Filter by state',
   emptyTitle: 'No requests yet',
@@ -32,6 +32,7 @@ export default {
     taken_back: 'The award to {{name}} was taken back',
   },
   showAll: 'Show all {{total}}',
+  history: 'Audit log of this request',
   moreSteps: 'More actions',
   steps: {
     publish: 'Review and publish',

@@ -1,8 +1,8 @@
 export default {
   title: 'लोड',
   about: 'करीब {{distance}}',
-  from: 'कहाँ से',
-  to: 'कहाँ तक',
+  from: 'लोडिंग:',
+  to: 'डिलीवरी:',
   goods: 'माल',
   truck: 'गाड़ी',
   loadDate: 'लोडिंग की तारीख',

@@ -9,14 +9,15 @@ import {
   formatWeight,
 } from '../../../format';
 
-function End({ icon, label, place, name }) {
+function End({ icon, label, place, name = '' }) {
   if (!place) return null;
-  const address = place.text === place.town ? null : place.text;
+  const address = place.text === place.town ? '' : place.text;
+  const whereTo = address.includes(name) ? address : dotted(name, address);
   return (
     <IconLine icon={icon}>
       <Text tone="muted">{label} </Text>
       <Text bold>{formatTown(place)}</Text>
-      {name || address ? `\n${dotted(name, address)}` : null}
+      {whereTo ? `\n${whereTo}` : null}
     </IconLine>
   );
 }
@@ -49,7 +50,7 @@ export function LoadCard({ request }) {
       right={distance && <Text tone="muted">{distance}</Text>}
     >
       <End icon="circle-outline" label={t('load.from')} place={pickup} />
-      <End icon="map-marker" label={t('load.to')} place={drop} name={request.consigneeName} />
+      <End icon="map-marker" label={t('load.to')} place={drop} name={request.consigneeName ?? ''} />
       {pickup || drop ? <Divider /> : null}
       <LabelValue
         label={t('load.goods')}

@@ -9,7 +9,12 @@ import { AwardSheet, SetAsideSheet } from './QuoteSheets';
 function standingOf(row, lowest, t) {
   if (row.status === 'won') return { text: t('ranking.winner'), tone: 'good' };
   if (row.rank === 1) return { text: t('ranking.lowest'), tone: 'primary' };
-  if (!row.amountTotal) return { text: formatInstant(row.createdAt), tone: 'muted' };
+  if (!row.amountTotal) {
+    return {
+      text: t('requests.invitees.quoted', { time: formatInstant(row.createdAt) }),
+      tone: 'muted',
+    };
+  }
   const gap = subtract(row.amountTotal, lowest.amountTotal);
   const text = isPositive(gap) ? t('ranking.more', { gap: formatRupees(gap) }) : t('ranking.tied');
   return { text, tone: 'muted' };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REQUEST_STATES } from '../../../../../domain/requests.js';
 import { Chips, IconButton, PagedList, RecordCard, Screen, SearchField } from '../../../components';
-import { dotted, formatNearDay, formatWeight } from '../../../format';
+import { dotted, formatCount, formatNearDay, formatWeight } from '../../../format';
 import { useCan, useServerList, useUser } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { requestStatus } from '../../common/request/requestStatus';
@@ -66,7 +66,10 @@ export function RequestsScreen({ navigation }) {
     <Screen
       scroll={false}
       title={t('requests.title')}
-      subtitle={dotted(companyName, count > 0 && t('requests.count', { count }))}
+      subtitle={dotted(
+        companyName,
+        count > 0 && t('requests.count', { count, shown: formatCount(count) }),
+      )}
       right={
         <>
           <Bell />

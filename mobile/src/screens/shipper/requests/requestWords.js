@@ -1,4 +1,4 @@
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees, priceOf } from '../../../../../domain/money.js';
 import { TimeLeft } from '../../../components';
 import { dotted, formatInstant, formatPerKg, formatRoute } from '../../../format';
 
@@ -15,7 +15,9 @@ function punctualityOf({ state, latenessHours, expectedDelivery }, t) {
 function jobFigure(request, t) {
   const [timing, tone] = punctualityOf(request, t);
   if (!request.purchaseCost) return { figure: timing, figureTone: tone };
-  const figure = dotted(formatRupees(request.purchaseCost), formatPerKg(request.awardedRatePerKg));
+  // Adjustments change the cost, so the awarded rate would not agree with it.
+  const price = priceOf({ basis: 'truck', amount: request.purchaseCost }, request.weightKg);
+  const figure = dotted(formatRupees(price.amountTotal), formatPerKg(price.ratePerKg));
   return { figure, note: timing, noteTone: tone };
 }
 

@@ -59,7 +59,7 @@ function headerOf(request, t) {
   };
 }
 
-export function RequestDetailScreen({ route }) {
+export function RequestDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useServerData(`/requests/${route.params.id}`);
   const { steps, sheet } = useSteps(dataOf(query));
@@ -83,6 +83,12 @@ export function RequestDetailScreen({ route }) {
             <MoneyCard request={request} />
             <TripTimeline request={request} />
             <PriceViewersCard request={request} />
+            <Button
+              variant="text"
+              icon="history"
+              label={t('requests.history')}
+              onPress={() => navigation.navigate('Audit', { number: `${request.number}` })}
+            />
           </>
         )}
       </Loaded>

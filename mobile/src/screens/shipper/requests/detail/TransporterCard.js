@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { tripStep } from '../../../../../../domain/trip.js';
+import { formatPhone } from '../../../../../../domain/typed/phone.js';
+import { formatTruckNumber } from '../../../../../../domain/typed/truckNumber.js';
 import { Card, LabelValue, Text } from '../../../../components';
 import { dotted, formatRoute } from '../../../../format';
 import { ContactButtons } from '../../../common/contact';
@@ -12,11 +14,14 @@ export function TransporterCard({ request }) {
   return (
     <Card title={award.transporterName} icon="truck-outline">
       <Text tone="muted">{t(`requests.job.${tripStep(award)}`)}</Text>
-      <LabelValue label={t('load.truck')} value={award.truckNumber} />
+      <LabelValue
+        label={t('load.truck')}
+        value={award.truckNumber && formatTruckNumber(award.truckNumber)}
+      />
       <LabelValue
         selectable
         label={t('requests.job.driver')}
-        value={dotted(award.driverName, award.driverPhone)}
+        value={dotted(award.driverName, award.driverPhone && formatPhone(award.driverPhone))}
       />
       <ContactButtons
         phone={contact.phone}
