@@ -119,12 +119,14 @@ test('with no signal the saved list shows as stale, and catches up when the sign
 
 test('the bell counts news until the inbox is opened', async () => {
   const world = await createWorld(server);
-  const phone = await open('/', { as: world.transporters[0] });
-  await phone.untilLive();
   await world.publish();
-  await phone.tap('Notifications (1)');
+  const phone = await open('/profile', { as: world.transporters[0] });
+  await phone.untilLive();
+  await phone.control('Notifications (1)').waitFor();
+  await world.publish();
+  await phone.tap('Notifications (2)');
   await phone.see('New invitation to quote');
-  await phone.page.getByRole('img', { name: 'Unread' }).waitFor();
+  await phone.page.getByRole('img', { name: 'Unread' }).nth(1).waitFor();
   await phone.tap('Back');
   await phone.control('Notifications').waitFor();
 });

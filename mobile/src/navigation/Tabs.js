@@ -44,7 +44,7 @@ export function Tabs({ tabs }) {
         tabBarLabel: TabLabel,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_WITHOUT_LABEL + labelHeight + bottom },
-        tabBarBadgeStyle: { color: tones.red.onColor },
+        tabBarBadgeStyle: { color: tones.red.onColor, end: -10, lineHeight: 20 },
       }}
     >
       {tabs.map(({ name, component, title, icon }, index) => (

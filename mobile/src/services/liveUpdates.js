@@ -2,15 +2,17 @@ import { AppState } from 'react-native';
 import { onNetworkChange } from '../platform/network';
 import { useConnection } from '../state/connection';
 import { updateUser } from '../state/session';
-import { useUnread } from '../state/unread';
+import { noteUnreadCount, useUnread } from '../state/unread';
 import { call } from './api';
 import { applyEvent } from './cacheUpdates';
 import { refetchOnScreen } from './queryClient';
 import { openSocket } from './socket';
 import { announceSocketEvent } from './socketEvents';
 
-// Access may have changed while no events could arrive. With no answer, the next return asks again.
+// Both may have changed while no events could arrive. With no answer, the next return asks again.
 const checkAccess = () => call('/me').then(updateUser, () => {});
+const countUnread = () =>
+  call('/notifications', { params: { limit: 1 } }).then(noteUnreadCount, () => {});
 
 /** Keeps the signed-in user's screens current, until the returned function is called. */
 export function startLiveUpdates() {
@@ -20,6 +22,7 @@ export function startLiveUpdates() {
   const socket = openSocket({
     async onReady() {
       const dropsBefore = drops;
+      countUnread();
       await catchUp();
       if (drops === dropsBefore) useConnection.setState({ isLive: true });
     },

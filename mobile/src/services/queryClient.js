@@ -1,13 +1,7 @@
 import { QueryCache, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { DAY } from '../../../domain/time.js';
-import { useUnread } from '../state/unread';
+import { noteUnreadCount } from '../state/unread';
 import { withLiveEvents } from './liveRequests';
-
-// Home lists carry the bell's count, which saves the bell a call of its own.
-function noteUnreadCount(data) {
-  const count = (data.pages?.[0] ?? data).unreadCount;
-  if (count !== undefined) useUnread.setState({ count });
-}
 
 /** Keys are `[path, params]`. */
 export const queryClient = new QueryClient({
