@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '../../../../../domain/time.js';
+import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
 import { dotted, formatAge, formatInstant, formatRoute, useNow } from '../../../format';
 import { STATUS_LOOKS } from '../../common/job/looks';
@@ -19,7 +20,7 @@ export function ShipmentCard({ shipment, onOpen }) {
       }}
       title={formatRoute(shipment)}
       rows={[
-        { icon: 'truck-outline', text: dotted(transporterName, truckNumber) },
+        { icon: 'truck-outline', text: dotted(transporterName, formatTruckNumber(truckNumber)) },
         {
           icon: 'calendar-clock',
           text: t(isLate ? 'map.wasDue' : 'map.due', { time: formatInstant(expectedDelivery) }),
