@@ -1,13 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 import { SECOND } from '../../../domain/time.js';
 import { serverNow } from '../services/serverClock';
 
 /** The server's time as an instant, renewed at that pace and on each return to the app. */
 export function useNow(everyMs = SECOND) {
-  const [now, setNow] = useState(serverNow);
+  const [, tick] = useReducer((ticks) => ticks + 1, 0);
   useEffect(() => {
-    const tick = () => setNow(serverNow());
     const timer = setInterval(tick, everyMs);
     const appState = AppState.addEventListener('change', tick);
     return () => {
@@ -15,5 +14,6 @@ export function useNow(everyMs = SECOND) {
       appState.remove();
     };
   }, [everyMs]);
-  return now;
+  // Read afresh, because the reply that caused this render may also have corrected the clock.
+  return serverNow();
 }

@@ -21,7 +21,6 @@ export default {
   },
   bid: 'Place a bid',
   quoteAgain: 'Quote again',
-  upload: { lr: 'Upload the LR', pod: 'Upload delivery proof' },
   sealed: 'Sealed',
   auction: 'Auction',
   loadOn: 'Load {{day}}',

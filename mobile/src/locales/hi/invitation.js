@@ -15,7 +15,7 @@ export default {
   sendBid: 'बोली भेजें',
   sendAmount: '{{total}} भेजें',
   notSent: 'नहीं गया: {{total}}',
-  received: 'पहुँच गया {{time}}',
+  received: 'दर्ज हो गया {{time}}',
   sealedUntil: '{{time}} तक बोली बंद लिफ़ाफ़े में है। तब तक पार्टी को रकम नहीं दिखेगी।',
   liveIn: 'नीलामी {{duration}} में शुरू होगी। आपका नंबर तभी दिखेगा।',
   change: 'भाड़ा बदलें',

@@ -21,7 +21,6 @@ export default {
   },
   bid: 'बोली लगाएँ',
   quoteAgain: 'भाड़ा फिर बताएँ',
-  upload: { lr: 'बिल्टी भेजें', pod: 'पहुँच की रसीद भेजें' },
   sealed: 'बंद बोली',
   auction: 'नीलामी',
   loadOn: 'लोडिंग {{day}}',

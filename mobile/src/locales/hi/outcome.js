@@ -23,7 +23,7 @@ export default {
     taken_back: 'यह काम आपको मिला था, फिर पार्टी ने वापस ले लिया।',
     cancelled: 'पार्टी ने यह लोड रद्द कर दिया।',
   },
-  finalRank: 'आपका आखिरी नंबर: #{{rank}}',
+  finalRank: 'आप #{{rank}} नंबर पर रहे',
   closingRank: 'बंद होने पर आपका नंबर: {{bidders}} में से #{{rank}}',
   yourQuotes: 'आपकी बोलियाँ',
   quoteStatus: {

@@ -70,7 +70,6 @@ export function LiveAuction({ query, request, sender }) {
   useAuctionAlerts(request);
   return (
     <Screen
-      dense
       centred
       title={formatRoute(request)}
       subtitle={dotted(`#${request.number}`, request.shipperName)}

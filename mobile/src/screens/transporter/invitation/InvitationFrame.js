@@ -19,8 +19,11 @@ function Subtitle({ request }) {
   );
 }
 
-/** The load and its terms, above whatever the transporter can do next. It fits 360 × 640. */
-export function InvitationFrame({ query, request, footer, children }) {
+/**
+ * The load and its terms, above whatever the transporter can do next. It fits 360 × 640: when a
+ * notice makes it `crowded`, long texts are cut to a line.
+ */
+export function InvitationFrame({ query, request, footer, crowded, children }) {
   const [showsDetails, setShowsDetails] = useState(false);
   const showDetails = () => setShowsDetails(true);
   return (
@@ -32,8 +35,8 @@ export function InvitationFrame({ query, request, footer, children }) {
       onRefresh={query.refetch}
       footer={footer}
     >
-      <LoadSummary request={request} onPress={showDetails} />
-      <TermsSummary request={request} onPress={showDetails} />
+      <LoadSummary request={request} crowded={crowded} onPress={showDetails} />
+      <TermsSummary request={request} crowded={crowded} onPress={showDetails} />
       {children}
       <StaleNotice query={query} />
       {showsDetails && (

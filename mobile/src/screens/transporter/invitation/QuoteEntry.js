@@ -20,7 +20,7 @@ function backgroundOf({ myQuote, changed }, t) {
   const total = myQuote && formatRupees(myQuote.amountTotal);
   if (myQuote?.status === 'set_aside') {
     const text = t('inbox.reason', { reason: myQuote.setAsideReason });
-    return { tone: 'amber', title: t('invitation.setAside', { total }), text, lines: 1 };
+    return { tone: 'amber', title: t('invitation.setAside', { total }), text, lines: 2 };
   }
   if (myQuote?.status === 'active') return { text: t('invitation.stands', { total }) };
   if (changed.length > 0) {
@@ -69,7 +69,12 @@ export function QuoteEntry({ query, request, sender, onCancel }) {
     </>
   );
   return (
-    <InvitationFrame query={query} request={request} footer={footer}>
+    <InvitationFrame
+      query={query}
+      request={request}
+      footer={footer}
+      crowded={Boolean(background || unsent)}
+    >
       {background && !unsent && <Notice {...background} />}
       {!isPinned && fields}
     </InvitationFrame>

@@ -78,7 +78,7 @@ export function QuoteReceived({ query, request, onChange }) {
     </>
   );
   return (
-    <InvitationFrame query={query} request={request} footer={footer}>
+    <InvitationFrame query={query} request={request} footer={footer} crowded={changed.length > 0}>
       {changed.length > 0 && <Notice tone="amber" text={changesText(changed, t)} lines={1} />}
       <Card dense tone="good" role="status">
         <IconLine icon="check-circle" bold>

@@ -5,51 +5,56 @@ import { dotted, formatDay, formatDistance, formatRoute, formatWeight } from '..
 import { termsText } from '../../common/request/LoadCard';
 import { outcomeStatus } from '../outcomeStatus';
 
-export function LoadSummary({ request, onPress }) {
+export function LoadSummary({ request, crowded, onPress }) {
   const { t } = useTranslation();
   const { distanceKm, weightKg, truckType, productName, instructions } = request;
   const days = { load: formatDay(request.loadDate), deliver: formatDay(request.expectedDelivery) };
   return (
     <Touchable onPress={onPress}>
-      <Inline justify="space-between">
-        <Text variant="section" lines={2}>
-          {formatRoute(request)}
-        </Text>
-        {distanceKm > 0 && (
-          <Text variant="meta" tone="muted" style={{ flexShrink: 0 }}>
-            {t('load.about', { distance: formatDistance(distanceKm) })}
+      <Stack gap={crowded ? 'none' : 'xs'}>
+        <Inline justify="space-between">
+          <Text variant="section" lines={2}>
+            {formatRoute(request)}
           </Text>
-        )}
-      </Inline>
-      <IconLine icon="truck-outline" lines={1}>
-        {dotted(formatWeight(weightKg), truckType, productName)}
-      </IconLine>
-      <IconLine icon="calendar-outline">{t('invitation.days', days)}</IconLine>
-      <Inline>
-        <Stack grow>
-          <IconLine icon={instructions ? 'alert-circle-outline' : 'map-marker-outline'} lines={1}>
-            {instructions || request.pickup.text}
-          </IconLine>
-        </Stack>
-        <Text bold tone="primary">
-          {t('invitation.more')}
-        </Text>
-      </Inline>
+          {distanceKm > 0 && (
+            <Text variant="meta" tone="muted" style={{ flexShrink: 0 }}>
+              {t('load.about', { distance: formatDistance(distanceKm) })}
+            </Text>
+          )}
+        </Inline>
+        <IconLine icon="truck-outline" lines={1}>
+          {dotted(formatWeight(weightKg), truckType, productName)}
+        </IconLine>
+        <IconLine icon="calendar-outline">{t('invitation.days', days)}</IconLine>
+        <Inline align="flex-end">
+          <Stack grow>
+            <IconLine
+              icon={instructions ? 'alert-circle-outline' : 'map-marker-outline'}
+              lines={crowded ? 1 : 3}
+            >
+              {instructions || request.pickup.text}
+            </IconLine>
+          </Stack>
+          <Text bold tone="primary">
+            {t('invitation.more')}
+          </Text>
+        </Inline>
+      </Stack>
     </Touchable>
   );
 }
 
 /** The terms as promised, and how long this shipper has really taken to pay this transporter. */
-export function TermsSummary({ request: { terms, daysToPay }, onPress }) {
+export function TermsSummary({ request: { terms, daysToPay }, crowded, onPress }) {
   const { t } = useTranslation();
   const isSlow = daysToPay?.days > terms.balanceDays;
   return (
-    <Card dense onPress={onPress}>
+    <Card dense gap={crowded ? 'none' : 'xs'} onPress={onPress}>
       <IconLine icon="cash" bold>
         {termsText(terms, t)}
       </IconLine>
       {terms.note ? (
-        <IconLine icon="text" tone="muted" lines={1}>
+        <IconLine icon="text" tone="muted" lines={crowded ? 1 : 2}>
           {terms.note}
         </IconLine>
       ) : null}

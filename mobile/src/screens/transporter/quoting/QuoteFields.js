@@ -54,6 +54,7 @@ export function QuoteFields({ request, quoteForm, autoFocus }) {
         name="amount"
         kind="amount"
         label={t('invitation.amount')}
+        placeholder={t('invitation.amount')}
         hideLabel
         large
         autoFocus={autoFocus}

@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { later, MINUTE, SECOND } from '../domain/time.js';
+import { createWorld, quote } from '../server/test/support/world.js';
+import { startApp } from './support/app.js';
+import { leaveTime, loseQuoteReply, quotesOf, sendQuote } from './support/bidding.js';
+
+const { server, open } = await startApp();
+
+const AMBER = 'rgb(180, 83, 9)';
+const RED = 'rgb(198, 40, 40)';
+
+/** The phone's owner has bid 48,500 and is second to a rival's 48,000. */
+async function secondOfTwo({ msLeft } = {}) {
+  const world = await createWorld(server);
+  const [bidder, rival] = world.transporters;
+  const request = await world.auction();
+  await quote(bidder, request, '48500');
+  await quote(rival, request, '48000');
+  if (msLeft) leaveTime(server, request, msLeft);
+  const phone = await open(`/requests/${request.id}`, { as: bidder });
+  await seeRank(phone, 'You are #2 of 2');
+  return { world, request, rival, phone };
+}
+
+const seeRank = (phone, name) => phone.page.getByRole('status', { name }).waitFor();
+
+const clockColour = (phone, face) =>
+  phone.page
+    .getByRole('timer')
+    .getByText(face)
+    .evaluate((text) => getComputedStyle(text).color);
+
+test('at 4 minutes the clock is amber, and Lower by 1,000 moves the rank on both devices', async () => {
+  const { world, request, phone } = await secondOfTwo({ msLeft: 4 * MINUTE });
+  const director = await open(`/requests/${request.id}/auction`, { as: world.director });
+  const row = (words) => director.page.getByRole('listitem').filter({ hasText: words }).waitFor();
+  await row(/#1.*Sample Roadlines B/);
+  await director.untilLive();
+  assert.equal(await clockColour(phone, /^[2-4]:\d\d$/), AMBER);
+  assert.equal(await clockColour(director, /^[2-4]:\d\d$/), AMBER);
+
+  const calls = [];
+  phone.page.on('request', (call) =>
+    calls.push(`${call.method()} ${new URL(call.url()).pathname}`),
+  );
+  await phone.control('Lower by 1,000 to ₹47,500').dblclick();
+  await seeRank(phone, 'You are #1 of 2');
+  await row(/#1.*Sample Roadlines A.*₹47,500/);
+  await phone.control('Lower by 1,000 to ₹46,500').click({ trial: true });
+  assert.deepEqual(
+    calls.filter((call) => call.includes(request.id)),
+    [`POST /api/requests/${request.id}/quotes`],
+  );
+});
+
+test('a first bid is typed below the terms; a late one extends the end for everyone', async () => {
+  const world = await createWorld(server);
+  const request = await world.auction({ auctionMinutes: 30 });
+  const phone = await open(`/requests/${request.id}`, { as: world.transporters[0] });
+  await phone.see('70% at loading');
+  await sendQuote(phone, '50000', 'Send bid');
+  await phone.see('You will see your rank then.');
+
+  leaveTime(server, request, 110 * SECOND);
+  await phone.returnToApp();
+  await seeRank(phone, 'You are #1 of 1');
+  await phone.tap('Other amount');
+  await sendQuote(phone, '51000', 'Send bid');
+  await phone.see('A new bid must be lower than your last one.');
+  await sendQuote(phone, '49,250', 'Send bid');
+  await phone.see('Time extended');
+  await phone.control('Lower by 500 to ₹48,750').waitFor();
+  assert.equal((await world.detail(request)).closesAt, later(request.closesAt, 2 * MINUTE));
+
+  await world.close(request);
+  await phone.returnToApp();
+  await phone.see('Your rank at the close: #1 of 1');
+});
+
+test('Retry after a lost reply never lowers twice', async () => {
+  const { world, request, phone } = await secondOfTwo();
+  await loseQuoteReply(phone, request);
+  await phone.tap('Lower by 1,000 to ₹47,500');
+  await phone.see('Not sent: ₹47,500');
+  await phone.tap('Retry');
+  await phone.control('Lower by 1,000 to ₹46,500').waitFor();
+  await phone.seeNo('Not sent');
+  assert.deepEqual(await quotesOf(world, request), [
+    ['48500.00', 'replaced'],
+    ['47500.00', 'active'],
+  ]);
+});
+
+test('a screen locked at 4:00 for 3:30 wakes to 0:30 in red, with no signal', async () => {
+  const { request, phone } = await secondOfTwo();
+  leaveTime(server, request, 4 * MINUTE);
+  await phone.returnToApp();
+  await phone.see('Ending soon');
+  await phone.goOffline();
+  await seeRank(phone, 'You were #2 of 2');
+
+  // While a phone sleeps its wall clock runs on, and its timers stand still.
+  await phone.page.evaluate((asleep) => {
+    const { now } = Date;
+    Date.now = () => now() + asleep;
+  }, 3.5 * MINUTE);
+  await phone.returnToApp();
+  assert.equal(await clockColour(phone, /^0:([0-2]\d|30)$/), RED);
+});
+
+test('when the socket dies silently, the rank is right again on return', async () => {
+  const { request, rival, phone } = await secondOfTwo();
+  await phone.tap('Lower by 1,000 to ₹47,500');
+  await seeRank(phone, 'You are #1 of 2');
+  phone.silenceSockets();
+  await quote(rival, request, '47000');
+  await phone.returnToApp();
+  await seeRank(phone, 'You are #2 of 2');
+});
