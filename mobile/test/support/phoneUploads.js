@@ -1,4 +1,4 @@
-import { Blob } from 'node:buffer';
+import { File as NodeFile } from 'node:buffer';
 import { File } from 'expo-file-system';
 
 /** React Native reads a form's `{uri, name, type}` parts from disk as it sends. This does so for Node. */
@@ -7,8 +7,9 @@ class PhoneForm {
   [Symbol.toStringTag] = 'FormData';
 
   append(name, value) {
-    const isFile = typeof value !== 'string';
-    this.#parts.push([name, isFile ? new Blob([new File(value.uri).bytesSync()], value) : value]);
+    const read = ({ uri, name: fileName, type }) =>
+      new NodeFile([new File(uri).bytesSync()], fileName, { type });
+    this.#parts.push([name, typeof value === 'string' ? value : read(value)]);
   }
   entries = () => this.#parts.values();
   [Symbol.iterator] = this.entries;

@@ -20,6 +20,7 @@ export default {
   showsPriceHint: "If on, the shipper's Staff need price access to open it.",
   locked: 'Needs price access',
   lockedHint: 'This paper shows a price. A Director can give you price access.',
+  received: 'The shipper has it',
   sending: 'Sending {{percent}}%',
   dontSend: "Don't send: {{kind}}",
   dontSendHint: 'It will be taken off this job.',

@@ -21,7 +21,7 @@ export default {
   },
   load: { title: '{{town}} में माल भरें', hint: 'लोडिंग {{day}}। माल भर जाए तो बटन दबाएँ।' },
   travel: { title: 'माल {{town}} पहुँचाएँ', hint: '{{time}} तक पहुँचना है' },
-  upload: { lr: 'बिल्टी भेजें', pod: 'पावती (POD) भेजें' },
+  upload: { lr: 'बिल्टी भेजें', pod: 'पहुँच की रसीद भेजें' },
   delivered: {
     title: 'माल पहुँच गया',
     onTime: '{{time}}, समय पर',

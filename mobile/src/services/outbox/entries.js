@@ -22,6 +22,9 @@ const prefixOf = (id) => `outbox:${id}:`;
 const keyOf = (entry) => prefixOf(entry.userId) + entry.id;
 const store = (entry) => AsyncStorage.setItem(keyOf(entry), JSON.stringify(entry));
 
+/** False once another browser tab has sent or discarded it. */
+export const isStored = async (entry) => Boolean(await AsyncStorage.getItem(keyOf(entry)));
+
 const othersThan = (entries) =>
   entriesNow().filter((one) => !entries.some(({ id }) => id === one.id));
 

@@ -4,7 +4,15 @@ import { useConnection } from '../../state/connection';
 import { refetchOnScreen } from '../queryClient';
 import { guardSignOut } from '../signOut';
 import { deliver, ENTRY_TYPES, takeBack } from './delivery';
-import { changeEntry, currentOf, dropEntry, entriesNow, loadEntries, useOutbox } from './entries';
+import {
+  changeEntry,
+  currentOf,
+  dropEntry,
+  entriesNow,
+  isStored,
+  loadEntries,
+  useOutbox,
+} from './entries';
 
 const FIRST_PAUSE = 2 * SECOND;
 const LONGEST_PAUSE = MINUTE;
@@ -21,7 +29,8 @@ async function attempt(entry, signal) {
   const onUploadProgress = ({ progress = 0 }) => setProgress(entry, progress);
   setProgress(entry, 0);
   try {
-    await (entry.isTakenBack ? takeBack(entry) : deliver(entry, { signal, onUploadProgress }));
+    const carryOut = entry.isTakenBack ? takeBack : deliver;
+    if (await isStored(entry)) await carryOut(entry, { signal, onUploadProgress });
     if (!wasTakenBackMeanwhile()) await dropEntry(entry);
   } catch (failure) {
     if (wasTakenBackMeanwhile()) return true;

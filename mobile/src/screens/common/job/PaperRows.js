@@ -3,8 +3,9 @@ import { canOpenPaper } from '../../../../../domain/access.js';
 import { confirm, IconButton, ProgressBar, Row, Stack } from '../../../components';
 import { dotted, formatInstant } from '../../../format';
 import { useUser } from '../../../hooks';
-import { changeEntry, useOutbox } from '../../../services/outbox/entries';
+import { changeEntry } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
+import { useSending } from './useSending';
 
 export const isPhoto = (paper) => paper.contentType.startsWith('image/');
 
@@ -34,9 +35,8 @@ export function PaperRow({ paper, onOpen }) {
 
 export function WaitingPaperRow({ paper }) {
   const { t } = useTranslation();
-  const progress = useOutbox((outbox) => outbox.progress[paper.id]);
+  const { share, text } = useSending(paper);
   const kind = t(`papers.kinds.${paper.kind}`);
-  const sending = progress > 0 && t('papers.sending', { percent: Math.floor(100 * progress) });
   const dontSend = t('papers.dontSend', { kind });
 
   async function cancel() {
@@ -54,11 +54,11 @@ export function WaitingPaperRow({ paper }) {
       <Row
         {...WAITING_LOOK}
         title={kind}
-        hint={sending || t('outbox.waiting')}
+        hint={text}
         meta={formatInstant(paper.at)}
         right={<IconButton icon="close" label={dontSend} onPress={cancel} />}
       />
-      {sending && <ProgressBar label={sending} value={progress} />}
+      {share > 0 && <ProgressBar label={text} value={share} />}
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { driverSchema, truckSchema } from '../../../../../domain/schemas/directory.js';
 import { typed } from '../../../../../domain/schemas/fields.js';
@@ -6,8 +7,9 @@ import { groupDigits } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { parseWeight, weightMayBeTonnes } from '../../../../../domain/typed/weight.js';
-import { Button, confirm, FormSheet, TextField } from '../../../components';
+import { Button, Chips, confirm, FormSheet, Stack, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
+import { truckTypesAfter } from '../../common/request/truckTypes';
 import { toastFailure } from '../../common/toastFailure';
 
 // A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
@@ -58,6 +60,26 @@ function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
   );
 }
 
+/** Free text, with the usual types a tap away. */
+function TruckTypeField({ form, used }) {
+  const { t } = useTranslation();
+  const value = useWatch({ control: form.control, name: 'type' });
+  return (
+    <Stack gap="sm">
+      <TextField form={form} name="type" label={t('fleet.truck.type')} />
+      <Chips
+        scroll
+        label={t('fleet.truck.usualTypes')}
+        options={truckTypesAfter([used], t).map((type) => ({ value: type, label: type }))}
+        value={value}
+        onChange={(type) =>
+          form.setValue('type', type, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+    </Stack>
+  );
+}
+
 // Both edit a `record` that has an id, and otherwise add one, starting from what `record` holds.
 
 export function TruckSheet({ record, ...sheet }) {
@@ -83,7 +105,7 @@ export function TruckSheet({ record, ...sheet }) {
             label={t('fleet.truck.number')}
             hint={t('fleet.truck.numberHint')}
           />
-          <TextField form={form} name="type" label={t('fleet.truck.type')} />
+          <TruckTypeField form={form} used={record.type} />
           <TextField
             form={form}
             name="capacityKg"

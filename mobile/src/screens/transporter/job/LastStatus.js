@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../../domain/time.js';
 import { canUndoOwnStatus, standingOf } from '../../../../../domain/trip.js';
-import { Notice } from '../../../components';
-import { dotted, formatInstant, useNow } from '../../../format';
+import { dotted, useNow } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { changeEntry } from '../../../services/outbox/entries';
-import { WAITING_LOOK } from '../../common/job/looks';
 import { toastFailure } from '../../common/toastFailure';
+import { Receipt } from './Receipt';
 
 /** Says whether the last status has gone, and offers to undo it while that is allowed. */
-export function LastStatus({ request }) {
+export function LastStatus({ request, isResting }) {
   const { t } = useTranslation();
   const now = useNow(15 * SECOND);
   const undo = useWrite('POST', ({ id }) => `/trip-events/${id}/undo`, {
@@ -31,16 +30,10 @@ export function LastStatus({ request }) {
     label: t('common.undo'),
     'aria-label': t('trip.undo', { status }),
     busy: undo.isPending,
+    disabled: isResting,
     onPress: () => (waiting ? changeEntry(waiting, { isTakenBack: true }) : undo.send(last)),
   };
   return (
-    <Notice
-      {...(waiting ? WAITING_LOOK : { tone: 'good' })}
-      title={dotted(status, last.note)}
-      text={
-        waiting ? t('outbox.waiting') : t('trip.received', { time: formatInstant(last.receivedAt) })
-      }
-      action={canUndo ? action : null}
-    />
+    <Receipt record={last} title={dotted(status, last.note)} action={canUndo ? action : null} />
   );
 }

@@ -19,6 +19,7 @@ import { PapersOwed, papersOwedOn } from './PapersOwed';
 import { StatusButtons } from './StatusButtons';
 import { StepCard } from './StepCard';
 import { useAwardWrite } from './useAwardWrite';
+import { useRest } from './useRest';
 
 function ConfirmJob({ request }) {
   const { t } = useTranslation();
@@ -69,14 +70,15 @@ function wordsOf(step, request, t) {
 /** `request` includes what waits in the outbox, so the step moves on with no signal. */
 export function NextStep({ request }) {
   const { t } = useTranslation();
+  const [isResting, rest] = useRest();
   const step = tripStep(request.award);
   const isDone = step === 'delivered' && papersOwedOn(request).length === 0;
   return (
     <StepCard step={step} isDone={isDone} {...wordsOf(step, request, t)}>
       {step === 'confirm' && <ConfirmJob request={request} />}
       {step === 'assign' && <AssignTruck request={request} />}
-      <StatusButtons request={request} />
-      <LastStatus request={request} />
+      <StatusButtons request={request} isResting={isResting} onTap={rest} />
+      <LastStatus request={request} isResting={isResting} />
       <PapersOwed request={request} />
     </StepCard>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statusesAllowed } from '../../../../../domain/trip.js';
 import { Button, Inline, ReasonSheet, Stack } from '../../../components';
@@ -8,24 +8,11 @@ import { STATUS_LOOKS } from '../../common/job/looks';
 import { reasonsOf } from '../../common/job/reasonsOf';
 import { toastFailure } from '../../common/toastFailure';
 
-const DOUBLE_TAP_MS = 600;
 const DELAYS = ['traffic', 'breakdown', 'checkpost', 'queue'];
 
-/** A status changes the buttons under the thumb, so they rest until a double tap has passed. */
-function useRest() {
-  const [isResting, setIsResting] = useState(false);
-  useEffect(() => {
-    if (!isResting) return undefined;
-    const timer = setTimeout(() => setIsResting(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isResting]);
-  return [isResting, () => setIsResting(true)];
-}
-
-export function StatusButtons({ request }) {
+export function StatusButtons({ request, isResting, onTap }) {
   const { t } = useTranslation();
   const [isDelaying, setIsDelaying] = useState(false);
-  const [isResting, rest] = useRest();
   const offered = statusesAllowed(request.award).filter(
     (status) => status === 'delayed' || status !== request.award.tripStatus,
   );
@@ -37,7 +24,7 @@ export function StatusButtons({ request }) {
   }
   function tap(status) {
     if (status === 'delayed') return setIsDelaying(true);
-    rest();
+    onTap();
     report(status).catch(toastFailure);
   }
   const propsOf = (status) => ({

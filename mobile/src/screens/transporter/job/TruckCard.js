@@ -5,7 +5,6 @@ import { isUnderWay } from '../../../../../domain/trip.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { Button, Card, Divider, FormSheet, Row } from '../../../components';
-import { dotted } from '../../../format';
 import { assignmentDefaults, AssignmentFields } from './AssignmentFields';
 import { useAwardWrite } from './useAwardWrite';
 import { WithTruckSwitch } from './WithTruckSwitch';
@@ -31,7 +30,8 @@ export function TruckCard({ request }) {
       <Row
         icon="truck-outline"
         title={formatTruckNumber(award.truckNumber)}
-        hint={dotted(award.driverName, formatPhone(award.driverPhone))}
+        hint={award.driverName}
+        meta={formatPhone(award.driverPhone)}
         right={canChange && change}
       />
       {isUnderWay(award) && (

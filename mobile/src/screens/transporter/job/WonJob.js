@@ -23,7 +23,8 @@ function ShipperCard({ request }) {
       <Row
         icon="domain"
         title={shipperName}
-        hint={dotted(contact.name, formatPhone(contact.phone))}
+        hint={contact.name}
+        meta={formatPhone(contact.phone)}
       />
       <ContactButtons
         phone={contact.phone}
