@@ -1,4 +1,5 @@
 import { addDays, instantOn } from '../../domain/time.js';
+import { simplify } from '../../domain/typed/plain.js';
 import { matching, NAMES_OF_REQUEST } from './requests.js';
 import { below, containing, countUpToCap, first, run, sql, when } from './sql.js';
 
@@ -16,7 +17,7 @@ const invitationsOf = (companyId, { outcome, shipperId, from, to }) => sql`
 
 function searchFor({ q, placeIds, shipperIds }) {
   // A number goes straight to the index, where other text must be tried on each row.
-  const [, number] = /^#?\s*(\d{1,9})$/.exec(q) ?? [];
+  const [, number] = /^#?\s*(\d{1,9})$/.exec(simplify(q)) ?? [];
   if (number) {
     return sql`r.number = ${Number(number)} and r.company_id = any(${shipperIds}::uuid[])`;
   }

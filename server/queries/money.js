@@ -2,7 +2,8 @@ import { below, run, sql, when } from './sql.js';
 
 // One transporter's money, with all its shippers or with one.
 
-const SHIPPER_NAME = sql`(select name from companies where id = r.company_id) as shipper_name`;
+const JOB = sql`r.number, r.pickup, r.drop,
+  (select name from companies where id = r.company_id) as shipper_name`;
 
 export const findUnsettledJobs = (tx, companyId, { shipperId }) =>
   run(
@@ -17,7 +18,7 @@ export const findUnsettledJobs = (tx, companyId, { shipperId }) =>
 export const findPaymentsReceived = (tx, companyId, { shipperId, cursor, limit }) =>
   run(
     tx,
-    sql`select p.*, r.number, ${SHIPPER_NAME},
+    sql`select p.*, ${JOB},
         (select name from users where id = p.voided_by) as voided_by_name,
         exists (select from payments where replaces_id = p.id) as corrected
       from payments p join requests r on r.id = p.request_id
@@ -29,7 +30,7 @@ export const findPaymentsReceived = (tx, companyId, { shipperId, cursor, limit }
 export const findOwnAdjustments = (tx, companyId, { shipperId, cursor, limit }) =>
   run(
     tx,
-    sql`select j.*, r.number, ${SHIPPER_NAME},
+    sql`select j.*, ${JOB},
         (select name from users where id = j.created_by) as created_by_name
       from adjustments j
       join awards a on a.id = j.award_id and a.request_id = j.request_id

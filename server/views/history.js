@@ -33,7 +33,7 @@ export const winRates = own('won decided', {
 const BALANCE = 'owed toReturn due overdue unpaidSince ageDays jobCount';
 
 export const money = listOf(
-  allow(paymentFields, [transporterSide, 'number shipperName corrected']),
+  allow(paymentFields, [transporterSide, 'number shipperName corrected', ROUTE]),
   [
     transporterSide,
     BALANCE,
@@ -49,7 +49,9 @@ export const money = listOf(
   ],
 );
 
-export const adjustments = listOf(allow(adjustmentFields, [transporterSide, 'number shipperName']));
+export const adjustments = listOf(
+  allow(adjustmentFields, [transporterSide, 'number shipperName', ROUTE]),
+);
 
 const EARNED = 'earned received pending jobCount';
 

@@ -18,7 +18,7 @@ export default {
     adjustmentsTitle: 'No adjustments',
     adjustmentsHint: 'Detention, shortage and other changes to your freight show here.',
   },
-  remind: 'Remind on WhatsApp',
+  remind: 'Remind',
   reminder: {
     opening: 'Namaste. Freight of {{owed}} is unpaid to {{companyName}}:',
     more: 'and {{count}} more',

@@ -18,7 +18,7 @@ export default {
     adjustmentsTitle: 'कोई घट-बढ़ नहीं',
     adjustmentsHint: 'हाल्टिंग, माल कम निकलने या किसी और वजह से भाड़ा बदला तो यहाँ दिखेगा।',
   },
-  remind: 'WhatsApp पर याद दिलाएँ',
+  remind: 'याद दिलाएँ',
   reminder: {
     opening: 'नमस्ते। {{companyName}} का {{owed}} भाड़ा बाकी है:',
     more: 'और {{count}} लोड',

@@ -38,10 +38,10 @@ function LedgerActions({ award, onOpen }) {
   const { owed, due } = award.ledger;
   const payable = { requestId: award.requestId, awardId: award.id, owed, due };
   return (
-    <Inline wrap>
+    <Inline wrap gap="none" justify="space-between">
       {(!award.endedAt || isPositive(owed)) && (
         <Button
-          variant="tonal"
+          variant="text"
           icon="plus"
           label={t('money.addPayment')}
           onPress={() => onOpen({ Sheet: PaymentSheet, props: payable })}
@@ -49,6 +49,7 @@ function LedgerActions({ award, onOpen }) {
       )}
       <Button
         variant="text"
+        icon="plus-minus-variant"
         label={t('money.adjust')}
         onPress={() => onOpen({ Sheet: AdjustmentSheet, props: { award } })}
       />

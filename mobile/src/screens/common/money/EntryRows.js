@@ -14,10 +14,15 @@ const METHOD_ICONS = {
 /** '+₹1,500' or '−₹500'. */
 export const formatChange = (amount) => `${isPositive(amount) ? '+' : ''}${formatRupees(amount)}`;
 
-/** `about` names the job, in a list that holds several. A voided entry says by whom and why. */
+// In a list of several jobs, `about` names the job and comes first.
+const linesOf = (about, what, detail) =>
+  about ? { title: about, meta: dotted(what, detail) } : { title: what, meta: detail };
+
+/** A voided entry is crossed out, and says by whom and why. */
 export function PaymentRow({ payment, about, onPress }) {
   const { t } = useTranslation();
   const { method, reference, voidedByName: name, voidReason: reason } = payment;
+  const what = dotted(t(`money.methods.${method}`), formatDay(payment.paidOn));
   const isVoided = payment.state === 'voided';
   const voidNote = t(payment.corrected ? 'money.correctedBy' : 'money.undoneBy', { name, reason });
   return (
@@ -25,9 +30,8 @@ export function PaymentRow({ payment, about, onPress }) {
       icon={isVoided ? 'close' : METHOD_ICONS[method]}
       tone={isVoided ? 'neutral' : 'good'}
       struck={isVoided}
-      title={dotted(t(`money.methods.${method}`), formatDay(payment.paidOn))}
+      {...linesOf(about, what, reference)}
       hint={isVoided ? voidNote : null}
-      meta={dotted(about, reference)}
       value={formatRupees(payment.amount)}
       chevron={false}
       onPress={onPress}
@@ -37,13 +41,13 @@ export function PaymentRow({ payment, about, onPress }) {
 
 export function AdjustmentRow({ adjustment, about, onPress }) {
   const { t } = useTranslation();
+  const what = dotted(t(`money.kinds.${adjustment.kind}`), formatDay(adjustment.createdAt));
   return (
     <Row
       icon="plus-minus-variant"
       tone="amber"
-      title={dotted(t(`money.kinds.${adjustment.kind}`), formatDay(adjustment.createdAt))}
+      {...linesOf(about, what, adjustment.createdByName)}
       hint={adjustment.reason}
-      meta={dotted(about, adjustment.createdByName)}
       value={formatChange(adjustment.amount)}
       chevron={false}
       onPress={onPress}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
 import { IconLine, LabelValue, Stack } from '../../../components';
 import { formatDay, formatDays } from '../../../format';
+import { useCan } from '../../../hooks';
 import { formatChange } from './EntryRows';
 
 /** When the advance and the balance fall due, for as long as something is owed. */
@@ -32,6 +33,7 @@ function Schedule({ award: { ledger, cost, paid, endedAt }, terms }) {
 export function LedgerFigures({ award, terms }) {
   const { t } = useTranslation();
   const { amount, cost, paid, ledger } = award;
+  const costLabel = useCan('readPayments') ? t('money.purchaseCost') : t('money.cost');
   const isOverpaid = isPositive(ledger.toReturn);
   return (
     <Stack gap="xs">
@@ -41,7 +43,7 @@ export function LedgerFigures({ award, terms }) {
           <LabelValue label={t('money.adjustments')} value={formatChange(subtract(cost, amount))} />
         </>
       )}
-      <LabelValue label={t('money.cost')} value={formatRupees(cost)} />
+      <LabelValue label={costLabel} value={formatRupees(cost)} />
       <LabelValue label={t('money.paid')} value={formatRupees(paid)} />
       <LabelValue
         variant="section"

@@ -13,10 +13,11 @@ import {
   TextField,
 } from '../../../components';
 import { serverNow } from '../../../services/serverClock';
+import { reasonsOf } from '../job/reasonsOf';
 import { AmountField } from './AmountField';
 import { usePaymentWrite } from './usePaymentWrite';
 
-const UNDO_REASONS = ['twice', 'wrongLoad', 'bounced'];
+const UNDO_REASONS = ['twice', 'wrongLoad', 'bounced', 'returned'];
 
 function EntryFields({ form, prefix = '' }) {
   const { t } = useTranslation();
@@ -112,16 +113,12 @@ export function CorrectionSheet({ payment, onClose }) {
 export function UndoSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const submit = usePaymentWrite(`/payments/${payment.id}/void`, t('money.undone'));
-  const reasons = [
-    ...UNDO_REASONS.map((value) => ({ value, label: t(`money.undoReasons.${value}`) })),
-    { value: 'other', label: t('money.undoReasons.other'), needsNote: true },
-  ];
   return (
     <ReasonSheet
       destructive
       title={t('money.undoAmount', { amount: formatRupees(payment.amount) })}
       message={t('money.staysCrossedOut')}
-      reasons={reasons}
+      reasons={reasonsOf(t, 'money.undoReasons', UNDO_REASONS)}
       submitLabel={t('common.undo')}
       onSubmit={({ text }) => submit({ reason: text })}
       onClose={onClose}

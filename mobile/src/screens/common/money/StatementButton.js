@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { id } from '../../../../../domain/schemas/fields.js';
 import { STATEMENT_FORMATS, statementSchema } from '../../../../../domain/schemas/history.js';
@@ -17,6 +17,11 @@ const formSchema = statementSchema.safeExtend({ partyId: id });
 function PartyField({ form }) {
   const { t } = useTranslation();
   const parties = useServerData('/statements');
+  const onlyId = parties.data?.items.length === 1 && parties.data.items[0].id;
+  const { setValue } = form;
+  useEffect(() => {
+    if (onlyId) setValue('partyId', onlyId);
+  }, [onlyId, setValue]);
   return (
     <PickerField
       form={form}

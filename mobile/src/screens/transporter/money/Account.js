@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '../../../../../domain/money.js';
-import { monthOf } from '../../../../../domain/time.js';
 import { dataOf, Hero, Notice, PagedList, Segmented } from '../../../components';
-import { dotted, formatMonth } from '../../../format';
+import { dotted, formatRoute } from '../../../format';
 import { useServerList } from '../../../hooks';
 import { AdjustmentRow, PaymentRow } from '../../common/money/EntryRows';
 import { dueText } from './balanceText';
@@ -42,20 +41,19 @@ export function Account({ money, shipperId, owed, actions }) {
     { enabled: view === 'adjustments' },
   );
   const linkOf = (entry) => ({
-    about: dotted(!shipperId && entry.shipperName, `#${entry.number}`),
+    about: dotted(shipperId ? formatRoute(entry) : entry.shipperName, `#${entry.number}`),
     onPress: () => navigation.navigate('Request', { id: entry.requestId }),
   });
-  const entries = { skeleton: 'rows', sectionOf: (entry) => formatMonth(monthOf(entry.createdAt)) };
   const lists = {
     // What is owed comes whole with the first page; later pages hold only payments.
     owed: { list: { ...money, hasNextPage: false }, skeleton: 'figures', ...owed },
     paid: {
-      ...entries,
+      skeleton: 'rows',
       list: money,
       renderItem: (payment) => <PaymentRow payment={payment} {...linkOf(payment)} />,
     },
     adjustments: {
-      ...entries,
+      skeleton: 'rows',
       list: adjustments,
       renderItem: (adjustment) => <AdjustmentRow adjustment={adjustment} {...linkOf(adjustment)} />,
     },

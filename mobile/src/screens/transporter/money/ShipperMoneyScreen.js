@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '../../../../../domain/money.js';
-import { Button, dataOf, Screen } from '../../../components';
+import { Button, dataOf, Inline, Screen } from '../../../components';
 import { useServerList, useUser } from '../../../hooks';
 import { shareOnWhatsApp } from '../../common/contact';
 import { StatementButton } from '../../common/money/StatementButton';
@@ -15,25 +15,24 @@ export function ShipperMoneyScreen({ route }) {
   const money = useServerList('/money', { shipperId });
   const balance = dataOf(money) && money.summary;
   const owed = { items: balance?.jobs, renderItem: (job) => <JobBalanceCard job={job} /> };
-  const remind = () => shareOnWhatsApp(reminderText(balance, companyName, t), balance.contact.phone);
+  const remind = () =>
+    shareOnWhatsApp(reminderText(balance, companyName, t), balance.contact.phone);
+  const footer = balance && (
+    <Inline align="stretch">
+      <StatementButton grow partyId={shipperId} />
+      {isPositive(balance.owed) && (
+        <Button grow icon="whatsapp" label={t('owed.remind')} onPress={remind} />
+      )}
+    </Inline>
+  );
   return (
     <Screen
       scroll={false}
       title={balance?.shipper.name ?? t('money.title')}
       subtitle={balance && ageText(balance, t)}
-      footer={
-        balance &&
-        isPositive(balance.owed) && (
-          <Button icon="whatsapp" label={t('owed.remind')} onPress={remind} />
-        )
-      }
+      footer={footer}
     >
-      <Account
-        money={money}
-        shipperId={shipperId}
-        owed={owed}
-        actions={<StatementButton partyId={shipperId} />}
-      />
+      <Account money={money} shipperId={shipperId} owed={owed} />
     </Screen>
   );
 }
