@@ -1,6 +1,6 @@
 export default {
   title: 'Team',
-  hint: 'Only Directors publish, award and pay. A change of access holds at once, on phones that are open too.',
+  hint: 'Only Directors publish, award and pay. A change of access holds at once.',
   colleagues: 'Colleagues',
   colleaguesHint:
     'Everyone here can quote, run trips and see the money. The owner invites and removes them.',

@@ -1,6 +1,8 @@
-/** Rounded down, so that one late load among many never reads as 100. */
+/** One late load among many never reads as 100. */
 export const onTimePercent = ({ onTimeCount, deliveredCount }) =>
-  Math.floor((100 * onTimeCount) / deliveredCount);
+  onTimeCount === deliveredCount
+    ? 100
+    : Math.min(99, Math.round((100 * onTimeCount) / deliveredCount));
 
 export const onTimeText = ({ onTimeCount, deliveredCount }, t) =>
   deliveredCount === 0

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { AUDIT_KINDS } from '../../../../../domain/audit.js';
-import { Row } from '../../../components';
+import { Row, Text } from '../../../components';
 import { dotted, formatTime } from '../../../format';
 import { auditText } from './auditText';
 
@@ -27,7 +27,7 @@ export function AuditRow({ entry }) {
   return (
     <Row
       {...LOOKS[kindOf(entity)]}
-      title={sentence}
+      title={<Text>{sentence}</Text>}
       hint={detail}
       meta={dotted(formatTime(at), requestNumber && `#${requestNumber}`, unnamedActor)}
       onPress={requestId ? () => navigation.navigate('Request', { id: requestId }) : undefined}

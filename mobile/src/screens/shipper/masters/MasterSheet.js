@@ -1,27 +1,36 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { likelyDuplicates } from '../../../../../domain/typed/text.js';
-import { FormSheet, Notice, TextField } from '../../../components';
-import { dotted } from '../../../format';
+import { Card, FormSheet, Row, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
+import { addressOf } from './addressOf';
 
 const MOST_OFFERED = 3;
 
 function LikelyDuplicates({ form, existing, onUse }) {
   const { t } = useTranslation();
   const name = useWatch({ control: form.control, name: 'name' });
-  return likelyDuplicates(name, existing)
-    .slice(0, MOST_OFFERED)
-    .map((other) => (
-      <Notice
-        key={other.id}
-        tone="amber"
-        icon="content-duplicate"
-        title={t('masters.alreadyListed')}
-        text={dotted(other.name, other.address)}
-        action={{ label: t('masters.useThis'), onPress: () => onUse(other) }}
-      />
-    ));
+  const likely = likelyDuplicates(name, existing).slice(0, MOST_OFFERED);
+  if (likely.length === 0) return null;
+  return (
+    <Card
+      role="status"
+      tone="amber"
+      icon="content-duplicate"
+      title={t('masters.alreadyListed')}
+      dense
+    >
+      {likely.map((other) => (
+        <Row
+          key={other.id}
+          title={other.name}
+          hint={addressOf(other)}
+          value={t('masters.useThis')}
+          onPress={() => onUse(other)}
+        />
+      ))}
+    </Card>
+  );
 }
 
 /**

@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { hasText } from '../../../format';
 import { useServerData } from '../../../hooks';
+import { addressOf } from './addressOf';
 import { ConsigneeSheet } from './ConsigneeSheet';
 import { MergeSheet } from './MergeSheet';
 import { ProductSheet } from './ProductSheet';
@@ -87,7 +88,7 @@ export function MastersScreen() {
     >
       <PagedList
         list={list}
-        items={records.filter(({ name, address }) => hasText(search, name, address))}
+        items={records.filter((record) => hasText(search, record.name, addressOf(record)))}
         skeleton="rows"
         header={header}
         filtered={Boolean(search)}
@@ -100,7 +101,7 @@ export function MastersScreen() {
           <Row
             icon={icon}
             title={record.name}
-            hint={record.address}
+            hint={addressOf(record)}
             onPress={() => setEdited(record)}
           />
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { mergeSchema } from '../../../../../domain/schemas/directory.js';
 import { Button, confirm, FormSheet, Inline, PickerField, Text, toast } from '../../../components';
 import { useWrite } from '../../../hooks';
+import { addressOf } from './addressOf';
 
 function swap(form) {
   const { keeperId, duplicateId } = form.getValues();
@@ -15,10 +16,10 @@ export function MergeSheet({ kind, records, pair: [keeper, duplicate], onClose }
   const merge = useWrite('POST', `/${kind}/merge`, {
     onSuccess: ({ name, movedRequests: count }) => toast(t('masters.merge.done', { name, count })),
   });
-  const options = records.map(({ id, name, address }) => ({
-    value: id,
-    label: name,
-    hint: address,
+  const options = records.map((record) => ({
+    value: record.id,
+    label: record.name,
+    hint: addressOf(record),
   }));
   const nameOf = (id) => records.find((record) => record.id === id)?.name;
 
