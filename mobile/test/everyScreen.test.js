@@ -26,8 +26,12 @@ beforeAll(async () => {
 });
 
 function linkTo(path) {
-  const otherSide = people.transporter.companyId;
-  const id = path.startsWith('transporters/') ? otherSide : request.id;
+  const { transporter, director } = people;
+  const id = {
+    requests: request.id,
+    transporters: transporter.companyId,
+    money: director.companyId,
+  }[path.split('/')[0]];
   return `/${path.replace(/\/:\w+\?/g, '').replace(/:\w+/g, id)}`;
 }
 

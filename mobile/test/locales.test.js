@@ -13,7 +13,9 @@ const flatten = (node, prefix = '') =>
 const en = new Map(flatten(SENTENCES.en));
 const hi = new Map(flatten(SENTENCES.hi));
 
-const missing = (keys) => keys.filter((key) => !en.has(key) && !en.has(`${key}_other`));
+// A key names a sentence, a plural or a list.
+const missing = (keys) =>
+  keys.filter((key) => ![key, `${key}_other`, `${key}.0`].some((form) => en.has(form)));
 const placeholdersIn = (sentence) => [...new Set(sentence.match(/{{.*?}}/g))].sort();
 
 function keysInSource() {
