@@ -45,6 +45,7 @@ const CODES_BY_STATUS = {
     'mode_is_fixed',
     'cannot_cancel',
     'quoting_closed',
+    'load_changed',
     'not_lower',
     'low_quote',
     'bid_is_binding',

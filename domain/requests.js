@@ -81,6 +81,10 @@ const PRICED_ON = {
   terms: ({ terms }) => [terms.advancePct, terms.balanceDays, terms.note],
 };
 
+/** A quote may carry this, so that one priced on an old copy of the load is refused. */
+export const pricedOnOf = (request) =>
+  JSON.stringify(Object.values(PRICED_ON).flatMap((valuesOf) => valuesOf(request)));
+
 const ALSO_SHOWN = {
   address: ({ pickup, drop }) => [pickup.text, drop.text],
   product: ({ productId }) => [productId],

@@ -144,6 +144,24 @@ test('"Not sent" keeps the amount, and Retry sends it once', async () => {
   ]);
 });
 
+test('a price typed on an old copy of the load is not sent until the change has been seen', async () => {
+  const { world, request, phone } = await invited();
+  await phone.type('Your price', '50000');
+  const reads = `**/api/requests/${request.id}`;
+  await phone.context.route(reads, (route) => route.abort());
+  await world.director.patch(`/requests/${request.id}`, { weightKg: 20000 });
+  await phone.tap('Send quote');
+  await phone.see('The shipper has changed this load.');
+  assert.deepEqual(await quotesOf(world, request), []);
+
+  await phone.context.unroute(reads);
+  await phone.returnToApp();
+  await phone.see('Changed: weight');
+  await phone.see('= ₹2.50/kg');
+  await sendQuote(phone, '90000');
+  await phone.see(/Received/);
+});
+
 test('a quote set aside as a typo leaves the ranking; its owner sees why and quotes again', async () => {
   const world = await createWorld(server);
   const request = await world.closed(['5000', '52000']);

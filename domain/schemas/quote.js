@@ -6,7 +6,12 @@ import * as field from './fields.js';
 /** With the load's weight, a rate with too many places is answered with the total that it makes. */
 export const quoteSchemaFor = (weightKg) =>
   z
-    .object({ basis: z.enum(BASES), amount: field.typedValue, confirmLow: field.flag.optional() })
+    .object({
+      basis: z.enum(BASES),
+      amount: field.typedValue,
+      confirmLow: field.flag.optional(),
+      pricedOn: z.string().optional(),
+    })
     .transform(
       field.refusing(
         (quote) => ({

@@ -10,7 +10,7 @@ import {
   REQUOTE_WINDOW,
 } from '../../domain/quoting.js';
 import { reachedTurnOf } from '../../domain/ranking.js';
-import { isAuction, isLive } from '../../domain/requests.js';
+import { isAuction, isLive, pricedOnOf } from '../../domain/requests.js';
 import { later } from '../../domain/time.js';
 import { ensureWithinLimit } from '../../domain/typed/amount.js';
 import { lowQuoteQuestion } from './lowQuote.js';
@@ -25,6 +25,7 @@ export function placeQuote(context) {
   const { request } = tender;
   const { quote: previous, invitation } = seat;
   ensure(canQuote(request, seat, now), 'quoting_closed');
+  ensure(!input.pricedOn || input.pricedOn === pricedOnOf(request), 'load_changed');
 
   const price = priceOf(input, request.weightKg);
   const { amountTotal } = price;

@@ -45,6 +45,7 @@ export default {
   not_editable: 'This request can no longer be changed.',
   mode_is_fixed: "Sealed bid or auction can't be changed after publishing.",
   cannot_cancel: 'This request can no longer be cancelled.',
+  load_changed: 'The shipper has changed this load. Check it, then send again.',
   quoting_closed: 'Quoting has closed for this load.',
   not_lower: 'A new bid must be lower than your last one.',
   low_quote: 'Check this amount, then confirm it.',

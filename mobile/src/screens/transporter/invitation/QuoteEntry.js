@@ -4,6 +4,7 @@ import { formatRupees } from '../../../../../domain/money.js';
 import { canDecline } from '../../../../../domain/quoting.js';
 import { isAuction } from '../../../../../domain/requests.js';
 import { Button, Inline, Notice, Stack, SubmitButton, useLeaveGuard } from '../../../components';
+import { dotted } from '../../../format';
 import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { useQuoteForm } from '../quoting/useQuoteForm';
@@ -18,14 +19,15 @@ const MOST_PINNED_FONT_SCALE = 1.2;
 /** Why the form is here again, if it is. */
 function backgroundOf({ myQuote, changed }, t) {
   const total = myQuote && formatRupees(myQuote.amountTotal);
+  const changes = changed.length > 0 && changesText(changed, t);
   if (myQuote?.status === 'set_aside') {
-    const text = t('inbox.reason', { reason: myQuote.setAsideReason });
+    const text = dotted(changes, t('inbox.reason', { reason: myQuote.setAsideReason }));
     return { tone: 'amber', title: t('invitation.setAside', { total }), text, lines: 2 };
   }
   if (myQuote?.status === 'active') return { text: t('invitation.stands', { total }) };
-  if (changed.length > 0) {
+  if (changes) {
     const title = myQuote?.outdated && t('inbox.titles.quote_again');
-    return { tone: 'amber', title, text: changesText(changed, t), lines: 1 };
+    return { tone: 'amber', title, text: changes, lines: 1 };
   }
   return myQuote && { text: t('invitation.withdrawn', { total }) };
 }
@@ -75,7 +77,7 @@ export function QuoteEntry({ query, request, sender, onCancel }) {
       footer={footer}
       crowded={Boolean(background || unsent)}
     >
-      {background && !unsent && <Notice {...background} />}
+      {background && !unsent?.canRetry && <Notice {...background} />}
       {!isPinned && fields}
     </InvitationFrame>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '../../../../../domain/money.js';
+import { pricedOnOf } from '../../../../../domain/requests.js';
 import { confirm } from '../../../components';
 import { formatPerKg } from '../../../format';
 import { useConnection, useWrite } from '../../../hooks';
@@ -32,7 +33,7 @@ export function useQuoteSender(id, request) {
   const { t } = useTranslation();
   const isLive = useConnection((state) => state.isLive);
   const write = useWrite('POST', `/requests/${id}/quotes`, {
-    body: ({ quote, confirmLow }) => ({ ...quote, confirmLow }),
+    body: ({ quote, pricedOn, confirmLow }) => ({ ...quote, pricedOn, confirmLow }),
     onSuccess: showAsReceived,
     refetch: !(request?.live && isLive),
   });
@@ -70,7 +71,12 @@ export function useQuoteSender(id, request) {
     if (isRetry(quote)) return settle(write.retry(), write.input);
     if (write.error) write.reset();
     const price = priceOf(quote, request.weightKg);
-    const attempt = { quote, price, replacesId: request.myQuote?.id };
+    const attempt = {
+      quote,
+      price,
+      pricedOn: pricedOnOf(request),
+      replacesId: request.myQuote?.id,
+    };
     return settle(write.send(attempt), attempt);
   }
 
