@@ -15,7 +15,7 @@ export function Tiles({ tiles }) {
     <Inline wrap gap="md" align="stretch">
       {shown.map(({ icon, label, value, hint, tone, onPress }) => (
         <Card key={label} gap="xs" onPress={onPress} style={styles.tile}>
-          <Inline>
+          <Inline style={styles.heading}>
             <IconDisc name={icon} tone={tone} size={32} />
             <Text tone="muted" grow>
               {label}
@@ -33,4 +33,8 @@ export function Tiles({ tiles }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '40%', padding: space.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', padding: space.md },
+  // As tall as a label of two lines, so that figures side by side stay level.
+  heading: { minHeight: 42 },
+});
