@@ -19,7 +19,6 @@ export function requestRecordOf(request, award, now) {
     live: isLive(request),
     distanceKm: pickup && drop ? roadKm(pickup, drop) : null,
     awardedQuoteId: job?.quoteId,
-    awardedRatePerKg: job?.ratePerKg,
     tripStatus: job?.tripStatus,
     deliveredAt: job ? deliveredAt : undefined,
     latenessHours: job ? latenessHours({ expectedDelivery, deliveredAt }, now) : undefined,

@@ -32,6 +32,18 @@ test('a draft may be incomplete, is hidden from transporters, and is checked on 
   assert.equal(published.expectedDelivery, instantOn(addDays(published.loadDate, 2), '18:00'));
 });
 
+test('a field sent empty is cleared from a draft, but never from an open request', async () => {
+  const world = await createWorld(server);
+  const blanks = { weightKg: null, drop: null, truckType: '' };
+  const draft = await edit(world, await world.publish({ publish: false }), blanks);
+  assert.deepEqual(
+    [draft.weightKg, draft.drop, draft.truckType, draft.expectedDelivery, draft.pickup.town],
+    [null, null, null, null, 'Vapi'],
+  );
+  const open = await edit(world, await world.publish(), blanks);
+  assert.deepEqual([open.weightKg, open.drop.town], [10000, 'Indore']);
+});
+
 test('a bad request is refused for its cause and uses up no number', async () => {
   const world = await createWorld(server);
   const other = await createWorld(server, { transporters: 1 });

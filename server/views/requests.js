@@ -34,11 +34,7 @@ export const request = allow(
       documents: paper,
     },
   ],
-  [
-    priceAccess,
-    'purchaseCost awardedRatePerKg owed',
-    { payments: payment, adjustments: adjustment },
-  ],
+  [priceAccess, 'purchaseCost owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
     'createdBy invitedIds groupIds quoteCount openedAt transporterName canReopen link',

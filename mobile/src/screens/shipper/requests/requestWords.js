@@ -15,7 +15,7 @@ function punctualityOf({ state, latenessHours, expectedDelivery }, t) {
 function jobFigure(request, t) {
   const [timing, tone] = punctualityOf(request, t);
   if (!request.purchaseCost) return { figure: timing, figureTone: tone };
-  // Adjustments change the cost, so the awarded rate would not agree with it.
+  // The rate follows the cost, which adjustments may have changed since the award.
   const price = priceOf({ basis: 'truck', amount: request.purchaseCost }, request.weightKg);
   const figure = dotted(formatRupees(price.amountTotal), formatPerKg(price.ratePerKg));
   return { figure, note: timing, noteTone: tone };
