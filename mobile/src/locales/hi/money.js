@@ -18,7 +18,7 @@ export default {
   unpaidFor: '{{days}} से बाकी',
   status: {
     overdue: '{{amount}} लेट',
-    dueToday: '{{amount}} की तारीख आज',
+    dueToday: 'आज {{amount}} बनता है',
     notDue: 'अभी तारीख नहीं आई',
     overpaid: 'ज़्यादा जमा',
     settled: 'हिसाब चुकता',

@@ -17,6 +17,7 @@ import { dotted, formatDays } from '../../../format';
 import { useServerData, useServerList } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { PaymentSheet } from '../../common/money/PaymentSheet';
+import { StatementButton } from '../../common/money/StatementButton';
 import { LoadPaymentCard } from './LoadPaymentCard';
 
 function Owed({ total: { owed, overdue, toReturn, ageDays, name } }) {
@@ -55,6 +56,8 @@ export function PaymentsScreen() {
         icon="calendar-month-outline"
         title={t('payments.sheet.open')}
         onPress={() => navigation.navigate('MonthSheet')}
+        chevron
+        right={<StatementButton variant="text" partyId={transporterId || undefined} />}
       />
       <Chips
         scroll
