@@ -9,7 +9,7 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 export const inProject = (...parts) => path.join(ROOT, ...parts);
 
-/** Runs a program to its end, and tells whether it succeeded. */
+/** Runs a program to its end, and tells whether it succeeded. It does not outlive this one. */
 export async function run(command, args, { env, ...options } = {}) {
   const child = spawn(command, args, {
     cwd: ROOT,
@@ -17,7 +17,10 @@ export async function run(command, args, { env, ...options } = {}) {
     env: { ...process.env, ...env },
     ...options,
   });
+  const endChild = () => child.kill();
+  process.once('exit', endChild);
   const [code] = await once(child, 'close');
+  process.off('exit', endChild);
   return code === 0;
 }
 
