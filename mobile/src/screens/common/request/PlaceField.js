@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../../domain/limits.js';
+import { placeOfTown } from '../../../../../domain/place.js';
 import {
   Button,
   Chips,
@@ -13,7 +14,7 @@ import {
 } from '../../../components';
 import { formatTown } from '../../../format';
 import { useServerData } from '../../../hooks';
-import { certainTown, placeOfTown, withText } from './townOfAddress';
+import { certainTown, withText } from './townOfAddress';
 
 const TOWNS_IN_VIEW = 3;
 

@@ -1,15 +1,5 @@
 // A place in a form is the typed `text` beside its town, in the shape that requests carry.
 
-export const placeOfTown = ({ id, name, nameHi, state, stateHi, lat, lon }) => ({
-  placeId: id,
-  town: name,
-  townHi: nameHi,
-  state,
-  stateHi,
-  lat,
-  lon,
-});
-
 const asWords = (text) => ` ${text.toLowerCase().replace(/[\s\d,.;:/()-]+/g, ' ')} `;
 
 const names = (text, { town, townHi }) =>
