@@ -29,7 +29,7 @@ test('a transporter goes from invitation to settled earnings in Hindi, with the 
   await phone.tap(/भाड़ा बताएँ.*#|#.*भाड़ा बताएँ/s);
   await phone.type('आपका भाड़ा', '५० हज़ार');
   await phone.tap('भाड़ा भेजें');
-  await phone.see(/पहुँच गया \d/);
+  await phone.see('दर्ज हो गया');
 
   await world.close(request);
   const { ranking } = await world.detail(request);
@@ -43,7 +43,7 @@ test('a transporter goes from invitation to settled earnings in Hindi, with the 
   });
   await phone.tap('गाड़ी की जानकारी भेजें');
   await phone.tap('लोड हो गई');
-  await phone.see('पर दर्ज हुआ');
+  await phone.see('दर्ज हो गया');
   await world.pay(request, '35000');
   await phone.see('₹15,000');
 

@@ -38,15 +38,14 @@ test('statuses and a paper made with no signal survive a restart, and arrive onc
   await phone.tap('On the way');
   await phone.control('Undo On the way').waitFor();
 
-  await restartOffline(phone);
+  const bringSignalBack = await restartOffline(phone);
   await phone.see('Deliver to Indore');
   await phone.control("Don't send: LR (bilty)").waitFor();
   assert.equal(await phone.control('Send the LR (bilty)').count(), 0);
   assert.deepEqual((await world.detail(request)).tripEvents, []);
 
   server.clock.advance(8 * MINUTE);
-  await phone.loseNextReply(`/requests/${request.id}/trip-events`);
-  await phone.goOnline();
+  await bringSignalBack(() => phone.loseNextReply(`/requests/${request.id}/trip-events`));
   await untilAllSent(phone);
   await phone.seeNo('Waiting to send');
 

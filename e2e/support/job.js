@@ -12,12 +12,19 @@ export async function chooseFile(phone, button, file) {
 export const sheetsClosed = ({ page }) =>
   page.getByRole('dialog').first().waitFor({ state: 'detached' });
 
-/** Starts the app afresh with no signal: its own files load, as on a phone, but no call gets out. */
-export async function restartOffline(phone) {
-  const { context, page } = phone;
-  await context.route('**/api/**', (route) => route.abort('internetdisconnected'));
+/**
+ * Starts an offline app afresh: its own files load, as on a phone, but no call gets out. Resolves to
+ * the function that brings the signal back, after running `justBefore` on the still dead network.
+ */
+export async function restartOffline({ context, page, goOnline }) {
+  const refuse = (route) => route.abort('internetdisconnected');
+  await context.route('**/api/**', refuse);
   await context.setOffline(false);
   await page.reload();
-  await context.setOffline(true);
-  await context.unroute('**/api/**');
+  return async (justBefore) => {
+    await context.setOffline(true);
+    await context.unroute('**/api/**', refuse);
+    await justBefore();
+    await goOnline();
+  };
 }

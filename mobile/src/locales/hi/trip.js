@@ -27,7 +27,7 @@ export default {
     onTime: '{{time}}, समय पर',
     late: '{{time}}, {{duration}} लेट',
   },
-  received: '{{time}} पर दर्ज हुआ',
+  received: 'दर्ज हो गया {{time}}',
   undo: '"{{status}}" वापस लें',
   delay: {
     title: 'गाड़ी क्यों लेट है?',
