@@ -92,7 +92,11 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
               onClose={onClose}
             >
               <View style={styles.fill}>
-                <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                <BottomSheetScrollView
+                  tabIndex={0}
+                  style={{ outlineColor: colors.border }}
+                  keyboardShouldPersistTaps="handled"
+                >
                   <Stack
                     style={[
                       styles.content,

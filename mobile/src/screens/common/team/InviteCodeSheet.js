@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
-import { Button, Card, confirm, Sheet, Text, toast } from '../../../components';
+import { Button, Card, Sheet, Text, toast } from '../../../components';
 import { formatDay } from '../../../format';
-import { useUser, useWrite } from '../../../hooks';
+import { useUser } from '../../../hooks';
 import { shareOnWhatsApp } from '../contact';
-import { toastFailure } from '../toastFailure';
+import { DeleteButton } from '../DeleteButton';
 import { inviteWords } from './inviteWords';
 
 /** An unused invitation: its code, to share or to revoke. */
@@ -12,37 +12,26 @@ export function InviteCodeSheet({ invite, onClose }) {
   const { t } = useTranslation();
   const user = useUser();
   const phone = formatPhone(invite.phone);
-  const revoke = useWrite('DELETE', `/invites/${invite.id}`, {
-    onSuccess() {
-      onClose();
-      toast(t('team.invite.revoked'));
-    },
-    onError: toastFailure,
-  });
 
   function share() {
     const opening = t(`${inviteWords(user, invite.role)}.message`, { company: user.companyName });
     const howToJoin = t('team.invite.howToJoin', { link: invite.link, code: invite.code });
     shareOnWhatsApp(`${opening}\n${howToJoin}`, invite.phone);
   }
-  async function askToRevoke() {
-    const isSure = await confirm({
-      title: t('team.invite.revokeQuestion', { phone }),
-      message: t('team.invite.revokeHint'),
-      confirmLabel: t('team.invite.revokeConfirm'),
-      destructive: true,
-    });
-    if (isSure) revoke.send();
+  function onRevoked() {
+    onClose();
+    toast(t('team.invite.revoked'));
   }
   const footer = (
     <>
       <Button icon="whatsapp" label={t('team.invite.share')} onPress={share} />
-      <Button
-        variant="text"
-        tone="red"
+      <DeleteButton
+        path={`/invites/${invite.id}`}
         label={t('team.invite.revoke')}
-        busy={revoke.isPending}
-        onPress={askToRevoke}
+        question={t('team.invite.revokeQuestion', { phone })}
+        hint={t('team.invite.revokeHint')}
+        confirmLabel={t('team.invite.revokeConfirm')}
+        onDeleted={onRevoked}
       />
     </>
   );

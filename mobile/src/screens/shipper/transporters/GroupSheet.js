@@ -1,34 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { groupSchema } from '../../../../../domain/schemas/directory.js';
-import { Button, confirm, FormSheet, PickerField, TextField } from '../../../components';
+import { FormSheet, PickerField, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
-import { toastFailure } from '../../common/toastFailure';
-
-function DeleteButton({ group, onDeleted }) {
-  const { t } = useTranslation();
-  const remove = useWrite('DELETE', `/groups/${group.id}`, {
-    onSuccess: onDeleted,
-    onError: toastFailure,
-  });
-  async function ask() {
-    const isSure = await confirm({
-      title: t('transporters.groups.deleteQuestion', { name: group.name }),
-      message: t('transporters.groups.deleteHint'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (isSure) remove.send();
-  }
-  return (
-    <Button
-      variant="text"
-      tone="red"
-      label={t('transporters.groups.delete')}
-      busy={remove.isPending}
-      onPress={ask}
-    />
-  );
-}
+import { DeleteButton } from '../../common/DeleteButton';
 
 /** A `group` with no id is a new one. */
 export function GroupSheet({ group, transporters, onClose }) {
@@ -40,12 +14,21 @@ export function GroupSheet({ group, transporters, onClose }) {
     label: transporter.name,
     hint: transporter.status === 'blocked' ? t('transporters.blocked') : undefined,
   }));
+  const deleteButton = (
+    <DeleteButton
+      path={`/groups/${id}`}
+      label={t('transporters.groups.delete')}
+      question={t('transporters.groups.deleteQuestion', { name })}
+      hint={t('transporters.groups.deleteHint')}
+      onDeleted={onClose}
+    />
+  );
   return (
     <FormSheet
       title={t(id ? 'transporters.groups.edit' : 'transporters.groups.add')}
       schema={groupSchema}
       defaults={{ name, memberIds }}
-      actions={id && <DeleteButton group={group} onDeleted={onClose} />}
+      actions={id && deleteButton}
       onSubmit={save.send}
       onClose={onClose}
     >

@@ -7,10 +7,10 @@ import { groupDigits } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { parseWeight, weightMayBeTonnes } from '../../../../../domain/typed/weight.js';
-import { Button, Chips, confirm, FormSheet, Stack, TextField } from '../../../components';
+import { Chips, FormSheet, Stack, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
+import { DeleteButton } from '../../common/DeleteButton';
 import { truckTypesAfter } from '../../common/request/truckTypes';
-import { toastFailure } from '../../common/toastFailure';
 
 // A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
 function parseCapacity(text) {
@@ -26,27 +26,12 @@ function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
   const isSaved = Boolean(record?.id);
   const path = isSaved ? `/${noun}s/${record.id}` : `/${noun}s`;
   const save = useWrite(isSaved ? 'PUT' : 'POST', path, { onSuccess: onSaved });
-  const remove = useWrite('DELETE', path, {
-    onSuccess: onClose,
-    onError: toastFailure,
-  });
-
-  async function askToDelete() {
-    const agreed = await confirm({
-      title: t('fleet.deleteQuestion', { name }),
-      message: t('fleet.deleteHint'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) remove.send();
-  }
   const deleteButton = (
-    <Button
-      variant="text"
-      tone="red"
-      label={t('common.delete')}
-      busy={remove.isPending}
-      onPress={askToDelete}
+    <DeleteButton
+      path={path}
+      question={t('fleet.deleteQuestion', { name })}
+      hint={t('fleet.deleteHint')}
+      onDeleted={onClose}
     />
   );
   return (
