@@ -15,12 +15,13 @@ export const findUnsettledJobs = (tx, companyId, { shipperId }) =>
       order by a.earned_on nulls last, a.seq`,
   );
 
+// With `exists` for `corrected`, PostgreSQL would read every payment to build a hash table.
 export const findPaymentsReceived = (tx, companyId, { shipperId, cursor, limit }) =>
   run(
     tx,
     sql`select p.*, ${JOB},
         (select name from users where id = p.voided_by) as voided_by_name,
-        exists (select from payments where replaces_id = p.id) as corrected
+        (select id from payments where replaces_id = p.id) is not null as corrected
       from payments p join requests r on r.id = p.request_id
       where p.payee_company_id = ${companyId} and p.seq < ${below(cursor)}
         ${when(shipperId, sql`and p.payer_company_id = ${shipperId}`)}
@@ -32,10 +33,8 @@ export const findOwnAdjustments = (tx, companyId, { shipperId, cursor, limit }) 
     tx,
     sql`select j.*, ${JOB},
         (select name from users where id = j.created_by) as created_by_name
-      from adjustments j
-      join awards a on a.id = j.award_id and a.request_id = j.request_id
-      join requests r on r.id = j.request_id
-      where a.transporter_company_id = ${companyId} and j.seq < ${below(cursor)}
-        ${when(shipperId, sql`and a.shipper_company_id = ${shipperId}`)}
+      from adjustments j join requests r on r.id = j.request_id
+      where j.transporter_company_id = ${companyId} and j.seq < ${below(cursor)}
+        ${when(shipperId, sql`and r.company_id = ${shipperId}`)}
       order by j.seq desc limit ${limit + 1}`,
   );

@@ -89,7 +89,15 @@ export function addAdjustment({ tender, viewer, now }, award, { kind, amount, re
   ensure(!isNegative(cost), 'cost_below_zero', { field: 'amount' });
   ensureWithinLimit(cost, 'amount');
   tender.changeAward(award, { cost, earnedOn: earnedOn({ ...award, cost }) });
-  const values = { awardId: award.id, kind, amount, reason, createdBy: viewer.id, createdAt: now };
+  const values = {
+    awardId: award.id,
+    transporterCompanyId: award.transporterCompanyId,
+    kind,
+    amount,
+    reason,
+    createdBy: viewer.id,
+    createdAt: now,
+  };
   return tender.create('adjustments', tender.seatOf(award), values, action);
 }
 
