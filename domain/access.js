@@ -65,8 +65,9 @@ export const isLastDirector = (member, team) =>
 export const canOpenPaper = (user, paper) =>
   (!paper.showsPrice || can(user, 'seePrices')) && !(paper.removed && isTransporter(user));
 
-export const canMarkPaper = (user, paper) =>
-  !paper.removed && (paper.uploadedBy === user.id || can(user, 'seePrices'));
-
 export const canRemovePaper = (user, paper) =>
   !paper.removed && (isShipper(user) || paper.uploaderCompanyId === user.companyId);
+
+/** The mark keeps a paper from a shipper's Staff, so a transporter changes only its own papers'. */
+export const canMarkPaper = (user, paper) =>
+  canRemovePaper(user, paper) && (paper.uploadedBy === user.id || can(user, 'seePrices'));

@@ -84,6 +84,11 @@ export const withReason = z.object({ reason });
 export const search = optional(textUpTo(LIMITS.addressLength));
 
 export const page = z.object({
-  cursor: optional(z.string().max(LIMITS.noteLength)),
+  cursor: optional(
+    z
+      .string()
+      .max(LIMITS.noteLength)
+      .regex(/^[ -~]+$/),
+  ),
   limit: wholeNumber(1, LIMITS.maxPageSize).default(LIMITS.pageSize),
 });

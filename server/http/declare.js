@@ -8,7 +8,7 @@ import { nothing } from '../../domain/schemas/fields.js';
  * - `input`: the zod schema of the query (reads) or the body (writes).
  * - `run(context)`: gives the record. See writes/writer.js for a write's options.
  * - `view(viewer, record)`: the allow-list that the record passes through. A read that gives a
- *   file has `download: true`, and its view gives `{ type, name, content }` or `{ type, name, path }`.
+ *   file has `download: true`, and its view gives `{ type, name, content }`.
  * - `about`: for a write on a request, the table that the path's `:id` is in. That request is
  *   locked, and is `context.tender`.
  */

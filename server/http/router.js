@@ -29,6 +29,14 @@ async function readInput(route, req, res) {
   return validate(route.input, req.body ?? {});
 }
 
+const NO_REQUEST = '00000000-0000-0000-0000-000000000000';
+
+/** A record that does not exist takes the same steps as another company's, so both answer alike. */
+async function requestIdOf({ db }, table, id) {
+  if (table === 'requests') return id;
+  return (await findRecord(db, table, id))?.requestId ?? NO_REQUEST;
+}
+
 const RUN = {
   plain: (_app, route, call) => route.run(call),
 
@@ -43,20 +51,14 @@ const RUN = {
   async write(app, route, call, req) {
     const { viewer, id, input } = call;
     const { file } = req;
-    const isChild = route.about && route.about !== 'requests';
-    const requestId = isChild
-      ? found(await findRecord(app.db, route.about, id)).requestId
-      : route.about && id;
+    const requestId = route.about && (await requestIdOf(app, route.about, id));
     const sameCall = [route.method, route.path, id, input, file && hash('sha256', file.buffer)];
     const idempotency = viewer && idempotencyOf(req.headers['idempotency-key'], sameCall);
     return app.write({ ...call, action: route, requestId, idempotency, file });
   },
 };
 
-function sendFile(res, { type, name, content, path }) {
-  res.attachment(name).type(type);
-  return path ? res.sendFile(path, { dotfiles: 'allow', cacheControl: false }) : res.send(content);
-}
+const sendFile = (res, { type, name, content }) => res.attachment(name).type(type).send(content);
 
 /** Every call takes the same steps, in this order: who, may they, what, do it, what may they see. */
 const handlerOf = (app, route) => async (req, res) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { fileTypeFromBuffer } from 'file-type';
 import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '../../domain/access.js';
 import { ensure, found } from '../../domain/errors.js';
@@ -114,5 +114,5 @@ export async function openPaper(context) {
   ensure(canOpenPaper(viewer, paper), isShipper(viewer) ? 'forbidden' : 'not_found');
   const extension = paper.contentType.split('/')[1];
   const name = `${tender.request.number}-${paper.kind}.${extension}`;
-  return { paper, name, path: paperFile(app.config.dataDir, paper.id) };
+  return { paper, name, content: await readFile(paperFile(app.config.dataDir, paper.id)) };
 }

@@ -37,11 +37,11 @@ export const paper = (viewer, records) =>
 
 export const paperFile = (
   _viewer,
-  { paper: { requestId, contentType, showsPrice }, name, path },
+  { paper: { requestId, contentType, showsPrice }, name, content },
 ) => ({
   type: contentType,
   name,
-  path,
+  content,
   shows: { requestId, shownPrice: showsPrice },
 });
 
