@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { routes } from '../../routes/index.js';
+import { refused } from '../support/client.js';
+import { startTestServer } from '../support/server.js';
+import { quote } from '../support/world.js';
+import { createCast } from './support/cast.js';
+import { nameOf } from './support/routes.js';
+import { createSecrets } from './support/secrets.js';
+import { playStory, WATCHED } from './support/story.js';
+import { watch } from './support/watch.js';
+
+const server = await startTestServer();
+after(() => server.close());
+const cast = await createCast(server);
+const secrets = createSecrets();
+const { gather } = await watch(cast, WATCHED);
+
+const ANY_AMOUNT = /"-?(?!0\.00")\d+\.\d\d"/;
+
+/** Catches what the story did not plant: any figure worked out from a price. */
+const amountsSentTo = (viewers, sources) =>
+  sources
+    .filter(({ viewer, text }) => viewers.includes(viewer) && ANY_AMOUNT.test(text))
+    .map(({ viewer, where }) => `${viewer} got an amount from ${where}`);
+
+test('at no stage does anything planted reach someone who may not know it', async (t) => {
+  for await (const stage of playStory(cast, secrets)) {
+    await t.test(stage, async () => {
+      const sources = await gather({ withFilters: stage === 'delivered' });
+      assert.deepEqual(secrets.leaksIn(sources), []);
+      const stillSealed = stage === 'sealed' ? ['director', 'staffWithPrices'] : [];
+      assert.deepEqual(amountsSentTo(['staff', 'uninvited', ...stillSealed], sources), []);
+    });
+  }
+});
+
+test('the search finds each secret with those who may know it, and in every channel', () => {
+  assert.deepEqual(secrets.neverShown(), []);
+  const channels = [
+    /^a socket/,
+    /^POST .*\(200/,
+    /^POST .*\(409/,
+    /^GET \/notifications/,
+    /^GET \/audit/,
+    /application\/pdf/,
+    /text\/csv/,
+    /image\/png/,
+  ];
+  const found = secrets.sightings().filter(({ what }) => /\d\.\d\d\)$|Dugong/.test(what));
+  assert.deepEqual(
+    channels.filter((channel) => !found.some(({ where }) => channel.test(where))),
+    [],
+  );
+});
+
+test('the search fails when an allow-list is loosened', async (t) => {
+  function loosen(name, loosened) {
+    const route = routes.find((one) => nameOf(one) === name);
+    const { view } = route;
+    t.mock.method(route, 'view', (viewer, record) => loosened(view, viewer, record));
+  }
+  loosen('GET /audit', (view, viewer, page) => view({ ...viewer, canSeePrices: true }, page));
+  loosen('GET /requests/:id', (view, viewer, request) => ({
+    ...view(viewer, request),
+    invitees: request.invitees,
+  }));
+
+  const leaks = secrets.leaksIn(await gather()).join('\n');
+  assert.match(leaks, /^staff got a payment \(318764.23\) from GET \/audit/m);
+  assert.match(leaks, /^staff got Jerboa from GET \/audit/m);
+  assert.match(leaks, /^director got the winner's quote \(657914.47\) from GET \/requests\//m);
+});
+
+test("a database error that quotes a sealed row is logged without it, or the caller's token", async () => {
+  const { world, winner } = cast;
+  const request = await world.publish({ invitedIds: [winner.companyId] });
+  await server.db.query('alter table quotes add constraint planted check (amount_total <> 472913)');
+  await refused(quote(winner, request, '472913'), 'internal');
+  const log = server.logs.join('');
+  assert.match(log, /"constraint":"planted"/);
+  assert.ok(!/\b472913\.00/.test(log) && !log.includes(winner.accessToken), log);
+});

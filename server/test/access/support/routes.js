@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { paperForm } from '../../support/world.js';
+
+export const nameOf = ({ method, path }) => `${method} ${path}`;
+
+/** The JSON Schema of each field of a route's query or body. */
+export const fieldsOf = ({ input }) =>
+  z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' }).properties;
+
+/** A query or a form holds only text, and a list is its name given several times. */
+export const asPairs = (input) =>
+  Object.entries(input).flatMap(([name, value]) =>
+    [value ?? []]
+      .flat()
+      .map((one) => [name, typeof one === 'object' ? JSON.stringify(one) : `${one}`]),
+  );
+
+export function pathOf(route, { id, input = {} }) {
+  const query = route.method === 'GET' ? String(new URLSearchParams(asPairs(input))) : '';
+  return route.path.replace(':id', id) + (query && `?${query}`);
+}
+
+function bodyOf(route, { input = {} }) {
+  if (route.method === 'GET') return undefined;
+  if (!route.upload) return input;
+  const form = paperForm({});
+  for (const [name, value] of asPairs(input)) form.append(name, value);
+  return form;
+}
+
+/** Makes a call, `{ id?, input? }`, on a declared route, and gives `{ status, body }`. */
+export async function send(client, route, call, headers) {
+  const path = pathOf(route, call);
+  const { status, body } = await client.call(route.method, path, bodyOf(route, call), headers);
+  return { status, body };
+}

@@ -1,0 +1,165 @@
+import { percentOf, priceOf, subtract, sum } from '../../../../domain/money.js';
+import { DAY, HOUR, later, MINUTE } from '../../../../domain/time.js';
+import { adjust, voidPayment } from '../../support/accounts.js';
+import { refused } from '../../support/client.js';
+import { link } from '../../support/people.js';
+import { dispatch, paperForm, quote, report, SAMPLE_PNG } from '../../support/world.js';
+
+const PRICED = ['director', 'staffWithPrices'];
+const SHIPPER = [...PRICED, 'staff'];
+const BIDDERS = ['winner', 'loser', 'blocked'];
+export const WATCHED = [...SHIPPER, ...BIDDERS, 'uninvited', 'otherShipper'];
+
+// Light enough that a rate per kg has five digits, and can be searched for.
+const WEIGHT = 1370;
+const ADVANCE_PCT = 70;
+const MAYBE_SHOWN = { isShown: false };
+
+/**
+ * Takes a sealed request and an auction through every state, planting unusual amounts and words in
+ * `secrets` with who may know each. It yields the name of each stage once that is reached.
+ */
+export async function* playStory(cast, secrets) {
+  const { server, world, otherWorld, director, staff, winner, blocked } = cast;
+  const act = (who, { id }, action, body) => who.post(`/requests/${id}/${action}`, body);
+  const toPriced = (words, ...others) => secrets.words(words, [...PRICED, ...others]);
+
+  function plantPrice(what, amount, knownTo) {
+    const { ratePerKg } = priceOf({ basis: 'truck', amount }, WEIGHT);
+    const reveals = [amount, ratePerKg].map((figure) => secrets.amount(what, figure, knownTo));
+    return () => reveals.forEach((reveal) => reveal(...PRICED));
+  }
+
+  async function bid(name, request, amount, knownTo = []) {
+    const unseal = plantPrice(`the ${name}'s quote`, amount, [name, ...knownTo]);
+    return { ...(await quote(cast[name], request, amount)), name, unseal };
+  }
+
+  function derived(what, amount, name) {
+    secrets.amount(what, amount, [...PRICED, name].filter(Boolean), MAYBE_SHOWN);
+    return amount;
+  }
+
+  async function award(request, { id, name, amountTotal }, reason) {
+    const advance = derived('an advance', percentOf(amountTotal, ADVANCE_PCT), name);
+    derived('a balance', subtract(amountTotal, advance), name);
+    await act(director, request, 'award', { quoteId: id, reason: toPriced(reason) });
+  }
+
+  function money(what, amount, name = 'winner') {
+    secrets.amount(what, amount, [...PRICED, name]);
+    return amount;
+  }
+
+  const setAside = ({ id, name }, reason) =>
+    director.post(`/quotes/${id}/set-aside`, { reason: toPriced(reason, name) });
+
+  // Names: rivals are kept from each other, and the winner's two shippers likewise.
+  for (const name of [...BIDDERS, 'uninvited']) {
+    const { companyName, companyId, phone } = cast[name].user;
+    const knownTo = [...SHIPPER, name, ...(name === 'winner' ? ['otherShipper'] : [])];
+    secrets.words(companyName, knownTo);
+    for (const words of [companyId, phone]) secrets.words(words, knownTo, MAYBE_SHOWN);
+  }
+  for (const name of ['director', 'otherShipper']) {
+    const own = name === 'director' ? WATCHED.filter((one) => one !== 'otherShipper') : [name];
+    const { companyName, companyId } = cast[name].user;
+    for (const words of [companyName, companyId]) secrets.words(words, [...own, 'winner']);
+  }
+  await link(otherWorld.director, winner);
+  otherWorld.transporters.push(winner);
+  plantPrice("another shipper's price", '587246.13', ['otherShipper', 'winner']);
+  await otherWorld.delivered(['587246.13'], { weightKg: WEIGHT });
+
+  const terms = { advancePct: ADVANCE_PCT, balanceDays: 15, note: toPriced('Quokka', ...BIDDERS) };
+  const inHours = (hours) => ({
+    weightKg: WEIGHT,
+    terms,
+    deadline: later(world.now(), hours * HOUR),
+  });
+  await world.publish({ publish: false, instructions: secrets.words('Marmot', SHIPPER) });
+  const [sealed, dropped, auction] = await cast.beforeBlocking(async () => [
+    await world.publish(inHours(3)),
+    await world.publish(inHours(3)),
+    await world.auction({ ...inHours(2), auctionMinutes: 60 }),
+  ]);
+
+  await bid('winner', sealed, '813572.29');
+  const lowest = await bid('winner', sealed, '734193.37');
+  const mistaken = await bid('loser', sealed, '768425.53');
+  await bid('blocked', sealed, '692758.81');
+  await act(blocked, sealed, 'decline', { reason: 'other', note: toPriced('Narwhal', 'blocked') });
+  const highest = await bid('blocked', sealed, '789631.17');
+
+  await bid('winner', dropped, '657914.47');
+  await setAside(await bid('loser', dropped, '645389.91'), 'Pangolin');
+  await act(director, dropped, 'cancel', { reason: toPriced('Axolotl') });
+
+  await bid('loser', auction, '941867.67');
+  const openingBids = [
+    await bid('loser', auction, '935481.19'),
+    await bid('winner', auction, '927314.43'),
+  ];
+  yield 'sealed';
+
+  server.clock.set(auction.auctionStartsAt);
+  openingBids.forEach(({ unseal }) => unseal());
+  await bid('loser', auction, '912647.77', PRICED);
+  await setAside(await bid('blocked', auction, '193826.59', PRICED), 'Capybara');
+  await refused(quote(winner, auction, '999999'), 'not_lower');
+  server.clock.set(later(auction.deadline, -MINUTE));
+  const lastBid = await bid('winner', auction, '896152.31', PRICED);
+  derived('the gap', subtract('912647.77', lastBid.amountTotal));
+  yield 'live';
+
+  server.clock.set(sealed.deadline);
+  [lowest, mistaken, highest].forEach(({ unseal }) => unseal());
+  await setAside(mistaken, 'Tapir');
+  const revised = await bid('loser', sealed, '751278.63', PRICED);
+  derived('the gap', subtract(revised.amountTotal, lowest.amountTotal));
+  yield 'closed';
+
+  await award(auction, lastBid, 'Okapi');
+  await award(sealed, highest, 'Wombat');
+  await world.pay(sealed, money('a payment', '216843.71', 'blocked'));
+  derived('what is owed', subtract(highest.amountTotal, '216843.71'), 'blocked');
+  yield 'awarded';
+
+  await act(director, auction, 'take-back', { reason: toPriced('Ibex', 'winner') });
+  await act(director, auction, 'cancel', { reason: toPriced('Gecko') });
+  await act(blocked, sealed, 'back-out', { reason: toPriced('Lemur', 'blocked') });
+  await award(sealed, lowest, 'Meerkat');
+  await dispatch(winner, sealed);
+  secrets.words((await world.detail(sealed)).award.truckNumber, [...SHIPPER, 'winner']);
+  await report(winner, sealed, 'loaded', { lat: 20.5, lon: 73.1 });
+  await report(winner, sealed, 'delayed', {
+    note: secrets.words('Walrus', [...SHIPPER, 'winner']),
+  });
+  const bill = Buffer.concat([SAMPLE_PNG, Buffer.from(toPriced('Dugong', 'winner'))]);
+  await act(winner, sealed, 'documents', paperForm({ kind: 'freight_bill' }, bill));
+  const reference = toPriced('Numbat', 'winner');
+  const typo = await world.pay(sealed, money('a payment', '318764.23'), { reference });
+  derived('what is owed', subtract(lowest.amountTotal, typo.amount), 'winner');
+  yield 'in transit';
+
+  const paid = money('a corrected payment', '381467.89');
+  await voidPayment(world, typo, toPriced('Jerboa', 'winner'), paid);
+  const detention = money('an adjustment', '14937.61');
+  await adjust(world, sealed, 'detention', detention, { reason: toPriced('Kudu', 'winner') });
+  const cost = money('the cost', sum([lowest.amountTotal, detention]));
+  money('what is owed', subtract(cost, paid));
+  await refused(world.pay(sealed, '9999999'), 'overpayment');
+  const early = await report(winner, sealed, 'reached');
+  await director.post(`/trip-events/${early.id}/undo`, { reason: toPriced('Bongo', 'winner') });
+  await act(director, sealed, 'deliver', { reason: toPriced('Civet', 'winner') });
+  for (const remover of [staff, director]) {
+    const photo = await act(staff, sealed, 'documents', paperForm({ kind: 'photo' }));
+    const reason = remover === director ? toPriced('Vicuna', 'winner') : 'Wrong load';
+    await remover.post(`/documents/${photo.id}/remove`, { reason });
+  }
+  yield 'delivered';
+
+  server.clock.advance(32 * DAY);
+  await director.put('/month-sheet', { choice: 'carry' });
+  yield 'a month later';
+}
