@@ -1,5 +1,9 @@
 import { can } from '../../../domain/access.js';
-import * as areas from './areas';
+import * as common from '../screens/common';
+import * as shipper from '../screens/shipper';
+import * as transporter from '../screens/transporter';
+import { useJobsTab } from '../screens/transporter/jobs/useJobsTab';
+import ROUTES from './routes.json';
 
 const TABS_OF_ROLE = {
   transporter: ['Jobs', 'Bids', 'Money', 'Profile'],
@@ -7,14 +11,23 @@ const TABS_OF_ROLE = {
   staff: ['Requests', 'Map', 'Transporters', 'More'],
 };
 
-const SCREENS = Object.values(areas).flat();
+const COMPONENTS = { common, shipper, transporter };
+const TAB_COUNTS = { Jobs: useJobsTab };
 
-/** Sorts the registered screens by how this user reaches them. docs/app.md lists an entry's fields. */
+const SCREENS = Object.entries(ROUTES).flatMap(([side, routes]) =>
+  routes.map((route) => ({
+    ...route,
+    component: COMPONENTS[side][route.name],
+    useCount: TAB_COUNTS[route.name],
+  })),
+);
+
+/** Sorts the registered screens by how this user reaches them. docs/app.md lists a route's fields. */
 export function screensFor(user) {
   const allowed = SCREENS.filter(({ permission }) => can(user, permission));
   const tabs = TABS_OF_ROLE[user.role].flatMap((tab) => allowed.filter(({ name }) => name === tab));
   const stacked = allowed.filter((screen) => !tabs.includes(screen));
-  const menu = stacked.filter((screen) => screen.menu).sort((a, b) => a.menu - b.menu);
+  const menu = stacked.filter(({ inMenu }) => inMenu);
 
   // Roles may share a name or a path, each with its own screen. The user's own then stands for it.
   const forbidden = [];
