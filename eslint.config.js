@@ -11,6 +11,31 @@ const missingFromHermes = ['toSorted', 'toSpliced', 'toLocaleString', 'toLocaleD
   (property) => ({ property, message: 'Missing from Hermes, or differs from phone to phone.' }),
 );
 
+// The app's folders, lowest first. Each imports only from those before it.
+const APP_LAYERS = [
+  'platform',
+  'state',
+  'theme',
+  'locales',
+  'format',
+  'services',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+].map((layer) => `./mobile/src/${layer}`);
+const appLayerZones = APP_LAYERS.slice(0, -1).map((target, index) => ({
+  target,
+  from: APP_LAYERS.slice(index + 1),
+}));
+
+const screensOf = (...sides) => sides.map((side) => `./mobile/src/screens/${side}`);
+const screenZones = [
+  { target: screensOf('auth', 'common', 'transporter'), from: screensOf('shipper') },
+  { target: screensOf('auth', 'common', 'shipper'), from: screensOf('transporter') },
+  { target: screensOf('common', 'shipper', 'transporter'), from: screensOf('auth') },
+];
+
 export default defineConfig([
   globalIgnores(['web/', 'data/', 'demo-data/', '.cache/', 'mobile/{android,ios,.expo}/']),
   js.configs.recommended,
@@ -37,6 +62,8 @@ export default defineConfig([
             { target: './domain', from: ['./server', './mobile'] },
             { target: './server', from: './mobile' },
             { target: './mobile/src', from: './server' },
+            ...appLayerZones,
+            ...screenZones,
           ],
         },
       ],

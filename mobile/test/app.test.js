@@ -4,8 +4,8 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { HOUR, later } from '../../domain/time.js';
 import { Notifier } from '../src/services/notifier';
-import { serverNow } from '../src/services/serverClock';
 import { guardSignOut } from '../src/services/signOut';
+import { serverNow } from '../src/state/serverClock';
 import { withRealServer } from './support/realServer';
 import { press, renderApp, type, untilLive } from './support/renderApp';
 

@@ -1,5 +1,5 @@
 import { HOUR, later, MINUTE, SECOND } from '../../domain/time.js';
-import { hearServerTime, serverNow } from '../src/services/serverClock';
+import { hearServerTime, serverNow } from '../src/state/serverClock';
 import { setAppState } from './support/appState';
 
 const NOON = '2030-01-08T06:30:00.000Z';

@@ -2,4 +2,3 @@ export * from './errorText';
 export * from './freight';
 export * from './hasText';
 export * from './time';
-export * from './useNow';

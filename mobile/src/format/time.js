@@ -10,7 +10,7 @@ import {
   wallClock,
 } from '../../../domain/time.js';
 import { i18n } from '../locales';
-import { serverNow } from '../services/serverClock';
+import { serverNow } from '../state/serverClock';
 
 // Everything here is Indian time with the digits 0-9, whatever the phone's zone and language.
 

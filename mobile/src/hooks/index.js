@@ -1,6 +1,8 @@
 export { useConnection } from '../state/connection';
 export { useCan, useUser } from '../state/session';
 export { useIsOnScreen } from './useIsOnScreen';
+export { useLastKnown } from './useLastKnown';
+export { useNow } from './useNow';
 export { useServerData, useServerList } from './useServerData';
 export { useSocketEvent } from './useSocketEvent';
 export { useWrite } from './useWrite';

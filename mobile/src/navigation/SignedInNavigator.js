@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { openingLink } from '../platform/openingLink';
+import { MenuContext } from '../screens/common/account/MenuContext';
 import { CrashBoundary } from '../screens/common/CrashBoundary';
 import { ForbiddenScreen, UnknownLinkScreen } from '../screens/common/DeadEndScreens';
 import { startLiveUpdates } from '../services/liveUpdates';
@@ -9,7 +10,6 @@ import { startSharingPosition } from '../services/position';
 import { Banners } from './Banners';
 import { Container } from './Container';
 import { linkingFor } from './linking';
-import { MenuContext } from './MenuContext';
 import { screensFor } from './registry';
 import { Tabs } from './Tabs';
 

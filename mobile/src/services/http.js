@@ -1,7 +1,7 @@
 import { create, isAxiosError, isCancel } from 'axios';
 import { SECOND } from '../../../domain/time.js';
 import { serverUrl } from '../platform/serverUrl';
-import { hearServerTime } from './serverClock';
+import { hearServerTime } from '../state/serverClock';
 
 const CODE_OF_STATUS = {
   401: 'unauthenticated',

@@ -1,9 +1,9 @@
 import { msBetween, SECOND } from '../../../domain/time.js';
 import { i18n } from '../locales';
 import { systemNotifications } from '../platform/systemNotifications';
+import { serverNow } from '../state/serverClock';
 import { useSession } from '../state/session';
 import { messageOf } from './notificationText';
-import { serverNow } from './serverClock';
 import { onSocketEvent } from './socketEvents';
 
 // iOS keeps only 64 scheduled notifications.

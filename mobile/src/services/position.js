@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { MINUTE, msBetween } from '../../../domain/time.js';
 import { askForLocation, locate } from '../platform/location';
+import { serverNow } from '../state/serverClock';
 import { useSession } from '../state/session';
 import { call } from './api';
-import { serverNow } from './serverClock';
 import { guardSignOut } from './signOut';
 
 const EVERY = 2 * MINUTE;

@@ -1,8 +1,8 @@
 import { later, SECOND } from '../../../domain/time.js';
+import { serverNow } from '../state/serverClock';
 import { saveSession } from '../state/session';
 import { useSettings } from '../state/settings';
 import { callPublic } from './http';
-import { serverNow } from './serverClock';
 
 const post = (path, data) =>
   callPublic(path, {

@@ -1,8 +1,8 @@
 import { SECOND } from '../../../domain/time.js';
+import { hearServerTime } from '../state/serverClock';
 import { useSession } from '../state/session';
 import { renewToken } from './api';
 import { apiUrl } from './http';
-import { hearServerTime } from './serverClock';
 
 const TOKEN_REFUSED = 4401;
 const CONNECT_TIMEOUT = 15 * SECOND;

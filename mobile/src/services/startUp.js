@@ -1,7 +1,7 @@
 import { openingLink } from '../platform/openingLink';
+import { restoreServerClock } from '../state/serverClock';
 import { clearSession, loadSession } from '../state/session';
 import { useSettings } from '../state/settings';
-import { restoreServerClock } from './serverClock';
 import { restoreCache } from './storedCache';
 
 /** Reads everything that the first screen needs from the phone. None of it needs a signal. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { msBetween, SECOND } from '../../../../domain/time.js';
-import { formatAge, formatDuration, useNow } from '../../format';
+import { formatAge, formatDuration } from '../../format';
+import { useNow } from '../../hooks';
 
 // Both give bare words: put them inside a Text, or in a slot that takes text. Their
 // ticking re-renders nothing else.

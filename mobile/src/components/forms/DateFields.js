@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayOf, instantOn } from '../../../../domain/time.js';
 import { formatTime } from '../../format';
-import { DateTimeInput } from '../../platform/DateTimeInput';
+import { DateTimeInput } from '../controls/DateTimeInput';
 import { Inline, Stack } from '../layout/Stack';
 import { Field } from './Field';
 import { useField } from './useSchemaForm';

@@ -14,7 +14,8 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components';
-import { errorText, formatCountdown, useNow } from '../../format';
+import { errorText, formatCountdown } from '../../format';
+import { useNow } from '../../hooks';
 import { requestCode, signIn } from '../../services/signIn';
 import { useServerFacts } from './useServerFacts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasActiveQuote } from '../../../../domain/quoting.js';
 import { dataOf, Loaded, Screen } from '../../components';
 import { useServerData } from '../../hooks';
-import { serverNow } from '../../services/serverClock';
+import { serverNow } from '../../state/serverClock';
 import { LiveAuction } from './auction/LiveAuction';
 import { Invitation } from './invitation/Invitation';
 import { WonJob } from './job/WonJob';

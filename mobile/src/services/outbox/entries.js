@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { keptFiles } from '../../platform/keptFiles';
+import { serverNow } from '../../state/serverClock';
 import { useSession } from '../../state/session';
 import { newIdempotencyKey } from '../idempotencyKey';
-import { serverNow } from '../serverClock';
 
 /**
  * The signed-in user's statuses and papers that the server has not yet taken, oldest first. An

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Screen } from '../../../components';
-import { MenuContext } from '../../../navigation/MenuContext';
 import { Bell } from '../Bell';
 import { IdentityCard } from './IdentityCard';
+import { MenuContext } from './MenuContext';
 import { PreferencesCard } from './PreferencesCard';
 import { SignOutButton, SignOutOthersRow } from './SignOut';
 

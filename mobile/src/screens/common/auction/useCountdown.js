@@ -1,6 +1,6 @@
 import { clockUrgency } from '../../../../../domain/quoting.js';
 import { msBetween, SECOND } from '../../../../../domain/time.js';
-import { useNow } from '../../../format';
+import { useNow } from '../../../hooks';
 
 const TONES = { calm: 'primary', amber: 'amber', red: 'red' };
 

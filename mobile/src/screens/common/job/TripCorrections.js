@@ -13,7 +13,7 @@ import {
   TextField,
 } from '../../../components';
 import { useWrite } from '../../../hooks';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../state/serverClock';
 import { reasonsOf } from './reasonsOf';
 
 function MarkDeliveredSheet({ request, onClose }) {

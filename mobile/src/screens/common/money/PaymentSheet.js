@@ -12,7 +12,7 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../state/serverClock';
 import { reasonsOf } from '../job/reasonsOf';
 import { AmountField } from './AmountField';
 import { usePaymentWrite } from './usePaymentWrite';

@@ -8,7 +8,7 @@ import {
 } from '../../../../../domain/time.js';
 import { Chips, DayField, Field, Inline, useField } from '../../../components';
 import { formatDay, formatFinancialYear } from '../../../format';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../state/serverClock';
 
 // A period is two days, `from` and `to`. An empty one leaves that end open.
 export const ALL_TIME = { from: '', to: '' };

@@ -7,7 +7,7 @@ import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../com
 import { useCan, useServerData } from '../../../hooks';
 import { LANGUAGE_OPTIONS } from '../../../locales';
 import { saveOrShareFile } from '../../../services/files';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../state/serverClock';
 import { PeriodField } from './PeriodField';
 
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };

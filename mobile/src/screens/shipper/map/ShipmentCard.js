@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE } from '../../../../../domain/time.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
-import { dotted, formatAge, formatInstant, formatRoute, useNow } from '../../../format';
+import { dotted, formatAge, formatInstant, formatRoute } from '../../../format';
+import { useNow } from '../../../hooks';
 import { STATUS_LOOKS } from '../../common/job/looks';
 
 export function ShipmentCard({ shipment, onOpen }) {

@@ -12,12 +12,11 @@ import {
   Stack,
 } from '../../../components';
 import { formatCount } from '../../../format';
-import { useServerList } from '../../../hooks';
+import { useLastKnown, useServerList } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { outcomeStatus } from '../outcomeStatus';
 import { BidCard } from './BidCard';
 import { countFilters, FilterButton, FilterNotice, NO_FILTER } from './BidFilter';
-import { useLastKnown } from '../useLastKnown';
 import { winShare } from './winRate';
 
 function RecentWinRate({ rate, onPress }) {
@@ -60,7 +59,13 @@ export function BidsScreen({ navigation }) {
         </Stack>
         <FilterButton {...filtering} />
       </Inline>
-      <Chips scroll label={t('bids.outcome')} options={outcomes} value={outcome} onChange={setOutcome} />
+      <Chips
+        scroll
+        label={t('bids.outcome')}
+        options={outcomes}
+        value={outcome}
+        onChange={setOutcome}
+      />
       <FilterNotice {...filtering} />
       {!isNarrowed && (
         <RecentWinRate rate={recentWinRate} onPress={() => navigation.navigate('WinRate')} />

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart, dataOf, Hero, PagedList, Screen } from '../../../components';
 import { formatRoute } from '../../../format';
-import { useServerData } from '../../../hooks';
+import { useLastKnown, useServerData } from '../../../hooks';
 import { countFilters, FilterButton, FilterNotice, NO_FILTER } from './BidFilter';
-import { useLastKnown } from '../useLastKnown';
 import { winCount, winShare } from './winRate';
 
 function RouteBar({ route }) {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '../../../../../domain/money.js';
 import { EmptyState, Hero, Loaded, Screen, Tiles } from '../../../components';
 import { formatMonth, formatRoute } from '../../../format';
-import { useServerData } from '../../../hooks';
+import { useLastKnown, useServerData } from '../../../hooks';
 import { yearText } from '../../common/money/PeriodField';
 import { StatementButton } from '../../common/money/StatementButton';
-import { useLastKnown } from '../useLastKnown';
 import { MonthChart, RankedChart } from './EarningsCharts';
 import { PeriodPicker } from './PeriodPicker';
 
@@ -27,7 +26,12 @@ function Totals({ earnings }) {
       value: formatRupees(received),
       hint: isPositive(tds) && t('earnings.withTds', { amount: formatRupees(tds) }),
     },
-    { icon: 'clock-outline', tone: 'amber', label: t('earnings.pending'), value: formatRupees(pending) },
+    {
+      icon: 'clock-outline',
+      tone: 'amber',
+      label: t('earnings.pending'),
+      value: formatRupees(pending),
+    },
   ];
   return (
     <>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { financialYearOf, monthOf, monthsOfFinancialYear } from '../../../../../domain/time.js';
 import { Picker } from '../../../components';
 import { formatMonth } from '../../../format';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../state/serverClock';
 import { yearText } from '../../common/money/PeriodField';
 
 /** Each financial year back to `firstYear`, followed by its months. `value` is `{year}` or `{month}`. */
@@ -12,7 +12,12 @@ export function PeriodPicker({ value, firstYear, onChange }) {
   const thisYear = financialYearOf(thisMonth);
   const options = [];
   for (let year = thisYear; year >= (firstYear ?? thisYear); year -= 1) {
-    options.push({ value: year, period: { year }, label: yearText(year, t), icon: 'calendar-range' });
+    options.push({
+      value: year,
+      period: { year },
+      label: yearText(year, t),
+      icon: 'calendar-range',
+    });
     for (const month of monthsOfFinancialYear(year, thisMonth).reverse()) {
       options.push({ value: month, period: { month }, label: formatMonth(month) });
     }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../../domain/time.js';
 import { canUndoOwnStatus, standingOf } from '../../../../../domain/trip.js';
-import { dotted, useNow } from '../../../format';
-import { useWrite } from '../../../hooks';
+import { dotted } from '../../../format';
+import { useNow, useWrite } from '../../../hooks';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { changeEntry } from '../../../services/outbox/entries';
 import { toastFailure } from '../../common/toastFailure';

@@ -1,6 +1,6 @@
 import { dayOf } from '../../../../../domain/time.js';
 import { formatInstant, formatTime } from '../../../format';
-import { serverNow } from '../../../services/serverClock';
+import { serverNow } from '../../../state/serverClock';
 
 /** 'Received 14:02', by the server's clock, with the day when that is not today. */
 export function receivedText({ createdAt }, t, timeOptions) {

@@ -4,7 +4,7 @@ import { formatRupees } from '../../../../../../domain/money.js';
 import { isRanked } from '../../../../../../domain/ranking.js';
 import { Button, Card, Row } from '../../../../components';
 import { dotted, formatInstant } from '../../../../format';
-import { serverNow } from '../../../../services/serverClock';
+import { serverNow } from '../../../../state/serverClock';
 
 const MOST_AT_FIRST = 6;
 

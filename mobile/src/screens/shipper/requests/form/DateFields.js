@@ -6,7 +6,7 @@ import * as field from '../../../../../../domain/schemas/fields.js';
 import { addDays, dayOf } from '../../../../../../domain/time.js';
 import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
 import { formatDistance, formatNearDay } from '../../../../format';
-import { serverNow } from '../../../../services/serverClock';
+import { serverNow } from '../../../../state/serverClock';
 import { fill } from './fill';
 
 const QUICK_DAYS = [0, 1, 2];

@@ -14,8 +14,9 @@ import {
   toInstant,
 } from '../../../../../../domain/time.js';
 import { Chips, DateTimeField, Notice, Stack } from '../../../../components';
-import { formatDuration, formatNearDay, useNow } from '../../../../format';
-import { serverNow } from '../../../../services/serverClock';
+import { formatDuration, formatNearDay } from '../../../../format';
+import { useNow } from '../../../../hooks';
+import { serverNow } from '../../../../state/serverClock';
 import { fill } from './fill';
 
 const QUICK_SPANS = [HOUR, 2 * HOUR, 4 * HOUR];

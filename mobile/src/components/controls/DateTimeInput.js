@@ -2,13 +2,13 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { dayOf, instantOn, toInstant } from '../../../domain/time.js';
-import { Button } from '../components/basics/Button';
-import { FieldButton } from '../components/controls/FieldButton';
-import { Sheet } from '../components/overlays/Sheet';
-import { formatDay, formatTime } from '../format';
-import { serverNow } from '../services/serverClock';
-import { useTheme } from '../theme';
+import { dayOf, instantOn, toInstant } from '../../../../domain/time.js';
+import { formatDay, formatTime } from '../../format';
+import { serverNow } from '../../state/serverClock';
+import { useTheme } from '../../theme';
+import { Button } from '../basics/Button';
+import { Sheet } from '../overlays/Sheet';
+import { FieldButton } from './FieldButton';
 
 const MODES = {
   date: {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useTypeStyle } from '../components/basics/Text';
-import { useFieldBox } from '../components/controls/Input';
-import { TOUCH_TARGET, useTheme } from '../theme';
+import { TOUCH_TARGET, useTheme } from '../../theme';
+import { useTypeStyle } from '../basics/Text';
+import { useFieldBox } from './Input';
 
 const BARE = {
   flex: 1,
