@@ -5,7 +5,16 @@ import { AUCTION_EXTENSION } from '../../../domain/quoting.js';
 import { later, MINUTE, msBetween } from '../../../domain/time.js';
 import { eventually } from '../support/processes.js';
 import { createWorld } from '../support/world.js';
-import { assertSound, assertStored, bidOf, followRank, insist, sized, startServers, storedRanks } from './support.js';
+import {
+  assertSound,
+  assertStored,
+  bidOf,
+  followRank,
+  insist,
+  sized,
+  startServers,
+  storedRanks,
+} from './support.js';
 
 const BIDDERS = sized(10, 20);
 const BIDS = sized(200, 1000);
@@ -73,6 +82,11 @@ test(`${BIDS} auction bids race the extensions and the close`, async (t) => {
 
   await assertStored(server.db, 'quotes', auction, taken);
   const ranks = await storedRanks(server.db, auction, bidders);
-  await eventually(() => assert.deepEqual(screens.map(({ rank }) => rank), ranks));
+  await eventually(() =>
+    assert.deepEqual(
+      screens.map(({ rank }) => rank),
+      ranks,
+    ),
+  );
   await assertSound(server.db, server.config.dataDir);
 });
