@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text } from '../components';
+import { CountedIcon, Text } from '../components';
+import { useFontScale } from '../platform/textSize';
 import { useTheme } from '../theme';
 
 const Tab = createBottomTabNavigator();
@@ -20,7 +20,7 @@ function TabLabel({ focused, color, children }) {
       lines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MOST_FONT_SCALE}
-      style={{ color, lineHeight: LABEL_HEIGHT, flexShrink: 0 }}
+      style={{ color, flexShrink: 0 }}
     >
       {children}
     </Text>
@@ -29,9 +29,9 @@ function TabLabel({ focused, color, children }) {
 
 export function Tabs({ tabs }) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const labelHeight = LABEL_HEIGHT * Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+  const labelHeight = LABEL_HEIGHT * Math.min(useFontScale(), MOST_FONT_SCALE);
   // A user's tabs never change while this is mounted, so their hooks keep their order.
   const counts = tabs.map((tab) => tab.useCount?.());
 
@@ -44,7 +44,6 @@ export function Tabs({ tabs }) {
         tabBarLabel: TabLabel,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_WITHOUT_LABEL + labelHeight + bottom },
-        tabBarBadgeStyle: { color: tones.red.onColor, end: -10, lineHeight: 20 },
       }}
     >
       {tabs.map(({ name, component, title, icon }, index) => (
@@ -55,8 +54,9 @@ export function Tabs({ tabs }) {
           options={{
             title: t(title),
             tabBarAccessibilityLabel: counts[index] ? `${t(title)} (${counts[index]})` : t(title),
-            tabBarBadge: counts[index] || undefined,
-            tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+            tabBarIcon: ({ color }) => (
+              <CountedIcon name={icon} color={color} count={counts[index]} />
+            ),
           }}
         />
       ))}

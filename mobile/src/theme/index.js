@@ -1,2 +1,3 @@
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { column, radius, space, TOUCH_TARGET, TYPE_SCALE } from './tokens';
+export { useIsLargeText } from './useIsLargeText';

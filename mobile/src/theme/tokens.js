@@ -5,13 +5,14 @@ export const TOUCH_TARGET = 48;
 /** Keeps a phone's layout readable on a tablet or a desktop. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' };
 
-// Lines are about one and a half times the size: any less clips Hindi's vowel marks.
+// Lines are about one and a half times the size: any less clips Hindi's vowel marks. Type that is
+// already large follows the user's text size only to `mostScale`, so that a sum stays on one line.
 export const TYPE_SCALE = {
-  display: { fontSize: 64, lineHeight: 84, bold: true },
-  hero: { fontSize: 28, lineHeight: 42, bold: true },
-  figure: { fontSize: 24, lineHeight: 36, bold: true },
-  title: { fontSize: 22, lineHeight: 33, bold: true },
-  section: { fontSize: 18, lineHeight: 27, bold: true },
+  display: { fontSize: 64, lineHeight: 84, bold: true, mostScale: 1.2 },
+  hero: { fontSize: 28, lineHeight: 42, bold: true, mostScale: 1.4 },
+  figure: { fontSize: 24, lineHeight: 36, bold: true, mostScale: 1.5 },
+  title: { fontSize: 22, lineHeight: 33, bold: true, mostScale: 1.5 },
+  section: { fontSize: 18, lineHeight: 27, bold: true, mostScale: 1.8 },
   heading: { fontSize: 16, lineHeight: 24, bold: true },
   input: { fontSize: 16, lineHeight: 24 },
   body: { fontSize: 14, lineHeight: 21 },

@@ -1,28 +1,41 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { radius, TOUCH_TARGET, useTheme } from '../../theme';
 import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MOST_SHOWN = 99;
 
+const shortCount = (count) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : count);
+
 function Count({ count }) {
   const { color, onColor } = useTheme().tones.red;
+  // A phone would wrap a wider badge to the icon's own width.
+  const width = 11 + 7 * String(shortCount(count)).length;
   return (
-    <View style={[styles.count, { backgroundColor: color }]}>
-      <Text variant="meta" bold maxFontSizeMultiplier={1.2} style={{ color: onColor }}>
-        {count}
+    <View style={[styles.count, { backgroundColor: color, width }]}>
+      <Text variant="meta" bold maxFontSizeMultiplier={1} style={{ color: onColor }}>
+        {shortCount(count)}
       </Text>
+    </View>
+  );
+}
+
+/** An icon with a number on its corner. Its button's label must say that number too. */
+export function CountedIcon({ count, ...icon }) {
+  return (
+    <View aria-hidden>
+      <Icon size={24} {...icon} />
+      {count > 0 && <Count count={count} />}
     </View>
   );
 }
 
 /** `label` is required: it is all that a screen reader has. `filled` marks a main action. */
 export function IconButton({ icon, label, count = 0, tone = null, filled, onPress, ...rest }) {
-  const shown = count > MOST_SHOWN ? `${MOST_SHOWN}+` : count;
   return (
     <Touchable
-      aria-label={count > 0 ? `${label} (${shown})` : label}
+      aria-label={count > 0 ? `${label} (${shortCount(count)})` : label}
       onPress={() => onPress()}
       style={styles.button}
       {...rest}
@@ -30,9 +43,8 @@ export function IconButton({ icon, label, count = 0, tone = null, filled, onPres
       {filled ? (
         <IconDisc name={icon} tone={tone ?? 'primary'} solid />
       ) : (
-        <Icon name={icon} size={24} tone={tone} />
+        <CountedIcon name={icon} tone={tone} count={count} />
       )}
-      {count > 0 && <Count count={shown} />}
     </Touchable>
   );
 }
@@ -47,11 +59,9 @@ const styles = StyleSheet.create({
   },
   count: {
     position: 'absolute',
-    top: space.xs,
-    right: 2,
-    minWidth: 18,
+    top: -6,
+    right: -10,
     alignItems: 'center',
-    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
 });

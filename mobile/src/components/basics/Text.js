@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { atUsersSize, useFontScale } from '../../platform/textSize';
 import { TYPE_SCALE, useTheme } from '../../theme';
 
 /** On a coloured ground, the one colour that every text and icon inside takes. */
@@ -14,18 +15,33 @@ export function useInk(tone) {
   return tone ? tones[tone].color : colors.text;
 }
 
-export function useTypeStyle(variant, bold) {
+export function useTypeStyle(variant, bold, mostScale = TYPE_SCALE[variant].mostScale) {
   const { faces } = useTheme();
-  const { bold: boldByDefault, ...size } = TYPE_SCALE[variant];
-  return { ...size, ...((bold ?? boldByDefault) ? faces.bold : faces.regular) };
+  const { bold: boldByDefault, fontSize, lineHeight } = TYPE_SCALE[variant];
+  const face = (bold ?? boldByDefault) ? faces.bold : faces.regular;
+  return { ...atUsersSize({ fontSize, lineHeight }, mostScale), ...face };
 }
 
-export function Text({ variant = 'body', tone, bold, align, struck, lines, grow, style, ...rest }) {
-  const type = useTypeStyle(variant, struck ? false : bold);
+export function Text({
+  variant = 'body',
+  tone,
+  bold,
+  align,
+  struck,
+  lines,
+  grow,
+  maxFontSizeMultiplier = TYPE_SCALE[variant].mostScale,
+  style,
+  ...rest
+}) {
+  const type = useTypeStyle(variant, struck ? false : bold, maxFontSizeMultiplier);
   const color = useInk(struck ? 'muted' : tone);
+  // Larger text gets more lines, so that no more of it is cut off.
+  const fontScale = Math.max(1, useFontScale());
   return (
     <NativeText
-      numberOfLines={lines}
+      numberOfLines={lines && Math.round(lines * fontScale)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         type,
         styles.text,

@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SheetTextInput } from '../../platform/SheetTextInput';
-import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { radius, space, TOUCH_TARGET, TYPE_SCALE, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text, useTypeStyle } from '../basics/Text';
 import { InSheetContext } from '../overlays/InSheetContext';
@@ -47,7 +47,8 @@ export function Input({
 }) {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const { lineHeight, ...type } = useTypeStyle(large ? 'figure' : 'input');
+  const variant = large ? 'figure' : 'input';
+  const { lineHeight, ...type } = useTypeStyle(variant);
   const Control = useContext(InSheetContext) ? SheetTextInput : TextInput;
   const trackFocus = (isFocused, handler) => (event) => {
     setFocused(isFocused);
@@ -57,13 +58,14 @@ export function Input({
     <View style={useFieldBox({ invalid, focused })}>
       {icon && <Icon name={icon} />}
       {prefix ? (
-        <Text variant={large ? 'figure' : 'input'} tone="muted" style={styles.affix}>
+        <Text variant={variant} tone="muted" style={styles.affix}>
           {prefix}
         </Text>
       ) : null}
       <Control
         aria-label={label}
         aria-invalid={invalid}
+        maxFontSizeMultiplier={TYPE_SCALE[variant].mostScale}
         placeholderTextColor={colors.muted}
         onFocus={trackFocus(true, onFocus)}
         onBlur={trackFocus(false, onBlur)}

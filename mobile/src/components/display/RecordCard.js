@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Card } from '../layout/Card';
@@ -22,15 +23,16 @@ export function RecordCard({
   onPress,
   children,
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={onPress}>
       <View>
-        <Inline justify="space-between" align="flex-start">
-          <Text bold tone="primary" lines={1} grow>
+        <Inline justify="space-between" align="flex-start" wrap={isLargeText}>
+          <Text bold tone="primary" lines={1} grow={!isLargeText}>
             {number}
           </Text>
           {status && (
-            <View style={{ maxWidth: '60%' }}>
+            <View style={{ maxWidth: isLargeText ? '100%' : '60%' }}>
               <StatusPill {...status} />
             </View>
           )}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
+import { useFontScale } from '../../platform/textSize';
+import { radius, space, TOUCH_TARGET, TYPE_SCALE, useTheme } from '../../theme';
 import { Icon, IconDisc } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
@@ -61,9 +62,10 @@ export function Row({
 
 /** A small icon and a line of text, as on cards. */
 export function IconLine({ icon, tone, children, ...text }) {
+  const height = TYPE_SCALE.body.lineHeight * useFontScale();
   return (
     <Inline align="flex-start">
-      <View style={styles.lineIcon}>
+      <View style={[styles.lineIcon, { height }]}>
         <Icon name={icon} size={16} tone={tone} />
       </View>
       <Text tone={tone} grow {...text}>
@@ -108,6 +110,6 @@ const styles = StyleSheet.create({
     marginRight: -space.sm,
   },
   dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
-  lineIcon: { paddingTop: 2 },
+  lineIcon: { justifyContent: 'center' },
   label: { maxWidth: '55%' },
 });

@@ -28,7 +28,7 @@ function Rank({ request: { myRank: rank, bidderCount: bidders }, isStale }) {
       <Text variant="input" tone="muted">
         {t(isStale ? 'auction.youWere' : 'auction.youAre')}
       </Text>
-      <Text variant="display" tone={isStale ? 'muted' : tone} maxFontSizeMultiplier={1.15}>
+      <Text variant="display" tone={isStale ? 'muted' : tone}>
         #{rank}
       </Text>
       <Text variant="input" tone="muted">

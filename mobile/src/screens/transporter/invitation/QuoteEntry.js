@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { formatRupees } from '../../../../../domain/money.js';
 import { canDecline } from '../../../../../domain/quoting.js';
 import { isAuction } from '../../../../../domain/requests.js';
 import { Button, Inline, Notice, Stack, SubmitButton, useLeaveGuard } from '../../../components';
 import { dotted } from '../../../format';
+import { useIsLargeText } from '../../../theme';
 import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { useQuoteForm } from '../quoting/useQuoteForm';
@@ -12,9 +12,6 @@ import { DeclineButton } from './Declined';
 import { changesText } from './changesText';
 import { InvitationFrame } from './InvitationFrame';
 import { LastTime } from './Summaries';
-
-// Pinned, the field stays above the keyboard. In larger type it would leave no room for the load.
-const MOST_PINNED_FONT_SCALE = 1.2;
 
 /** Why the form is here again, if it is. */
 function backgroundOf({ myQuote, changed }, t) {
@@ -38,7 +35,8 @@ export function QuoteEntry({ query, request, sender, onCancel }) {
   const quoteForm = useQuoteForm({ request, sender });
   const { form, typed, onSubmit } = quoteForm;
   useLeaveGuard(form);
-  const isPinned = useWindowDimensions().fontScale <= MOST_PINNED_FONT_SCALE;
+  // Pinned, the field stays above the keyboard. In large text it would leave no room for the load.
+  const isPinned = !useIsLargeText();
 
   const unsent = sender.unsent?.failure.field ? null : sender.unsent;
   const background = backgroundOf(request, t);
