@@ -48,14 +48,14 @@ test('bid history is searched by town, shipper or number, and filtered by outcom
   await phone.tap('Sample Mills');
   await phone.tap('Show');
   await listed('Mumbai');
-  await phone.tap('Clear');
+  await phone.tap('Clear filter');
   await phone.tap('All');
   await phone.tap('Filter');
   await phone.type('To', lost.loadDate);
   await phone.tap('Show');
   await listed('Indore');
 
-  await phone.tap('Clear');
+  await phone.tap('Clear filter');
   await phone.tap(/Win rate.*Won 2 of the last 3.*67%/);
   await phone.page.getByRole('group', { name: 'Vapi → Indore' }).getByText('Won 0 of 1').waitFor();
 });

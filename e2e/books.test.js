@@ -86,7 +86,7 @@ test('the month prompt appears once, and a new sheet leaves the debt in Payments
   assert.equal(await again.text('A new month').count(), 0);
   await again.tap(/Payments/);
   await again.see('Unpaid for 10 days');
-  await again.tap(/This month's sheet/);
+  await again.tap(/Month sheet/);
   await again.see('₹30,000 more is owed on earlier loads');
 
   await again.tap('Back');

@@ -94,7 +94,7 @@ test('a quote revised after a set-aside shows both amounts, and is awarded with 
 
   await takeStep(director, 'Take back the award');
   await director.tap('Awarded by mistake');
-  await director.see('The award to Sample Roadlines A was taken back');
+  await director.see('Award taken back from Sample Roadlines A');
   assert.equal(await rankingOn(director), 'B');
 });
 

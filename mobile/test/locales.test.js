@@ -18,16 +18,13 @@ const missing = (keys) =>
   keys.filter((key) => ![key, `${key}_other`, `${key}.0`].some((form) => en.has(form)));
 const placeholdersIn = (sentence) => [...new Set(sentence.match(/{{.*?}}/g))].sort();
 
-function keysInSource() {
-  const source = path.join(__dirname, '../src');
-  return fs
-    .readdirSync(source, { recursive: true })
-    .filter((file) => file.endsWith('.js'))
-    .flatMap((file) => [
-      ...fs.readFileSync(path.join(source, file), 'utf8').matchAll(/\bt\(\s*'([^']+)'/g),
-    ])
-    .map(([, key]) => key);
-}
+const SRC = path.join(__dirname, '../src');
+const source = fs
+  .readdirSync(SRC, { recursive: true })
+  .filter((file) => file.endsWith('.js') && !file.startsWith('locales'))
+  .map((file) => fs.readFileSync(path.join(SRC, file), 'utf8'))
+  .join('\n');
+const inSource = (pattern) => [...source.matchAll(pattern)].map(([, found]) => found);
 
 test('both languages have the same keys', () => {
   expect([...hi.keys()].sort()).toEqual([...en.keys()].sort());
@@ -58,9 +55,31 @@ test('every notification has a sentence', () => {
 });
 
 test('every key that the source names has a sentence', () => {
-  const keys = keysInSource();
+  const keys = inSource(/\bt\(\s*'([^']+)'/g);
   expect(keys).toContain('auth.sendCode');
   expect(missing(keys)).toEqual([]);
+});
+
+test('every sentence is named in the source: whole, by a template, or by its group', () => {
+  const names = inSource(/['"`]([a-zA-Z]+\.(?:[\w.]|\$\{.*?\})+)['"`]/g);
+  const patterns = names.map((name) => name.replace(/\$\{.*?\}/g, '[\\w.]+'));
+  const named = new RegExp(`^(${patterns.join('|')})($|\\.|_(zero|one|other)$|Title$|Hint$)`);
+  expect(named.test('auth.noSuchSentence')).toBe(false);
+  expect([...en.keys()].filter((key) => !named.test(key))).toEqual([]);
+});
+
+// Separate areas drift towards separate words for one thing.
+test.each([
+  ['लॉग इन, लॉग आउट', /साइन (इन|आउट)/],
+  ['इजाज़त', /अनुमति/],
+  ['नेटवर्क', /सिग्नल/],
+  ['लिस्ट', /सूची/],
+  ['पेमेंट', /भुगतान/],
+  ['गाड़ी', /ट्रक|वाहन/],
+  ['व्हाट्सऐप', /WhatsApp/],
+  ['सीलबंद बोली', /(?<!सील)बंद बोली/],
+])('Hindi always says %s', (_, otherWord) => {
+  expect([...hi].filter(([, sentence]) => otherWord.test(sentence))).toEqual([]);
 });
 
 test("users' text stays as typed", () => {

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { formatRate, formatRupees, groupDigits } from '../../../domain/money.js';
-import { i18n } from '../locales';
+import { i18n, LANGUAGE_OPTIONS } from '../locales';
 
 /** '10,000 kg' */
 export const formatWeight = (kg) => i18n.t('common.units.kg', { value: groupDigits(kg) });
@@ -13,7 +13,8 @@ export const formatDistance = (km) =>
 export const formatPerKg = (rate) => i18n.t('common.units.perKg', { value: formatRate(rate) });
 
 /** A list's `count`: '240', or '1,000+' where the server stopped counting. */
-export const formatCount = (count) => `${groupDigits(count)}${count === LIMITS.countCap ? '+' : ''}`;
+export const formatCount = (count) =>
+  `${groupDigits(count)}${count === LIMITS.countCap ? '+' : ''}`;
 
 const LARGE_UNITS = [
   ['crore', 1e7],
@@ -28,6 +29,17 @@ export function formatShortRupees(amount) {
   const [unit, size] = large;
   return i18n.t(`common.units.${unit}`, { value: Number((amount / size).toFixed(1)) });
 }
+
+/** A truck type is free text. The usual ones are shown in the reader's language, whoever chose them. */
+export function formatTruckType(type) {
+  const usualIn = (lng) => i18n.t('load.truckTypes', { lng, returnObjects: true });
+  const index = Math.max(...LANGUAGE_OPTIONS.map(({ value }) => usualIn(value).indexOf(type)));
+  return usualIn(i18n.language)[index] ?? type;
+}
+
+/** '10,000 kg · 22 ft open · Cotton yarn'. A draft may lack any of them. */
+export const formatLoad = ({ weightKg, truckType, productName }) =>
+  dotted(weightKg && formatWeight(weightKg), formatTruckType(truckType), productName);
 
 export const formatTown = (place) => (i18n.language === 'hi' && place.townHi) || place.town;
 

@@ -1,6 +1,5 @@
 export default {
   title: 'Analytics',
-  period: 'Period',
   emptyTitle: 'No figures for these months',
   emptyHint: 'They fill in as requests close and loads are delivered.',
   spend: 'Freight spend',

@@ -18,7 +18,6 @@ export default {
   extensionRule: 'A bid in the last {{duration}} adds {{duration}}.',
   extended: 'Time extended: now ends at {{time}}',
   console: {
-    title: 'Live auction',
     bidders_zero: 'No bids yet',
     bidders_one: '{{count}} of {{invited}} has bid',
     bidders_other: '{{count}} of {{invited}} have bid',

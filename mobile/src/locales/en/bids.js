@@ -6,8 +6,6 @@ export default {
   search: 'Town, shipper or number',
   outcome: 'Outcome',
   filter: 'Filter',
-  clearFilter: 'Clear',
-  show: 'Show',
   allShippers: 'All shippers',
   rank: 'Rank #{{rank}}',
   noQuote: 'No quote',

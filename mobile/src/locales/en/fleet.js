@@ -10,7 +10,6 @@ export default {
     edit: 'Edit truck',
     number: 'Truck number',
     numberHint: 'As on the plate: MH 12 AB 1234',
-    type: 'Truck type',
     usualTypes: 'Usual types',
     capacity: 'Capacity',
     capacityHint: 'In kg or tonnes: 9,000 kg or 9 MT',

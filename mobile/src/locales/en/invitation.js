@@ -1,6 +1,6 @@
 export default {
   closesIn: 'closes in {{duration}}',
-  days: 'Load {{load}} · deliver by {{deliver}}',
+  days: 'Loading {{load}} · deliver by {{deliver}}',
   more: 'More',
   paysIn_zero: 'Has paid you by the day of delivery',
   paysIn_one: 'Has paid you in {{count}} day',
@@ -15,7 +15,6 @@ export default {
   sendBid: 'Send bid',
   sendAmount: 'Send {{total}}',
   notSent: 'Not sent: {{total}}',
-  received: 'Received {{time}}',
   sealedUntil: 'Sealed until {{time}}. Until then the shipper cannot see the amount.',
   liveIn: 'The auction goes live in {{duration}}. You will see your rank then.',
   change: 'Change quote',

@@ -22,8 +22,6 @@ export default {
   bid: 'Place a bid',
   quoteAgain: 'Quote again',
   sealed: 'Sealed',
-  auction: 'Auction',
-  loadOn: 'Load {{day}}',
   deliverBy: 'Deliver by {{day}}',
   late: '{{duration}} late',
 };

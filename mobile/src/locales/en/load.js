@@ -1,4 +1,5 @@
 export default {
+  loadingOn: 'Loading: {{day}}',
   title: 'Load',
   about: 'about {{distance}}',
   from: 'From',
@@ -20,7 +21,6 @@ export default {
     noAdvance_other: 'In full {{count}} days after delivery',
   },
   live: 'Live auction',
-  delayed: 'Delayed',
   states: {
     draft: 'Draft',
     open: 'Open',
@@ -30,6 +30,7 @@ export default {
     delivered: 'Delivered',
     cancelled: 'Cancelled',
   },
+  truckType: 'Truck type',
   truckTypes: [
     'Pickup (1.5 MT)',
     '14 ft open',

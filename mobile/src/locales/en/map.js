@@ -9,7 +9,6 @@ export default {
   unavailable: "The map can't be shown here, so the shipments are listed.",
   seen: 'Position sent {{age}}',
   noPosition: 'No position yet',
-  due: 'Due {{time}}',
   wasDue: 'Late: was due {{time}}',
   emptyTitle: 'No trucks on the road',
   emptyHint: 'A shipment shows here once its transporter marks it Loaded.',

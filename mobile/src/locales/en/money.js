@@ -31,7 +31,6 @@ export default {
   method: 'Paid by',
   paidOn: 'Paid on',
   reference: 'Reference',
-  optional: 'Optional',
   over: {
     title: 'More than is owed',
     message: 'You entered {{amount}}, and {{owed}} is owed. The rest will show as to be returned.',
@@ -69,10 +68,8 @@ export default {
   },
   statement: {
     title: 'Statement',
-    transporter: 'Transporter',
     format: 'File',
     formats: { pdf: 'PDF', csv: 'CSV (Excel)' },
-    language: 'Language',
     get: 'Get statement',
   },
 };

@@ -8,7 +8,6 @@ export default {
   notDelivered: 'Not delivered yet',
   paidOf: '{{paid}} paid of {{cost}}',
   adjustedBy: 'Agreed {{amount}}, adjusted by {{change}}',
-  show: 'Show',
   views: { owed: 'Owed', paid: 'Paid', adjustments: 'Adjusted' },
   empty: {
     owedTitle: 'Nothing is owed to you',

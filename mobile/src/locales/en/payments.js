@@ -7,13 +7,8 @@ export default {
   owedTo: 'Owed to {{name}}',
   oldest: 'Oldest {{days}}',
   toReturn: '{{amount}} to be returned',
-  amountOwed: '{{amount}} owed',
-  paidOf: '{{paid}} of {{cost}} paid',
-  deliveredOn: 'Delivered {{day}}',
-  notDelivered: 'Not delivered yet',
   record: 'Record',
   recordFor: 'Record payment for #{{number}}',
-  show: 'Show',
   lists: {
     unpaid: 'Unpaid',
     overdue: 'Overdue',
@@ -28,7 +23,7 @@ export default {
     hint: "A load's freight is counted here from its award.",
   },
   sheet: {
-    open: "This month's sheet",
+    open: 'Month sheet',
     balance: 'Owed on this sheet',
     carryOver: 'Carried over',
     freight: 'Freight this month',
@@ -37,7 +32,6 @@ export default {
     offSheet: '{{amount}} more is owed on earlier loads',
     offSheetHint: 'They stay in Payments until they are paid.',
     leftover: "Last month's leftover: {{amount}}",
-    choice: "This month's sheet",
     choices: {
       carry: 'Carry over',
       fresh: 'New sheet',

@@ -4,12 +4,12 @@ export default {
   stepOf: 'Step {{number}} of {{total}}',
   confirm: {
     title: 'You won this load',
-    hint: 'Freight {{amount}} · loading {{day}}',
+    hint: 'Freight {{amount}} · Loading: {{day}}',
     action: 'Confirm job',
   },
   assign: {
     title: 'Pick the truck and driver',
-    hint: '{{weight}} · {{truckType}} · loading {{day}}',
+    hint: '{{weight}} · {{truckType}} · Loading: {{day}}',
     truck: 'Truck',
     driver: 'Driver',
     action: 'Send truck details',
@@ -21,7 +21,7 @@ export default {
   },
   load: {
     title: 'Load at {{town}}',
-    hint: 'Loading {{day}}. Tap once the goods are on the truck.',
+    hint: 'Loading: {{day}}. Tap once the goods are on the truck.',
   },
   travel: { title: 'Deliver to {{town}}', hint: 'Due by {{time}}' },
   upload: { lr: 'Send the LR (bilty)', pod: 'Send the proof of delivery' },
@@ -30,7 +30,6 @@ export default {
     onTime: '{{time}}, on time',
     late: '{{time}}, {{duration}} late',
   },
-  received: 'Received {{time}}',
   undo: 'Undo {{status}}',
   delay: {
     title: 'Why is it delayed?',

@@ -18,7 +18,6 @@ export default {
   extensionRule: 'आखिरी {{duration}} में बोली आने पर {{duration}} बढ़ते हैं।',
   extended: 'समय बढ़ा: अब {{time}} पर खत्म',
   console: {
-    title: 'लाइव नीलामी',
     bidders_zero: 'अभी कोई बोली नहीं',
     bidders_one: '{{invited}} में से {{count}} ने बोली लगाई',
     bidders_other: '{{invited}} में से {{count}} ने बोली लगाई',

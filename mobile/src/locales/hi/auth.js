@@ -1,6 +1,6 @@
 export default {
   pickLanguage: 'अपनी भाषा चुनें',
-  tagline: 'ट्रक का भाड़ा, बंद बोली या लाइव नीलामी से',
+  tagline: 'गाड़ी का भाड़ा, सीलबंद बोली या लाइव नीलामी से',
   signInOrUp: 'लॉग इन करें या नया खाता बनाएँ',
   phone: 'मोबाइल नंबर',
   sendCode: 'कोड भेजें',
@@ -31,7 +31,7 @@ export default {
     shipperHint: 'डायरेक्टर बनकर अपनी कंपनी बनाएँ',
   },
   inviteCode: 'न्योते का कोड',
-  inviteCodeHint: 'यह WhatsApp मैसेज में है। पूरा मैसेज भी पेस्ट कर सकते हैं।',
+  inviteCodeHint: 'यह व्हाट्सऐप मैसेज में है। पूरा मैसेज भी पेस्ट कर सकते हैं।',
   yourName: 'आपका नाम',
   companyName: 'कंपनी का नाम',
   transportName: 'ट्रांसपोर्ट का नाम (ज़रूरी नहीं)',

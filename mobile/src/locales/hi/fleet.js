@@ -10,7 +10,6 @@ export default {
     edit: 'गाड़ी की जानकारी बदलें',
     number: 'गाड़ी नंबर',
     numberHint: 'जैसा प्लेट पर है: MH 12 AB 1234',
-    type: 'गाड़ी का प्रकार',
     usualTypes: 'आम गाड़ियाँ',
     capacity: 'कितना माल आता है',
     capacityHint: 'किलो या टन में: 9,000 किलो या 9 टन',

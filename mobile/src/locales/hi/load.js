@@ -1,4 +1,5 @@
 export default {
+  loadingOn: 'लोडिंग: {{day}}',
   title: 'लोड',
   about: 'करीब {{distance}}',
   from: 'लोडिंग:',
@@ -19,17 +20,17 @@ export default {
     noAdvance_one: 'पूरा डिलीवरी के {{count}} दिन बाद',
     noAdvance_other: 'पूरा डिलीवरी के {{count}} दिन बाद',
   },
-  live: 'नीलामी चालू',
-  delayed: 'देरी',
+  live: 'लाइव नीलामी',
   states: {
     draft: 'ड्राफ़्ट',
     open: 'बोली चालू',
     closed: 'बोली बंद',
     awarded: 'काम दिया',
     in_transit: 'रास्ते में',
-    delivered: 'पहुँच गया',
+    delivered: 'माल पहुँचा',
     cancelled: 'रद्द',
   },
+  truckType: 'गाड़ी का टाइप',
   truckTypes: [
     'पिकअप (1.5 टन)',
     '14 फ़ुट खुली',
@@ -54,7 +55,7 @@ export default {
     nearestTown: 'पास का शहर',
     searchTown: 'शहर या पिन कोड',
     searchHint: 'शहर का नाम या पिन कोड लिखें',
-    notListed: 'यह जगह सूची में नहीं है। पता वैसा ही रहेगा जैसा आपने लिखा है।',
+    notListed: 'यह जगह लिस्ट में नहीं है। पता वैसा ही रहेगा जैसा आपने लिखा है।',
   },
   contact: {
     call: 'कॉल करें',

@@ -1,7 +1,7 @@
 export default {
-  title: 'माल और माल पाने वाले',
-  list: 'सूची',
-  alreadyListed: 'यह पहले से सूची में तो नहीं?',
+  title: 'माल और पाने वाले',
+  list: 'लिस्ट',
+  alreadyListed: 'यह पहले से लिस्ट में तो नहीं?',
   useThis: 'यही लें',
   likely: 'शायद दो बार दर्ज हैं',
   and: 'और {{name}}',

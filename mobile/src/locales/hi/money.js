@@ -31,7 +31,6 @@ export default {
   method: 'कैसे दिया',
   paidOn: 'कब दिया',
   reference: 'रेफ़रेंस नंबर',
-  optional: 'ज़रूरी नहीं',
   over: {
     title: 'रकम बाकी से ज़्यादा है',
     message: 'आपने {{amount}} लिखा है, जबकि बाकी {{owed}} है। ऊपर की रकम "लौटाना है" में दिखेगी।',
@@ -69,10 +68,8 @@ export default {
   },
   statement: {
     title: 'स्टेटमेंट',
-    transporter: 'ट्रांसपोर्टर',
     format: 'फ़ाइल',
     formats: { pdf: 'PDF', csv: 'CSV (Excel)' },
-    language: 'भाषा',
     get: 'स्टेटमेंट निकालें',
   },
 };

@@ -8,7 +8,6 @@ export default {
   notDelivered: 'डिलीवरी अभी नहीं हुई',
   paidOf: '{{cost}} में से {{paid}} जमा',
   adjustedBy: 'तय {{amount}}, घट-बढ़ {{change}}',
-  show: 'दिखाएँ',
   views: { owed: 'बाकी', paid: 'जमा', adjustments: 'घट-बढ़' },
   empty: {
     owedTitle: 'आपका कुछ बाकी नहीं है',

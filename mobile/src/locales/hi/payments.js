@@ -7,13 +7,8 @@ export default {
   owedTo: '{{name}} को देना है',
   oldest: 'सबसे पुराना {{days}}',
   toReturn: '{{amount}} वापस आना है',
-  amountOwed: '{{amount}} बाकी',
-  paidOf: '{{cost}} में से {{paid}} जमा',
-  deliveredOn: '{{day}} को पहुँचा',
-  notDelivered: 'अभी पहुँचा नहीं',
   record: 'दर्ज करें',
   recordFor: '#{{number}} का पेमेंट दर्ज करें',
-  show: 'दिखाएँ',
   lists: {
     unpaid: 'बाकी',
     overdue: 'लेट',
@@ -28,7 +23,7 @@ export default {
     hint: 'काम देते ही लोड का भाड़ा यहाँ गिना जाता है।',
   },
   sheet: {
-    open: 'इस महीने का खाता',
+    open: 'महीने का खाता',
     balance: 'इस खाते में बाकी',
     carryOver: 'पिछला बाकी',
     freight: 'इस महीने का भाड़ा',
@@ -37,7 +32,6 @@ export default {
     offSheet: 'पुराने लोड पर {{amount}} और बाकी है',
     offSheetHint: 'चुकने तक वे पेमेंट में दिखते रहेंगे।',
     leftover: 'पिछले महीने का बाकी: {{amount}}',
-    choice: 'इस महीने का खाता',
     choices: {
       carry: 'आगे लाएँ',
       fresh: 'नया खाता',

@@ -12,7 +12,6 @@ export default {
   emptyHintForStaff: 'डायरेक्टर के लोड बनाते ही वह यहाँ दिखेगा।',
   modes: { sealed: 'सीलबंद बोली', auction: 'नीलामी' },
   noRoute: 'रूट तय नहीं',
-  loading: 'लोडिंग: {{day}}',
   notSent: 'अभी भेजा नहीं',
   quotesIn_zero: 'अभी कोई बोली नहीं',
   quotesIn_one: '{{count}} बोली आई',
@@ -20,23 +19,18 @@ export default {
   awaitsAward: 'काम देना बाकी',
   closedEmpty: 'कोई बोली नहीं',
   cancelledAt: '{{time}} को रद्द',
-  due: '{{time}} तक पहुँचे',
-  onTime: 'समय पर',
+  due: '{{time}} तक पहुँचना है',
   late_one: '{{count}} घंटा लेट',
   late_other: '{{count}} घंटे लेट',
   mayReopen: 'किसने क्यों मना किया, नीचे देखें। नया समय देकर फिर पूछें, या लोड रद्द करें।',
   staysClosed:
     'बोलियाँ खुल चुकी हैं, इसलिए यह दोबारा नहीं खुलेगा। नई बोली का इंतज़ार करें, या यही लोड फिर से बनाएँ।',
-  ended: {
-    backed_out: '{{name}} पीछे हट गए',
-    taken_back: '{{name}} से काम वापस लिया गया',
-  },
   showAll: 'सभी {{total}} दिखाएँ',
-  history: 'इस लोड का पूरा रिकॉर्ड',
-  moreSteps: 'और काम',
+  history: 'इस लोड का ऑडिट लॉग',
+  moreSteps: 'और विकल्प',
   steps: {
     publish: 'जाँचें और भेजें',
-    watch: 'चालू नीलामी देखें',
+    watch: 'लाइव नीलामी देखें',
     share: 'व्हाट्सऐप पर भेजें',
     award: 'सबसे कम बोली को काम दें',
     reopen: 'नया समय दें',
@@ -68,7 +62,7 @@ export default {
     declined: 'मना किया: {{reason}}',
     withdrawn: 'बोली वापस हुई',
     askedAgain: 'फिर से भाड़ा पूछा है',
-    setAside: 'अलग रखी',
+    setAside: 'अलग रखी गई',
     mayRequote: '{{time}} तक एक नई बोली भेज सकते हैं',
   },
   job: {
@@ -107,7 +101,7 @@ export default {
   },
   takeBackSheet: {
     effect:
-      '{{name}} का काम खत्म होगा और उन्हें वजह दिखेगी। बाकी बोलियाँ फिर से दौड़ में आ जाएँगी। वजह चुनते ही काम वापस हो जाएगा।',
+      '{{name}} का काम खत्म होगा और उन्हें वजह दिखेगी। बाकी बोलियाँ फिर से मुकाबले में आ जाएँगी। वजह चुनते ही काम वापस हो जाएगा।',
     reasons: {
       silent: 'ट्रांसपोर्टर का जवाब नहीं आया',
       noTruck: 'गाड़ी नहीं आई',

@@ -1,5 +1,5 @@
 export default {
-  list: 'सूची',
+  list: 'लिस्ट',
   transporters: {
     title: 'ट्रांसपोर्टर',
     count_one: '{{count}} ट्रांसपोर्टर',

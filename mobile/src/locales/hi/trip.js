@@ -1,7 +1,7 @@
 export default {
   status: { loaded: 'लोड हो गई', on_way: 'रास्ते में', reached: 'पहुँच गई', delayed: 'लेट है' },
   next: 'अगला कदम',
-  stepOf: 'कदम {{number}} / {{total}}',
+  stepOf: '{{total}} में से {{number}}',
   confirm: {
     title: 'यह काम आपको मिला',
     hint: 'भाड़ा {{amount}} · लोडिंग {{day}}',
@@ -27,7 +27,6 @@ export default {
     onTime: '{{time}}, समय पर',
     late: '{{time}}, {{duration}} लेट',
   },
-  received: 'दर्ज हो गया {{time}}',
   undo: '"{{status}}" वापस लें',
   delay: {
     title: 'गाड़ी क्यों लेट है?',

@@ -45,7 +45,7 @@ function EntryFields({ form, prefix = '' }) {
           name={`${prefix}reference`}
           kind="code"
           label={t('money.reference')}
-          placeholder={t('money.optional')}
+          placeholder={t('common.optional')}
         />
       </Inline>
     </>

@@ -26,7 +26,7 @@ function PartyField({ form }) {
     <PickerField
       form={form}
       name="partyId"
-      label={useCan('quote') ? t('money.shipper') : t('money.statement.transporter')}
+      label={useCan('quote') ? t('money.shipper') : t('account.roles.transporter')}
       query={parties}
       options={parties.data?.items.map((party) => ({ value: party.id, label: party.name }))}
     />
@@ -74,7 +74,7 @@ function StatementSheet({ partyId, period, onClose }) {
               hideLabel
               form={form}
               name="language"
-              label={t('money.statement.language')}
+              label={t('account.language')}
               options={LANGUAGE_OPTIONS}
             />
           </Stack>

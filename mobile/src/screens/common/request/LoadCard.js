@@ -6,6 +6,7 @@ import {
   formatDistance,
   formatInstant,
   formatTown,
+  formatTruckType,
   formatWeight,
 } from '../../../format';
 
@@ -56,7 +57,7 @@ export function LoadCard({ request }) {
         label={t('load.goods')}
         value={dotted(request.productName, weightKg && formatWeight(weightKg))}
       />
-      <LabelValue label={t('load.truck')} value={request.truckType} />
+      <LabelValue label={t('load.truck')} value={formatTruckType(request.truckType)} />
       <LabelValue label={t('load.loadDate')} value={loadDate && formatDay(loadDate)} />
       <LabelValue
         label={t('load.deliverBy')}

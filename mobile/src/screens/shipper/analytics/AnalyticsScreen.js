@@ -75,7 +75,7 @@ export function AnalyticsScreen() {
     >
       <Chips
         scroll
-        label={t('analytics.period')}
+        label={t('money.period.title')}
         options={PERIODS.map((count) => ({
           value: count,
           label: t('common.units.months', { count }),

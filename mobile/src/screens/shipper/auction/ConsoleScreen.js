@@ -64,7 +64,7 @@ export function ConsoleScreen({ route, navigation }) {
   const openRequest = () => navigation.popTo('Request', { id });
   return (
     <Screen
-      title={request?.publishedAt ? formatRoute(request) : t('auction.console.title')}
+      title={request?.publishedAt ? formatRoute(request) : t('load.live')}
       subtitle={request && dotted(`#${request.number}`, request.productName)}
       right={request?.live && <LivePill isStale={isStale} />}
       onRefresh={query.refetch}

@@ -14,7 +14,12 @@ export function AuditFilterSheet({ filter, people, onChange, onClose }) {
   ];
   const footer = (
     <Inline align="stretch">
-      <Button grow variant="outlined" label={t('audit.clear')} onPress={() => onChange({})} />
+      <Button
+        grow
+        variant="outlined"
+        label={t('common.clearFilter')}
+        onPress={() => onChange({})}
+      />
       <Button grow label={t('common.done')} onPress={onClose} />
     </Inline>
   );
@@ -22,8 +27,8 @@ export function AuditFilterSheet({ filter, people, onChange, onClose }) {
     <Sheet title={t('audit.filter')} footer={footer} onClose={onClose}>
       <Picker label={t('audit.person')} options={options} {...bound('actorId')} />
       <Inline align="flex-start">
-        <DayPicker grow label={t('audit.from')} max={filter.to} {...bound('from')} />
-        <DayPicker grow label={t('audit.to')} min={filter.from} {...bound('to')} />
+        <DayPicker grow label={t('money.period.from')} max={filter.to} {...bound('from')} />
+        <DayPicker grow label={t('money.period.to')} min={filter.from} {...bound('to')} />
       </Inline>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { formatRupees, isNegative, negate } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { dotted, formatInstant, formatMonth } from '../../../format';
 import { i18n } from '../../../locales';
 
@@ -43,7 +44,7 @@ function detailOf({ action, entity, before, after }) {
     after.method && i18n.t(`money.methods.${after.method}`),
     entity === 'adjustment' && after.kind && i18n.t(`money.kinds.${after.kind}`),
     after.declineReason && i18n.t(`inbox.declineReasons.${after.declineReason}`),
-    after.truckNumber,
+    after.truckNumber && formatTruckNumber(after.truckNumber),
     after.driverName,
     after.movedRequests > 0 && i18n.t('audit.moved', { count: after.movedRequests }),
     wasRenamed && i18n.t('audit.was', { name: before.name }),

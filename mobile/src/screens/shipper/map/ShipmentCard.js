@@ -24,7 +24,9 @@ export function ShipmentCard({ shipment, onOpen }) {
         { icon: 'truck-outline', text: dotted(transporterName, formatTruckNumber(truckNumber)) },
         {
           icon: 'calendar-clock',
-          text: t(isLate ? 'map.wasDue' : 'map.due', { time: formatInstant(expectedDelivery) }),
+          text: t(isLate ? 'map.wasDue' : 'requests.due', {
+            time: formatInstant(expectedDelivery),
+          }),
           tone: isLate ? 'red' : 'muted',
         },
       ]}

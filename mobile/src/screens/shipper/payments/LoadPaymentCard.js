@@ -8,12 +8,12 @@ import { dueStatus } from '../../common/money/dueStatus';
 
 function ageText({ ledger: { ageDays }, deliveredAt, endKind }, t) {
   if (ageDays > 0) return t('money.unpaidFor', { days: formatDays(ageDays) });
-  if (deliveredAt) return t('payments.deliveredOn', { day: formatDay(deliveredAt) });
-  return t(endKind ? 'money.kinds.award_ended' : 'payments.notDelivered');
+  if (deliveredAt) return t('owed.delivered', { day: formatDay(deliveredAt) });
+  return t(endKind ? 'money.kinds.award_ended' : 'owed.notDelivered');
 }
 
 function keyFigure({ ledger: { owed, toReturn }, cost }, t) {
-  if (isPositive(owed)) return t('payments.amountOwed', { amount: formatRupees(owed) });
+  if (isPositive(owed)) return t('owed.amount', { amount: formatRupees(owed) });
   if (isPositive(toReturn)) return t('payments.toReturn', { amount: formatRupees(toReturn) });
   return formatRupees(cost);
 }
@@ -42,7 +42,7 @@ export function LoadPaymentCard({ load, onPay }) {
           <Text variant="heading">{keyFigure(load, t)}</Text>
           {isPartPaid && (
             <Text variant="meta" tone="muted">
-              {t('payments.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) })}
+              {t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) })}
             </Text>
           )}
         </Stack>

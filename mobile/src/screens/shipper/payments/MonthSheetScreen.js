@@ -27,7 +27,7 @@ function ChoiceCard({ sheet: { choice, leftover } }) {
       <Text tone="muted">{t(`payments.sheet.chosen.${shown}`)}</Text>
       {canChoose && (
         <Segmented
-          label={t('payments.sheet.choice')}
+          label={t('payments.sheet.open')}
           options={SHEET_CHOICES.map((value) => ({
             value,
             label: t(`payments.sheet.choices.${value}`),

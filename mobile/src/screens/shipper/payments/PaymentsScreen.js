@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '../../../../../domain/money.js';
 import { PAYMENT_LISTS } from '../../../../../domain/schemas/books.js';
 import {
+  Button,
   Chips,
   dataOf,
   Hero,
   IconButton,
+  Inline,
   PagedList,
   PickerSheet,
-  Row,
   Screen,
 } from '../../../components';
 import { dotted, formatDays } from '../../../format';
@@ -52,16 +53,19 @@ export function PaymentsScreen() {
   const header = (
     <>
       {total.owed && <Owed total={total} />}
-      <Row
-        icon="calendar-month-outline"
-        title={t('payments.sheet.open')}
-        onPress={() => navigation.navigate('MonthSheet')}
-        chevron
-        right={<StatementButton variant="text" partyId={transporterId || undefined} />}
-      />
+      <Inline align="stretch">
+        <Button
+          grow
+          variant="tonal"
+          icon="calendar-month-outline"
+          label={t('payments.sheet.open')}
+          onPress={() => navigation.navigate('MonthSheet')}
+        />
+        <StatementButton grow partyId={transporterId || undefined} />
+      </Inline>
       <Chips
         scroll
-        label={t('payments.show')}
+        label={t('common.show')}
         options={PAYMENT_LISTS.map((value) => ({ value, label: t(`payments.lists.${value}`) }))}
         value={show}
         onChange={setShow}
@@ -106,7 +110,7 @@ export function PaymentsScreen() {
           ...transporters.map(({ id, name, owed }) => ({
             value: id,
             label: name,
-            hint: t('payments.amountOwed', { amount: formatRupees(owed) }),
+            hint: t('owed.amount', { amount: formatRupees(owed) }),
           })),
         ]}
         value={transporterId}

@@ -80,9 +80,13 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
           >
             {mayAct && (
               <Inline justify="flex-end">
-                <Button variant="text" tone="red" {...buttonFor(SetAsideSheet, 'setAside', row)} />
+                <Button
+                  variant="text"
+                  tone="neutral"
+                  {...buttonFor(SetAsideSheet, 'setAside', row)}
+                />
                 {request.state === 'closed' && (
-                  <Button variant="text" {...buttonFor(AwardSheet, 'award', row)} />
+                  <Button variant="tonal" {...buttonFor(AwardSheet, 'award', row)} />
                 )}
               </Inline>
             )}

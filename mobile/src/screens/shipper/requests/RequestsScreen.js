@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REQUEST_STATES } from '../../../../../domain/requests.js';
 import { Chips, IconButton, PagedList, RecordCard, Screen, SearchField } from '../../../components';
-import { dotted, formatCount, formatNearDay, formatWeight } from '../../../format';
+import { dotted, formatCount, formatLoad, formatNearDay } from '../../../format';
 import { useCan, useServerList, useUser } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { requestStatus } from '../../common/request/requestStatus';
@@ -11,17 +11,14 @@ import { keyFigureOf, titleOf } from './requestWords';
 
 function RequestCard({ request, onPress }) {
   const { t } = useTranslation();
-  const { productName, weightKg, truckType, loadDate, transporterName, mode } = request;
+  const { loadDate, transporterName, mode } = request;
   const rows = [
+    { icon: 'truck-outline', text: formatLoad(request) },
     {
-      icon: 'package-variant-closed',
-      text: dotted(productName, weightKg && formatWeight(weightKg), truckType),
+      icon: 'calendar-outline',
+      text: loadDate && t('load.loadingOn', { day: formatNearDay(loadDate) }),
     },
-    {
-      icon: 'calendar-blank-outline',
-      text: loadDate && t('requests.loading', { day: formatNearDay(loadDate) }),
-    },
-    { icon: 'truck-outline', text: transporterName },
+    { icon: 'domain', text: transporterName },
   ];
   return (
     <RecordCard

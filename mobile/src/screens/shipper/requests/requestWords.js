@@ -7,7 +7,7 @@ export const titleOf = (request, t) =>
 
 function punctualityOf({ state, latenessHours, expectedDelivery }, t) {
   if (latenessHours > 0) return [t('requests.late', { count: latenessHours }), 'red'];
-  if (state === 'delivered') return [t('requests.onTime'), 'good'];
+  if (state === 'delivered') return [t('analytics.onTime'), 'good'];
   return [t('requests.due', { time: formatInstant(expectedDelivery) }), undefined];
 }
 

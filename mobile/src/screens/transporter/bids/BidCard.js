@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
 import { RecordCard } from '../../../components';
-import { dotted, formatDay, formatPerKg, formatRoute, formatWeight } from '../../../format';
+import { dotted, formatDay, formatLoad, formatPerKg, formatRoute } from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';
 
 function quoteTrail({ quotes, quotesSent }) {
@@ -43,7 +43,7 @@ export function BidCard({ bid }) {
         { icon: 'domain', text: bid.shipperName },
         {
           icon: 'truck-outline',
-          text: dotted(formatWeight(bid.weightKg), bid.productName, bid.truckType),
+          text: formatLoad(bid),
         },
         { icon: 'history', text: quoteTrail(bid) },
         ...reasonRows(bid, t),

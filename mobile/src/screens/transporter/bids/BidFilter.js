@@ -7,7 +7,8 @@ import { ALL_TIME, PeriodField, periodText } from '../../common/money/PeriodFiel
 
 export const NO_FILTER = { shipperId: '', ...ALL_TIME };
 
-export const countFilters = ({ shipperId, from, to }) => [shipperId, from || to].filter(Boolean).length;
+export const countFilters = ({ shipperId, from, to }) =>
+  [shipperId, from || to].filter(Boolean).length;
 
 /** Opens the choice of one shipper and a period. */
 export function FilterButton({ filter, shippers = [], onChange }) {
@@ -20,7 +21,7 @@ export function FilterButton({ filter, shippers = [], onChange }) {
   return (
     <>
       <IconButton
-        icon="tune-variant"
+        icon="filter-variant"
         label={t('bids.filter')}
         count={countFilters(filter)}
         onPress={() => setOpen(true)}
@@ -31,13 +32,18 @@ export function FilterButton({ filter, shippers = [], onChange }) {
         title={t('bids.filter')}
         schema={winRateFilterSchema}
         defaults={filter}
-        submitLabel={t('bids.show')}
+        submitLabel={t('common.show')}
         onSubmit={({ shipperId = '', from = '', to = '' }) => onChange({ shipperId, from, to })}
         onClose={() => setOpen(false)}
       >
         {(form) => (
           <>
-            <PickerField form={form} name="shipperId" label={t('money.shipper')} options={options} />
+            <PickerField
+              form={form}
+              name="shipperId"
+              label={t('money.shipper')}
+              options={options}
+            />
             <PeriodField allowAllTime form={form} />
           </>
         )}
@@ -54,9 +60,9 @@ export function FilterNotice({ filter, shippers = [], onChange }) {
   return (
     <Notice
       tone="primary"
-      icon="tune-variant"
+      icon="filter-variant"
       text={dotted(shipper?.name, periodText(filter, t))}
-      action={{ label: t('bids.clearFilter'), onPress: () => onChange(NO_FILTER) }}
+      action={{ label: t('common.clearFilter'), onPress: () => onChange(NO_FILTER) }}
     />
   );
 }

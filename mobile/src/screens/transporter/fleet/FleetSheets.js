@@ -51,11 +51,11 @@ function TruckTypeField({ form, used }) {
   const value = useWatch({ control: form.control, name: 'type' });
   return (
     <Stack gap="sm">
-      <TextField form={form} name="type" label={t('fleet.truck.type')} />
+      <TextField form={form} name="type" label={t('load.truckType')} />
       <Chips
         scroll
         label={t('fleet.truck.usualTypes')}
-        options={truckTypesAfter([used], t).map((type) => ({ value: type, label: type }))}
+        options={truckTypesAfter([used], t)}
         value={value}
         onChange={(type) =>
           form.setValue('type', type, { shouldDirty: true, shouldValidate: true })

@@ -1,6 +1,6 @@
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
-import { dotted, formatWeight } from '../../../format';
+import { dotted, formatTruckType, formatWeight } from '../../../format';
 import { DriverSheet, TruckSheet } from './FleetSheets';
 
 /** Trucks and drivers are listed, picked and edited alike. This is what differs. */
@@ -10,7 +10,7 @@ export const FLEET_KINDS = {
     icon: 'truck-outline',
     Sheet: TruckSheet,
     nameOf: ({ number }) => formatTruckNumber(number),
-    detailsOf: ({ type, capacityKg }) => dotted(type, formatWeight(capacityKg)),
+    detailsOf: ({ type, capacityKg }) => dotted(formatTruckType(type), formatWeight(capacityKg)),
   },
   driver: {
     list: 'drivers',

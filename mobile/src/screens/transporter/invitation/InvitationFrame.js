@@ -13,7 +13,7 @@ function Subtitle({ request }) {
   if (live) return `#${number} · ${t('load.live')}`;
   return (
     <>
-      {`#${number} · ${t(isAuction(request) ? 'jobs.auction' : 'jobs.sealed')} · `}
+      {`#${number} · ${t(isAuction(request) ? 'requests.modes.auction' : 'jobs.sealed')} · `}
       <TimeLeft until={state === 'open' ? closesAt : quoteUntil} sentence="invitation.closesIn" />
     </>
   );

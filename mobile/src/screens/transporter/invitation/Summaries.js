@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
 import { Card, IconLine, Inline, Stack, Text, Touchable } from '../../../components';
-import { dotted, formatDay, formatDistance, formatRoute, formatWeight } from '../../../format';
+import {
+  dotted,
+  formatDay,
+  formatDistance,
+  formatLoad,
+  formatRoute,
+  formatWeight,
+} from '../../../format';
 import { termsText } from '../../common/request/LoadCard';
 import { outcomeStatus } from '../outcomeStatus';
 
 export function LoadSummary({ request, crowded, onPress }) {
   const { t } = useTranslation();
-  const { distanceKm, weightKg, truckType, productName, instructions } = request;
+  const { distanceKm, instructions } = request;
   const days = { load: formatDay(request.loadDate), deliver: formatDay(request.expectedDelivery) };
   return (
     <Touchable onPress={onPress}>
@@ -23,7 +30,7 @@ export function LoadSummary({ request, crowded, onPress }) {
           )}
         </Inline>
         <IconLine icon="truck-outline" lines={1}>
-          {dotted(formatWeight(weightKg), truckType, productName)}
+          {formatLoad(request)}
         </IconLine>
         <IconLine icon="calendar-outline">{t('invitation.days', days)}</IconLine>
         <Inline align="flex-end">

@@ -11,6 +11,7 @@ import {
   formatInstant,
   formatNearDay,
   formatTown,
+  formatTruckType,
   formatWeight,
 } from '../../../format';
 import { assignmentDefaults, AssignmentFields } from './AssignmentFields';
@@ -60,7 +61,7 @@ function wordsOf(step, request, t) {
     amount: formatRupees(award.amount),
     day: formatNearDay(request.loadDate),
     weight: formatWeight(request.weightKg),
-    truckType: request.truckType,
+    truckType: formatTruckType(request.truckType),
     town: formatTown(step === 'load' ? request.pickup : request.drop),
     time: formatInstant(expectedDelivery),
   };

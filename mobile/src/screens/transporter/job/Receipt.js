@@ -14,7 +14,7 @@ export function Receipt({ record, ...notice }) {
     return <Notice {...WAITING_LOOK} text={isLive ? text : t('outbox.noSignal')} {...notice} />;
   }
   const received = record.receivedAt
-    ? t('trip.received', { time: formatInstant(record.receivedAt) })
+    ? t('common.received', { time: formatInstant(record.receivedAt) })
     : t('papers.received');
   return <Notice tone="good" text={received} {...notice} />;
 }

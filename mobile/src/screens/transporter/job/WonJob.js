@@ -38,21 +38,25 @@ function ShipperCard({ request }) {
 export function WonJob({ query }) {
   const saved = query.data;
   const request = useWithWaiting(saved);
+  // Once the goods are delivered, the money is what the screen is opened for.
+  const isDelivered = Boolean(request.award.deliveredAt);
+  const money = <MoneyCard request={saved} />;
   return (
     <Screen
       title={formatRoute(request)}
-      subtitle={dotted(request.shipperName, `#${request.number}`)}
+      subtitle={dotted(`#${request.number}`, request.shipperName)}
       onRefresh={query.refetch}
     >
       <UnsentNotices requestId={request.id} />
       <NextStep request={request} />
       {/* Below the buttons, so that a signal that comes and goes never moves them. */}
       <StaleNotice query={query} />
+      {isDelivered && money}
       <TruckCard request={request} />
       <ShipperCard request={request} />
       <LoadCard request={request} />
       <PapersCard request={saved} />
-      <MoneyCard request={saved} />
+      {!isDelivered && money}
       <TripTimeline request={saved} />
       {canEndAward(request.award) && <BackOut request={request} />}
     </Screen>

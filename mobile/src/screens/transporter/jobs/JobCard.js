@@ -6,9 +6,9 @@ import {
   dotted,
   formatDay,
   formatDuration,
+  formatLoad,
   formatNearDay,
   formatRoute,
-  formatWeight,
 } from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';
 import { actionText } from './jobText';
@@ -16,7 +16,7 @@ import { actionText } from './jobText';
 function statusOf(job, now, t) {
   const { type, outcome, tripStatus } = job;
   if (type === 'trip') {
-    const label = t(tripStatus === 'delayed' ? 'load.delayed' : 'load.states.in_transit');
+    const label = t(tripStatus === 'delayed' ? 'trip.status.delayed' : 'load.states.in_transit');
     return { label, tone: tripStatus === 'delayed' ? 'amber' : 'info', icon: 'truck-outline' };
   }
   if (outcome === 'won' || outcome === 'set_aside') return outcomeStatus(outcome, t);
@@ -25,7 +25,7 @@ function statusOf(job, now, t) {
   }
   return job.auctionStartsAt <= now
     ? { label: t('load.live'), tone: 'red', icon: 'gavel' }
-    : { label: t('jobs.auction'), tone: 'primary', icon: 'gavel', soft: true };
+    : { label: t('requests.modes.auction'), tone: 'primary', icon: 'gavel', soft: true };
 }
 
 function timingOf(job, now, t) {
@@ -46,16 +46,15 @@ function timingOf(job, now, t) {
 
 export function JobCard({ job, now, onPress }) {
   const { t } = useTranslation();
-  const load = dotted(formatWeight(job.weightKg), job.truckType, job.productName);
   const isBeforeLoading = job.type !== 'upload' && job.type !== 'trip';
-  const loading = t('jobs.loadOn', { day: formatDay(job.loadDate) });
+  const loading = t('load.loadingOn', { day: formatNearDay(job.loadDate) });
   return (
     <RecordCard
       number={dotted(`#${job.number}`, job.shipperName)}
       status={statusOf(job, now, t)}
       title={formatRoute(job)}
       rows={[
-        { icon: 'truck-outline', text: load },
+        { icon: 'truck-outline', text: formatLoad(job) },
         isBeforeLoading && { icon: 'calendar-outline', text: loading },
       ]}
       figure={actionText(job, t)}

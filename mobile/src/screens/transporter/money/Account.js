@@ -64,7 +64,7 @@ export function Account({ money, shipperId, owed, actions }) {
       <Balance balance={money.summary} />
       {actions}
       <Segmented
-        label={t('owed.show')}
+        label={t('common.show')}
         options={Object.keys(VIEWS).map((value) => ({ value, label: t(`owed.views.${value}`) }))}
         value={view}
         onChange={setView}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
+import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
 import { dotted, formatDay, formatRoute } from '../../../format';
 import { dueStatus } from '../../common/money/dueStatus';
@@ -54,14 +55,20 @@ export function JobBalanceCard({ job }) {
       status={{ soft: true, ...dueStatus(ledger, t) }}
       title={formatRoute(job)}
       rows={[
-        { icon: 'truck-outline', text: dotted(job.truckNumber, progressText(job, t)) },
+        {
+          icon: 'truck-outline',
+          text: dotted(job.truckNumber && formatTruckNumber(job.truckNumber), progressText(job, t)),
+        },
         {
           icon: 'cash',
           text: t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) }),
         },
         cost !== amount && {
           icon: 'plus-minus-variant',
-          text: t('owed.adjustedBy', { amount: formatRupees(amount), change: formatChange(change) }),
+          text: t('owed.adjustedBy', {
+            amount: formatRupees(amount),
+            change: formatChange(change),
+          }),
         },
         dueOn && {
           icon: 'calendar-clock-outline',

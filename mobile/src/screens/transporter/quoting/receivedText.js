@@ -6,5 +6,5 @@ import { serverNow } from '../../../state/serverClock';
 export function receivedText({ createdAt }, t, timeOptions) {
   const isToday = dayOf(createdAt) === dayOf(serverNow());
   const time = isToday ? formatTime(createdAt, timeOptions) : formatInstant(createdAt);
-  return t('invitation.received', { time });
+  return t('common.received', { time });
 }

@@ -14,7 +14,7 @@ function Holdup({ request }) {
   if (cancelReason) return <Notice tone="neutral" text={because(cancelReason)} />;
   if (state !== 'closed') return null;
   if (award) {
-    const title = t(`requests.ended.${award.endKind}`, { name: award.transporterName });
+    const title = t(`trip.timeline.${award.endKind}`, { name: award.transporterName });
     return <Notice tone="amber" title={title} text={because(award.endReason)} />;
   }
   if (quoteCount > 0 || !decides) return null;

@@ -1,4 +1,4 @@
-import { dotted, formatDay, formatInstant, formatRoute, formatWeight } from '../../../../format';
+import { formatDay, formatInstant, formatLoad, formatRoute } from '../../../../format';
 
 /** It may be forwarded to anyone, so it holds no amounts, terms or free text that might name one. */
 export const invitationText = (request, t) =>
@@ -6,7 +6,7 @@ export const invitationText = (request, t) =>
     shipper: request.shipperName,
     number: request.number,
     route: formatRoute(request),
-    load: dotted(request.productName, formatWeight(request.weightKg), request.truckType),
+    load: formatLoad(request),
     day: formatDay(request.loadDate),
     time: formatInstant(request.closesAt),
     link: request.link,

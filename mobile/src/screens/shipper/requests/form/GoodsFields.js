@@ -12,7 +12,7 @@ import {
   Text,
   TextField,
 } from '../../../../components';
-import { formatWeight } from '../../../../format';
+import { formatTruckType, formatWeight } from '../../../../format';
 import { truckTypesAfter } from '../../../common/request/truckTypes';
 import { ProductSheet } from '../../masters/ProductSheet';
 import { fill } from './fill';
@@ -76,15 +76,15 @@ function TruckTypeField({ form, used }) {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(null);
   const chosen = useWatch({ control: form.control, name: 'truckType' });
-  const label = t('requestForm.truckType');
+  const label = t('load.truckType');
   return (
     <>
       <PickerField
         form={form}
         name="truckType"
         label={label}
-        text={chosen}
-        options={truckTypesAfter(used, t).map((type) => ({ value: type, label: type }))}
+        text={formatTruckType(chosen)}
+        options={truckTypesAfter(used, t)}
         addLabel={t('requestForm.otherTruck')}
         onAdd={(truckType) => setAdding({ truckType })}
       />

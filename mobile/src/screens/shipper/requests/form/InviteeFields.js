@@ -37,7 +37,7 @@ export function InviteeFields({ form, transporters, groups, noneText }) {
           form={form}
           name="groupIds"
           onChange={pickGroups}
-          label={t('requestForm.groups')}
+          label={t('transporters.groups.title')}
           options={groupsWithMembers.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
@@ -45,7 +45,7 @@ export function InviteeFields({ form, transporters, groups, noneText }) {
         multiple
         form={form}
         name="invitedIds"
-        label={t('requestForm.transporters')}
+        label={t('transporters.transporters.title')}
         hint={count > 0 ? t('requestForm.willBeInvited', { count }) : null}
         options={options}
         addLabel={t('requestForm.inviteNew')}

@@ -72,7 +72,7 @@ export function TermsFields({ form }) {
         form={form}
         name="terms.note"
         label={t('load.paymentNote')}
-        placeholder={t('requestForm.optional')}
+        placeholder={t('common.optional')}
       />
       <TextField
         form={form}
