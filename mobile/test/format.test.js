@@ -19,7 +19,7 @@ const ROUTE = {
   drop: { town: 'Pithampur', townHi: null },
 };
 
-jest.mock('../src/services/serverClock', () => ({ serverNow: () => '2027-01-06T06:00:00.000Z' }));
+jest.mock('../src/state/serverClock', () => ({ serverNow: () => '2027-01-06T06:00:00.000Z' }));
 
 beforeEach(() => i18n.changeLanguage('en'));
 

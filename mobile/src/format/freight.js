@@ -48,3 +48,17 @@ export const formatRoute = ({ pickup, drop }) => `${formatTown(pickup)} → ${fo
 
 /** Joins the parts that are present: 'Sample Mills · #1042'. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** '₹50,000 · ₹5.00/kg' */
+export const formatPrice = ({ amountTotal, ratePerKg }) =>
+  dotted(formatRupees(amountTotal), formatPerKg(ratePerKg));
+
+/** 'weight, load date', from the names of a request's changed details. */
+export const formatDetails = (names) =>
+  names.map((name) => i18n.t(`inbox.changed.${name}`)).join(', ');
+
+/** 'Changed: weight, load date' */
+export const formatChanges = (names) => i18n.t('inbox.changes', { changes: formatDetails(names) });
+
+/** The transporter's own words if it gave any, or else the reason that it tapped. */
+export const formatDecline = ({ reason, note }) => note || i18n.t(`inbox.declineReasons.${reason}`);

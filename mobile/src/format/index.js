@@ -1,4 +1,5 @@
 export * from './errorText';
 export * from './freight';
 export * from './hasText';
+export * from './options';
 export * from './time';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Field, Segmented } from '../../../components';
+import { optionsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { updateUser } from '../../../state/session';
 import { useSettings } from '../../../state/settings';
@@ -11,7 +12,7 @@ export function PreferencesCard() {
   const { t } = useTranslation();
   const { themeMode, setThemeMode } = useSettings();
   const save = useWrite('PATCH', '/me', { onSuccess: updateUser });
-  const themes = THEME_MODES.map((value) => ({ value, label: t(`account.themes.${value}`) }));
+  const themes = optionsOf(t, 'account.themes', THEME_MODES);
   return (
     <Card title={t('account.settings')} gap="md">
       <Field label={t('account.language')} hint={save.error && t('account.languageOnlyHere')}>

@@ -2,7 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
 import { Row } from '../../../components';
-import { dotted, formatInstant } from '../../../format';
+import { dotted, formatChanges, formatDecline, formatInstant } from '../../../format';
 import { messageOf } from '../../../services/notificationText';
 
 const LOOKS = {
@@ -39,12 +39,11 @@ const LOOKS = {
 
 /** What the inbox adds to a message, since only its owner reads it. */
 function detailOf({ amount, reason, changed, declineReason, rank }, t) {
-  const changes = changed?.map((field) => t(`inbox.changed.${field}`)).join(', ');
   return dotted(
     amount && formatRupees(amount),
     rank && t('inbox.finalRank', { rank }),
-    changes && t('inbox.changes', { changes }),
-    declineReason && t(`inbox.declineReasons.${declineReason}`),
+    changed?.length > 0 && formatChanges(changed),
+    declineReason && formatDecline({ reason: declineReason }),
     reason && t('inbox.reason', { reason }),
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PAPER_KINDS, showsPriceByDefault } from '../../../../../domain/papers.js';
 import { Button, Chips, Field, Notice, Row, Sheet, SwitchRow } from '../../../components';
-import { errorText } from '../../../format';
+import { errorText, optionsOf } from '../../../format';
 import { choosePaper, photographPaper } from '../../../platform/pickPaper';
 import { queuePaper } from '../../../services/outbox/entries';
 import { PaperImage } from './PaperImage';
@@ -86,7 +86,7 @@ export function AddPaperSheet({ request, kind: given, onClose }) {
         <Field label={t('papers.kind')} error={kindError}>
           <Chips
             label={t('papers.kind')}
-            options={PAPER_KINDS.map((value) => ({ value, label: t(`papers.kinds.${value}`) }))}
+            options={optionsOf(t, 'papers.kinds', PAPER_KINDS)}
             value={kind}
             onChange={chooseKind}
           />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMarkPaper, canOpenPaper, canRemovePaper } from '../../../../../domain/access.js';
 import { Button, Loaded, Notice, ReasonSheet, Sheet, SwitchRow, Text } from '../../../components';
-import { dotted, formatInstant } from '../../../format';
+import { dotted, formatInstant, reasonsOf } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';
 import { downloads } from '../../../platform/downloads';
 import { downloadFile } from '../../../services/files';
@@ -11,7 +11,6 @@ import { cacheRecord } from '../../../services/outbox/delivery';
 import { toastFailure } from '../toastFailure';
 import { PaperImage } from './PaperImage';
 import { isPhoto } from './PaperRows';
-import { reasonsOf } from './reasonsOf';
 
 function usePaperFile(request, paper, enabled) {
   const path = `/documents/${paper.id}/file`;

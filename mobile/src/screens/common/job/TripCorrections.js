@@ -12,9 +12,9 @@ import {
   Text,
   TextField,
 } from '../../../components';
+import { reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
-import { reasonsOf } from './reasonsOf';
 
 function MarkDeliveredSheet({ request, onClose }) {
   const { t } = useTranslation();

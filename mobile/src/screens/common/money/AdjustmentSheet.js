@@ -5,6 +5,7 @@ import { negate } from '../../../../../domain/money.js';
 import * as field from '../../../../../domain/schemas/fields.js';
 import { adjustmentSchema } from '../../../../../domain/schemas/payment.js';
 import { ChoiceField, FormSheet, TextField, toast } from '../../../components';
+import { optionsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { AmountField } from './AmountField';
 
@@ -24,8 +25,6 @@ export function AdjustmentSheet({ award, onClose }) {
   const { send } = useWrite('POST', `/requests/${award.requestId}/adjustments`, {
     onSuccess: () => toast(t('money.adjusted'), { tone: 'good' }),
   });
-  const optionsOf = (values, words) =>
-    values.map((value) => ({ value, label: t(`money.${words}.${value}`) }));
   const kind = award.endedAt ? 'cancellation_charge' : 'detention';
 
   function chooseKind(form, chosen) {
@@ -46,7 +45,7 @@ export function AdjustmentSheet({ award, onClose }) {
             form={form}
             name="kind"
             label={t('money.kind')}
-            options={optionsOf(ADJUSTMENT_KINDS, 'kinds')}
+            options={optionsOf(t, 'money.kinds', ADJUSTMENT_KINDS)}
             onChange={(chosen) => chooseKind(form, chosen)}
           />
           <ChoiceField
@@ -55,7 +54,7 @@ export function AdjustmentSheet({ award, onClose }) {
             form={form}
             name="direction"
             label={t('money.direction')}
-            options={optionsOf(DIRECTIONS, 'directions')}
+            options={optionsOf(t, 'money.directions', DIRECTIONS)}
           />
           <AmountField form={form} name="amount" />
           <TextField

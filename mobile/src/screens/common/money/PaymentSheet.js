@@ -12,8 +12,8 @@ import {
   Text,
   TextField,
 } from '../../../components';
+import { optionsOf, reasonsOf } from '../../../format';
 import { serverNow } from '../../../state/serverClock';
-import { reasonsOf } from '../job/reasonsOf';
 import { AmountField } from './AmountField';
 import { usePaymentWrite } from './usePaymentWrite';
 
@@ -21,7 +21,7 @@ const UNDO_REASONS = ['twice', 'wrongLoad', 'bounced', 'returned'];
 
 function EntryFields({ form, prefix = '' }) {
   const { t } = useTranslation();
-  const methods = PAYMENT_METHODS.map((value) => ({ value, label: t(`money.methods.${value}`) }));
+  const methods = optionsOf(t, 'money.methods', PAYMENT_METHODS);
   return (
     <>
       <AmountField form={form} name={`${prefix}amount`} />

@@ -4,6 +4,7 @@ import { id } from '../../../../../domain/schemas/fields.js';
 import { STATEMENT_FORMATS, statementSchema } from '../../../../../domain/schemas/history.js';
 import { dayOf, daysOfFinancialYear, financialYearOf } from '../../../../../domain/time.js';
 import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../components';
+import { optionsOf } from '../../../format';
 import { useCan, useServerData } from '../../../hooks';
 import { LANGUAGE_OPTIONS } from '../../../locales';
 import { saveOrShareFile } from '../../../services/files';
@@ -42,10 +43,7 @@ function download({ partyId, ...params }) {
 function StatementSheet({ partyId, period, onClose }) {
   const { t, i18n } = useTranslation();
   const { from, to } = period ?? daysOfFinancialYear(financialYearOf(dayOf(serverNow())));
-  const formats = STATEMENT_FORMATS.map((value) => ({
-    value,
-    label: t(`money.statement.formats.${value}`),
-  }));
+  const formats = optionsOf(t, 'money.statement.formats', STATEMENT_FORMATS);
   return (
     <FormSheet
       dirty={false}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AUDIT_KINDS } from '../../../../../domain/audit.js';
 import { dayOf } from '../../../../../domain/time.js';
 import { Chips, IconButton, PagedList, Screen, SearchField } from '../../../components';
-import { dotted, formatDay, formatNearDay } from '../../../format';
-import { useConnection, useServerList } from '../../../hooks';
+import { dotted, filterOptionsOf, formatDay, formatNearDay } from '../../../format';
+import { useConnection, useLastKnown, useServerList } from '../../../hooks';
 import { AuditFilterSheet } from './AuditFilterSheet';
 import { AuditRow } from './AuditRow';
 
@@ -17,19 +17,14 @@ export function AuditScreen({ route }) {
   const isLive = useConnection((state) => state.isLive);
   const list = useServerList('/audit', { number, kind, ...filter });
 
-  // The names stay while a newly filtered list loads.
-  const [people, setPeople] = useState([]);
-  if (list.summary && list.summary.people !== people) setPeople(list.summary.people);
+  const people = useLastKnown(list.summary?.people) ?? [];
 
   const filters = [
     people.find(({ id }) => id === filter.actorId)?.name,
     filter.from && t('audit.fromDay', { day: formatDay(filter.from) }),
     filter.to && t('audit.toDay', { day: formatDay(filter.to) }),
   ].filter(Boolean);
-  const kinds = Object.keys(AUDIT_KINDS).map((value) => ({
-    value,
-    label: t(`audit.kinds.${value}`),
-  }));
+
   const header = (
     <>
       <SearchField
@@ -41,7 +36,7 @@ export function AuditScreen({ route }) {
       <Chips
         scroll
         label={t('audit.kind')}
-        options={[{ value: '', label: t('common.all') }, ...kinds]}
+        options={filterOptionsOf(t, 'audit.kinds', Object.keys(AUDIT_KINDS))}
         value={kind}
         onChange={setKind}
       />

@@ -1,7 +1,7 @@
 import { formatRupees, isNegative, negate } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
-import { dotted, formatInstant, formatMonth } from '../../../format';
+import { dotted, formatDecline, formatInstant, formatMonth } from '../../../format';
 import { i18n } from '../../../locales';
 
 const REASONS = [
@@ -43,7 +43,7 @@ function detailOf({ action, entity, before, after }) {
   return dotted(
     after.method && i18n.t(`money.methods.${after.method}`),
     entity === 'adjustment' && after.kind && i18n.t(`money.kinds.${after.kind}`),
-    after.declineReason && i18n.t(`inbox.declineReasons.${after.declineReason}`),
+    after.declineReason && formatDecline({ reason: after.declineReason }),
     after.truckNumber && formatTruckNumber(after.truckNumber),
     after.driverName,
     after.movedRequests > 0 && i18n.t('audit.moved', { count: after.movedRequests }),

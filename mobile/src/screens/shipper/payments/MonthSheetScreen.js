@@ -13,7 +13,7 @@ import {
   Segmented,
   Text,
 } from '../../../components';
-import { formatMonth } from '../../../format';
+import { formatMonth, optionsOf } from '../../../format';
 import { useCan, useServerData, useWrite } from '../../../hooks';
 import { toastFailure } from '../../common/toastFailure';
 
@@ -28,10 +28,7 @@ function ChoiceCard({ sheet: { choice, leftover } }) {
       {canChoose && (
         <Segmented
           label={t('payments.sheet.open')}
-          options={SHEET_CHOICES.map((value) => ({
-            value,
-            label: t(`payments.sheet.choices.${value}`),
-          }))}
+          options={optionsOf(t, 'payments.sheet.choices', SHEET_CHOICES)}
           value={shown}
           onChange={(next) => choose.send({ choice: next })}
         />

@@ -14,7 +14,7 @@ import {
   PickerSheet,
   Screen,
 } from '../../../components';
-import { dotted, formatDays } from '../../../format';
+import { dotted, formatDays, optionsOf } from '../../../format';
 import { useServerData, useServerList } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { PaymentSheet } from '../../common/money/PaymentSheet';
@@ -66,7 +66,7 @@ export function PaymentsScreen() {
       <Chips
         scroll
         label={t('common.show')}
-        options={PAYMENT_LISTS.map((value) => ({ value, label: t(`payments.lists.${value}`) }))}
+        options={optionsOf(t, 'payments.lists', PAYMENT_LISTS)}
         value={show}
         onChange={setShow}
       />

@@ -4,9 +4,8 @@ import { REQUOTE_WINDOW } from '../../../../../domain/quoting.js';
 import { awardNeedsReason } from '../../../../../domain/ranking.js';
 import { awardSchema } from '../../../../../domain/schemas/quote.js';
 import { FormSheet, ReasonSheet, Text, toast } from '../../../components';
-import { dotted, formatDuration, formatPerKg } from '../../../format';
+import { formatDuration, formatPrice, reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
-import { reasonsOf } from '../../common/job/reasonsOf';
 
 const AWARD_REASONS = ['reliable', 'truck', 'route'];
 const REVISED_REASONS = ['typo', 'agreed'];
@@ -83,9 +82,7 @@ export function AwardSheet({ request, row, onClose }) {
     <FormSheet {...sheet} schema={awardSchema} defaults={{ quoteId }} onSubmit={award.send}>
       {() => (
         <>
-          <Text variant="figure">
-            {dotted(formatRupees(row.amountTotal), formatPerKg(row.ratePerKg))}
-          </Text>
+          <Text variant="figure">{formatPrice(row)}</Text>
           <Text tone="muted">{t('ranking.award.effect')}</Text>
         </>
       )}

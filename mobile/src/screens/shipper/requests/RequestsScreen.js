@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REQUEST_STATES } from '../../../../../domain/requests.js';
 import { Chips, IconButton, PagedList, RecordCard, Screen, SearchField } from '../../../components';
-import { dotted, formatCount, formatLoad, formatNearDay } from '../../../format';
+import { dotted, filterOptionsOf, formatCount, formatLoad, formatNearDay } from '../../../format';
 import { useCan, useServerList, useUser } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { requestStatus } from '../../common/request/requestStatus';
@@ -43,10 +43,7 @@ export function RequestsScreen({ navigation }) {
   const filtered = Boolean(q || state);
 
   const create = () => navigation.navigate('NewRequest');
-  const states = [
-    { value: '', label: t('common.all') },
-    ...REQUEST_STATES.map((value) => ({ value, label: t(`load.states.${value}`) })),
-  ];
+  const states = filterOptionsOf(t, 'load.states', REQUEST_STATES);
   const filters = (
     <>
       <SearchField label={t('requests.search')} onSearch={setSearch} />

@@ -1,6 +1,6 @@
-import { formatRupees, priceOf } from '../../../../../domain/money.js';
+import { priceOf } from '../../../../../domain/money.js';
 import { TimeLeft } from '../../../components';
-import { dotted, formatInstant, formatPerKg, formatRoute } from '../../../format';
+import { formatInstant, formatPrice, formatRoute } from '../../../format';
 
 export const titleOf = (request, t) =>
   request.pickup && request.drop ? formatRoute(request) : t('requests.noRoute');
@@ -17,8 +17,7 @@ function jobFigure(request, t) {
   if (!request.purchaseCost) return { figure: timing, figureTone: tone };
   // The rate follows the cost, which adjustments may have changed since the award.
   const price = priceOf({ basis: 'truck', amount: request.purchaseCost }, request.weightKg);
-  const figure = dotted(formatRupees(price.amountTotal), formatPerKg(price.ratePerKg));
-  return { figure, note: timing, noteTone: tone };
+  return { figure: formatPrice(price), note: timing, noteTone: tone };
 }
 
 /** The one thing to read first in each state, as a RecordCard's props. */

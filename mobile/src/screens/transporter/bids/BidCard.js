@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
 import { RecordCard } from '../../../components';
-import { dotted, formatDay, formatLoad, formatPerKg, formatRoute } from '../../../format';
+import {
+  dotted,
+  formatDay,
+  formatDecline,
+  formatLoad,
+  formatPrice,
+  formatRoute,
+} from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';
 
 function quoteTrail({ quotes, quotesSent }) {
@@ -13,7 +20,7 @@ function quoteTrail({ quotes, quotesSent }) {
 
 function reasonRows({ quotes, declineReason, declineNote, endReason }, t) {
   const setAside = quotes.filter(({ setAsideReason }) => setAsideReason).at(-1);
-  const declined = declineReason && (declineNote || t(`inbox.declineReasons.${declineReason}`));
+  const declined = declineReason && formatDecline({ reason: declineReason, note: declineNote });
   const reason = endReason || declined;
   return [
     setAside && {
@@ -32,7 +39,7 @@ export function BidCard({ bid }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { amountTotal, finalRank, outcome } = bid;
-  const price = amountTotal && dotted(formatRupees(amountTotal), formatPerKg(bid.ratePerKg));
+  const price = amountTotal && formatPrice(bid);
   const withoutQuote = outcome === 'open' ? t('bids.notQuotedYet') : t('bids.noQuote');
   return (
     <RecordCard
@@ -41,10 +48,7 @@ export function BidCard({ bid }) {
       title={formatRoute(bid)}
       rows={[
         { icon: 'domain', text: bid.shipperName },
-        {
-          icon: 'truck-outline',
-          text: formatLoad(bid),
-        },
+        { icon: 'truck-outline', text: formatLoad(bid) },
         { icon: 'history', text: quoteTrail(bid) },
         ...reasonRows(bid, t),
       ]}

@@ -11,10 +11,9 @@ import {
   SearchField,
   Stack,
 } from '../../../components';
-import { formatCount } from '../../../format';
+import { filterOptionsOf, formatCount } from '../../../format';
 import { useLastKnown, useServerList } from '../../../hooks';
 import { Bell } from '../../common/Bell';
-import { outcomeStatus } from '../outcomeStatus';
 import { BidCard } from './BidCard';
 import { countFilters, FilterButton, FilterNotice, NO_FILTER } from './BidFilter';
 import { winShare } from './winRate';
@@ -46,10 +45,7 @@ export function BidsScreen({ navigation }) {
   const count = list.summary?.count;
   const filtering = { filter, shippers, onChange: setFilter };
   const isNarrowed = Boolean(q || outcome) || countFilters(filter) > 0;
-  const outcomes = [
-    { value: '', label: t('common.all') },
-    ...OUTCOMES.map((value) => ({ value, label: outcomeStatus(value, t).label })),
-  ];
+  const outcomes = filterOptionsOf(t, 'outcome.labels', OUTCOMES);
 
   const header = (
     <>

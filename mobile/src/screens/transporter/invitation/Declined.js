@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DECLINE_REASONS } from '../../../../../domain/quoting.js';
 import { Button, Notice, ReasonSheet } from '../../../components';
-import { errorText } from '../../../format';
+import { errorText, formatDecline, reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
-import { declineText } from '../quoting/declineText';
 import { InvitationFrame } from './InvitationFrame';
+
+const ONE_TAP_REASONS = DECLINE_REASONS.filter((reason) => reason !== 'other');
 
 export function DeclineButton({ request, onDeclined }) {
   const { t } = useTranslation();
@@ -14,11 +15,7 @@ export function DeclineButton({ request, onDeclined }) {
     body: ({ reason, note }) => ({ reason, note }),
     onSuccess: onDeclined,
   });
-  const reasons = DECLINE_REASONS.map((value) => ({
-    value,
-    label: t(`inbox.declineReasons.${value}`),
-    needsNote: value === 'other',
-  }));
+  const reasons = reasonsOf(t, 'inbox.declineReasons', ONE_TAP_REASONS);
   return (
     <>
       <Button
@@ -59,7 +56,7 @@ export function Declined({ query, request }) {
         tone="neutral"
         icon="hand-back-left-outline"
         title={t('outcome.hints.declined')}
-        text={t('inbox.reason', { reason: declineText(request.myDecline, t) })}
+        text={t('inbox.reason', { reason: formatDecline(request.myDecline) })}
       />
     </InvitationFrame>
   );

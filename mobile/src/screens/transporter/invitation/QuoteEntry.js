@@ -3,20 +3,19 @@ import { formatRupees } from '../../../../../domain/money.js';
 import { canDecline } from '../../../../../domain/quoting.js';
 import { isAuction } from '../../../../../domain/requests.js';
 import { Button, Inline, Notice, Stack, SubmitButton, useLeaveGuard } from '../../../components';
-import { dotted } from '../../../format';
+import { dotted, formatChanges } from '../../../format';
 import { useIsLargeText } from '../../../theme';
 import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { useQuoteForm } from '../quoting/useQuoteForm';
 import { DeclineButton } from './Declined';
-import { changesText } from './changesText';
 import { InvitationFrame } from './InvitationFrame';
 import { LastTime } from './Summaries';
 
 /** Why the form is here again, if it is. */
 function backgroundOf({ myQuote, changed }, t) {
   const total = myQuote && formatRupees(myQuote.amountTotal);
-  const changes = changed.length > 0 && changesText(changed, t);
+  const changes = changed.length > 0 && formatChanges(changed);
   if (myQuote?.status === 'set_aside') {
     const text = dotted(changes, t('inbox.reason', { reason: myQuote.setAsideReason }));
     return { tone: 'amber', title: t('invitation.setAside', { total }), text, lines: 2 };

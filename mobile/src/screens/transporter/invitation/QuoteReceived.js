@@ -12,11 +12,10 @@ import {
   Text,
   TimeLeft,
 } from '../../../components';
-import { errorText, formatInstant, formatPerKg } from '../../../format';
+import { errorText, formatChanges, formatInstant, formatPerKg } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { totalInWords } from '../quoting/QuoteFields';
 import { receivedText } from '../quoting/receivedText';
-import { changesText } from './changesText';
 import { InvitationFrame } from './InvitationFrame';
 
 function WhatNext({ request }) {
@@ -79,7 +78,7 @@ export function QuoteReceived({ query, request, onChange }) {
   );
   return (
     <InvitationFrame query={query} request={request} footer={footer} crowded={changed.length > 0}>
-      {changed.length > 0 && <Notice tone="amber" text={changesText(changed, t)} lines={1} />}
+      {changed.length > 0 && <Notice tone="amber" text={formatChanges(changed)} lines={1} />}
       <Card dense tone="good" role="status">
         <IconLine icon="check-circle" bold>
           {receivedText(myQuote, t)}

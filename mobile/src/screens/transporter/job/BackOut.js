@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, ReasonSheet } from '../../../components';
-import { reasonsOf } from '../../common/job/reasonsOf';
+import { reasonsOf } from '../../../format';
 import { useAwardWrite } from './useAwardWrite';
 
 export function BackOut({ request }) {

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statusesAllowed } from '../../../../../domain/trip.js';
 import { Button, Inline, ReasonSheet, Stack } from '../../../components';
+import { reasonsOf } from '../../../format';
 import { queueStatus } from '../../../services/outbox/entries';
 import { leaveTruck, placeOfTruck } from '../../../services/position';
 import { STATUS_LOOKS } from '../../common/job/looks';
-import { reasonsOf } from '../../common/job/reasonsOf';
 import { toastFailure } from '../../common/toastFailure';
 
 const DELAYS = ['traffic', 'breakdown', 'checkpost', 'queue'];

@@ -10,21 +10,21 @@ import {
   formatNearDay,
   formatRoute,
 } from '../../../format';
+import { requestStatus } from '../../common/request/requestStatus';
 import { outcomeStatus } from '../outcomeStatus';
 import { actionText } from './jobText';
 
 function statusOf(job, now, t) {
   const { type, outcome, tripStatus } = job;
   if (type === 'trip') {
-    const label = t(tripStatus === 'delayed' ? 'trip.status.delayed' : 'load.states.in_transit');
-    return { label, tone: tripStatus === 'delayed' ? 'amber' : 'info', icon: 'truck-outline' };
+    return { ...requestStatus({ state: 'in_transit', tripStatus }, t), icon: 'truck-outline' };
   }
   if (outcome === 'won' || outcome === 'set_aside') return outcomeStatus(outcome, t);
   if (!isAuction(job)) {
     return { label: t('jobs.sealed'), tone: 'primary', icon: 'lock-outline', soft: true };
   }
   return job.auctionStartsAt <= now
-    ? { label: t('load.live'), tone: 'red', icon: 'gavel' }
+    ? requestStatus({ live: true }, t)
     : { label: t('requests.modes.auction'), tone: 'primary', icon: 'gavel', soft: true };
 }
 

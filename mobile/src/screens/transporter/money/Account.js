@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '../../../../../domain/money.js';
 import { dataOf, Hero, Notice, PagedList, Segmented } from '../../../components';
-import { dotted, formatRoute } from '../../../format';
+import { dotted, formatRoute, optionsOf } from '../../../format';
 import { useServerList } from '../../../hooks';
 import { AdjustmentRow, PaymentRow } from '../../common/money/EntryRows';
 import { dueText } from './balanceText';
@@ -65,7 +65,7 @@ export function Account({ money, shipperId, owed, actions }) {
       {actions}
       <Segmented
         label={t('common.show')}
-        options={Object.keys(VIEWS).map((value) => ({ value, label: t(`owed.views.${value}`) }))}
+        options={optionsOf(t, 'owed.views', Object.keys(VIEWS))}
         value={view}
         onChange={setView}
       />

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, Inline, Screen, Stack, StaleNotice, Text } from '../../../components';
-import { dotted, formatRoute } from '../../../format';
+import { dotted, formatDecline, formatRoute } from '../../../format';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
 import { LoadCard } from '../../common/request/LoadCard';
 import { outcomeStatus } from '../outcomeStatus';
 import { CallShipper } from '../quoting/CallShipper';
-import { declineText } from '../quoting/declineText';
 import { NotSent } from '../quoting/NotSent';
 import { OwnQuotes } from '../quoting/OwnQuotes';
 
-function reasonOf({ outcome, myDecline, myQuote, award }, t) {
-  if (outcome === 'declined') return declineText(myDecline, t);
+function reasonOf({ outcome, myDecline, myQuote, award }) {
+  if (outcome === 'declined') return formatDecline(myDecline);
   return outcome === 'set_aside' ? myQuote.setAsideReason : award?.endReason;
 }
 
@@ -25,7 +24,7 @@ function Verdict({ request }) {
   const { t } = useTranslation();
   const { outcome } = request;
   const { label, tone, icon } = outcomeStatus(outcome, t);
-  const reason = reasonOf(request, t);
+  const reason = reasonOf(request);
   const detail = reason ? t('inbox.reason', { reason }) : rankText(request, t);
   return (
     <Card tone={tone}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
 import { Card, Timeline } from '../../../components';
-import { dotted, formatPerKg } from '../../../format';
+import { dotted, formatPrice } from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';
 
 const IN_RANKING = { icon: 'check', tone: 'info' };
@@ -22,7 +21,7 @@ export function OwnQuotes({ request: { myQuotes } }) {
     return {
       icon,
       tone,
-      title: dotted(formatRupees(quote.amountTotal), formatPerKg(quote.ratePerKg)),
+      title: formatPrice(quote),
       note: dotted(label, quote.setAsideReason),
       at: quote.createdAt,
       current: quote === myQuotes.at(-1),

@@ -4,7 +4,7 @@ import { amountInWords } from '../../../../../domain/amountInWords.js';
 import { formatRupees, percentOf, priceOf } from '../../../../../domain/money.js';
 import { BASES } from '../../../../../domain/quoting.js';
 import { Button, Inline, Segmented, Stack, TextField } from '../../../components';
-import { dotted, formatPerKg } from '../../../format';
+import { dotted, formatPerKg, optionsOf } from '../../../format';
 import { i18n } from '../../../locales';
 
 /** 'Fifty thousand rupees · advance ₹35,000' */
@@ -45,7 +45,7 @@ export function QuoteFields({ request, quoteForm, autoFocus }) {
     <Stack gap="sm">
       <Segmented
         label={t('invitation.basis')}
-        options={BASES.map((value) => ({ value, label: t(`invitation.bases.${value}`) }))}
+        options={optionsOf(t, 'invitation.bases', BASES)}
         value={basis}
         onChange={changeBasis}
       />

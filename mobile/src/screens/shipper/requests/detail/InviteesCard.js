@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../../domain/money.js';
 import { isRanked } from '../../../../../../domain/ranking.js';
 import { Button, Card, Row } from '../../../../components';
-import { dotted, formatInstant } from '../../../../format';
+import { dotted, formatDecline, formatInstant } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';
 
 const MOST_AT_FIRST = 6;
@@ -27,7 +27,7 @@ function answerOf(invitee, t) {
   const { quote, decline, seenAt } = invitee;
   const said = (answer, at) => t(`requests.invitees.${answer}`, { time: at && formatInstant(at) });
   if (decline) {
-    const reason = t(`inbox.declineReasons.${decline.reason}`);
+    const reason = formatDecline({ reason: decline.reason });
     const hint = t('requests.invitees.declined', { reason });
     return { icon: 'close', tone: 'red', hint, meta: decline.note };
   }

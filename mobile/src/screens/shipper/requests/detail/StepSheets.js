@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { deadlineSchema, inviteesSchema } from '../../../../../../domain/schemas/request.js';
 import { FormSheet, Loaded, ReasonSheet, Text, toast } from '../../../../components';
-import { formatInstant } from '../../../../format';
+import { formatInstant, reasonsOf } from '../../../../format';
 import { useServerData, useWrite } from '../../../../hooks';
-import { reasonsOf } from '../../../common/job/reasonsOf';
 import { PaymentSheet } from '../../../common/money/PaymentSheet';
 import { DeadlineField } from '../form/DeadlineField';
 import { InviteeFields } from '../form/InviteeFields';

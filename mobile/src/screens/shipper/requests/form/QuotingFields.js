@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isAuction, MODES } from '../../../../../../domain/requests.js';
 import { MINUTE } from '../../../../../../domain/time.js';
 import { Card, ChoiceField, Inline, TextField } from '../../../../components';
-import { formatDuration } from '../../../../format';
+import { formatDuration, optionsOf } from '../../../../format';
 import { DeadlineField } from './DeadlineField';
 
 const USUAL_AUCTION_MINUTES = [15, 30, 60, 120];
@@ -29,7 +29,7 @@ export function QuotingFields({ form, published }) {
           name="mode"
           label={t('requestForm.mode')}
           hint={t(`requestForm.modeHints.${mode}`)}
-          options={MODES.map((value) => ({ value, label: t(`requests.modes.${value}`) }))}
+          options={optionsOf(t, 'requests.modes', MODES)}
         />
       )}
       <DeadlineField form={form} closesAt={published?.closesAt} loadDate={loadDate} />

@@ -15,6 +15,7 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../../../components';
+import { formatDetails } from '../../../../format';
 import { useWrite } from '../../../../hooks';
 import { DateFields } from './DateFields';
 import { bodyOf, valuesOf } from './formValues';
@@ -30,7 +31,7 @@ function agreesToAskAgain(request, values, t) {
     title: t('requestForm.askAgain.title'),
     message: t('requestForm.askAgain.message', {
       count: request.quoteCount,
-      changes: changed.map((name) => t(`inbox.changed.${name}`)).join(', '),
+      changes: formatDetails(changed),
     }),
     confirmLabel: t('requestForm.askAgain.confirm'),
     cancelLabel: t('common.discard.cancel'),

@@ -1,1 +1,0 @@
-export const declineText = ({ reason, note }, t) => note || t(`inbox.declineReasons.${reason}`);
