@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
-import { errorText } from '../../format';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Input } from '../controls/Input';
-import { Notice } from '../display/Notice';
+import { FailureNotice } from '../display/FailureNotice';
 import { Field } from '../forms/Field';
 import { Stack } from '../layout/Stack';
 import { Sheet } from './Sheet';
@@ -50,7 +49,7 @@ function OpenReasonSheet({
   const label = noteLabel ?? t('common.reason');
   const footer = (failure || chosen?.needsNote) && (
     <>
-      {failure && <Notice tone="red" text={errorText(failure)} />}
+      <FailureNotice failure={failure} />
       {chosen.needsNote && (
         <Button
           label={submitLabel ?? t('common.send')}

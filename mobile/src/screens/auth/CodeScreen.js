@@ -6,6 +6,7 @@ import { formatPhone } from '../../../../domain/typed/phone.js';
 import {
   Button,
   Card,
+  FailureNotice,
   FormNotice,
   Notice,
   Screen,
@@ -14,7 +15,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components';
-import { errorText, formatCountdown } from '../../format';
+import { formatCountdown } from '../../format';
 import { useNow } from '../../hooks';
 import { requestCode, signIn } from '../../services/signIn';
 import { useServerFacts } from './useServerFacts';
@@ -67,7 +68,7 @@ export function CodeScreen({ navigation, route }) {
           onSubmitEditing={form.submit(verify)}
         />
         <FormNotice form={form} />
-        {problem && <Notice tone="red" text={errorText(problem)} />}
+        <FailureNotice failure={problem} />
         <SubmitButton form={form} label={t('auth.signIn')} onSubmit={verify} />
         <ResendButton resendAt={resendAt} busy={resend.isPending} onPress={resend.mutate} />
       </Card>

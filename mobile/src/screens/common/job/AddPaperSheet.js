@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PAPER_KINDS, showsPriceByDefault } from '../../../../../domain/papers.js';
-import { Button, Chips, Field, Notice, Row, Sheet, SwitchRow } from '../../../components';
-import { errorText, optionsOf } from '../../../format';
+import { Button, Chips, FailureNotice, Field, Row, Sheet, SwitchRow } from '../../../components';
+import { optionsOf } from '../../../format';
 import { choosePaper, photographPaper } from '../../../platform/pickPaper';
 import { queuePaper } from '../../../services/outbox/entries';
 import { PaperImage } from './PaperImage';
@@ -59,7 +59,7 @@ export function AddPaperSheet({ request, kind: given, onClose }) {
 
   const footer = (
     <>
-      {failure && <Notice tone="red" text={errorText(failure)} />}
+      <FailureNotice failure={failure} />
       {file ? (
         <>
           <Button

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLastDirector, isPermanent } from '../../../../../domain/access.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
-import { Card, Divider, IconButton, Row, Sheet, SwitchRow } from '../../../components';
+import { ActionMenu, Card, Divider, Row, SwitchRow } from '../../../components';
 import { dotted } from '../../../format';
 import { useCan, useUser } from '../../../hooks';
 import { useMemberActions } from './useMemberActions';
@@ -18,7 +17,6 @@ export function MemberCard({ member, team }) {
   const isMe = useUser().id === member.id;
   const canManageTeam = useCan('manageTeam');
   const canManageAccess = useCan('manageAccess');
-  const [isChoosing, setChoosing] = useState(false);
   const { changeRole, remove, setPriceAccess } = useMemberActions(member);
   const isChangeable = canManageTeam && !isPermanent(member) && !isLastDirector(member, team);
   const actions = canManageAccess ? [changeRole, remove] : [remove];
@@ -32,10 +30,10 @@ export function MemberCard({ member, team }) {
         hint={dotted(t(`team.roles.${role}`), formatPhone(member.phone))}
         right={
           isChangeable && (
-            <IconButton
-              icon="dots-vertical"
+            <ActionMenu
               label={t('team.manage', { name: member.name })}
-              onPress={() => setChoosing(true)}
+              title={member.name}
+              actions={actions}
             />
           )
         }
@@ -52,18 +50,6 @@ export function MemberCard({ member, team }) {
           />
         </>
       )}
-      <Sheet visible={isChoosing} title={member.name} onClose={() => setChoosing(false)}>
-        {actions.map(({ run, ...row }) => (
-          <Row
-            key={row.title}
-            {...row}
-            onPress={() => {
-              setChoosing(false);
-              run();
-            }}
-          />
-        ))}
-      </Sheet>
     </Card>
   );
 }

@@ -27,14 +27,14 @@ export function useMemberActions({ id, name, role }) {
   return {
     changeRole: {
       icon: 'account-switch-outline',
-      title: t(`team.${roleWords}.label`),
-      run: () => askThenApply(roleWords, () => change.send({ role: newRole })),
+      label: t(`team.${roleWords}.label`),
+      onPress: () => askThenApply(roleWords, () => change.send({ role: newRole })),
     },
     remove: {
       icon: 'account-remove-outline',
       tone: 'red',
-      title: t('team.remove.label'),
-      run: () => askThenApply('remove', () => removal.send(), true),
+      label: t('team.remove.label'),
+      onPress: () => askThenApply('remove', () => removal.send(), true),
     },
     setPriceAccess(canSeePrices) {
       const send = () => change.send({ canSeePrices });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DECLINE_REASONS } from '../../../../../domain/quoting.js';
-import { Button, Notice, ReasonSheet } from '../../../components';
-import { errorText, formatDecline, reasonsOf } from '../../../format';
+import { Button, FailureNotice, Notice, ReasonSheet } from '../../../components';
+import { formatDecline, reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { InvitationFrame } from './InvitationFrame';
 
@@ -41,7 +41,7 @@ export function Declined({ query, request }) {
   const takeBack = useWrite('DELETE', `/requests/${request.id}/decline`);
   const footer = (
     <>
-      {takeBack.error && <Notice tone="red" text={errorText(takeBack.error)} />}
+      <FailureNotice failure={takeBack.error} />
       <Button
         variant="tonal"
         label={t('invitation.decline.takeBack')}

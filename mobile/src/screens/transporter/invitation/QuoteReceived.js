@@ -6,13 +6,14 @@ import {
   Button,
   Card,
   confirm,
+  FailureNotice,
   IconLine,
   Inline,
   Notice,
   Text,
   TimeLeft,
 } from '../../../components';
-import { errorText, formatChanges, formatInstant, formatPerKg } from '../../../format';
+import { formatChanges, formatInstant, formatPerKg } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { totalInWords } from '../quoting/QuoteFields';
 import { receivedText } from '../quoting/receivedText';
@@ -56,7 +57,7 @@ export function QuoteReceived({ query, request, onChange }) {
 
   const footer = (
     <>
-      {withdraw.error && <Notice tone="red" text={errorText(withdraw.error)} />}
+      <FailureNotice failure={withdraw.error} />
       <Inline align="stretch">
         {canWithdraw(request, { quote: myQuote }) && (
           <Button

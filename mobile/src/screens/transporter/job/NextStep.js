@@ -4,9 +4,14 @@ import { latenessHours } from '../../../../../domain/requests.js';
 import { assignmentSchema } from '../../../../../domain/schemas/trip.js';
 import { HOUR } from '../../../../../domain/time.js';
 import { tripStep } from '../../../../../domain/trip.js';
-import { Button, FormNotice, Notice, SubmitButton, useSchemaForm } from '../../../components';
 import {
-  errorText,
+  Button,
+  FailureNotice,
+  FormNotice,
+  SubmitButton,
+  useSchemaForm,
+} from '../../../components';
+import {
   formatDuration,
   formatInstant,
   formatNearDay,
@@ -27,7 +32,7 @@ function ConfirmJob({ request }) {
   const { send, error, isPending } = useAwardWrite('POST', request, 'confirm');
   return (
     <>
-      {error && <Notice tone="red" text={errorText(error)} />}
+      <FailureNotice failure={error} />
       <Button icon="check" label={t('trip.confirm.action')} busy={isPending} onPress={send} />
     </>
   );

@@ -1,15 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  dataOf,
-  IconButton,
-  Loaded,
-  Row,
-  Screen,
-  Sheet,
-  Stack,
-} from '../../../../components';
+import { ActionMenu, Button, dataOf, Loaded, Screen } from '../../../../components';
 import { dotted } from '../../../../format';
 import { useServerData } from '../../../../hooks';
 import { PapersCard } from '../../../common/job/PapersCard';
@@ -23,32 +13,6 @@ import { QuotesCard } from './QuotesCard';
 import { Standing } from './Standing';
 import { TransporterCard } from './TransporterCard';
 import { useSteps } from './useSteps';
-
-function MoreSteps({ steps }) {
-  const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  const title = t('requests.moreSteps');
-  return (
-    <>
-      <IconButton icon="dots-vertical" label={title} onPress={() => setOpen(true)} />
-      <Sheet visible={isOpen} title={title} onClose={() => setOpen(false)}>
-        <Stack gap="xs">
-          {steps.map(({ label, onPress, ...row }) => (
-            <Row
-              key={label}
-              title={label}
-              onPress={() => {
-                setOpen(false);
-                onPress();
-              }}
-              {...row}
-            />
-          ))}
-        </Stack>
-      </Sheet>
-    </>
-  );
-}
 
 function headerOf(request, t) {
   if (!request) return { title: t('requests.one') };
@@ -67,7 +31,7 @@ export function RequestDetailScreen({ route, navigation }) {
   return (
     <Screen
       {...headerOf(dataOf(query), t)}
-      right={others.length > 0 && <MoreSteps steps={others} />}
+      right={others.length > 0 && <ActionMenu label={t('requests.moreSteps')} actions={others} />}
       footer={next && <Button {...next} />}
       onRefresh={query.refetch}
     >
