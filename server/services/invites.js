@@ -9,6 +9,9 @@ import { findOwn } from './ownership.js';
 const VALID_FOR = 14 * DAY;
 
 const withLink = (app, invite) => ({ ...invite, link: `${app.publicUrl}/join/${invite.code}` });
+/** The role of an invitation that adds someone to this user's own company. */
+export const teamRoleOf = (user) => (isShipper(user) ? 'staff' : 'transporter');
+
 const listChangedBy = (viewer, { role }) =>
   isShipper(viewer) && role === 'transporter' ? 'transporters' : 'team';
 
@@ -35,15 +38,27 @@ export function invite({ app, unit, viewer, input: { phone, role }, now }) {
   return withLink(app, made);
 }
 
+function revoke({ unit, now }, pending) {
+  const audit = { action: 'invite.revoked', subject: pending.phone };
+  return unit.change('invites', pending, { revokedAt: now }, audit);
+}
+
 export async function revokeInvite(context) {
-  const { unit, viewer, now } = context;
+  const { unit, viewer } = context;
   const pending = await findOwn(context, 'invites');
   ensure(canInvite(viewer, pending.role), 'forbidden');
   found(!pending.revokedAt);
   ensure(!pending.usedAt, 'invite_used');
   unit.companyChanged(listChangedBy(viewer, pending));
-  const audit = { action: 'invite.revoked', subject: pending.phone };
-  return unit.change('invites', pending, { revokedAt: now }, audit);
+  return revoke(context, pending);
+}
+
+/** A spare code, sent to a member or made by them, must not let them back in after a removal. */
+export async function revokeInvitesOf(context, member) {
+  const { tx, now } = context;
+  for (const pending of await findPendingInvites(tx, member.companyId, teamRoleOf(member), now)) {
+    if (pending.phone === member.phone || pending.createdBy === member.id) revoke(context, pending);
+  }
 }
 
 export async function pendingInvites({ app, tx, viewer, now }, role) {

@@ -1,16 +1,16 @@
-import { isLastDirector, isPermanent, isShipper } from '../../domain/access.js';
+import { isLastDirector, isPermanent } from '../../domain/access.js';
 import { ensure, found } from '../../domain/errors.js';
 import { findTeam } from '../queries/companies.js';
 import { findOpenSessions } from '../queries/signIn.js';
 import { wholeList } from '../queries/sql.js';
-import { pendingInvites } from './invites.js';
+import { pendingInvites, revokeInvitesOf, teamRoleOf } from './invites.js';
 import { endSessions } from './sessions.js';
 
 export async function listTeam(context) {
   const { tx, viewer } = context;
   const [members, invites] = await Promise.all([
     findTeam(tx, viewer.companyId),
-    pendingInvites(context, isShipper(viewer) ? 'staff' : 'transporter'),
+    pendingInvites(context, teamRoleOf(viewer)),
   ]);
   return { ...wholeList(members), invites };
 }
@@ -29,6 +29,7 @@ export async function changeAccess(context) {
   ensure(role === 'staff' || input.canSeePrices !== false, 'director_sees_prices');
   const keepsPrices = role === member.role && member.canSeePrices;
   const canSeePrices = role === 'director' || (input.canSeePrices ?? keepsPrices);
+  if (role === member.role && canSeePrices === member.canSeePrices) return member;
 
   const priceAction = canSeePrices ? 'user.prices_granted' : 'user.prices_revoked';
   const action = role === member.role ? priceAction : `user.made_${role}`;
@@ -44,6 +45,7 @@ export async function removeMember(context) {
   ensure(!isLastDirector(member, team), 'last_director');
   ensure(!isPermanent(member), 'founder_stays');
   endSessions(unit, member, await findOpenSessions(tx, member.id));
+  await revokeInvitesOf(context, member);
   unit.companyChanged('team');
   const audit = { action: 'user.removed', subject: member.name };
   return unit.change('users', member, { removedAt: now, pushToken: null }, audit);

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
+import { MINUTE } from '../../../domain/time.js';
 import { paperFile } from '../../config/dataFolder.js';
 import { refused } from '../support/client.js';
-import { addStaff, newPhone, signUpDirector } from '../support/people.js';
+import { addStaff, newPhone, signIn, signUpDirector } from '../support/people.js';
 import { serverForFile } from '../support/suite.js';
 import { createWorld, paperForm, SAMPLE_PNG } from '../support/world.js';
 
@@ -24,6 +25,34 @@ test('Staff can neither invite Staff, revoke such an invitation, nor read its co
   await refused(staff.delete(`/invites/${id}`), 'forbidden');
   const seen = [await staff.get('/transporters'), await staff.get('/audit')];
   assert.ok(!JSON.stringify(seen).includes(code));
+});
+
+test('someone removed cannot come back with a spare code, sent to them or made by them', async () => {
+  const director = await signUpDirector(server);
+  const inviteBy = (inviter, phone) => inviter.post('/invites', { phone, role: 'staff' });
+  const joinWith = ({ phone, code }) => signIn(server, { phone, inviteCode: code });
+  const phone = newPhone();
+  const spare = await inviteBy(director, phone);
+  const member = await joinWith(await inviteBy(director, phone));
+  await director.patch(`/team/${member.user.id}`, { role: 'director' });
+  const toOtherPhone = await inviteBy(member, newPhone());
+  const unrelated = await inviteBy(director, newPhone());
+
+  await director.delete(`/team/${member.user.id}`);
+  await refused(joinWith(spare), 'invite_invalid');
+  await refused(joinWith(toOtherPhone), 'invite_invalid');
+  await joinWith(unrelated);
+  server.clock.advance(MINUTE);
+  await joinWith(await inviteBy(director, phone));
+});
+
+test('the audit log claims no change of access where there was none', async () => {
+  const director = await signUpDirector(server);
+  const staff = await addStaff(server, director, { canSeePrices: true });
+  await director.patch(`/team/${staff.user.id}`, { canSeePrices: true });
+  await director.patch(`/team/${director.user.id}`, {});
+  const entries = await director.all('/audit?kind=team');
+  assert.equal(entries.filter(({ action }) => action === 'user.prices_granted').length, 1);
 });
 
 test("neither Staff without prices nor the winner can open the Director's priced paper to Staff", async () => {
