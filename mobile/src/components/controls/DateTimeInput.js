@@ -43,7 +43,6 @@ function IosPicker({ label, initial, onPick, onClose, ...picker }) {
   const [date, setDate] = useState(initial);
   return (
     <Sheet
-      visible
       title={label}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={() => onPick(date)} />}

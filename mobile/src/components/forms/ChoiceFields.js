@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Chips, isChosen, Segmented } from '../controls/Choices';
 import { FieldButton } from '../controls/FieldButton';
-import { SwitchRow } from '../controls/SwitchRow';
 import { PickerSheet } from '../overlays/PickerSheet';
 import { Field } from './Field';
 import { useField } from './useSchemaForm';
@@ -13,15 +12,6 @@ export function ChoiceField({ form, name, label, hideLabel, hint, segmented = fa
   return (
     <Field label={hideLabel ? null : label} hint={hint} error={error}>
       <Control label={label} value={value} onChange={onChange} {...choice} />
-    </Field>
-  );
-}
-
-export function SwitchField({ form, name, label, ...row }) {
-  const { value, onChange, error } = useField(form, name);
-  return (
-    <Field error={error}>
-      <SwitchRow title={label} value={value} onChange={onChange} {...row} />
     </Field>
   );
 }
@@ -40,7 +30,7 @@ export function Picker({ label, hint, error, text, placeholder, grow, ref, ...pi
         invalid={Boolean(error)}
         onPress={() => setOpen(true)}
       />
-      <PickerSheet visible={open} title={label} onClose={() => setOpen(false)} {...picker} />
+      {open && <PickerSheet title={label} onClose={() => setOpen(false)} {...picker} />}
     </Field>
   );
 }

@@ -3,7 +3,11 @@ import { Sheet } from '../overlays/Sheet';
 import { FormNotice, SubmitButton } from './FormActions';
 import { useSchemaForm } from './useSchemaForm';
 
-function OpenFormSheet({
+/**
+ * A small form in a sheet; `children(form)` draws its fields. It closes once `onSubmit(values)`
+ * resolves, unless to false, and stays open with the failure if that throws.
+ */
+export function FormSheet({
   schema,
   defaults,
   onSubmit,
@@ -38,10 +42,3 @@ function OpenFormSheet({
     </Sheet>
   );
 }
-
-/**
- * A small form in a sheet; `children(form)` draws its fields. It closes once `onSubmit(values)`
- * resolves, unless to false, and stays open with the failure if that throws.
- */
-export const FormSheet = ({ visible = true, ...form }) =>
-  visible ? <OpenFormSheet {...form} /> : null;

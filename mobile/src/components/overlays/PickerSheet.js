@@ -43,7 +43,12 @@ function Options({ options, search, empty, choice, onPick }) {
   );
 }
 
-function OpenPicker({
+/**
+ * Picks from `{value, label, hint, icon}` options, and calls `onChange(value, option)`. It filters
+ * them itself unless given `onSearch`. `query` lends its loading and failed states, and
+ * `onAdd(searchedText)` offers to add a new one.
+ */
+export function PickerSheet({
   title,
   options = [],
   value,
@@ -114,11 +119,3 @@ function OpenPicker({
     </Sheet>
   );
 }
-
-/**
- * Picks from `{value, label, hint, icon}` options, and calls `onChange(value, option)`. It filters
- * them itself unless given `onSearch`. `query` lends its loading and failed states, and
- * `onAdd(searchedText)` offers to add a new one.
- */
-export const PickerSheet = ({ visible = true, ...picker }) =>
-  visible ? <OpenPicker {...picker} /> : null;

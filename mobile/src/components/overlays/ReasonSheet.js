@@ -11,7 +11,12 @@ import { Sheet } from './Sheet';
 
 const IN_OWN_WORDS = { needsNote: true };
 
-function OpenReasonSheet({
+/**
+ * Asks why. A tap on one of `reasons` (`{value, label, icon, needsNote}`) sends it at once, unless
+ * it needs a note; with no reasons there is only the note. `onSubmit` gets `{reason, note, text}`,
+ * where `text` is the note or else the label. If it throws, the sheet stays and says why.
+ */
+export function ReasonSheet({
   title,
   message,
   reasons = [],
@@ -97,11 +102,3 @@ function OpenReasonSheet({
     </Sheet>
   );
 }
-
-/**
- * Asks why. A tap on one of `reasons` (`{value, label, icon, needsNote}`) sends it at once, unless
- * it needs a note; with no reasons there is only the note. `onSubmit` gets `{reason, note, text}`,
- * where `text` is the note or else the label. If it throws, the sheet stays and says why.
- */
-export const ReasonSheet = ({ visible = true, ...sheet }) =>
-  visible ? <OpenReasonSheet {...sheet} /> : null;

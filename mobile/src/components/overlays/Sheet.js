@@ -39,7 +39,7 @@ function Handle() {
   );
 }
 
-function OpenSheet({ title, onClose, dirty = false, tall = false, footer, children }) {
+function SheetWindow({ title, onClose, dirty = false, tall = false, footer, children }) {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -130,14 +130,13 @@ function OpenSheet({ title, onClose, dirty = false, tall = false, footer, childr
 
 /**
  * A bottom sheet as tall as its content, or `tall` for a list that changes. With `dirty` it asks
- * before it closes. What it holds is mounted afresh at each opening.
+ * before it closes. It is open for as long as it is mounted.
  */
-export const Sheet = ({ visible = true, ...sheet }) =>
-  visible ? (
-    <InkContext value={null}>
-      <OpenSheet {...sheet} />
-    </InkContext>
-  ) : null;
+export const Sheet = (sheet) => (
+  <InkContext value={null}>
+    <SheetWindow {...sheet} />
+  </InkContext>
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -37,18 +37,19 @@ export function IdentityCard() {
           onPress={() => setIsEditing(true)}
         />
       </Inline>
-      <FormSheet
-        visible={isEditing}
-        title={t('account.changeName')}
-        schema={profileSchema}
-        defaults={{ name: user.name }}
-        onSubmit={save.send}
-        onClose={() => setIsEditing(false)}
-      >
-        {(form) => (
-          <TextField form={form} name="name" kind="name" label={t('auth.yourName')} autoFocus />
-        )}
-      </FormSheet>
+      {isEditing && (
+        <FormSheet
+          title={t('account.changeName')}
+          schema={profileSchema}
+          defaults={{ name: user.name }}
+          onSubmit={save.send}
+          onClose={() => setIsEditing(false)}
+        >
+          {(form) => (
+            <TextField form={form} name="name" kind="name" label={t('auth.yourName')} autoFocus />
+          )}
+        </FormSheet>
+      )}
     </Card>
   );
 }

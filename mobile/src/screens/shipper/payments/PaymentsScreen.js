@@ -101,22 +101,23 @@ export function PaymentsScreen() {
         }}
         renderItem={(load) => <LoadPaymentCard load={load} onPay={() => setPaying(load)} />}
       />
-      <PickerSheet
-        visible={isPicking}
-        title={t('payments.byTransporter')}
-        query={totals}
-        options={[
-          { value: '', label: t('payments.allTransporters') },
-          ...transporters.map(({ id, name, owed }) => ({
-            value: id,
-            label: name,
-            hint: t('owed.amount', { amount: formatRupees(owed) }),
-          })),
-        ]}
-        value={transporterId}
-        onChange={setTransporterId}
-        onClose={() => setPicking(false)}
-      />
+      {isPicking && (
+        <PickerSheet
+          title={t('payments.byTransporter')}
+          query={totals}
+          options={[
+            { value: '', label: t('payments.allTransporters') },
+            ...transporters.map(({ id, name, owed }) => ({
+              value: id,
+              label: name,
+              hint: t('owed.amount', { amount: formatRupees(owed) }),
+            })),
+          ]}
+          value={transporterId}
+          onChange={setTransporterId}
+          onClose={() => setPicking(false)}
+        />
+      )}
       {paying && (
         <PaymentSheet
           requestId={paying.requestId}

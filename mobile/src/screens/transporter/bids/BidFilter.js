@@ -26,28 +26,29 @@ export function FilterButton({ filter, shippers = [], onChange }) {
         count={countFilters(filter)}
         onPress={() => setOpen(true)}
       />
-      <FormSheet
-        visible={isOpen}
-        dirty={false}
-        title={t('bids.filter')}
-        schema={winRateFilterSchema}
-        defaults={filter}
-        submitLabel={t('common.show')}
-        onSubmit={({ shipperId = '', from = '', to = '' }) => onChange({ shipperId, from, to })}
-        onClose={() => setOpen(false)}
-      >
-        {(form) => (
-          <>
-            <PickerField
-              form={form}
-              name="shipperId"
-              label={t('money.shipper')}
-              options={options}
-            />
-            <PeriodField allowAllTime form={form} />
-          </>
-        )}
-      </FormSheet>
+      {isOpen && (
+        <FormSheet
+          dirty={false}
+          title={t('bids.filter')}
+          schema={winRateFilterSchema}
+          defaults={filter}
+          submitLabel={t('common.show')}
+          onSubmit={({ shipperId = '', from = '', to = '' }) => onChange({ shipperId, from, to })}
+          onClose={() => setOpen(false)}
+        >
+          {(form) => (
+            <>
+              <PickerField
+                form={form}
+                name="shipperId"
+                label={t('money.shipper')}
+                options={options}
+              />
+              <PeriodField allowAllTime form={form} />
+            </>
+          )}
+        </FormSheet>
+      )}
     </>
   );
 }

@@ -24,14 +24,15 @@ export function DeclineButton({ request, onDeclined }) {
         label={t('invitation.decline.button')}
         onPress={() => setAsking(true)}
       />
-      <ReasonSheet
-        visible={isAsking}
-        title={t('invitation.decline.title')}
-        message={t('invitation.decline.message')}
-        reasons={reasons}
-        onSubmit={decline.send}
-        onClose={() => setAsking(false)}
-      />
+      {isAsking && (
+        <ReasonSheet
+          title={t('invitation.decline.title')}
+          message={t('invitation.decline.message')}
+          reasons={reasons}
+          onSubmit={decline.send}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }
