@@ -1,7 +1,5 @@
 // Who may do what. The server enforces this policy; the app asks it what to show.
 
-export const ROLES = ['director', 'staff', 'transporter'];
-
 const isDirector = (user) => user.role === 'director';
 export const isTransporter = (user) => user.role === 'transporter';
 export const isShipper = (user) => isDirector(user) || user.role === 'staff';
@@ -58,6 +56,9 @@ export function canInvite(user, role) {
 
 /** The user who opened a transporter's account cannot be removed from it. */
 export const isPermanent = isFounder;
+
+/** A Director always sees prices, and so does a transporter. */
+export const needsPriceGrant = (member) => member.role === 'staff';
 
 export const isLastDirector = (member, team) =>
   isDirector(member) && team.filter(isDirector).length === 1;

@@ -10,6 +10,9 @@ export const AUDIT_KINDS = {
   team: ['user', 'invite', 'session'],
 };
 
+export const auditKindOf = (entity) =>
+  Object.keys(AUDIT_KINDS).find((kind) => AUDIT_KINDS[kind].includes(entity));
+
 const VERBS_IN_A_SHIPPERS_LOG = {
   request: 'created edited published extended auction_extended reminded opened closed cancelled',
   invitation: 'sent seen declined decline_taken_back',

@@ -52,6 +52,12 @@ export function ledgerOf(award, today) {
   };
 }
 
+/** Which parts of a debt are still to be paid. An award that has ended has no advance. */
+export const partsUnpaid = ({ ledger: { advance }, cost, paid, endedAt }) => ({
+  awaitsAdvance: !endedAt && isPositive(subtract(advance, paid)),
+  hasBalance: Boolean(endedAt) || isPositive(subtract(cost, advance)),
+});
+
 /** Several ledgers as one. What was overpaid on one job never cancels the debt on another. */
 export function totalOf(ledgers, today) {
   const total = (figure) => sum(ledgers.map((ledger) => atLeastZero(ledger[figure])));

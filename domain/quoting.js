@@ -39,6 +39,14 @@ export const canDecline = (request, { quote }) =>
 
 export const mustUndercut = (request, seat) => isAuction(request) && hasActiveQuote(seat);
 
+export const canSetAside = ({ state }) => state === 'open' || state === 'closed';
+
+/** After the close there is one chance to quote again, and a revised quote has used it. */
+export function chanceAfterSetAside({ state }, { revised }) {
+  if (state === 'open') return 'untilClose';
+  return revised ? 'noMore' : 'once';
+}
+
 /** The auction's new end after a bid at that instant, or null if the bid does not move it. */
 export function extendedEnd(request, now) {
   if (!isAuction(request) || request.state !== 'open') return null;

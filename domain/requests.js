@@ -27,6 +27,10 @@ export const opensAt = (request) => request.auctionStartsAt ?? request.deadline;
 export const isLive = (request) =>
   isAuction(request) && request.state === 'open' && Boolean(request.openedAt);
 
+/** By the clock, for a list whose copy of the request may be older than the start. */
+export const hasAuctionStarted = (request, now) =>
+  isAuction(request) && request.auctionStartsAt <= now;
+
 export const canCancel = ({ state }) => ['draft', 'open', 'closed', 'awarded'].includes(state);
 
 /** The next instant at which the clock alone changes the request. */

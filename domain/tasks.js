@@ -1,6 +1,7 @@
 import { hasActiveQuote, quoteOpenUntil } from './quoting.js';
 import { isAuction } from './requests.js';
 import { DAY, dayOf, endOfDay, HOUR, later } from './time.js';
+import { isRunning } from './trip.js';
 
 export const TASK_TYPES = ['quote', 'confirm', 'dispatch', 'upload'];
 
@@ -9,8 +10,6 @@ const PAPERS_OWED = [
   { paperKind: 'lr', from: 'loadedAt', within: DAY },
   { paperKind: 'pod', from: 'deliveredAt', within: 3 * DAY },
 ];
-
-const isRunning = (award) => Boolean(award) && !award.endedAt;
 
 function jobTasks(request, award) {
   if (!award.loadedAt && !award.deliveredAt) {

@@ -1,10 +1,11 @@
 import { rankQuotes } from './ranking.js';
+import { isRunning } from './trip.js';
 
 // A tender is a request with all that decides its fate: `{ request, seats, awards }`.
 // `seats` maps each invited company's id to `{ invitation, quote, transporterName }`,
 // and `awards` holds every award made, oldest first.
 
-export const runningAward = ({ awards }) => awards.find((award) => !award.endedAt);
+export const runningAward = ({ awards }) => awards.find(isRunning);
 
 export const awardsOf = ({ awards }, transporterCompanyId) =>
   awards.filter((award) => award.transporterCompanyId === transporterCompanyId);

@@ -1,9 +1,13 @@
 import { earliest, latest, MINUTE, msBetween } from './time.js';
 
 export const TRIP_STATUSES = ['loaded', 'on_way', 'reached', 'delayed'];
-export const UNDO_WINDOW = 10 * MINUTE;
+export const TRIP_STEPS = ['confirm', 'assign', 'load', 'travel', 'delivered'];
+const UNDO_WINDOW = 10 * MINUTE;
 
-/** The step that the winner is at: confirm, assign, load, travel, then delivered; or ended. */
+/** An award stands until it is backed out of, taken back or cancelled, also after delivery. */
+export const isRunning = (award) => Boolean(award) && !award.endedAt;
+
+/** The step that the winner is at: one of TRIP_STEPS, or 'ended'. */
 export function tripStep(award) {
   if (award.endedAt) return 'ended';
   if (award.deliveredAt) return 'delivered';
@@ -19,6 +23,11 @@ const STATUSES_AT_STEP = {
 };
 
 export const statusesAllowed = (award) => STATUSES_AT_STEP[tripStep(award)] ?? [];
+
+/** Only a delay is worth reporting twice in a row. */
+export const statusesOffered = (award) =>
+  statusesAllowed(award).filter((status) => status === 'delayed' || status !== award.tripStatus);
+
 export const isUnderWay = (award) => tripStep(award) in STATUSES_AT_STEP;
 export const canEndAward = (award) => ['confirm', 'assign', 'load'].includes(tripStep(award));
 

@@ -15,6 +15,10 @@ export const signInSchema = codeRequestSchema.extend({
   inviteCode: optional(inviteCode),
 });
 
+// Sign-in takes each of these as optional. The app's form knows which of them its user must give.
+export const shipperAccountSchema = z.object({ name, companyName: name });
+export const invitedAccountSchema = z.object({ inviteCode, name, companyName: optional(name) });
+
 export const refreshSchema = z.object({ refreshToken: z.string() });
 
 export const profileSchema = z.object({

@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { ensure } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { parseTruckNumber } from '../typed/truckNumber.js';
-import { parseWeight } from '../typed/weight.js';
+import { parseWeight, weightMayBeTonnes } from '../typed/weight.js';
 import * as field from './fields.js';
 
 export const productSchema = z.object({ name: field.name });
@@ -34,5 +35,14 @@ export const truckSchema = z.object({
   type: field.name,
   capacityKg: field.typed(parseWeight),
 });
+
+// A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
+function parseCapacity(text) {
+  const params = { suggestion: `${String(text).trim()} MT` };
+  ensure(!weightMayBeTonnes(text), 'number_unclear', { params });
+  return parseWeight(text);
+}
+
+export const truckFormSchema = truckSchema.extend({ capacityKg: field.typed(parseCapacity) });
 
 export const driverSchema = z.object({ name: field.name, phone: field.phone });

@@ -41,7 +41,7 @@ export const optional = (schema) =>
   z.preprocess((value) => (isBlank(value) ? undefined : value), schema.optional()).optional();
 
 export const textUpTo = (length) => z.string().max(length).transform(refusing(cleanText));
-export const requiredTextUpTo = (length) => textUpTo(length).pipe(z.string().min(1));
+const requiredTextUpTo = (length) => textUpTo(length).pipe(z.string().min(1));
 
 export const name = requiredTextUpTo(LIMITS.nameLength);
 export const note = optional(textUpTo(LIMITS.noteLength));

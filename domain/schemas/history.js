@@ -39,3 +39,6 @@ export const statementSchema = inOrder(
     language: field.optional(field.language),
   }),
 );
+
+/** The app's form also picks the other company, which the route takes in its path. */
+export const statementFormSchema = statementSchema.safeExtend({ partyId: field.id });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ADJUSTMENT_KINDS, PAYMENT_METHODS } from '../ledger.js';
 import { LIMITS } from '../limits.js';
+import { negate } from '../money.js';
 import { parseAmount } from '../typed/amount.js';
 import * as field from './fields.js';
 
@@ -30,3 +31,13 @@ export const adjustmentSchema = z.object({
   reason: field.reason,
   awardId,
 });
+
+export const ADJUSTMENT_DIRECTIONS = ['add', 'deduct'];
+
+// A phone's number pad has no minus, so in the app the sign is a choice of its own.
+export const adjustmentFormSchema = adjustmentSchema
+  .extend({ amount: field.amount, direction: z.enum(ADJUSTMENT_DIRECTIONS) })
+  .transform(({ direction, amount, ...rest }) => ({
+    ...rest,
+    amount: direction === 'add' ? amount : negate(amount),
+  }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { invitedAccountSchema, shipperAccountSchema } from '../../../../domain/schemas/account.js';
 import {
   Card,
   FormNotice,
@@ -12,7 +13,6 @@ import {
 } from '../../components';
 import { openingLink } from '../../platform/openingLink';
 import { signIn } from '../../services/signIn';
-import { invitedAccountSchema, shipperAccountSchema } from './newAccountSchemas';
 import { useLinkedInvite } from './useLinkedInvite';
 
 const KINDS = { invited: 'truck-outline', shipper: 'factory' };

@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasActiveQuote } from '../../../../domain/quoting.js';
+import { isRunning } from '../../../../domain/trip.js';
 import { dataOf, Loaded, Screen } from '../../components';
 import { useServerData } from '../../hooks';
 import { serverNow } from '../../state/serverClock';
@@ -11,7 +12,7 @@ import { Outcome } from './outcome/Outcome';
 import { useQuoteSender } from './quoting/useQuoteSender';
 
 function viewOf({ award, state, live, myQuote, quoteUntil }) {
-  if (award && !award.endedAt) return WonJob;
+  if (isRunning(award)) return WonJob;
   if (live && hasActiveQuote({ quote: myQuote })) return LiveAuction;
   const mayQuoteAgain = quoteUntil && serverNow() < quoteUntil;
   return state === 'open' || mayQuoteAgain ? Invitation : Outcome;

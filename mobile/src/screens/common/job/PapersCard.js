@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRunning } from '../../../../../domain/trip.js';
 import { Button, Card, Stack, Text } from '../../../components';
 import { useCan } from '../../../hooks';
 import { useWithWaiting } from '../../../services/outbox/withWaiting';
@@ -15,7 +16,7 @@ export function PapersCard({ request }) {
   const isShipper = useCan('watchShipments');
   const [isAdding, setIsAdding] = useState(false);
   const [openId, setOpenId] = useState(null);
-  const canAdd = isShipper || (Boolean(award) && !award.endedAt);
+  const canAdd = isShipper || isRunning(award);
   if (!canAdd && documents.length === 0) return null;
 
   const open = documents.find(({ id }) => id === openId);

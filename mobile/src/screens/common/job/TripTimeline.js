@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isRunning } from '../../../../../domain/trip.js';
 import { Card, Timeline } from '../../../components';
 import { useCan } from '../../../hooks';
 import { useWithWaiting } from '../../../services/outbox/withWaiting';
@@ -9,7 +10,7 @@ import { TripCorrections } from './TripCorrections';
 export function TripTimeline({ request: saved }) {
   const { t } = useTranslation();
   const request = useWithWaiting(saved);
-  const canCorrect = useCan('correctTrips') && request.award && !request.award.endedAt;
+  const canCorrect = useCan('correctTrips') && isRunning(request.award);
   const steps = timelineSteps(request, t);
   if (steps.length === 0) return null;
   return (

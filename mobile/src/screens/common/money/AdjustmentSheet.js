@@ -1,24 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { ADJUSTMENT_KINDS } from '../../../../../domain/ledger.js';
-import { negate } from '../../../../../domain/money.js';
-import * as field from '../../../../../domain/schemas/fields.js';
-import { adjustmentSchema } from '../../../../../domain/schemas/payment.js';
+import {
+  ADJUSTMENT_DIRECTIONS,
+  adjustmentFormSchema,
+} from '../../../../../domain/schemas/payment.js';
 import { ChoiceField, FormSheet, TextField, toast } from '../../../components';
 import { optionsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { AmountField } from './AmountField';
 
-const DIRECTIONS = ['add', 'deduct'];
 const USUAL_DIRECTIONS = { detention: 'add', shortage: 'deduct', cancellation_charge: 'add' };
-
-// A phone's number pad has no minus, so the sign is a choice of its own.
-const formSchema = adjustmentSchema
-  .extend({ amount: field.amount, direction: z.enum(DIRECTIONS) })
-  .transform(({ direction, amount, ...rest }) => ({
-    ...rest,
-    amount: direction === 'add' ? amount : negate(amount),
-  }));
 
 export function AdjustmentSheet({ award, onClose }) {
   const { t } = useTranslation();
@@ -34,7 +25,7 @@ export function AdjustmentSheet({ award, onClose }) {
   return (
     <FormSheet
       title={t('money.adjust')}
-      schema={formSchema}
+      schema={adjustmentFormSchema}
       defaults={{ awardId: award.id, kind, direction: 'add', amount: '', reason: '' }}
       onSubmit={send}
       onClose={onClose}
@@ -54,7 +45,7 @@ export function AdjustmentSheet({ award, onClose }) {
             form={form}
             name="direction"
             label={t('money.direction')}
-            options={optionsOf(t, 'money.directions', DIRECTIONS)}
+            options={optionsOf(t, 'money.directions', ADJUSTMENT_DIRECTIONS)}
           />
           <AmountField form={form} name="amount" />
           <TextField

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { partsUnpaid } from '../../../../../domain/ledger.js';
 import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
 import { IconLine, LabelValue, Stack } from '../../../components';
 import { formatDay, formatDays } from '../../../format';
@@ -6,11 +7,10 @@ import { useCan } from '../../../hooks';
 import { formatChange } from './EntryRows';
 
 /** When the advance and the balance fall due, for as long as something is owed. */
-function Schedule({ award: { ledger, cost, paid, endedAt }, terms }) {
+function Schedule({ award, terms }) {
   const { t } = useTranslation();
-  const { advance, advanceDueOn, balanceDueOn, ageDays } = ledger;
-  const awaitsAdvance = !endedAt && isPositive(subtract(advance, paid));
-  const hasBalance = endedAt || isPositive(subtract(cost, advance));
+  const { advance, advanceDueOn, balanceDueOn, ageDays } = award.ledger;
+  const { awaitsAdvance, hasBalance } = partsUnpaid(award);
   const amount = formatRupees(advance);
   const lines = [
     awaitsAdvance &&

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { id } from '../../../../../domain/schemas/fields.js';
-import { STATEMENT_FORMATS, statementSchema } from '../../../../../domain/schemas/history.js';
+import { STATEMENT_FORMATS, statementFormSchema } from '../../../../../domain/schemas/history.js';
 import { dayOf, daysOfFinancialYear, financialYearOf } from '../../../../../domain/time.js';
 import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../components';
 import { optionsOf } from '../../../format';
@@ -12,8 +11,6 @@ import { serverNow } from '../../../state/serverClock';
 import { PeriodField } from './PeriodField';
 
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
-
-const formSchema = statementSchema.safeExtend({ partyId: id });
 
 function PartyField({ form }) {
   const { t } = useTranslation();
@@ -48,7 +45,7 @@ function StatementSheet({ partyId, period, onClose }) {
     <FormSheet
       dirty={false}
       title={t('money.statement.title')}
-      schema={formSchema}
+      schema={statementFormSchema}
       defaults={{ partyId: partyId ?? '', from, to, format: 'pdf', language: i18n.language }}
       submitLabel={t('money.statement.get')}
       onSubmit={download}

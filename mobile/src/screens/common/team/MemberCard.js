@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isLastDirector, isPermanent } from '../../../../../domain/access.js';
+import { isLastDirector, isPermanent, needsPriceGrant } from '../../../../../domain/access.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { ActionMenu, Card, Divider, Row, SwitchRow } from '../../../components';
 import { dotted } from '../../../format';
@@ -38,7 +38,7 @@ export function MemberCard({ member, team }) {
           )
         }
       />
-      {canManageAccess && member.role === 'staff' && (
+      {canManageAccess && needsPriceGrant(member) && (
         <>
           <Divider />
           <SwitchRow

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { AUDIT_KINDS } from '../../../../../domain/audit.js';
+import { auditKindOf } from '../../../../../domain/audit.js';
 import { Row, Text } from '../../../components';
 import { dotted, formatTime } from '../../../format';
 import { auditText } from './auditText';
@@ -15,9 +15,6 @@ const LOOKS = {
   team: { icon: 'account-key-outline', tone: 'neutral' },
 };
 
-const kindOf = (entity) =>
-  Object.keys(AUDIT_KINDS).find((kind) => AUDIT_KINDS[kind].includes(entity));
-
 export function AuditRow({ entry }) {
   const navigation = useNavigation();
   const { entity, requestId, requestNumber, actorName, at } = entry;
@@ -26,7 +23,7 @@ export function AuditRow({ entry }) {
   const unnamedActor = !sentence.includes(actorName) && actorName;
   return (
     <Row
-      {...LOOKS[kindOf(entity)]}
+      {...LOOKS[auditKindOf(entity)]}
       title={<Text>{sentence}</Text>}
       hint={detail}
       meta={dotted(formatTime(at), requestNumber && `#${requestNumber}`, unnamedActor)}

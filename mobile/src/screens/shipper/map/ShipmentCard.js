@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { latenessHours } from '../../../../../domain/requests.js';
 import { MINUTE } from '../../../../../domain/time.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
@@ -11,7 +12,7 @@ export function ShipmentCard({ shipment, onOpen }) {
   const now = useNow(MINUTE / 4);
   const { id, number, transporterName, truckNumber, tripStatus, expectedDelivery, position } =
     shipment;
-  const isLate = expectedDelivery < now;
+  const isLate = latenessHours(shipment, now) > 0;
   return (
     <RecordCard
       number={`#${number}`}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
-import { REQUOTE_WINDOW } from '../../../../../domain/quoting.js';
+import { chanceAfterSetAside, REQUOTE_WINDOW } from '../../../../../domain/quoting.js';
 import { awardNeedsReason } from '../../../../../domain/ranking.js';
 import { awardSchema } from '../../../../../domain/schemas/quote.js';
 import { FormSheet, ReasonSheet, Text, toast } from '../../../components';
@@ -9,11 +9,6 @@ import { useWrite } from '../../../hooks';
 
 const AWARD_REASONS = ['reliable', 'truck', 'route'];
 const REVISED_REASONS = ['typo', 'agreed'];
-
-function chanceAfterSetAside({ state }, { revised }) {
-  if (state === 'open') return 'untilClose';
-  return revised ? 'noMore' : 'once';
-}
 
 export function SetAsideSheet({ request, row, onClose }) {
   const { t } = useTranslation();

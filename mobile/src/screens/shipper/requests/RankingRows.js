@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
+import { canSetAside } from '../../../../../domain/quoting.js';
 import { Button, Divider, IconLine, Inline, Stack, StatusPill, Text } from '../../../components';
 import { dotted, formatInstant, formatPerKg } from '../../../format';
 import { useCan } from '../../../hooks';
@@ -61,7 +62,7 @@ function QuoteRow({ row, lowest, ruled, children }) {
 /** The quotes, lowest first. With `actions` the Director can set one aside or, once closed, award it. */
 export function RankingRows({ request, rows = request.ranking, actions = false }) {
   const { t } = useTranslation();
-  const mayAct = useCan('award') && actions && ['open', 'closed'].includes(request.state);
+  const mayAct = useCan('award') && actions && canSetAside(request);
   const [chosen, setChosen] = useState(null);
   const buttonFor = (Sheet, name, row) => ({
     label: t(`ranking.${name}.button`),

@@ -1,25 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { driverSchema, truckSchema } from '../../../../../domain/schemas/directory.js';
-import { typed } from '../../../../../domain/schemas/fields.js';
-import { ensure } from '../../../../../domain/errors.js';
+import { driverSchema, truckFormSchema } from '../../../../../domain/schemas/directory.js';
 import { groupDigits } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
-import { parseWeight, weightMayBeTonnes } from '../../../../../domain/typed/weight.js';
 import { Chips, FormSheet, Stack, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
 import { DeleteButton } from '../../common/DeleteButton';
 import { truckTypesAfter } from '../../common/request/truckTypes';
-
-// A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
-function parseCapacity(text) {
-  const params = { suggestion: `${String(text).trim()} MT` };
-  ensure(!weightMayBeTonnes(text), 'number_unclear', { params });
-  return parseWeight(text);
-}
-
-const truckFormSchema = truckSchema.extend({ capacityKg: typed(parseCapacity) });
 
 function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { statusesAllowed } from '../../../../../domain/trip.js';
+import { statusesOffered } from '../../../../../domain/trip.js';
 import { Button, Inline, ReasonSheet, Stack } from '../../../components';
 import { reasonsOf } from '../../../format';
 import { queueStatus } from '../../../services/outbox/entries';
@@ -13,9 +13,7 @@ const DELAYS = ['traffic', 'breakdown', 'checkpost', 'queue'];
 export function StatusButtons({ request, isResting, onTap }) {
   const { t } = useTranslation();
   const [isDelaying, setIsDelaying] = useState(false);
-  const offered = statusesAllowed(request.award).filter(
-    (status) => status === 'delayed' || status !== request.award.tripStatus,
-  );
+  const offered = statusesOffered(request.award);
   const main = offered.find((status) => status !== 'delayed');
 
   async function report(status, note) {

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { TRIP_STEPS } from '../../../../../domain/trip.js';
 import { Card, Inline, ProgressBar, Stack, Text } from '../../../components';
-
-const STEPS = ['confirm', 'assign', 'load', 'travel', 'delivered'];
 
 /** The card at the top of a job: how far it has come, and the one thing to do now. */
 export function StepCard({ step, isDone, title, hint, children }) {
   const { t } = useTranslation();
-  const number = STEPS.indexOf(step) + 1;
-  const count = t('trip.stepOf', { number, total: STEPS.length });
+  const number = TRIP_STEPS.indexOf(step) + 1;
+  const count = t('trip.stepOf', { number, total: TRIP_STEPS.length });
   const tone = isDone ? 'good' : 'primary';
   return (
     <Card gap="md">
@@ -22,7 +21,11 @@ export function StepCard({ step, isDone, title, hint, children }) {
             </Text>
           </Inline>
         )}
-        <ProgressBar label={count} tone={tone} value={isDone ? 1 : (number - 0.5) / STEPS.length} />
+        <ProgressBar
+          label={count}
+          tone={tone}
+          value={isDone ? 1 : (number - 0.5) / TRIP_STEPS.length}
+        />
       </Stack>
       <Stack gap="none">
         <Text role="heading" aria-level={2} variant="title">

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isAuction } from '../../../../../domain/requests.js';
+import { hasAuctionStarted, isAuction } from '../../../../../domain/requests.js';
 import { HOUR, msBetween } from '../../../../../domain/time.js';
 import { RecordCard, TimeLeft } from '../../../components';
 import {
@@ -23,7 +23,7 @@ function statusOf(job, now, t) {
   if (!isAuction(job)) {
     return { label: t('jobs.sealed'), tone: 'primary', icon: 'lock-outline', soft: true };
   }
-  return job.auctionStartsAt <= now
+  return hasAuctionStarted(job, now)
     ? requestStatus({ live: true }, t)
     : { label: t('requests.modes.auction'), tone: 'primary', icon: 'gavel', soft: true };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasAuctionStarted } from '../../../../../domain/requests.js';
 import { dueGroupOf, hasLapsed } from '../../../../../domain/tasks.js';
 import { SECOND } from '../../../../../domain/time.js';
 import { PagedList, Screen } from '../../../components';
@@ -11,7 +12,7 @@ import { jobKeyOf } from './jobText';
 /** An auction that is live comes before everything; what needs no action yet comes last. */
 function arrange({ items, summary, hasNextPage }, now) {
   const ongoing = (summary?.ongoing ?? []).map((job) => {
-    const isLive = job.type === 'auction' && job.auctionStartsAt <= now;
+    const isLive = job.type === 'auction' && hasAuctionStarted(job, now);
     return { ...job, group: isLive ? 'live' : 'underWay' };
   });
   const inGroup = (name) => ongoing.filter(({ group }) => group === name);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { tripStep } from '../../../../../../domain/trip.js';
+import { isRunning, tripStep } from '../../../../../../domain/trip.js';
 import { formatPhone } from '../../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../../domain/typed/truckNumber.js';
 import { Card, LabelValue, Text } from '../../../../components';
@@ -10,7 +10,7 @@ import { ContactButtons } from '../../../common/contact';
 export function TransporterCard({ request }) {
   const { t } = useTranslation();
   const { award, contact } = request;
-  if (!award || award.endedAt) return null;
+  if (!isRunning(award)) return null;
   return (
     <Card title={award.transporterName} icon="truck-outline">
       <Text tone="muted">{t(`requests.job.${tripStep(award)}`)}</Text>
