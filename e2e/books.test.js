@@ -57,7 +57,7 @@ test('the audit log updates live, keeps sealed amounts back, filters and opens t
   await phone.tap(/^Filter by person/);
   await phone.tap('Person: Anyone');
   await phone.tap(/^Sample Director/);
-  await phone.tap('Done');
+  await phone.tap('Show');
   await phone.see('Nothing matches');
   await phone.tap('All');
   await phone.tap(/recorded ₹20,000/);

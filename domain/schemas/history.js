@@ -13,6 +13,9 @@ const inOrder = (schema) =>
 
 const shipperId = field.optional(field.id);
 
+/** The app's filter of a list, by one company or person and a period. */
+export const filterFormSchema = inOrder(z.object({ ...days, partyId: field.optional(field.id) }));
+
 export const winRateFilterSchema = inOrder(z.object({ ...days, shipperId }));
 
 export const bidFilterSchema = inOrder(

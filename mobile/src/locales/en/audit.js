@@ -19,8 +19,6 @@ export default {
   filter: 'Filter by person or date',
   person: 'Person',
   anyone: 'Anyone',
-  fromDay: 'From {{day}}',
-  toDay: 'To {{day}}',
   moved_one: '{{count}} request moved',
   moved_other: '{{count}} requests moved',
   was: 'Was {{name}}',

@@ -19,8 +19,6 @@ export default {
   filter: 'नाम या तारीख से छाँटें',
   person: 'किसने किया',
   anyone: 'कोई भी',
-  fromDay: '{{day}} से',
-  toDay: '{{day}} तक',
   moved_one: '{{count}} लोड साथ आया',
   moved_other: '{{count}} लोड साथ आए',
   was: 'पहले: {{name}}',

@@ -8,7 +8,7 @@ import { useCan, useServerData } from '../../../hooks';
 import { LANGUAGE_OPTIONS } from '../../../locales';
 import { saveOrShareFile } from '../../../services/files';
 import { serverNow } from '../../../state/serverClock';
-import { PeriodField } from './PeriodField';
+import { PeriodField } from '../filter/PeriodField';
 
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
 

@@ -2,28 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AUDIT_KINDS } from '../../../../../domain/audit.js';
 import { dayOf } from '../../../../../domain/time.js';
-import { Chips, IconButton, PagedList, Screen, SearchField } from '../../../components';
-import { dotted, filterOptionsOf, formatDay, formatNearDay } from '../../../format';
+import { Chips, PagedList, Screen, SearchField } from '../../../components';
+import { filterOptionsOf, formatNearDay } from '../../../format';
 import { useConnection, useLastKnown, useServerList } from '../../../hooks';
-import { AuditFilterSheet } from './AuditFilterSheet';
+import { FilterButton, FilterNotice, useFilter } from '../../common/filter/Filter';
 import { AuditRow } from './AuditRow';
 
 export function AuditScreen({ route }) {
   const { t } = useTranslation();
   const [number, setNumber] = useState(route.params?.number ?? '');
   const [kind, setKind] = useState('');
-  const [filter, setFilter] = useState({});
-  const [isFiltering, setFiltering] = useState(false);
+  const filter = useFilter('actorId');
   const isLive = useConnection((state) => state.isLive);
-  const list = useServerList('/audit', { number, kind, ...filter });
-
-  const people = useLastKnown(list.summary?.people) ?? [];
-
-  const filters = [
-    people.find(({ id }) => id === filter.actorId)?.name,
-    filter.from && t('audit.fromDay', { day: formatDay(filter.from) }),
-    filter.to && t('audit.toDay', { day: formatDay(filter.to) }),
-  ].filter(Boolean);
+  const list = useServerList('/audit', { number, kind, ...filter.params });
+  const people = useLastKnown(list.summary?.people);
 
   const header = (
     <>
@@ -40,19 +32,21 @@ export function AuditScreen({ route }) {
         value={kind}
         onChange={setKind}
       />
+      <FilterNotice filter={filter} parties={people} />
     </>
   );
   return (
     <Screen
       scroll={false}
       title={t('audit.title')}
-      subtitle={dotted(...filters) || t(isLive ? 'audit.live' : 'audit.notLive')}
+      subtitle={t(isLive ? 'audit.live' : 'audit.notLive')}
       right={
-        <IconButton
-          icon="filter-variant"
-          label={t('audit.filter')}
-          count={filters.length}
-          onPress={() => setFiltering(true)}
+        <FilterButton
+          filter={filter}
+          parties={people}
+          title={t('audit.filter')}
+          partyLabel={t('audit.person')}
+          anyLabel={t('audit.anyone')}
         />
       }
     >
@@ -60,19 +54,11 @@ export function AuditScreen({ route }) {
         list={list}
         skeleton="rows"
         header={header}
-        filtered={Boolean(number || kind || filters.length)}
+        filtered={Boolean(number || kind || filter.count)}
         empty={{ icon: 'history', title: t('audit.emptyTitle'), hint: t('audit.emptyHint') }}
         sectionOf={({ at }) => formatNearDay(dayOf(at))}
         renderItem={(entry) => <AuditRow entry={entry} />}
       />
-      {isFiltering && (
-        <AuditFilterSheet
-          filter={filter}
-          people={people}
-          onChange={setFilter}
-          onClose={() => setFiltering(false)}
-        />
-      )}
     </Screen>
   );
 }

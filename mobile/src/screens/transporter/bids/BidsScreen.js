@@ -14,8 +14,9 @@ import {
 import { filterOptionsOf, formatCount } from '../../../format';
 import { useLastKnown, useServerList } from '../../../hooks';
 import { Bell } from '../../common/Bell';
+import { FilterNotice, useFilter } from '../../common/filter/Filter';
 import { BidCard } from './BidCard';
-import { countFilters, FilterButton, FilterNotice, NO_FILTER } from './BidFilter';
+import { ShipperFilterButton } from './ShipperFilterButton';
 import { winShare } from './winRate';
 
 function RecentWinRate({ rate, onPress }) {
@@ -39,12 +40,11 @@ export function BidsScreen({ navigation }) {
   const { t } = useTranslation();
   const [q, setSearch] = useState('');
   const [outcome, setOutcome] = useState('');
-  const [filter, setFilter] = useState(NO_FILTER);
-  const list = useServerList('/bids', { q, outcome, ...filter });
+  const filter = useFilter('shipperId');
+  const list = useServerList('/bids', { q, outcome, ...filter.params });
   const { shippers, recentWinRate } = useLastKnown(list.summary) ?? {};
   const count = list.summary?.count;
-  const filtering = { filter, shippers, onChange: setFilter };
-  const isNarrowed = Boolean(q || outcome) || countFilters(filter) > 0;
+  const isNarrowed = Boolean(q || outcome) || filter.count > 0;
   const outcomes = filterOptionsOf(t, 'outcome.labels', OUTCOMES);
 
   const header = (
@@ -53,7 +53,7 @@ export function BidsScreen({ navigation }) {
         <Stack grow>
           <SearchField label={t('bids.search')} onSearch={setSearch} />
         </Stack>
-        <FilterButton {...filtering} />
+        <ShipperFilterButton filter={filter} shippers={shippers} />
       </Inline>
       <Chips
         scroll
@@ -62,7 +62,7 @@ export function BidsScreen({ navigation }) {
         value={outcome}
         onChange={setOutcome}
       />
-      <FilterNotice {...filtering} />
+      <FilterNotice filter={filter} parties={shippers} />
       {!isNarrowed && (
         <RecentWinRate rate={recentWinRate} onPress={() => navigation.navigate('WinRate')} />
       )}

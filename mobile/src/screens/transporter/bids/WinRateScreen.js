@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart, dataOf, Hero, PagedList, Screen } from '../../../components';
 import { formatRoute } from '../../../format';
 import { useLastKnown, useServerData } from '../../../hooks';
-import { countFilters, FilterButton, FilterNotice, NO_FILTER } from './BidFilter';
+import { FilterNotice, useFilter } from '../../common/filter/Filter';
+import { ShipperFilterButton } from './ShipperFilterButton';
 import { winCount, winShare } from './winRate';
 
 function RouteBar({ route }) {
@@ -16,14 +16,14 @@ function RouteBar({ route }) {
 
 export function WinRateScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(NO_FILTER);
-  const query = useServerData('/win-rates', filter);
+  const filter = useFilter('shipperId');
+  const query = useServerData('/win-rates', filter.params);
   const rates = dataOf(query);
-  const filtering = { filter, shippers: useLastKnown(rates?.shippers), onChange: setFilter };
+  const shippers = useLastKnown(rates?.shippers);
 
   const header = (
     <>
-      <FilterNotice {...filtering} />
+      <FilterNotice filter={filter} parties={shippers} />
       {rates?.decided > 0 && (
         <Hero label={t('bids.overall')} value={`${winShare(rates)}%`} hint={winCount(rates, t)} />
       )}
@@ -34,14 +34,14 @@ export function WinRateScreen() {
       scroll={false}
       title={t('bids.winRate')}
       subtitle={t('bids.winRateRule')}
-      right={<FilterButton {...filtering} />}
+      right={<ShipperFilterButton filter={filter} shippers={shippers} />}
     >
       <PagedList
         list={query}
         items={rates?.routes}
         skeleton="figures"
         header={header}
-        filtered={countFilters(filter) > 0}
+        filtered={filter.count > 0}
         keyOf={(route) => route.routeKey}
         sectionOf={() => t('earnings.byRoute')}
         renderItem={(route) => <RouteBar route={route} />}

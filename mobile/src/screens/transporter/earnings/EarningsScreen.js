@@ -5,7 +5,7 @@ import { formatRupees, isPositive } from '../../../../../domain/money.js';
 import { EmptyState, Hero, Loaded, Screen, Tiles } from '../../../components';
 import { formatMonth, formatRoute } from '../../../format';
 import { useLastKnown, useServerData } from '../../../hooks';
-import { yearText } from '../../common/money/PeriodField';
+import { yearText } from '../../common/filter/periods';
 import { StatementButton } from '../../common/money/StatementButton';
 import { MonthChart, RankedChart } from './EarningsCharts';
 import { PeriodPicker } from './PeriodPicker';

@@ -3,7 +3,7 @@ import { financialYearOf, monthOf, monthsOfFinancialYear } from '../../../../../
 import { Picker } from '../../../components';
 import { formatMonth } from '../../../format';
 import { serverNow } from '../../../state/serverClock';
-import { yearText } from '../../common/money/PeriodField';
+import { yearText } from '../../common/filter/periods';
 
 /** Each financial year back to `firstYear`, followed by its months. `value` is `{year}` or `{month}`. */
 export function PeriodPicker({ value, firstYear, onChange }) {
