@@ -10,6 +10,7 @@ import {
   formatRoute,
   formatShortRupees,
   formatWeight,
+  wholePercent,
 } from '../src/format';
 import { i18n } from '../src/locales';
 
@@ -79,4 +80,8 @@ test('Hindi keeps the digits 0-9, and the English name of a town that has no oth
 
 test('a code from a newer server still gives a sentence', () => {
   expect(errorText({ code: 'not_invented_yet' })).toBe(i18n.t('errors.internal'));
+});
+
+test('one loss or one win among hundreds is never rounded away', () => {
+  expect([0, 1, 250, 499, 500].map((part) => wholePercent(part, 500))).toEqual([0, 1, 50, 99, 100]);
 });

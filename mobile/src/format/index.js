@@ -2,4 +2,5 @@ export * from './errorText';
 export * from './freight';
 export * from './hasText';
 export * from './options';
+export * from './percent';
 export * from './time';

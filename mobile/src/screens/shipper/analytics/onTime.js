@@ -1,8 +1,7 @@
-/** One late load among many never reads as 100. */
+import { wholePercent } from '../../../format';
+
 export const onTimePercent = ({ onTimeCount, deliveredCount }) =>
-  onTimeCount === deliveredCount
-    ? 100
-    : Math.min(99, Math.round((100 * onTimeCount) / deliveredCount));
+  wholePercent(onTimeCount, deliveredCount);
 
 export const onTimeText = ({ onTimeCount, deliveredCount }, t) =>
   deliveredCount === 0

@@ -1,6 +1,7 @@
 import { groupDigits } from '../../../../../domain/money.js';
+import { wholePercent } from '../../../format';
 
-export const winShare = ({ won, decided }) => Math.round((100 * won) / decided);
+export const winShare = ({ won, decided }) => wholePercent(won, decided);
 
 export const winCount = ({ won, decided }, t) =>
   t('bids.wonOf', { won: groupDigits(won), decided: groupDigits(decided) });
