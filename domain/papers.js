@@ -6,3 +6,5 @@ export const showsPriceByDefault = (kind) => ['freight_bill', 'lr', 'other'].inc
 export const paperKindsOf = (papers) => [
   ...new Set(papers.filter((paper) => !paper.removed).map(({ kind }) => kind)),
 ];
+
+export const isPhoto = ({ contentType }) => contentType.startsWith('image/');

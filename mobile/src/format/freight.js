@@ -1,5 +1,5 @@
 import { LIMITS } from '../../../domain/limits.js';
-import { formatRate, formatRupees, groupDigits } from '../../../domain/money.js';
+import { formatRate, formatRupees, groupDigits, isPositive } from '../../../domain/money.js';
 import { i18n, LANGUAGE_OPTIONS } from '../locales';
 
 /** '10,000 kg' */
@@ -62,3 +62,13 @@ export const formatChanges = (names) => i18n.t('inbox.changes', { changes: forma
 
 /** The transporter's own words if it gave any, or else the reason that it tapped. */
 export const formatDecline = ({ reason, note }) => note || i18n.t(`inbox.declineReasons.${reason}`);
+
+/** When the advance and the balance are paid. */
+export function formatTerms({ advancePct, balanceDays }) {
+  if (advancePct === 100) return i18n.t('load.terms.allAtLoading');
+  const sentence = advancePct === 0 ? 'load.terms.noAdvance' : 'load.terms.advance';
+  return i18n.t(sentence, { advancePct, count: balanceDays });
+}
+
+/** '+₹1,500' or '−₹500'. */
+export const formatSigned = (amount) => `${isPositive(amount) ? '+' : ''}${formatRupees(amount)}`;

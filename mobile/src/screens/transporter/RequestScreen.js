@@ -18,7 +18,9 @@ function viewOf({ award, state, live, myQuote, quoteUntil }) {
   return state === 'open' || mayQuoteAgain ? Invitation : Outcome;
 }
 
-function OneRequest({ id }) {
+/** One load as its transporter sees it, from the invitation to the job or the outcome. */
+export function RequestScreen({ route }) {
+  const { id } = route.params;
   const { t } = useTranslation();
   const query = useServerData(`/requests/${id}`);
   const request = dataOf(query);
@@ -32,10 +34,4 @@ function OneRequest({ id }) {
     );
   }
   return createElement(viewOf(request), { query, request, sender });
-}
-
-/** One load as its transporter sees it, from the invitation to the job or the outcome. */
-export function RequestScreen({ route }) {
-  // A link can give this screen another id, and nothing typed for one load may pass to the next.
-  return <OneRequest key={route.params.id} id={route.params.id} />;
 }

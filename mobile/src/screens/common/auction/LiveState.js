@@ -1,9 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { AUCTION_EXTENSION } from '../../../../../domain/quoting.js';
 import { IconLine, Notice, StatusPill } from '../../../components';
 import { formatDuration, formatTime } from '../../../format';
-import { useConnection, useIsOnScreen } from '../../../hooks';
+import { useConnection } from '../../../hooks';
 
 /** True when bids may have come that the screen does not show. */
 export function useIsStale(query) {
@@ -32,18 +31,4 @@ export function Extension({ request: { closesAt, deadline } }) {
       {t('auction.extensionRule', { duration: formatDuration(AUCTION_EXTENSION) })}
     </IconLine>
   );
-}
-
-function Awake() {
-  // Releasing throws where the lock was never granted, as in a browser on plain HTTP.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
-
-/** Keeps the phone awake while this screen is in front. */
-export function KeepAwake() {
-  const isOnScreen = useIsOnScreen();
-  // A browser drops the lock when the page is hidden. Each return reconnects, and so takes a new one.
-  const isLive = useConnection((state) => state.isLive);
-  return isOnScreen ? <Awake key={isLive} /> : null;
 }

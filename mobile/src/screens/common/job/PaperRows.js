@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { canOpenPaper } from '../../../../../domain/access.js';
+import { isPhoto } from '../../../../../domain/papers.js';
 import { confirm, IconButton, ProgressBar, Row, Stack } from '../../../components';
 import { dotted, formatInstant } from '../../../format';
 import { useUser } from '../../../hooks';
 import { changeEntry } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
 import { useSending } from './useSending';
-
-export const isPhoto = (paper) => paper.contentType.startsWith('image/');
 
 function lookOf(paper, user, t) {
   if (paper.removed) {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMarkPaper, canOpenPaper, canRemovePaper } from '../../../../../domain/access.js';
+import { isPhoto } from '../../../../../domain/papers.js';
 import { Button, Loaded, Notice, ReasonSheet, Sheet, SwitchRow, Text } from '../../../components';
 import { dotted, formatInstant, reasonsOf } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';
@@ -10,7 +11,6 @@ import { downloadFile } from '../../../services/files';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { toastFailure } from '../toastFailure';
 import { PaperImage } from './PaperImage';
-import { isPhoto } from './PaperRows';
 
 function usePaperFile(request, paper, enabled) {
   const path = `/documents/${paper.id}/file`;

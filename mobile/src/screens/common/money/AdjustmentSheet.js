@@ -14,7 +14,7 @@ const USUAL_DIRECTIONS = { detention: 'add', shortage: 'deduct', cancellation_ch
 export function AdjustmentSheet({ award, onClose }) {
   const { t } = useTranslation();
   const { send } = useWrite('POST', `/requests/${award.requestId}/adjustments`, {
-    onSuccess: () => toast(t('money.adjusted'), { tone: 'good' }),
+    onSuccess: () => toast(t('money.adjusted')),
   });
   const kind = award.endedAt ? 'cancellation_charge' : 'detention';
 

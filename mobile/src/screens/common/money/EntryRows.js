@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees } from '../../../../../domain/money.js';
 import { Row } from '../../../components';
-import { dotted, formatDay } from '../../../format';
+import { dotted, formatDay, formatSigned } from '../../../format';
 
 const METHOD_ICONS = {
   bank: 'bank-outline',
@@ -10,9 +10,6 @@ const METHOD_ICONS = {
   cheque: 'checkbook',
   tds: 'percent-outline',
 };
-
-/** '+₹1,500' or '−₹500'. */
-export const formatChange = (amount) => `${isPositive(amount) ? '+' : ''}${formatRupees(amount)}`;
 
 // In a list of several jobs, `about` names the job and comes first.
 const linesOf = (about, what, detail) =>
@@ -48,7 +45,7 @@ export function AdjustmentRow({ adjustment, about, onPress }) {
       tone="amber"
       {...linesOf(about, what, adjustment.createdByName)}
       hint={adjustment.reason}
-      value={formatChange(adjustment.amount)}
+      value={formatSigned(adjustment.amount)}
       chevron={false}
       onPress={onPress}
     />

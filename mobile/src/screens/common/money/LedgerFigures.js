@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { partsUnpaid } from '../../../../../domain/ledger.js';
 import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
 import { IconLine, LabelValue, Stack } from '../../../components';
-import { formatDay, formatDays } from '../../../format';
+import { formatDay, formatDays, formatSigned } from '../../../format';
 import { useCan } from '../../../hooks';
-import { formatChange } from './EntryRows';
 
 /** When the advance and the balance fall due, for as long as something is owed. */
 function Schedule({ award, terms }) {
@@ -40,7 +39,7 @@ export function LedgerFigures({ award, terms }) {
       {cost !== amount && (
         <>
           <LabelValue label={t('money.agreed')} value={formatRupees(amount)} />
-          <LabelValue label={t('money.adjustments')} value={formatChange(subtract(cost, amount))} />
+          <LabelValue label={t('money.adjustments')} value={formatSigned(subtract(cost, amount))} />
         </>
       )}
       <LabelValue label={costLabel} value={formatRupees(cost)} />

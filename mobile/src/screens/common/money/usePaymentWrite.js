@@ -7,7 +7,7 @@ import { useWrite } from '../../../hooks';
 /** A form's `onSubmit` that asks before more is paid than is owed, and gives false on a "no". */
 export function usePaymentWrite(path, doneText) {
   const { t } = useTranslation();
-  const { send } = useWrite('POST', path, { onSuccess: () => toast(doneText, { tone: 'good' }) });
+  const { send } = useWrite('POST', path, { onSuccess: () => toast(doneText) });
   // A retry must repeat the confirmed call exactly, or a lost reply would pay twice.
   const confirmedEntry = useRef(null);
 

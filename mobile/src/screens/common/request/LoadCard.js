@@ -5,6 +5,7 @@ import {
   formatDay,
   formatDistance,
   formatInstant,
+  formatTerms,
   formatTown,
   formatTruckType,
   formatWeight,
@@ -33,12 +34,6 @@ function Remark({ label, text }) {
   );
 }
 
-export function termsText({ advancePct, balanceDays }, t) {
-  if (advancePct === 100) return t('load.terms.allAtLoading');
-  const sentence = advancePct === 0 ? 'load.terms.noAdvance' : 'load.terms.advance';
-  return t(sentence, { advancePct, count: balanceDays });
-}
-
 /** What is carried, where, when and on what terms. It leaves out what a draft lacks. */
 export function LoadCard({ request }) {
   const { t } = useTranslation();
@@ -63,7 +58,7 @@ export function LoadCard({ request }) {
         label={t('load.deliverBy')}
         value={expectedDelivery && formatInstant(expectedDelivery)}
       />
-      <LabelValue label={t('load.payment')} value={terms && termsText(terms, t)} />
+      <LabelValue label={t('load.payment')} value={terms && formatTerms(terms)} />
       <Remark label={t('load.paymentNote')} text={terms?.note} />
       <Remark label={t('load.instructions')} text={request.instructions} />
     </Card>

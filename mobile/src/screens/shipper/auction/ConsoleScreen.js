@@ -14,7 +14,8 @@ import {
 import { dotted, formatRoute } from '../../../format';
 import { useServerData } from '../../../hooks';
 import { AuctionClock } from '../../common/auction/AuctionClock';
-import { Extension, KeepAwake, LivePill, useIsStale } from '../../common/auction/LiveState';
+import { KeepAwake } from '../../common/auction/KeepAwake';
+import { Extension, LivePill, useIsStale } from '../../common/auction/LiveState';
 import { RankingRows } from '../requests/RankingRows';
 
 const hasAuction = (request) => isAuction(request) && Boolean(request.publishedAt);

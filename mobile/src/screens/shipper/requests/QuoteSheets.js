@@ -49,7 +49,7 @@ export function AwardSheet({ request, row, onClose }) {
   const { t } = useTranslation();
   const { quoteId, transporterName: name } = row;
   const award = useWrite('POST', `/requests/${request.id}/award`, {
-    onSuccess: () => toast(t('ranking.award.done', { name }), { tone: 'good' }),
+    onSuccess: () => toast(t('ranking.award.done', { name })),
   });
   const sheet = {
     title: t('ranking.award.named', { name }),

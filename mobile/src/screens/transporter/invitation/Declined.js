@@ -1,41 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DECLINE_REASONS } from '../../../../../domain/quoting.js';
-import { Button, FailureNotice, Notice, ReasonSheet } from '../../../components';
-import { formatDecline, reasonsOf } from '../../../format';
+import { Button, FailureNotice, Notice } from '../../../components';
+import { formatDecline } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { InvitationFrame } from './InvitationFrame';
-
-const ONE_TAP_REASONS = DECLINE_REASONS.filter((reason) => reason !== 'other');
-
-export function DeclineButton({ request, onDeclined }) {
-  const { t } = useTranslation();
-  const [isAsking, setAsking] = useState(false);
-  const decline = useWrite('POST', `/requests/${request.id}/decline`, {
-    body: ({ reason, note }) => ({ reason, note }),
-    onSuccess: onDeclined,
-  });
-  const reasons = reasonsOf(t, 'inbox.declineReasons', ONE_TAP_REASONS);
-  return (
-    <>
-      <Button
-        grow={2}
-        variant="outlined"
-        label={t('invitation.decline.button')}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
-        <ReasonSheet
-          title={t('invitation.decline.title')}
-          message={t('invitation.decline.message')}
-          reasons={reasons}
-          onSubmit={decline.send}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function Declined({ query, request }) {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { useIsLargeText } from '../../../theme';
 import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { useQuoteForm } from '../quoting/useQuoteForm';
-import { DeclineButton } from './Declined';
+import { DeclineButton } from './DeclineButton';
 import { InvitationFrame } from './InvitationFrame';
-import { LastTime } from './Summaries';
+import { LastTime } from './LastTime';
 
 /** Why the form is here again, if it is. */
 function backgroundOf({ myQuote, changed }, t) {

@@ -15,8 +15,8 @@ import {
 } from '../../../components';
 import { formatChanges, formatInstant, formatPerKg } from '../../../format';
 import { useWrite } from '../../../hooks';
-import { totalInWords } from '../quoting/QuoteFields';
 import { receivedText } from '../quoting/receivedText';
+import { totalInWords } from '../quoting/totalInWords';
 import { InvitationFrame } from './InvitationFrame';
 
 function WhatNext({ request }) {

@@ -1,16 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
 import { Card, IconLine, Inline, Stack, Text, Touchable } from '../../../components';
-import {
-  dotted,
-  formatDay,
-  formatDistance,
-  formatLoad,
-  formatRoute,
-  formatWeight,
-} from '../../../format';
-import { termsText } from '../../common/request/LoadCard';
-import { outcomeStatus } from '../outcomeStatus';
+import { formatDay, formatDistance, formatLoad, formatRoute, formatTerms } from '../../../format';
 
 export function LoadSummary({ request, crowded, onPress }) {
   const { t } = useTranslation();
@@ -58,7 +48,7 @@ export function TermsSummary({ request: { terms, daysToPay }, crowded, onPress }
   return (
     <Card dense gap={crowded ? 'none' : 'xs'} onPress={onPress}>
       <IconLine icon="cash" bold>
-        {termsText(terms, t)}
+        {formatTerms(terms)}
       </IconLine>
       {terms.note ? (
         <IconLine icon="text" tone="muted" lines={crowded ? 1 : 2}>
@@ -71,20 +61,5 @@ export function TermsSummary({ request: { terms, daysToPay }, crowded, onPress }
         </IconLine>
       )}
     </Card>
-  );
-}
-
-export function LastTime({ request: { lastOnRoute, weightKg } }) {
-  const { t } = useTranslation();
-  if (!lastOnRoute) return null;
-  const total = formatRupees(lastOnRoute.amountTotal);
-  return (
-    <Text variant="meta" tone="muted">
-      {dotted(
-        t('invitation.lastTime', { total }),
-        lastOnRoute.weightKg !== weightKg && formatWeight(lastOnRoute.weightKg),
-        outcomeStatus(lastOnRoute.outcome, t).label,
-      )}
-    </Text>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
-import { dotted, formatDay, formatRoute } from '../../../format';
+import { dotted, formatDay, formatRoute, formatSigned } from '../../../format';
 import { dueStatus } from '../../common/money/dueStatus';
-import { formatChange } from '../../common/money/EntryRows';
 import { outcomeStatus } from '../outcomeStatus';
 import { ageText } from './balanceText';
 
@@ -67,7 +66,7 @@ export function JobBalanceCard({ job }) {
           icon: 'plus-minus-variant',
           text: t('owed.adjustedBy', {
             amount: formatRupees(amount),
-            change: formatChange(change),
+            change: formatSigned(change),
           }),
         },
         dueOn && {

@@ -1,20 +1,10 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { amountInWords } from '../../../../../domain/amountInWords.js';
-import { formatRupees, percentOf, priceOf } from '../../../../../domain/money.js';
+import { formatRupees, priceOf } from '../../../../../domain/money.js';
 import { BASES } from '../../../../../domain/quoting.js';
 import { Button, Inline, Segmented, Stack, TextField } from '../../../components';
-import { dotted, formatPerKg, optionsOf } from '../../../format';
-import { i18n } from '../../../locales';
-
-/** 'Fifty thousand rupees · advance ₹35,000' */
-export function totalInWords(total, { advancePct }) {
-  const advance = formatRupees(percentOf(total, advancePct));
-  return dotted(
-    amountInWords(total, i18n.language),
-    advancePct > 0 && i18n.t('invitation.advance', { advance }),
-  );
-}
+import { formatPerKg, optionsOf } from '../../../format';
+import { totalInWords } from './totalInWords';
 
 /** Whole truck or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm. */
 export function QuoteFields({ request, quoteForm, autoFocus }) {

@@ -21,8 +21,9 @@ import { DateFields } from './DateFields';
 import { bodyOf, valuesOf } from './formValues';
 import { GoodsFields } from './GoodsFields';
 import { InviteeFields } from './InviteeFields';
-import { QuotingFields, TermsFields } from './QuotingFields';
+import { QuotingFields } from './QuotingFields';
 import { RouteFields } from './RouteFields';
+import { TermsFields } from './TermsFields';
 
 function agreesToAskAgain(request, values, t) {
   const { changed, needsNewQuotes } = changesBetween(request, { ...request, ...values });
@@ -84,7 +85,7 @@ export function RequestForm({ header, request, source, choices }) {
     if (published && !(await agreesToAskAgain(published, values, t))) return;
     const { id } = await write.send(values);
     const outcome = values.publish ? 'published' : 'draft';
-    toast(t(`requestForm.saved.${published ? 'changes' : outcome}`), { tone: 'good' });
+    toast(t(`requestForm.saved.${published ? 'changes' : outcome}`));
     if (request) navigation.popTo('Request', { id });
     else navigation.replace('Request', { id });
   }

@@ -1,0 +1,16 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useConnection, useIsOnScreen } from '../../../hooks';
+
+function Awake() {
+  // Releasing throws where the lock was never granted, as in a browser on plain HTTP.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Keeps the phone awake while this screen is in front. */
+export function KeepAwake() {
+  const isOnScreen = useIsOnScreen();
+  // A browser drops the lock when the page is hidden. Each return reconnects, and so takes a new one.
+  const isLive = useConnection((state) => state.isLive);
+  return isOnScreen ? <Awake key={isLive} /> : null;
+}

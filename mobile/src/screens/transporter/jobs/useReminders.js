@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reminderTimesOf } from '../../../../../domain/reminders.js';
+import { msBetween } from '../../../../../domain/time.js';
+import { dotted, formatDuration, formatRoute } from '../../../format';
+import { Notifier } from '../../../services/notifier';
+import { actionText, jobKeyOf } from './jobText';
+
+function remindersOf(job, t) {
+  const { type, dueAt = job.closesAt } = job;
+  return reminderTimesOf(job).map((at) => {
+    const duration = formatDuration(msBetween(at, dueAt));
+    const when = type === 'dispatch' ? t('common.today') : t('common.timeLeft', { duration });
+    return {
+      id: `${jobKeyOf(job)} ${at}`,
+      at,
+      title: dotted(actionText(job, t), when),
+      body: dotted(formatRoute(job), `#${job.number}`, job.shipperName),
+      path: `/requests/${job.requestId}`,
+    };
+  });
+}
+
+/** Keeps the phone's reminders in step with the jobs. */
+export function useReminders(jobs) {
+  const { t } = useTranslation();
+  useEffect(() => {
+    if (jobs) Notifier.setReminders(jobs.flatMap((job) => remindersOf(job, t)));
+  }, [jobs, t]);
+}
