@@ -26,7 +26,7 @@ export { FormNotice, SubmitButton } from './forms/FormActions';
 export { FormSheet } from './forms/FormSheet';
 export { TextField } from './forms/TextField';
 export { useLeaveGuard } from './forms/useLeaveGuard';
-export { useField, useSchemaForm } from './forms/useSchemaForm';
+export { failureOf, useField, useSchemaForm } from './forms/useSchemaForm';
 export { Card } from './layout/Card';
 export { Hero } from './layout/Hero';
 export { Screen } from './layout/Screen';

@@ -1,4 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatDuration as durationInWords } from 'date-fns/formatDuration';
 import {
   DAY,
   dayOf,
@@ -50,26 +51,19 @@ export const formatInstant = (instant) => `${formatDay(instant)}, ${formatTime(i
 /** '1 day' or '19 days'. */
 export const formatDays = (count) => i18n.t('common.units.days', { count });
 
-const UNITS = [
-  ['days', DAY],
-  ['hours', HOUR],
-  ['minutes', MINUTE],
-  ['seconds', SECOND],
-];
+// date-fns names units 'xMinutes' and so on. Its own Hindi would print Devanagari digits.
+const OUR_UNITS = {
+  formatDistance: (token, count) =>
+    i18n.t(`common.units.${token.slice(1).toLowerCase()}`, { count }),
+};
 
 /** The two largest units of a span: '2 days 3 h', '2 h 10 min', '5 min', '40 s'. */
 export function formatDuration(ms) {
-  const span = Math.max(0, ms);
-  const units =
-    span < MINUTE ? UNITS.slice(-1) : UNITS.slice(0, -1).filter(([, size]) => size <= span);
-  let rest = span;
-  const words = [];
-  for (const [unit, size] of units.slice(0, 2)) {
-    const count = Math.floor(rest / size);
-    rest %= size;
-    if (count > 0 || words.length === 0) words.push(i18n.t(`common.units.${unit}`, { count }));
-  }
-  return words.join(' ');
+  const count = (unit, within = Infinity) => Math.floor((Math.max(0, ms) % within) / unit);
+  const inWords = (parts) => durationInWords(parts, { locale: OUR_UNITS, zero: ms < MINUTE });
+  if (ms < MINUTE) return inWords({ seconds: count(SECOND) });
+  if (ms < DAY) return inWords({ hours: count(HOUR), minutes: count(MINUTE, HOUR) });
+  return inWords({ days: count(DAY), hours: count(HOUR, DAY) });
 }
 
 /** A countdown's face: '3:42' or '1:03:42'. */
@@ -79,12 +73,6 @@ export function formatCountdown(ms) {
   const head = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
   return `${head}:${twoDigits(seconds % 60)}`;
 }
-
-// date-fns names units 'xMinutes' and so on. Its own Hindi would print Devanagari digits.
-const OUR_UNITS = {
-  formatDistance: (token, count) =>
-    i18n.t(`common.units.${token.slice(1).toLowerCase()}`, { count }),
-};
 
 /** 'just now' or '5 min ago'. */
 export function formatAge(instant, now = serverNow()) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { errorText } from '../../format';
 import { Button } from '../basics/Button';
 import { Notice } from '../display/Notice';
-import { WHOLE_FORM } from './useSchemaForm';
+import { failureOf, WHOLE_FORM } from './useSchemaForm';
 
 /**
  * A failure that belongs to no field, such as a save that got no answer. On a `long` form it also
@@ -12,7 +12,8 @@ import { WHOLE_FORM } from './useSchemaForm';
 export function FormNotice({ form, long = false }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
-  if (errors[WHOLE_FORM]) return <Notice tone="red" text={errorText(errors[WHOLE_FORM])} />;
+  const failure = failureOf(errors[WHOLE_FORM]);
+  if (failure) return <Notice tone="red" text={errorText(failure)} />;
   if (long && Object.keys(errors).length > 0)
     return <Notice tone="red" text={t('common.checkFields')} />;
   return null;

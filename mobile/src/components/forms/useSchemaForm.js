@@ -1,6 +1,7 @@
-import { toNestErrors } from '@hookform/resolvers';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { refusalOfIssue } from '../../../../domain/schemas/validate.js';
 
 /** Where a failure goes when no field on the screen is its cause. */
@@ -10,19 +11,25 @@ export const WHOLE_FORM = 'wholeForm';
 const ownerOf = (path, shownFields) =>
   [...shownFields].find((name) => `${path}.`.startsWith(`${name}.`)) ?? WHOLE_FORM;
 
-const toFieldError = ({ code = 'internal', params }) => ({ type: code, code, params });
+// Of an issue, zodResolver keeps only the message. So that holds the params too, which an error's
+// sentence and suggestion need.
+const messageOf = ({ code = 'internal', params }) => JSON.stringify({ code, params });
 
-// zodResolver would drop the params that an error's sentence and suggestion need.
-const resolverFor = (schema, shownFields) => (values, _context, options) => {
-  const { success, data, error } = schema.safeParse(values, { reportInput: true });
-  if (success) return { values: data, errors: {} };
+/** The `{code, params}` of one of a form's errors. */
+export const failureOf = (fieldError) => fieldError?.message && JSON.parse(fieldError.message);
 
-  const errors = {};
-  for (const refusal of error.issues.map(refusalOfIssue)) {
-    errors[ownerOf(refusal.field, shownFields)] ??= toFieldError(refusal);
-  }
-  return { values: {}, errors: toNestErrors(errors, options) };
-};
+/** The same rules, with each issue moved to the field that will show it. */
+const forShownFields = (schema, shownFields) =>
+  z.unknown().transform((values, context) => {
+    const { data, error } = schema.safeParse(values);
+    for (const refusal of error?.issues.map(refusalOfIssue) ?? []) {
+      context.addIssue({
+        path: [ownerOf(refusal.field, shownFields)],
+        message: messageOf(refusal),
+      });
+    }
+    return data;
+  });
 
 /**
  * react-hook-form on one of the schemas that the server uses too. `form.submit(save)` gives a press
@@ -31,7 +38,8 @@ const resolverFor = (schema, shownFields) => (values, _context, options) => {
  */
 export function useSchemaForm(schema, defaultValues) {
   const [shownFields] = useState(() => new Set());
-  const form = useForm({ defaultValues, resolver: resolverFor(schema, shownFields) });
+  const resolver = zodResolver(forShownFields(schema, shownFields));
+  const form = useForm({ defaultValues, resolver });
 
   const submit = (save) =>
     form.handleSubmit(async (values) => {
@@ -39,9 +47,8 @@ export function useSchemaForm(schema, defaultValues) {
         await save(values);
       } catch (failure) {
         if (!failure.code) console.error(failure);
-        form.setError(ownerOf(failure.field, shownFields), toFieldError(failure), {
-          shouldFocus: true,
-        });
+        const error = { message: messageOf(failure) };
+        form.setError(ownerOf(failure.field, shownFields), error, { shouldFocus: true });
       }
     });
   return { ...form, shownFields, submit };
@@ -56,5 +63,5 @@ export function useField({ control, shownFields }, name) {
       shownFields.delete(name);
     };
   }, [shownFields, name]);
-  return { ...field, error: fieldState.error };
+  return { ...field, error: failureOf(fieldState.error) };
 }

@@ -2,7 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '../../../../../domain/money.js';
 import { BASES } from '../../../../../domain/quoting.js';
-import { Button, Inline, Segmented, Stack, TextField } from '../../../components';
+import { Button, failureOf, Inline, Segmented, Stack, TextField } from '../../../components';
 import { formatPerKg, optionsOf } from '../../../format';
 import { totalInWords } from './totalInWords';
 
@@ -15,7 +15,7 @@ export function QuoteFields({ request, quoteForm, autoFocus }) {
   const otherFigure =
     price && (basis === 'kg' ? formatRupees(price.amountTotal) : formatPerKg(price.ratePerKg));
 
-  const wholeTruck = errors.amount?.params?.wholeTruck;
+  const wholeTruck = failureOf(errors.amount)?.params?.wholeTruck;
   const remedy = wholeTruck && (
     <Inline>
       <Button
