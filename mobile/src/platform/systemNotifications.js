@@ -26,8 +26,9 @@ export const systemNotifications = {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+    // Android 13 and later report 'denied' before the user has been asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
   show: (message) => post(message),
   schedule: (message, seconds) =>

@@ -39,7 +39,9 @@ export async function renderApp(path, { as, language = 'en', theme = 'system' } 
   return render(<App />);
 }
 
-const isInModal = (element) => element?.type === 'Modal' || (element && isInModal(element.parent));
+const WINDOWS = ['Modal', 'RNSFullWindowOverlay'];
+const isInModal = (element) =>
+  element && (WINDOWS.includes(element.type) || isInModal(element.parent));
 
 /** A button in a sheet or dialog wins over one beneath it. */
 export async function press(name) {

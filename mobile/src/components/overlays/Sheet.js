@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalWindow } from '../../platform/ModalWindow';
 import { column, radius, space, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { InkContext, Text } from '../basics/Text';
@@ -45,6 +46,7 @@ function SheetWindow({ title, onClose, dirty = false, tall = false, footer, chil
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const isTop = useIsTopWindow();
+  const isInSheet = useContext(InSheetContext);
   const isAsking = useIsAsking();
   // A phone hides a covered window from screen readers by itself.
   const isCoveredOnWeb = Platform.OS === 'web' && (!isTop || isAsking);
@@ -54,16 +56,8 @@ function SheetWindow({ title, onClose, dirty = false, tall = false, footer, chil
   }
   const onFooterLayout = (event) => setFooterHeight(event.nativeEvent.layout.height);
 
-  // A Modal gives the back button, Escape and a focus trap, and keeps the screen's React contexts.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={isCoveredOnWeb}
-      onRequestClose={close}
-    >
+    <ModalWindow label={title} hidden={isCoveredOnWeb} stacked={isInSheet} onRequestClose={close}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <View
           onStartShouldSetResponder={() => true}
@@ -124,7 +118,7 @@ function SheetWindow({ title, onClose, dirty = false, tall = false, footer, chil
         </HandleContext>
         {isTop && <Overlays overSheet />}
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../../locales';
+import { ModalWindow } from '../../platform/ModalWindow';
 import { radius, space } from '../../theme';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
@@ -43,13 +44,7 @@ export function ConfirmDialog() {
   const { title, message, confirmLabel, cancelLabel, destructive } = question;
   const dismiss = () => answer(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
+    <ModalWindow stacked label={title} onRequestClose={dismiss}>
       <Dialog visible dismissable={false} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content} style={styles.scroll}>
           <Text role="heading" aria-level={2} variant="section">
@@ -70,7 +65,7 @@ export function ConfirmDialog() {
           </Inline>
         </ScrollView>
       </Dialog>
-    </Modal>
+    </ModalWindow>
   );
 }
 
