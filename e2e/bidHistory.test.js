@@ -5,7 +5,7 @@ import { DAY } from '../domain/time.js';
 import { secondShipper } from '../server/test/support/accounts.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { repeatRequest } from './support/longHistory.js';
+import { repeatRequest, scrollerOf } from './support/longHistory.js';
 
 const { server, open } = await startApp();
 
@@ -70,10 +70,8 @@ test(
     await phone.see('#6000');
     await phone.see('1,000+ invitations');
 
-    const card = await phone.control(/#6000/).elementHandle();
-    const mostCards = await card.evaluate(async (first) => {
-      let list = first;
-      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    const scroller = await scrollerOf(phone.control(/#6000/));
+    const mostCards = await scroller.evaluate(async (list) => {
       let most = 0;
       while (!list.textContent.includes('#1001')) {
         list.scrollTop = list.scrollHeight;

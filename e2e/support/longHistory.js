@@ -17,3 +17,11 @@ export function repeatRequest(db, request, times) {
     for (const statement of statements) await tx.query(statement, [request.id, times]);
   });
 }
+
+/** The element that scrolls the list in which `row` is. */
+export const scrollerOf = (row) =>
+  row.evaluateHandle((element) => {
+    let list = element;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    return list;
+  });

@@ -1,10 +1,13 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { call } from '../services/api';
+import {
+  dropPagesBelowView,
+  noteListClosed,
+  noteRowsInView,
+  readPage,
+} from '../services/listPages';
 import { useIsOnScreen } from './useIsOnScreen';
-
-// A long list is fetched again page by page, so after a quick first one its pages are few and large.
-const LATER_PAGE_SIZE = 100;
 
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
@@ -25,20 +28,26 @@ export function useServerData(path, params, options) {
 
 /** As `useServerData`, for a list in pages. Adds `items`, `summary` (page one) and `loadMore`. */
 export function useServerList(path, params, options) {
-  const sent = withoutBlanks(params);
+  const isOnScreen = useIsOnScreen();
+  // The third part keeps pages apart from a plain read of the same path.
+  const queryKey = [path, withoutBlanks(params), 'pages'];
   const query = useInfiniteQuery({
-    // The third part keeps pages apart from a plain read of the same path.
-    queryKey: [path, sent, 'pages'],
-    queryFn: ({ pageParam, signal }) =>
-      call(path, { params: { ...sent, ...(pageParam && { cursor: pageParam, limit: LATER_PAGE_SIZE }) }, signal }),
+    queryKey,
+    queryFn: readPage,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    subscribed: useIsOnScreen(),
+    subscribed: isOnScreen,
     notifyOnChangeProps: 'all',
     ...options,
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+
+  const hash = hashKey(queryKey);
+  useEffect(() => () => noteListClosed(hash), [hash]);
+  useEffect(() => {
+    if (!isOnScreen) dropPagesBelowView(hash);
+  }, [hash, isOnScreen]);
 
   async function loadMore() {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -47,5 +56,7 @@ export function useServerList(path, params, options) {
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { ...query, items, summary: pages?.[0], loadMore };
+  const onRowsInView = (first, last) => noteRowsInView(hash, first, last);
+
+  return { ...query, items, summary: pages?.[0], loadMore, onRowsInView };
 }

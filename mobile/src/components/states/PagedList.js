@@ -10,6 +10,7 @@ import { EmptyState } from './EmptyState';
 import { dataOf, NoData, StaleNotice } from './Loaded';
 
 const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
+const AT_ONCE = { minimumViewTime: 0 };
 
 export function NoMatch(props) {
   const { t } = useTranslation();
@@ -60,6 +61,10 @@ export function PagedList({
     );
   }
 
+  function reportRowsInView({ viewableItems: rows }) {
+    if (rows.length > 0) list.onRowsInView?.(rows[0].index, rows.at(-1).index);
+  }
+
   return (
     <FlashList
       tabIndex={0}
@@ -70,6 +75,8 @@ export function PagedList({
       maintainVisibleContentPosition={NEW_ITEMS_SHOW_AT_TOP}
       refreshControl={usePullToRefresh(list.refetch)}
       onEndReached={list.hasNextPage && !list.error ? () => list.loadMore() : undefined}
+      viewabilityConfig={AT_ONCE}
+      onViewableItemsChanged={reportRowsInView}
       ListHeaderComponent={
         <Stack style={[styles.inset, styles.header, !header && !list.error && styles.bareHeader]}>
           {header}
