@@ -2,12 +2,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
-import { HOUR, later } from '../../domain/time.js';
+import { HOUR, later, MINUTE } from '../../domain/time.js';
+import { Text } from '../src/components';
+import { i18n } from '../src/locales';
+import { queryClient } from '../src/services/queryClient';
 import { withRealServer } from './support/realServer';
 import { press, renderApp, type, untilLive } from './support/renderApp';
 
 jest.mock('expo-haptics', () => ({ notificationAsync: jest.fn(async () => {}) }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+// Every part of a screen draws some Text, so these calls show which parts were rendered.
+jest.mock('../src/components/basics/Text', () => {
+  const actual = jest.requireActual('../src/components/basics/Text');
+  return { ...actual, Text: jest.fn(actual.Text) };
+});
 
 const real = withRealServer();
 
@@ -55,4 +64,45 @@ test('a live auction keeps the screen awake, and a bid and a lost place are felt
   await press('Lower by 1,000 to ₹47,500');
   await screen.findByLabelText('You are #1 of 2');
   await waitFor(() => expect(notificationAsync).toHaveBeenLastCalledWith('success'));
+});
+
+describe('a ticking clock renders only itself', () => {
+  async function openLoad(world, request) {
+    await renderApp(`/requests/${request.id}`, { as: world.transporters[0] });
+    await untilLive();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  }
+
+  /** The texts that are rendered again while the clock that reads like `face` moves on. */
+  async function renderedInOneTick(face) {
+    const read = () => screen.getByText(face).children.join('');
+    async function tick() {
+      const before = read();
+      await waitFor(() => expect(read()).not.toBe(before));
+    }
+    await tick();
+    await tick();
+    Text.mockClear();
+    await tick();
+    return Text.mock.calls.map(([{ children }]) => children);
+  }
+
+  test('in a live auction', async () => {
+    const world = await real.createWorld(real.server);
+    const request = await world.auction({ deadline: later(await world.now(), 30 * MINUTE) });
+    await real.quote(world.transporters[0], request, '48500');
+    await openLoad(world, request);
+
+    const face = /^\d\d:\d\d$/;
+    const rendered = await renderedInOneTick(face);
+    expect(new Set(rendered.filter((text) => !face.test(text)))).toEqual(
+      new Set([i18n.t('auction.clock.calm')]),
+    );
+  });
+
+  test('on an invitation in its last minute', async () => {
+    const world = await real.createWorld(real.server);
+    await openLoad(world, await world.publish({ deadline: later(await world.now(), MINUTE) }));
+    expect(await renderedInOneTick(/closes in \d+ s/)).toEqual([]);
+  });
 });
