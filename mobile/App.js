@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { UiProvider } from './src/components';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { keepAppOffline } from './src/platform/keepAppOffline';
 import { queryClient } from './src/services/queryClient';
 import { restoreFromPhone } from './src/services/startUp';
 
@@ -14,6 +15,7 @@ export function App() {
     restoreFromPhone().finally(() => {
       setIsRestored(true);
       SplashScreen.hide();
+      keepAppOffline();
     });
   }, []);
 

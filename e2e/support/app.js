@@ -5,18 +5,11 @@ import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/lib/chromium.js';
 import { startTestServer } from '../../server/test/support/server.js';
 import { newPhone } from './phone.js';
+import { storageFor } from './profile.js';
 import { startSmsGateway } from './smsGateway.js';
 
 // Software WebGL lets the map draw on a machine with no graphics card.
 const CHROMIUM_FLAGS = ['--disable-quic', '--enable-unsafe-swiftshader'];
-
-function storageFor({ as, language, theme }) {
-  const { user, accessToken, refreshToken } = as ?? {};
-  return {
-    ...(language && { settings: { state: { language, themeMode: theme }, version: 0 } }),
-    ...(as && { session: { user, accessToken, refreshToken } }),
-  };
-}
 
 /** On some dates a test that moves the clock enters a new month, whose prompt would be in its way. */
 const closeMonthPrompts = (page) =>

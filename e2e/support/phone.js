@@ -1,9 +1,9 @@
 import path from 'node:path';
 
 import { inProject } from '../../scripts/lib/project.js';
+import { newProfile } from './profile.js';
 import { controlSignal } from './signal.js';
 
-const PHONE_SCREEN = { width: 360, height: 640 };
 const SCREENSHOTS = process.env.SCREENSHOT_DIR ?? inProject('.cache/screenshots');
 const TAPPABLE = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'];
 
@@ -56,20 +56,9 @@ function actionsOn(page) {
   };
 }
 
-/** One person's phone: a browser profile of its own, whose storage starts as `stored`. */
+/** One person's phone, on a browser profile of its own. */
 export async function newPhone(browser, origin, stored, contextOptions) {
-  const localStorage = Object.entries(stored).map(([name, value]) => ({
-    name,
-    value: JSON.stringify(value),
-  }));
-  const context = await browser.newContext({
-    baseURL: origin,
-    viewport: PHONE_SCREEN,
-    // Far from India, so that a screen that leans on the phone's zone shows it.
-    timezoneId: 'America/Los_Angeles',
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
-    ...contextOptions,
-  });
+  const context = await newProfile(browser, origin, stored, contextOptions);
   context.setDefaultTimeout(20_000);
   const faults = watchForFaults(context, origin);
   const signal = await controlSignal(context);

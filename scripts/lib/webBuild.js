@@ -12,10 +12,12 @@ import {
   runExpo,
   TO_STDERR,
 } from './project.js';
+import { writeServiceWorker } from './serviceWorker.js';
+import { writeSmallFonts } from './smallFonts.js';
 
 const WEB_DIR = inProject('web');
 const STAMP = '.sources-hash';
-const NOT_SOURCES = /^(\.expo|node_modules|test|android|ios)$/;
+const NOT_SOURCES = /^(\.expo|node_modules|test|android|ios|smallFonts)$/;
 const COMPRESSIBLE = /\.(m?js|css|json|svg|ttf|ico)$/;
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
@@ -29,7 +31,7 @@ const sourcesHash = () =>
     ...filesUnder(inProject('mobile'), NOT_SOURCES),
     ...filesUnder(inProject('domain'), NOT_SOURCES),
     inProject('package-lock.json'),
-    inProject('scripts/lib/webBuild.js'),
+    ...filesUnder(inProject('scripts/lib')),
   ]);
 
 /** A quick build leaves out brotli, which is slow to make. */
@@ -44,7 +46,7 @@ export async function buildWebIfStale({ quick }) {
   process.once('exit', () => fs.rmSync(draft, { recursive: true, force: true }));
   const exported = await runExpo(['export', '--platform', 'web', '--output-dir', draft], {
     ...TO_STDERR,
-    env: { NODE_ENV: 'production' },
+    env: { NODE_ENV: 'production', SMALL_FONTS_DIR: await writeSmallFonts() },
   });
   if (!exported) fail('The web app did not build.');
 
@@ -52,6 +54,7 @@ export async function buildWebIfStale({ quick }) {
     inProject('node_modules/maplibre-gl/dist', MAP_WORKER),
     path.join(draft, MAP_WORKER),
   );
+  writeServiceWorker(draft);
   await precompress(draft, quick ? ['gz'] : ['gz', 'br']);
   fs.writeFileSync(path.join(draft, STAMP), wanted);
   fs.rmSync(WEB_DIR, { recursive: true, force: true });

@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// By path: Paper's Babel plugin does not know these two, and would bundle every component for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { PALETTES } from './palette';
 
 function paperTheme(dark, { colors, tones }, faces) {

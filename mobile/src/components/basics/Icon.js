@@ -6,6 +6,8 @@ import { useInk } from './Text';
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
 export function Icon({ name, size = 20, tone = 'muted', color }) {
   const ink = useInk(tone);
+  // The web build keeps only the icons whose names are written out whole in the sources.
+  if (!(name in MaterialCommunityIcons.glyphMap)) console.error(`There is no icon "${name}".`);
   return (
     <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
       <MaterialCommunityIcons name={name} size={size} color={color ?? ink} />
