@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { chooseFile, sheetsClosed } from './support/job.js';
+import { chooseFile } from './support/outside.js';
+import { sheetsClosed } from './support/page.js';
 
 const { server, open } = await startApp();
 

@@ -5,6 +5,7 @@ import { addDays, DAY, HOUR, instantOn, later } from '../domain/time.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
+import { pageText } from './support/page.js';
 
 const { server, open } = await startApp();
 
@@ -59,7 +60,7 @@ test('an invitation that is over says how it ended, and nothing of the winner', 
     world.transporters.map((as) => open(`/requests/${request.id}`, { as })),
   );
   await loser.see('Your final rank: #2');
-  assert.doesNotMatch(await loser.page.locator('body').innerText(), /47,123|Roadlines A/);
+  assert.doesNotMatch(await pageText(loser), /47,123|Roadlines A/);
 
   await Promise.all([winner.untilLive(), loser.untilLive()]);
   await world.pay(request, '10000');

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { HOUR } from '../domain/time.js';
 import { startApp } from './support/app.js';
+import { pageText } from './support/page.js';
 import { fillTheRest } from './support/requestForm.js';
 import { signUp } from './support/signIn.js';
 
@@ -75,7 +76,7 @@ test('from an empty database: invitation, sealed quotes, award and bid history',
 
   await Promise.all(phones.map((phone, index) => sendQuote(phone, TRANSPORTERS[index].price)));
   await director.see('2 quotes in');
-  assert.doesNotMatch(await director.page.locator('body').innerText(), /₹/);
+  assert.doesNotMatch(await pageText(director), /₹/);
 
   server.clock.advance(3 * HOUR);
   await director.tap(/^Award the lowest.*Sample Carriers · ₹48,500/);
@@ -89,5 +90,5 @@ test('from an empty database: invitation, sealed quotes, award and bid history',
   await winner.control(/Won.*Vapi → Indore.*₹48,500/).waitFor();
   await loser.tap('Bids');
   await loser.control(/Not won.*Vapi → Indore.*₹52,000/).waitFor();
-  assert.doesNotMatch(await loser.page.locator('body').innerText(), /48,500|Sample Carriers/);
+  assert.doesNotMatch(await pageText(loser), /48,500|Sample Carriers/);
 });

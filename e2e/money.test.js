@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { DAY, instantOn } from '../domain/time.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
+import { fileSavedBy, linkOpenedBy } from './support/outside.js';
 
 const { server, open } = await startApp();
 
@@ -82,18 +83,13 @@ test('a transporter reminds a late shipper, takes its statement and reads its ea
   await phone.tap(/₹49,500 लेट.*Sample Mills.*20 दिन/);
   await phone.see('₹50,000 में से ₹500 जमा');
 
-  // WhatsApp itself is never opened: the link is read as it leaves the app.
-  await phone.page.evaluate(() => (window.open = (url) => (window.openedLink = url)));
-  await phone.tap('याद दिलाएँ');
-  const link = new URL(
-    await (await phone.page.waitForFunction(() => window.openedLink)).jsonValue(),
-  );
+  const link = await linkOpenedBy(phone, 'याद दिलाएँ');
   assert.equal(link.pathname, world.director.user.phone.replace('+', '/'));
   assert.match(link.searchParams.get('text'), /Sample Roadlines A का ₹49,500.*#1001 वापी → इंदौर/s);
 
   await phone.tap('स्टेटमेंट');
   await phone.tap('CSV (Excel)');
-  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('स्टेटमेंट निकालें')]);
+  const file = await fileSavedBy(phone, 'स्टेटमेंट निकालें');
   assert.match(await readFile(await file.path(), 'utf8'), /कुल बाकी,,,,49500\.00\r\n$/);
 
   await phone.tap('वापस');

@@ -4,7 +4,9 @@ import { MINUTE, msBetween } from '../domain/time.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { chooseFile, restartOffline, sheetsClosed } from './support/job.js';
+import { chooseFile } from './support/outside.js';
+import { sheetsClosed } from './support/page.js';
+import { restartOffline } from './support/signal.js';
 
 const { server, open } = await startApp();
 

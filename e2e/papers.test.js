@@ -5,7 +5,8 @@ import { addStaff } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, paperForm } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { chooseFile, sheetsClosed } from './support/job.js';
+import { chooseFile, fileSavedBy } from './support/outside.js';
+import { sheetsClosed } from './support/page.js';
 
 const { server, open } = await startApp();
 
@@ -65,9 +66,7 @@ test('Staff without prices cannot open a paper that shows a price, until it is m
   const phone = await open(`/requests/${request.id}`, { as: owner });
   await phone.tap(/Freight bill/);
   await phone.tap(/Shows a price/);
-  const saving = desk.page.waitForEvent('download');
-  await desk.tap('Save or share');
-  const saved = await saving;
+  const saved = await fileSavedBy(desk, 'Save or share');
   assert.match(saved.suggestedFilename(), /freight_bill.*\.pdf$/);
   assert.deepEqual(await readFile(await saved.path()), PDF);
 });

@@ -4,12 +4,13 @@ import { test } from 'node:test';
 import { addStaff } from '../server/test/support/people.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
+import { linkOpenedBy } from './support/outside.js';
+import { pageText } from './support/page.js';
 import { pick, takeStep } from './support/requestForm.js';
 
 const { server, open } = await startApp();
 
 const openRequest = (request, as) => open(`/requests/${request.id}`, { as });
-const pageText = ({ page }) => page.locator('body').innerText();
 
 async function rankingOn({ page }) {
   const list = page.getByRole('list', { name: 'Ranking' });
@@ -32,11 +33,8 @@ test('before the deadline the Director sees the count and no amounts; after it, 
   }
   assert.doesNotMatch(await pageText(director), /₹|51,234|48,765/);
 
-  await director.page.evaluate(() => (window.open = (url) => (window.opened = url)));
-  await director.tap('Share on WhatsApp');
-  const message = new URL(await director.page.evaluate(() => window.opened)).searchParams.get(
-    'text',
-  );
+  const chat = await linkOpenedBy(director, 'Share on WhatsApp');
+  const message = chat.searchParams.get('text');
   assert.ok(message.endsWith(`${server.url}/requests/${request.id}`), message);
   assert.doesNotMatch(message, /₹|%/);
 

@@ -5,6 +5,7 @@ import { refused } from '../server/test/support/client.js';
 import { addStaff, join, signIn } from '../server/test/support/people.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
+import { linkOpenedBy } from './support/outside.js';
 
 const { server, open } = await startApp();
 
@@ -54,9 +55,7 @@ test('a Director invites Staff by WhatsApp, revokes, makes a second Director and
   assert.deepEqual((await director.get('/team')).invites, []);
 
   await invite('098000-00022');
-  await phone.page.evaluate(() => (window.open = (url) => void (window.opened = url)));
-  await phone.tap('Send on WhatsApp');
-  const chat = new URL(await phone.page.evaluate(() => window.opened));
+  const chat = await linkOpenedBy(phone, 'Send on WhatsApp');
   const message = chat.searchParams.get('text');
   assert.equal(chat.pathname, '/919800000022');
   assert.ok(message.includes(`${server.url}/join/${parseInviteCode(message)}`));

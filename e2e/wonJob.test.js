@@ -5,7 +5,7 @@ import { signIn } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, report } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { sheetsClosed } from './support/job.js';
+import { sheetsClosed } from './support/page.js';
 
 const { server, open } = await startApp();
 

@@ -49,3 +49,20 @@ export async function controlSignal(context) {
       ),
   };
 }
+
+/**
+ * Starts an offline app afresh: its own files load, as on a phone, but no call gets out. Resolves to
+ * the function that brings the signal back, after running `justBefore` on the still dead network.
+ */
+export async function restartOffline({ context, page, goOnline }) {
+  const refuse = (route) => route.abort('internetdisconnected');
+  await context.route('**/api/**', refuse);
+  await context.setOffline(false);
+  await page.reload();
+  return async (justBefore) => {
+    await context.setOffline(true);
+    await context.unroute('**/api/**', refuse);
+    await justBefore();
+    await goOnline();
+  };
+}

@@ -33,7 +33,7 @@ export async function renewToken(refusedToken) {
 }
 
 /** Runs `attempt(accessToken)`, and once more with a new token if it fails with status 401. */
-export async function withToken(attempt) {
+async function withToken(attempt) {
   const { user, accessToken } = session();
   if (!user) throw new CallFailure({ code: 'unauthenticated' }, 401);
   try {

@@ -1,0 +1,28 @@
+import { SAMPLE_PNG } from '../../server/test/support/world.js';
+
+// What passes between the app and the rest of the phone.
+
+/** Taps the button that opens the browser's file chooser, and picks a file. */
+export async function chooseFile(phone, button, file) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap(button);
+  await (
+    await chooser
+  ).setFiles({ name: 'paper.png', mimeType: 'image/png', buffer: SAMPLE_PNG, ...file });
+}
+
+/** Taps a button that opens another app, and gives the link as a URL. Nothing is opened. */
+export async function linkOpenedBy({ page, tap }, button) {
+  await page.evaluate(() => {
+    window.openedLink = null;
+    window.open = (url) => void (window.openedLink = url);
+  });
+  await tap(button);
+  return new URL(await (await page.waitForFunction(() => window.openedLink)).jsonValue());
+}
+
+/** Taps a button that saves a file, and gives Playwright's Download. */
+export async function fileSavedBy({ page, tap }, button) {
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(button)]);
+  return file;
+}
