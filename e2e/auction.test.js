@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { later, MINUTE, SECOND } from '../domain/time.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { leaveTime, loseQuoteReply, quotesOf, sendQuote } from './support/bidding.js';
+import { leaveTime, loseQuoteReply, quotesOf, sendQuote } from './support/quoting.js';
 
 const { server, open } = await startApp();
 

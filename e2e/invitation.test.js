@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { DAY, later } from '../domain/time.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { giveRouteAHistory, loseQuoteReply, quotesOf, sendQuote } from './support/bidding.js';
+import { giveRouteAHistory, loseQuoteReply, quotesOf, sendQuote } from './support/quoting.js';
 
 const { server, open } = await startApp();
 

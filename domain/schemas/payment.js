@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ADJUSTMENT_KINDS, PAYMENT_METHODS } from '../ledger.js';
 import { LIMITS } from '../limits.js';
 import { negate } from '../money.js';
+import { SHEET_CHOICES } from '../monthSheet.js';
 import { parseAmount } from '../typed/amount.js';
 import * as field from './fields.js';
 
@@ -41,3 +42,12 @@ export const adjustmentFormSchema = adjustmentSchema
     ...rest,
     amount: direction === 'add' ? amount : negate(amount),
   }));
+
+export const PAYMENT_LISTS = ['unpaid', 'overdue', 'paid'];
+
+export const paymentFilterSchema = field.page.extend({
+  show: field.optional(z.enum(PAYMENT_LISTS)),
+  transporterId: field.optional(field.id),
+});
+
+export const sheetChoiceSchema = z.object({ choice: z.enum(SHEET_CHOICES) });

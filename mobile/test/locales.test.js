@@ -83,7 +83,7 @@ test.each([
 });
 
 test("users' text stays as typed", () => {
-  const companyName = '<b>A&B</b> {{x}} $t(shell.appName)';
+  const companyName = '<b>A&B</b> {{x}} $t(app.appName)';
   expect(i18n.t('inbox.titles.transporter_joined', { companyName })).toBe(
     `${companyName} has joined`,
   );

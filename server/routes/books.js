@@ -1,4 +1,5 @@
-import * as schemas from '../../domain/schemas/books.js';
+import { analyticsFilterSchema } from '../../domain/schemas/analytics.js';
+import { paymentFilterSchema, sheetChoiceSchema } from '../../domain/schemas/payment.js';
 import { read, write } from '../http/declare.js';
 import { describeAnalytics } from '../services/analytics.js';
 import { chooseMonthSheet, describeMonthSheet } from '../services/monthSheets.js';
@@ -9,7 +10,7 @@ export const bookRoutes = [
   read('GET /payments', {
     summary: 'Loads that are unpaid (the default) or overdue, oldest first, or paid, newest first',
     permission: 'readPayments',
-    input: schemas.paymentFilterSchema,
+    input: paymentFilterSchema,
     run: listPayables,
     view: views.payables,
   }),
@@ -28,14 +29,14 @@ export const bookRoutes = [
   write('PUT /month-sheet', {
     summary: "Carry last month's leftover over, or start this month on a new sheet",
     permission: 'managePayments',
-    input: schemas.sheetChoiceSchema,
+    input: sheetChoiceSchema,
     run: chooseMonthSheet,
     view: views.monthSheet,
   }),
   read('GET /analytics', {
     summary: 'On-time share and quotes per request; with price access, spend and rates too',
     permission: 'readAnalytics',
-    input: schemas.analyticsFilterSchema,
+    input: analyticsFilterSchema,
     run: describeAnalytics,
     view: views.analytics,
   }),

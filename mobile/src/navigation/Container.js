@@ -7,7 +7,7 @@ export function Container(props) {
   return (
     <NavigationContainer
       theme={useTheme().navigation}
-      documentTitle={{ formatter: () => t('shell.appName') }}
+      documentTitle={{ formatter: () => t('app.appName') }}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 export { default as account } from './account';
 export { default as analytics } from './analytics';
+export { default as app } from './app';
 export { default as auction } from './auction';
 export { default as audit } from './audit';
 export { default as auth } from './auth';
@@ -23,7 +24,6 @@ export { default as payments } from './payments';
 export { default as ranking } from './ranking';
 export { default as requestForm } from './requestForm';
 export { default as requests } from './requests';
-export { default as shell } from './shell';
 export { default as team } from './team';
 export { default as transporters } from './transporters';
 export { default as trip } from './trip';

@@ -7,7 +7,7 @@ import { Mark } from './Mark';
 export function LanguageScreen() {
   const setLanguage = useSettings((settings) => settings.setLanguage);
   const inBoth = (key) => LANGUAGE_OPTIONS.map(({ value }) => i18n.t(key, { lng: value }));
-  const [title, tagline] = inBoth('shell.appName');
+  const [title, tagline] = inBoth('app.appName');
   return (
     <Screen centred>
       <Mark title={title} tagline={tagline} />

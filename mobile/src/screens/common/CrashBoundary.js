@@ -14,13 +14,13 @@ export class CrashBoundary extends Component {
     if (!this.state.hasCrashed) return this.props.children;
     const retry = () => this.setState({ hasCrashed: false });
     return (
-      <Screen title={i18n.t('shell.appName')}>
+      <Screen title={i18n.t('app.appName')}>
         <EmptyState
           role="alert"
           icon="alert-outline"
           tone="amber"
-          title={i18n.t('shell.crashTitle')}
-          hint={i18n.t('shell.crashHint')}
+          title={i18n.t('app.crashTitle')}
+          hint={i18n.t('app.crashHint')}
           action={{ label: i18n.t('common.retry'), onPress: retry }}
         />
       </Screen>

@@ -6,9 +6,9 @@ import { useUser } from '../../hooks';
 function DeadEnd({ as: Explanation, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const goHome = { label: t('shell.goHome'), onPress: navigation.popToTop };
+  const goHome = { label: t('app.goHome'), onPress: navigation.popToTop };
   return (
-    <Screen title={t('shell.appName')}>
+    <Screen title={t('app.appName')}>
       <Explanation action={goHome} {...props} />
     </Screen>
   );
