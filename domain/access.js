@@ -35,6 +35,7 @@ const POLICY = {
 
   readTeam: anyOf(isDirector, isTransporter),
   manageTeam: anyOf(isDirector, isFounder),
+  renameCompany: anyOf(isDirector, isFounder),
   invite: anyOf(isShipper, isFounder),
   undoTripStatus: anyOf(isDirector, isTransporter),
   readStatements: anyOf(hasPriceAccess, isTransporter),

@@ -7,7 +7,7 @@ export const AUDIT_KINDS = {
   money: ['payment', 'adjustment', 'monthSheet'],
   transporters: ['link', 'group'],
   masters: ['product', 'consignee'],
-  team: ['user', 'invite', 'session'],
+  team: ['company', 'user', 'invite', 'session'],
 };
 
 export const auditKindOf = (entity) =>
@@ -27,6 +27,7 @@ const VERBS_IN_A_SHIPPERS_LOG = {
   group: 'created edited deleted',
   product: 'created edited merged',
   consignee: 'created edited merged',
+  company: 'renamed',
   invite: 'created revoked',
   user: 'joined removed profile_changed prices_granted prices_revoked made_director made_staff',
   session: 'started ended token_reused',

@@ -21,7 +21,14 @@ test('50,000 for 10,000 kg shows 5.00 a kg, and can be changed, withdrawn and de
   await phone.type('Your price', '50000');
   await phone.see('= ₹5.00/kg');
   await phone.see('Fifty thousand rupees · advance ₹35,000');
-  await phone.tap('Send quote');
+
+  await phone.untilLive();
+  await world.publish();
+  const [banner, basis] = [phone.control('Open'), phone.control('Per kg')];
+  const { y, height } = await banner.boundingBox();
+  assert.ok(y + height < (await basis.boundingBox()).y, 'news never covers the price');
+
+  await phone.doubleTap('Send quote');
   await phone.see(/Received \d\d:\d\d/);
 
   await phone.tap('Change quote');

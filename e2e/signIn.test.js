@@ -57,17 +57,22 @@ test('a new shipper becomes a Director, after being told what was mistyped', asy
   await phone.tap('Send code');
   await phone.see(/New code in 0:\d\d/);
   await phone.type('6-digit code', server.codeFor(number) === '000000' ? '111111' : '000000');
-  await phone.tap('Sign in');
   await phone.see('That code is wrong');
 
+  // The phone closes the app while its owner reads the SMS.
+  await phone.page.reload();
   await phone.type('6-digit code', server.codeFor(number));
-  await phone.tap('Sign in');
   await phone.tap(/I send goods/);
   await phone.type('Your name', 'Sample Director');
   await phone.type('Company name', '<b>A&B</b>');
   await phone.tap('Create account');
   await phone.see('<b>A&B</b>');
   await phone.see(/^Director$/);
+
+  await phone.tap('Change your name');
+  await phone.type('Company name', 'Sample Mills');
+  await phone.tap('Save');
+  await phone.see('Sample Mills');
 });
 
 test('an invitation link fills in its code, and a lapsed sign-in code loses nothing typed', async () => {
@@ -85,11 +90,15 @@ test('an invitation link fills in its code, and a lapsed sign-in code loses noth
   await phone.tap('Send a new code');
   await phone.see(/New code in/);
   await phone.type('6-digit code', server.codeFor(number));
-  await phone.tap('Sign in');
   await phone.tap('Create account');
+  await phone.see('New invitations from Sample Mills');
   await phone.tap('Profile');
   await phone.see('Sample Owner');
   await phone.see(/^Transporter$/);
+
+  // The old WhatsApp message is how many will open the app again.
+  await phone.page.goto(`/join/${code}`);
+  await phone.see('You are all caught up');
 });
 
 test("a transporter with an account signs in by a new shipper's link and accepts it", async () => {
@@ -101,6 +110,7 @@ test("a transporter with an account signs in by a new shipper's link and accepts
   const newShipper = await signUpDirector(server, 'Sample Foods');
   const phone = await open(`/join/${await invite(newShipper, transporter.user.phone)}`);
   await enterCode(phone, server, transporter.user.phone);
+  await phone.see('Sample Foods has invited you');
   await phone.tap('Join');
   await phone.see('You have joined');
   assert.match(JSON.stringify(await newShipper.get('/transporters')), /Sample Roadlines/);

@@ -23,6 +23,7 @@ export const refreshSchema = z.object({ refreshToken: z.string() });
 
 export const profileSchema = z.object({
   name: name.optional(),
+  companyName: name.optional(),
   language: language.optional(),
   pushToken: textUpTo(LIMITS.noteLength).nullish(),
 });

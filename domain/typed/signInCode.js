@@ -1,5 +1,8 @@
 import { ensure } from '../errors.js';
+import { MINUTE } from '../time.js';
 import { onlyOne, PASTED_MESSAGE_LENGTH, plainText } from './plain.js';
+
+export const SIGN_IN_CODE_VALID_FOR = 5 * MINUTE;
 
 const isCode = (digits) => /^\d{6}$/.test(digits);
 

@@ -4,6 +4,7 @@ import { inProject } from '../../scripts/lib/project.js';
 import { newProfile } from './profile.js';
 import { controlSignal } from './signal.js';
 
+const DOUBLE_TAP_GAP_MS = 150;
 const SCREENSHOTS = process.env.SCREENSHOT_DIR ?? inProject('.cache/screenshots');
 const TAPPABLE = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'];
 
@@ -43,6 +44,15 @@ function actionsOn(page) {
     control,
     // A sheet or dialog comes last in the page, so its control wins over one beneath it.
     tap: (name) => control(name).last().click(),
+    /** Two taps on one spot, whatever the first one puts there. */
+    async doubleTap(name) {
+      await control(name).last().hover();
+      for (const pause of [DOUBLE_TAP_GAP_MS, 0]) {
+        await page.mouse.down();
+        await page.mouse.up();
+        await page.waitForTimeout(pause);
+      }
+    },
     type: (label, value) => field(label).last().fill(value),
     see: (words) => text(words).first().waitFor(),
     seeNo: (words) => text(words).first().waitFor({ state: 'detached' }),

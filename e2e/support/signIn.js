@@ -3,7 +3,6 @@ const WORDS = {
     phone: 'Mobile number',
     sendCode: 'Send code',
     code: '6-digit code',
-    signIn: 'Sign in',
     shipper: /I send goods/,
     invited: /I have trucks/,
     inviteCode: 'Invitation code',
@@ -16,7 +15,6 @@ const WORDS = {
     phone: 'मोबाइल नंबर',
     sendCode: 'कोड भेजें',
     code: '6 अंकों का कोड',
-    signIn: 'लॉग इन करें',
     shipper: /मुझे माल भेजना है/,
     invited: /मेरे पास गाड़ियाँ हैं/,
     inviteCode: 'न्योते का कोड',
@@ -34,7 +32,6 @@ export async function enterCode(phone, server, number, language = 'en') {
   await phone.tap(words.sendCode);
   await phone.field(words.code).waitFor();
   await phone.type(words.code, server.codeFor(number));
-  await phone.tap(words.signIn);
 }
 
 /** Makes an account through the screens: a Director's, or with `inviteCode` an invited person's. */

@@ -22,7 +22,6 @@ test('a link waits through sign-up, and the tokens go only to secure storage', a
   await press('Send code');
   await screen.findByLabelText('6-digit code');
   await type('6-digit code', await real.server.codeFor(phone));
-  await press('Sign in');
   fireEvent.press(await screen.findByText('I send goods'));
   await type('Your name', 'Sample Director');
   await type('Company name', 'Sample Mills');

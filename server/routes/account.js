@@ -54,7 +54,7 @@ export const accountRoutes = [
     view: user,
   }),
   write('PATCH /me', {
-    summary: 'Change your name, language or push token',
+    summary: 'Change your name, language or push token, or (Director, owner) the company name',
     permission: 'useAccount',
     input: schemas.profileSchema,
     run: changeProfile,

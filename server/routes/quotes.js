@@ -10,7 +10,7 @@ import {
   takeBackDecline,
   withdrawQuote,
 } from '../services/quotes.js';
-import { done, everyone, listOf } from '../views/allow.js';
+import { done, everyone, listOf, open } from '../views/allow.js';
 import { ongoing, task } from '../views/jobs.js';
 import * as views from '../views/quotes.js';
 
@@ -60,6 +60,6 @@ export const quoteRoutes = [
     permission: 'quote',
     input: page,
     run: listJobs,
-    view: listOf(task, [everyone, '', { ongoing }]),
+    view: listOf(task, [everyone, '', { ongoing, shippers: open('id name') }]),
   }),
 ];

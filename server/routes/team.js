@@ -2,7 +2,7 @@ import { acceptInviteSchema, accessSchema, inviteSchema } from '../../domain/sch
 import { groupSchema, linkSchema } from '../../domain/schemas/directory.js';
 import { read, write } from '../http/declare.js';
 import { invite, revokeInvite } from '../services/invites.js';
-import { acceptInvite } from '../services/joining.js';
+import { acceptInvite, previewInvite } from '../services/joining.js';
 import { changeAccess, listTeam, removeMember } from '../services/team.js';
 import * as transporters from '../services/transporters.js';
 import { everyone, listOf, open } from '../views/allow.js';
@@ -15,6 +15,13 @@ export const teamRoutes = [
     input: inviteSchema,
     run: invite,
     view: views.invite,
+  }),
+  read('GET /invites/preview', {
+    summary: 'Who sent you this invitation code, and whether you have used it',
+    permission: 'joinShippers',
+    input: acceptInviteSchema.partial(),
+    run: previewInvite,
+    view: open('companyName usedAt'),
   }),
   write('POST /invites/accept', {
     summary: 'Join another shipper by its invitation code',

@@ -1,5 +1,6 @@
 import { countTasks, findOngoing, findTasks } from '../queries/jobs.js';
 import { countUnread } from '../queries/notifications.js';
+import { findPartners } from '../queries/partners.js';
 import { pageOf } from '../queries/sql.js';
 
 export async function listJobs({ tx, viewer, input, now }) {
@@ -10,5 +11,7 @@ export async function listJobs({ tx, viewer, input, now }) {
     input.cursor ? undefined : findOngoing(tx, companyId),
     countUnread(tx, viewer),
   ]);
-  return { ...pageOf(tasks, input.limit, ({ position }) => position), count, ongoing, unreadCount };
+  const shippers = count === 0 ? await findPartners(tx, companyId) : undefined;
+  const page = pageOf(tasks, input.limit, ({ position }) => position);
+  return { ...page, count, ongoing, shippers, unreadCount };
 }

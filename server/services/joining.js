@@ -1,7 +1,7 @@
 import { isTransporter } from '../../domain/access.js';
 import { ensure } from '../../domain/errors.js';
 import { formatPhone } from '../../domain/typed/phone.js';
-import { lockInvite } from '../queries/invites.js';
+import { findInvite, lockInvite } from '../queries/invites.js';
 import { findLink } from '../queries/transporters.js';
 
 const linksCompanies = (invite) =>
@@ -77,6 +77,12 @@ export async function joinAnotherShipper(context, user, code, field) {
   ensure(isTransporter(user) && linksCompanies(invite), 'already_in_company', { field });
   await linkToShipper(context, user, invite);
   return unit.change('invites', invite, { usedAt: now });
+}
+
+/** Empty for a code that would not work. Accepting it says why. */
+export async function previewInvite({ tx, viewer, input, now }) {
+  const invite = input.code && (await findInvite(tx, input.code, viewer.phone));
+  return invite?.usedAt || isUsable(invite, now) ? invite : {};
 }
 
 export async function acceptInvite(context) {

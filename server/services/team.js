@@ -1,6 +1,7 @@
-import { isLastDirector, isPermanent } from '../../domain/access.js';
+import { can, isLastDirector, isPermanent, isShipper } from '../../domain/access.js';
 import { ensure, found } from '../../domain/errors.js';
 import { findTeam } from '../queries/companies.js';
+import { findPartners } from '../queries/partners.js';
 import { findOpenSessions } from '../queries/signIn.js';
 import { wholeList } from '../queries/sql.js';
 import { pendingInvites, revokeInvitesOf, teamRoleOf } from './invites.js';
@@ -51,10 +52,26 @@ export async function removeMember(context) {
   return unit.change('users', member, { removedAt: now, pushToken: null }, audit);
 }
 
-export function changeProfile({ unit, viewer, input }) {
+/** A transporter's shippers get the entry too, so that it cannot pass unnoticed for a rival. */
+async function renameCompany({ unit, tx, viewer }, name) {
+  ensure(can(viewer, 'renameCompany'), 'forbidden');
+  const company = { id: viewer.companyId, name: viewer.companyName };
+  const audit = { action: 'company.renamed', subject: `${company.name} → ${name}` };
+  unit.change('companies', company, { name }, audit);
+  for (const { id } of isShipper(viewer) ? [] : await findPartners(tx, company.id)) {
+    unit.audit('companies', company.id, { ...audit, companyId: id });
+    unit.companyChanged('transporters', id);
+  }
+}
+
+export async function changeProfile(context) {
+  const { unit } = context;
+  const { companyName = context.viewer.companyName, ...input } = context.input;
+  if (companyName !== context.viewer.companyName) await renameCompany(context, companyName);
+  const viewer = { ...context.viewer, companyName };
   if (Object.keys(input).length === 0) return viewer;
   // The push token is a credential, so it stays out of the audit entry.
   const { pushToken, ...shown } = input;
   if (pushToken !== undefined) unit.rows.update('users', viewer.id, { pushToken });
-  return unit.change('users', { ...viewer }, shown, { action: 'user.profile_changed' });
+  return unit.change('users', viewer, shown, { action: 'user.profile_changed' });
 }

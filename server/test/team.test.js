@@ -40,6 +40,18 @@ test('an invitation is for one phone, one use and fourteen days, and can be revo
   await refused(accept(old), 'invite_invalid');
 });
 
+test("only its owner renames a transporter, and its shipper's log says so", async () => {
+  const director = await signUpDirector(server);
+  const owner = await addTransporter(server, director, 'Sample Roadlnes');
+  const colleague = await join(server, owner, 'transporter', { name: 'Sample Clerk' });
+  const companyName = 'Sample Roadlines';
+  await refused(colleague.patch('/me', { companyName }), 'forbidden');
+  assert.equal((await owner.patch('/me', { companyName })).companyName, companyName);
+  assert.equal((await colleague.get('/me')).companyName, companyName);
+  const [{ action, subject }] = (await director.get('/audit')).items;
+  assert.deepEqual([action, subject], ['company.renamed', 'Sample Roadlnes → Sample Roadlines']);
+});
+
 test('a transporter joins a second shipper, and neither shipper learns of the other', async () => {
   const [first, second] = [
     await signUpDirector(server, 'Sample One'),
@@ -48,6 +60,9 @@ test('a transporter joins a second shipper, and neither shipper learns of the ot
   const transporter = await addTransporter(server, first, 'Sample Roadlines');
   const { phone } = transporter.user;
   const { code } = await second.post('/invites', { phone, role: 'transporter' });
+  const preview = `/invites/preview?code=${code}`;
+  assert.deepEqual(await transporter.get(preview), { companyName: 'Sample Two', usedAt: null });
+  assert.deepEqual(await (await addTransporter(server, first)).get(preview), {});
   assert.equal(
     (await transporter.post('/invites/accept', { code: code.toLowerCase() })).companyName,
     'Sample Two',

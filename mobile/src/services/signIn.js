@@ -1,4 +1,5 @@
 import { later, SECOND } from '../../../domain/time.js';
+import { SIGN_IN_CODE_VALID_FOR } from '../../../domain/typed/signInCode.js';
 import { serverNow } from '../state/serverClock';
 import { saveSession } from '../state/session';
 import { useSettings } from '../state/settings';
@@ -20,12 +21,23 @@ export async function requestCode(phone) {
       throw failure;
     },
   );
-  return later(serverNow(), seconds * SECOND);
+  const resendAt = later(serverNow(), seconds * SECOND);
+  useSettings.setState({ awaitedCode: { phone, resendAt } });
+  return resendAt;
+}
+
+export const stopAwaitingCode = () => void useSettings.setState({ awaitedCode: null });
+
+/** `{phone, resendAt}` of a code that was sent to this phone and may still work. */
+export function awaitedCode() {
+  const awaited = useSettings.getState().awaitedCode;
+  return awaited && serverNow() < later(awaited.resendAt, SIGN_IN_CODE_VALID_FOR) ? awaited : null;
 }
 
 /** `beforeEntering()` runs once the server has agreed, before the signed-in screens appear. */
 export async function signIn(answers, beforeEntering) {
   const session = await post('/auth/otp/verify', answers);
+  stopAwaitingCode();
   beforeEntering?.();
   await saveSession(session);
 }

@@ -62,6 +62,7 @@ PATCH /team/:id                   Y  -  -  ?  !  !    -  -  -  -  -
 DELETE /team/:id                  Y  -  -  ?  !  !    Y  -  ?  ?  ?
 POST /invites                     Y  Y  Y  Y  !  !    Y  -  Y  Y  Y
 DELETE /invites/:id               Y  Y  Y  ?  !  !    Y  -  ?  ?  ?
+GET /invites/preview              -  -  -  -  !  !    Y  Y  Y  Y  Y
 POST /invites/accept              -  -  -  -  !  !    Y  Y  Y  Y  Y
 
 GET /transporters                 Y  Y  Y  Y  !  !    -  -  -  -  -

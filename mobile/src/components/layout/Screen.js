@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useContext } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space, useTheme } from '../../theme';
+import { keepToastsAbove } from '../overlays/toast';
 import { Header } from './Header';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -20,6 +21,25 @@ function ScrollingBody({ onRefresh, dense, centred, children }) {
     >
       {children}
     </ScrollView>
+  );
+}
+
+function Footer({ children }) {
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  const tabsHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const [height, setHeight] = useState(0);
+  useEffect(
+    () => (isFocused ? keepToastsAbove(tabsHeight + height) : undefined),
+    [isFocused, tabsHeight, height],
+  );
+  return (
+    <View
+      style={[styles.footer, { borderColor: colors.border }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={styles.footerContent}>{children}</View>
+    </View>
   );
 }
 
@@ -61,11 +81,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? (
-          <View style={[styles.footer, { borderColor: colors.border }]}>
-            <View style={styles.footerContent}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
+import { TapShield } from '../basics/tapShield';
 import { ConfirmDialog } from './confirm';
 import { Toast } from './toast';
 
@@ -24,5 +25,6 @@ export const Overlays = ({ overSheet = false }) => (
   <>
     <Toast atTop={overSheet} />
     <ConfirmDialog />
+    <TapShield />
   </>
 );

@@ -6,6 +6,7 @@ import { i18n } from '../../locales';
 import { ModalWindow } from '../../platform/ModalWindow';
 import { radius, space } from '../../theme';
 import { Button } from '../basics/Button';
+import { TapShield } from '../basics/tapShield';
 import { Text } from '../basics/Text';
 import { Inline } from '../layout/Stack';
 
@@ -65,6 +66,7 @@ export function ConfirmDialog() {
           </Inline>
         </ScrollView>
       </Dialog>
+      <TapShield />
     </ModalWindow>
   );
 }

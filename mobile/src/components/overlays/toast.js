@@ -6,9 +6,9 @@ import { SECOND } from '../../../../domain/time.js';
 import { column, radius, space, useTheme } from '../../theme';
 import { Notice } from '../display/Notice';
 
-const ABOVE_FOOTER = 76;
+const ABOVE_TABS = 76;
 
-const useToast = create(() => ({ shown: null }));
+const useToast = create(() => ({ shown: null, footerTop: 0 }));
 const hide = () => useToast.setState({ shown: null });
 
 /** A passing message. Options: `tone`, `icon`, `action: {label, onPress}`. Gives a way to end it. */
@@ -18,8 +18,14 @@ export function toast(text, { tone = 'good', icon, action } = {}) {
   return () => useToast.getState().shown?.text === text && hide();
 }
 
+/** Keeps toasts off a pinned footer that reaches this high, until the returned function is called. */
+export function keepToastsAbove(footerTop) {
+  useToast.setState({ footerTop });
+  return () => useToast.setState({ footerTop: 0 });
+}
+
 export function Toast({ atTop }) {
-  const { shown } = useToast();
+  const { shown, footerTop } = useToast();
   const { top, bottom } = useSafeAreaInsets();
   const { tones, elevation } = useTheme();
 
@@ -39,7 +45,9 @@ export function Toast({ atTop }) {
     <View
       style={[
         styles.layer,
-        atTop ? { top: top + space.sm } : { bottom: bottom + ABOVE_FOOTER },
+        atTop
+          ? { top: top + space.sm }
+          : { bottom: bottom + Math.max(ABOVE_TABS, footerTop + space.sm) },
         action ? styles.onlyToastTakesTaps : styles.takesNoTaps,
       ]}
     >

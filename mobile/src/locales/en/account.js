@@ -34,6 +34,7 @@ export default {
   join: {
     title: 'Join another shipper',
     hint: 'Enter the code that the shipper sent you. Their loads then appear in Jobs. No shipper sees who else you work for.',
+    invitedBy: '{{companyName}} has invited you.',
     submit: 'Join',
     alreadyTitle: 'You are already in {{companyName}}',
     alreadyHint:

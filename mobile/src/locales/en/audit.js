@@ -110,6 +110,7 @@ export default {
       edited: '{{actor}} edited the consignee {{subject}}',
       merged: '{{actor}} merged the consignee {{subject}} into {{name}}',
     },
+    company: { renamed: 'A company changed its name: {{subject}}' },
     invite: {
       created: '{{actor}} invited {{subject}} to join',
       revoked: '{{actor}} revoked the invitation for {{subject}}',

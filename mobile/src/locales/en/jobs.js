@@ -4,6 +4,7 @@ export default {
   count_one: '{{count}} thing to do',
   count_other: '{{count}} things to do',
   emptyTitle: 'You are all caught up',
+  emptyHintFrom: 'New invitations from {{shippers}} will appear here.',
   emptyHint: 'New invitations from your shippers will appear here.',
   groups: {
     live: 'Live now',

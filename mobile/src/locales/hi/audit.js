@@ -110,6 +110,7 @@ export default {
       edited: '{{actor}} ने माल पाने वाले की जानकारी बदली: {{subject}}',
       merged: '{{actor}} ने माल पाने वाले {{subject}} को {{name}} में मिलाया',
     },
+    company: { renamed: 'कंपनी का नाम बदला: {{subject}}' },
     invite: {
       created: '{{actor}} ने {{subject}} को जुड़ने का न्योता दिया',
       revoked: '{{actor}} ने {{subject}} का न्योता रद्द किया',

@@ -4,6 +4,7 @@ export default {
   count_one: '{{count}} काम बाकी',
   count_other: '{{count}} काम बाकी',
   emptyTitle: 'सब काम निपट गए',
+  emptyHintFrom: '{{shippers}} के नए लोड यहाँ दिखेंगे।',
   emptyHint: 'आपकी पार्टियों के नए लोड यहाँ दिखेंगे।',
   groups: {
     live: 'अभी लाइव',

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '../../../../domain/schemas/account.js';
 import { msBetween } from '../../../../domain/time.js';
@@ -53,6 +55,13 @@ export function CodeScreen({ navigation, route }) {
       navigation.navigate('NewAccount', { phone, code, draft });
     }
   }
+
+  const wholeCode = signInSchema.safeParse(useWatch({ control: form.control })).data?.code;
+  const submit = useEffectEvent(form.submit(verify));
+  useEffect(() => {
+    if (wholeCode) submit();
+  }, [wholeCode]);
+
   const problem = resend.error ?? (lapsed && { code: lapsed });
   return (
     <Screen title={t('auth.enterCode')} subtitle={formatPhone(phone)}>

@@ -82,6 +82,10 @@ const listExamples = Object.entries(LISTS).flatMap(([list, [, input]]) => [
   ],
 ]);
 
+const codeForActor = async ({ director }, actor) => ({
+  code: (await director.post('/invites', invitation(actor.user.phone))).code,
+});
+
 const EXAMPLES = {
   ...Object.fromEntries(listExamples),
 
@@ -98,9 +102,8 @@ const EXAMPLES = {
   'DELETE /team/:id': on(newMember),
   'POST /invites': sending(() => invitation()),
   'DELETE /invites/:id': on((_cast, actor) => actor.post('/invites', invitation())),
-  'POST /invites/accept': sending(async ({ director }, actor) => ({
-    code: (await director.post('/invites', invitation(actor.user.phone))).code,
-  })),
+  'GET /invites/preview': sending(codeForActor),
+  'POST /invites/accept': sending(codeForActor),
   'GET /transporters/:id': ({ winner }) => ({ id: winner.companyId }),
   'PATCH /transporters/:id': async ({ server, director }) => ({
     id: (await addTransporter(server, director, 'Sample Carriers')).companyId,

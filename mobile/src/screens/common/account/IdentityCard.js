@@ -12,13 +12,14 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { useUser, useWrite } from '../../../hooks';
+import { useCan, useUser, useWrite } from '../../../hooks';
 import { updateUser } from '../../../state/session';
 import { roleText } from './roleText';
 
 export function IdentityCard() {
   const { t } = useTranslation();
   const user = useUser();
+  const namesCompany = useCan('renameCompany');
   const [isEditing, setIsEditing] = useState(false);
   const save = useWrite('PATCH', '/me', { onSuccess: updateUser });
   return (
@@ -41,12 +42,22 @@ export function IdentityCard() {
         <FormSheet
           title={t('account.changeName')}
           schema={profileSchema}
-          defaults={{ name: user.name }}
+          defaults={{ name: user.name, ...(namesCompany && { companyName: user.companyName }) }}
           onSubmit={save.send}
           onClose={() => setIsEditing(false)}
         >
           {(form) => (
-            <TextField form={form} name="name" kind="name" label={t('auth.yourName')} autoFocus />
+            <>
+              <TextField form={form} name="name" kind="name" label={t('auth.yourName')} autoFocus />
+              {namesCompany && (
+                <TextField
+                  form={form}
+                  name="companyName"
+                  kind="name"
+                  label={t('auth.companyName')}
+                />
+              )}
+            </>
           )}
         </FormSheet>
       )}

@@ -9,7 +9,7 @@ import { toastFailure } from '../../common/toastFailure';
 import { Receipt } from './Receipt';
 
 /** Says whether the last status has gone, and offers to undo it while that is allowed. */
-export function LastStatus({ request, isResting }) {
+export function LastStatus({ request }) {
   const { t } = useTranslation();
   const now = useNow(15 * SECOND);
   const undo = useWrite('POST', ({ id }) => `/trip-events/${id}/undo`, {
@@ -30,7 +30,6 @@ export function LastStatus({ request, isResting }) {
     label: t('common.undo'),
     'aria-label': t('trip.undo', { status }),
     busy: undo.isPending,
-    disabled: isResting,
     onPress: () => (waiting ? changeEntry(waiting, { isTakenBack: true }) : undo.send(last)),
   };
   return (

@@ -25,7 +25,6 @@ import { PapersOwed, papersOwedOn } from './PapersOwed';
 import { StatusButtons } from './StatusButtons';
 import { StepCard } from './StepCard';
 import { useAwardWrite } from './useAwardWrite';
-import { useRest } from './useRest';
 
 function ConfirmJob({ request }) {
   const { t } = useTranslation();
@@ -76,15 +75,14 @@ function wordsOf(step, request, t) {
 /** `request` includes what waits in the outbox, so the step moves on with no signal. */
 export function NextStep({ request }) {
   const { t } = useTranslation();
-  const [isResting, rest] = useRest();
   const step = tripStep(request.award);
   const isDone = step === 'delivered' && papersOwedOn(request).length === 0;
   return (
     <StepCard step={step} isDone={isDone} {...wordsOf(step, request, t)}>
       {step === 'confirm' && <ConfirmJob request={request} />}
       {step === 'assign' && <AssignTruck request={request} />}
-      <StatusButtons request={request} isResting={isResting} onTap={rest} />
-      <LastStatus request={request} isResting={isResting} />
+      <StatusButtons request={request} />
+      <LastStatus request={request} />
       <PapersOwed request={request} />
     </StepCard>
   );

@@ -10,7 +10,7 @@ import { toastFailure } from '../../common/toastFailure';
 
 const DELAYS = ['traffic', 'breakdown', 'checkpost', 'queue'];
 
-export function StatusButtons({ request, isResting, onTap }) {
+export function StatusButtons({ request }) {
   const { t } = useTranslation();
   const [isDelaying, setIsDelaying] = useState(false);
   const offered = statusesOffered(request.award);
@@ -22,13 +22,11 @@ export function StatusButtons({ request, isResting, onTap }) {
   }
   function tap(status) {
     if (status === 'delayed') return setIsDelaying(true);
-    onTap();
     report(status).catch(toastFailure);
   }
   const propsOf = (status) => ({
     icon: STATUS_LOOKS[status].icon,
     label: t(`trip.status.${status}`),
-    disabled: isResting,
     onPress: () => tap(status),
   });
 

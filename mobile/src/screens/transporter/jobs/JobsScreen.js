@@ -26,6 +26,7 @@ export function JobsScreen({ navigation }) {
   const { t } = useTranslation();
   const list = useServerList('/jobs');
   const now = useNow(15 * SECOND);
+  const shippers = list.summary?.shippers?.map(({ name }) => name).join(', ');
   const open = (job) => navigation.navigate('Request', { id: job.requestId });
   return (
     <Screen
@@ -43,7 +44,7 @@ export function JobsScreen({ navigation }) {
         empty={{
           icon: 'check-all',
           title: t('jobs.emptyTitle'),
-          hint: t('jobs.emptyHint'),
+          hint: shippers ? t('jobs.emptyHintFrom', { shippers }) : t('jobs.emptyHint'),
           action: {
             variant: 'tonal',
             label: t('account.join.title'),
