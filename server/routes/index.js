@@ -5,10 +5,11 @@ import { openApiOf } from '../http/openapi.js';
 import { codeDeliveryOf } from '../services/codeSender.js';
 import { open } from '../views/allow.js';
 import { accountRoutes } from './account.js';
+import { analyticsRoutes } from './analytics.js';
 import { auditRoutes } from './audit.js';
-import { bookRoutes } from './books.js';
 import { directoryRoutes } from './directory.js';
 import { historyRoutes } from './history.js';
+import { payableRoutes } from './payables.js';
 import { paymentRoutes } from './payments.js';
 import { quoteRoutes } from './quotes.js';
 import { requestRoutes } from './requests.js';
@@ -29,7 +30,8 @@ export const routes = [
   ...teamRoutes,
   ...directoryRoutes,
   ...auditRoutes,
-  ...bookRoutes,
+  ...payableRoutes,
+  ...analyticsRoutes,
   plain('GET /health', {
     summary: 'Whether the server is up, and how it delivers sign-in codes',
     permission: 'public',

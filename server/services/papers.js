@@ -7,7 +7,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { PAPER_TYPES, paperKindsOf, showsPriceByDefault } from '../../domain/papers.js';
 import { runningAward } from '../../domain/tender.js';
 import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
-import { clampTripTime } from '../../domain/trip.js';
+import { clampTripTime, isRunning } from '../../domain/trip.js';
 import { findDocuments } from '../queries/jobRecords.js';
 import { findRecord } from '../queries/records.js';
 import { findTender } from '../queries/tenders.js';
@@ -28,7 +28,7 @@ async function store({ config: { dataDir } }, id, bytes) {
 export function isPaperFor(viewer, awards, paper) {
   if (isShipper(viewer)) return true;
   if (paper.awardId) return awards.some(({ id }) => id === paper.awardId);
-  return !paper.showsPrice && awards.some(({ endedAt }) => !endedAt);
+  return !paper.showsPrice && awards.some(isRunning);
 }
 
 async function ownPaper(context) {

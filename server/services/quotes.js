@@ -3,7 +3,9 @@ import { compare, priceOf } from '../../domain/money.js';
 import {
   canDecline,
   canQuote,
+  canSetAside,
   canWithdraw,
+  chanceAfterSetAside,
   extendedEnd,
   hasActiveQuote,
   mustUndercut,
@@ -111,15 +113,11 @@ export function takeBackDecline(context) {
 export function setAside(context) {
   const { id, input, now } = context;
   const tender = ownTender(context);
-  const { state } = tender.request;
+  const { request } = tender;
   const seat = [...tender.seats.values()].find(({ quote }) => quote?.id === id);
-  ensure(
-    seat && hasActiveQuote(seat) && (state === 'open' || state === 'closed'),
-    'quote_not_active',
-  );
+  ensure(seat && hasActiveQuote(seat) && canSetAside(request), 'quote_not_active');
 
-  // After the close there is one chance to quote again, and a revised quote has used it.
-  if (state === 'closed' && seat.quote.revisedFrom === null) {
+  if (chanceAfterSetAside(request, { revised: seat.quote.revisedFrom !== null }) === 'once') {
     tender.changeInvitation(seat, { requoteUntil: later(now, REQUOTE_WINDOW) });
   }
   tender.tell(seat, 'set_aside', { reason: input.reason });

@@ -4,6 +4,7 @@ import { quoteOpenUntil } from '../../domain/quoting.js';
 import { isLive } from '../../domain/requests.js';
 import { canReopen, rankedQuotes, rankingOf } from '../../domain/tender.js';
 import { dayOf } from '../../domain/time.js';
+import { isRunning } from '../../domain/trip.js';
 import { findContact } from '../queries/companies.js';
 import { findDaysToPay, findLastQuoteOnRoute, findOwnQuotes } from '../queries/invitationFacts.js';
 import {
@@ -92,7 +93,7 @@ async function forTransporter(context, award) {
     findContact(tx, request.companyId, request.createdBy),
     quoteUntil ? findLastQuoteOnRoute(tx, viewer.companyId, request) : undefined,
     quoteUntil ? findDaysToPay(tx, viewer.companyId, request.companyId) : undefined,
-    award && !award.endedAt && !award.deliveredAt ? fleetOf(context) : undefined,
+    isRunning(award) && !award.deliveredAt ? fleetOf(context) : undefined,
   ]);
   // An auction's ranks stay in view after it ends; sealed ones are told only with the award.
   const showsRanks = isLive(request) || (request.auctionEndsAt && request.state === 'closed');

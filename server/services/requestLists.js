@@ -1,4 +1,5 @@
 import { isShipper } from '../../domain/access.js';
+import { isRunning } from '../../domain/trip.js';
 import { countUnread } from '../queries/notifications.js';
 import {
   findInvitedRequests,
@@ -25,7 +26,7 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
   );
   const items = page.items.map((request) => {
     const award = awards.find(({ requestId }) => requestId === request.id);
-    const transporterName = award && !award.endedAt ? award.transporterName : undefined;
+    const transporterName = isRunning(award) ? award.transporterName : undefined;
     return { ...recordOf(request, award, now), transporterName };
   });
   return { ...page, items };

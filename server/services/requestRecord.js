@@ -7,11 +7,12 @@ import {
   stateSeenByLoser,
 } from '../../domain/requests.js';
 import { rankedQuotes } from '../../domain/tender.js';
+import { isRunning } from '../../domain/trip.js';
 
 /** The request as the API gives it, with the figures of one award: the latest that the viewer knows. */
 export function requestRecordOf(request, award, now) {
   const { pickup, drop, expectedDelivery } = request;
-  const job = award && !award.endedAt ? award : null;
+  const job = isRunning(award) ? award : null;
   const deliveredAt = job?.deliveredAt ?? null;
   return {
     ...request,
@@ -39,7 +40,6 @@ export function shipperRecordOf(tender, now) {
 
 /** `award` is the transporter's own latest, if it has had one. */
 export function transporterRecordOf(request, award, now) {
-  const isWinner = Boolean(award) && !award.endedAt;
-  const state = isWinner ? request.state : stateSeenByLoser(request.state);
+  const state = isRunning(award) ? request.state : stateSeenByLoser(request.state);
   return { ...requestRecordOf(request, award, now), state };
 }

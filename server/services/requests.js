@@ -15,7 +15,7 @@ import {
   resolveInvitees,
 } from './publishing.js';
 import { NOT_DECLINED } from './quotes.js';
-import { detailsFrom, given } from './requestDetails.js';
+import { detailsFrom, given } from './loadColumns.js';
 import { shipperRecordOf } from './requestRecord.js';
 
 /** In a draft, a field that is sent empty is cleared; one that is left out stays. */

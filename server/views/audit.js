@@ -1,5 +1,5 @@
 import { done, open } from './allow.js';
-import { monthSheet } from './books.js';
+import { monthSheet } from './payables.js';
 import { consignee, group, inviteWithoutCode, product, user } from './company.js';
 import { adjustment, award, paper, payment, tripEvent } from './jobs.js';
 import { invitation, quote } from './quotes.js';

@@ -1,12 +1,10 @@
-import { analyticsFilterSchema } from '../../domain/schemas/analytics.js';
 import { paymentFilterSchema, sheetChoiceSchema } from '../../domain/schemas/payment.js';
 import { read, write } from '../http/declare.js';
-import { describeAnalytics } from '../services/analytics.js';
 import { chooseMonthSheet, describeMonthSheet } from '../services/monthSheets.js';
 import { listPayables, totalPayables } from '../services/payables.js';
-import * as views from '../views/books.js';
+import * as views from '../views/payables.js';
 
-export const bookRoutes = [
+export const payableRoutes = [
   read('GET /payments', {
     summary: 'Loads that are unpaid (the default) or overdue, oldest first, or paid, newest first',
     permission: 'readPayments',
@@ -32,12 +30,5 @@ export const bookRoutes = [
     input: sheetChoiceSchema,
     run: chooseMonthSheet,
     view: views.monthSheet,
-  }),
-  read('GET /analytics', {
-    summary: 'On-time share and quotes per request; with price access, spend and rates too',
-    permission: 'readAnalytics',
-    input: analyticsFilterSchema,
-    run: describeAnalytics,
-    view: views.analytics,
   }),
 ];
