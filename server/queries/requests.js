@@ -1,3 +1,4 @@
+import { REQUEST_STATES, stateSeenByLoser } from '../../domain/requests.js';
 import { simplify } from '../../domain/typed/plain.js';
 import { below, containing, countUpToCap, first, run, sql, when } from './sql.js';
 
@@ -17,11 +18,18 @@ export const NAMES_OF_REQUEST = sql`
   (select name from products where id = r.product_id) as product_name,
   (select name from consignees where id = r.consignee_id) as consignee_name`;
 
-const narrowed = ({ state, q, placeIds }) =>
-  sql`${when(state, sql`and r.state = ${state}`)} ${when(q, q && sql`and ${matching(q, placeIds)}`)}`;
+const searched = ({ q, placeIds }) => when(q, q && sql`and ${matching(q, placeIds)}`);
+
+/** A filter must not tell a loser what the record itself keeps from it. */
+function inStateSeenByTransporter(state) {
+  const lookAlikes = REQUEST_STATES.filter((real) => stateSeenByLoser(real) === state);
+  return sql`and case i.outcome
+    when 'won' then r.state = ${state} else r.state = any(${lookAlikes}::text[]) end`;
+}
 
 export async function findShipperRequests(tx, companyId, filter) {
-  const rows = sql`from requests r where r.company_id = ${companyId} ${narrowed(filter)}`;
+  const rows = sql`from requests r where r.company_id = ${companyId}
+    ${when(filter.state, sql`and r.state = ${filter.state}`)} ${searched(filter)}`;
   return Promise.all([
     run(
       tx,
@@ -38,6 +46,7 @@ export const findInvitedRequests = (tx, companyId, filter) =>
     sql`select r.*, ${NAMES_OF_REQUEST}, i.seq as position
       from invitations i join requests r on r.id = i.request_id
       where i.transporter_company_id = ${companyId} and i.seq < ${below(filter.cursor)}
+        ${when(filter.state, inStateSeenByTransporter(filter.state))} ${searched(filter)}
       order by i.seq desc limit ${filter.limit + 1}`,
   );
 

@@ -34,11 +34,11 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
 
 export async function listRequests(context) {
   const { tx, viewer, input } = context;
+  const filter = { ...input, placeIds: placeIdsNamed(input.q) };
   if (!isShipper(viewer)) {
-    const invited = await findInvitedRequests(tx, viewer.companyId, input);
+    const invited = await findInvitedRequests(tx, viewer.companyId, filter);
     return pageOfRequests(context, invited, transporterRecordOf);
   }
-  const filter = { ...input, placeIds: placeIdsNamed(input.q) };
   const [[rows, count], unreadCount, month] = await Promise.all([
     findShipperRequests(tx, viewer.companyId, filter),
     countUnread(tx, viewer),

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addDays, HOUR, instantOn, later, MINUTE } from '../../domain/time.js';
 import { refused } from './support/client.js';
 import { inboxOf, outcomesOf, serverForFile, tasksOf, types } from './support/suite.js';
-import { createWorld, quote } from './support/world.js';
+import { createWorld, dispatch, quote, report } from './support/world.js';
 
 const server = serverForFile();
 
@@ -182,4 +182,21 @@ test('a merge moves every request to the keeper, keeps their addresses, and is l
     [keeper.id],
   );
   assert.equal((await director.all('/audit?kind=masters'))[0].action, 'consignee.merged');
+});
+
+test('a loser can tell nothing of the winner’s trip, by the record or by a filter', async () => {
+  const world = await createWorld(server);
+  const [winner, loser] = world.transporters;
+  const request = await world.awarded(['50000', '52000'], { mode: 'auction' });
+  const before = await world.detail(request, loser);
+  await dispatch(winner, request);
+  await report(winner, request, 'loaded');
+  await world.pay(request, '35000');
+  assert.deepEqual(await world.detail(request, loser), before);
+
+  const count = async (who, query) => (await who.all(`/requests?${query}`)).length;
+  assert.equal(await count(winner, 'state=in_transit&q=Indore'), 1);
+  assert.equal(await count(winner, 'q=Pune'), 0);
+  assert.equal(await count(loser, 'state=in_transit'), 0);
+  assert.equal(await count(loser, 'state=awarded'), 1);
 });

@@ -24,6 +24,7 @@ export class EditableTender {
     this.seats = seats;
     this.awards = awards;
     this.#before = {
+      state: request.state,
       quotes: isLive(request) ? rankedQuotes(this) : [],
       endsAt: request.auctionEndsAt,
     };
@@ -120,7 +121,9 @@ export class EditableTender {
     if (this.#stale.size === 0 && this.#toRefresh.size === 0) return;
     const { request } = this;
     const quotes = rankedQuotes(this);
-    const version = isAuction(request) ? request.version + 1 : request.version;
+    // Once bidding is over it stands still, or losers could follow the winner's trip by it.
+    const isBidding = isAuction(request) && [this.#before.state, request.state].includes('open');
+    const version = isBidding ? request.version + 1 : request.version;
     this.#unit.change('requests', request, { quoteCount: quotes.length, version });
     for (const seat of this.#stale) this.#updateStanding(seat);
     announceAuction(this, { before: this.#before, quotes, now: this.#unit.now });
