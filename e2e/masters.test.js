@@ -6,7 +6,7 @@ import { startApp } from './support/app.js';
 
 const { server, open } = await startApp();
 
-test('check 12: merging a duplicate consignee moves its requests to the keeper, and is logged', async () => {
+test('merging a duplicate consignee moves its requests to the keeper, and is logged', async () => {
   const world = await createWorld(server, { transporters: 1 });
   const phone = await open('/masters', { as: await addStaff(server, world.director) });
   await phone.tap('Add consignee');

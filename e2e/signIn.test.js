@@ -13,7 +13,7 @@ async function invite(director, number) {
   return code;
 }
 
-test('check 1: a new install set to Hindi is in Hindi, and Profile switches it to English at once', async () => {
+test('a new install set to Hindi is in Hindi, and Profile switches it to English at once', async () => {
   const number = newPhone();
   const inviteCode = await invite(await signUpDirector(server), number);
   const phone = await open('/', { language: null });

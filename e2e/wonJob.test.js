@@ -91,7 +91,7 @@ test('a saved truck is one truck however it is typed, and deleting it leaves its
   assert.deepEqual((await world.detail(request)).award, award);
 });
 
-test("acceptance check 10: Reached delivers the shipment, and the shipper's card shows its lateness", async () => {
+test("Reached delivers the shipment, and the shipper's card shows its lateness", async () => {
   const world = await createWorld(server, { transporters: 1 });
   const request = await world.inTransit();
   server.clock.set(later(request.expectedDelivery, 5 * HOUR - 30 * MINUTE));

@@ -7,6 +7,7 @@ import {
   formatDuration,
   formatInstant,
   formatNearDay,
+  formatReason,
   formatRoute,
   formatShortRupees,
   formatWeight,
@@ -76,6 +77,13 @@ test('Hindi keeps the digits 0-9, and the English name of a town that has no oth
   expect(formatAge(later(NOW, -2 * HOUR))).toBe('2 घंटे पहले');
   expect(formatWeight(125000)).toBe('1,25,000 किलो');
   expect(formatRoute(ROUTE)).toBe('वापी → Pithampur');
+});
+
+test("a one-tap reason is shown in the reader's language, and a typed one as it was typed", async () => {
+  expect(formatReason('गाड़ी खराब हो गई')).toBe(i18n.t('trip.delay.reasons.breakdown'));
+  await i18n.changeLanguage('hi');
+  expect(formatReason('Looks like a typo')).toBe(i18n.t('ranking.setAside.reasons.typo'));
+  expect(formatReason('typo')).toBe('typo');
 });
 
 test('a code from a newer server still gives a sentence', () => {

@@ -3,4 +3,5 @@ export * from './freight';
 export * from './hasText';
 export * from './options';
 export * from './percent';
+export * from './reasons';
 export * from './time';

@@ -14,6 +14,9 @@ const serverMs = () => anchor.serverMs + performance.now() - anchor.timerMs;
 /** The present instant by the server's clock. Deadlines and countdowns use nothing else. */
 export const serverNow = () => toInstant(serverMs());
 
+/** A moment that was noted by the phone's clock, as an instant by the server's. */
+export const serverTimeOf = (phoneMs) => toInstant(serverMs() - (Date.now() - phoneMs));
+
 /**
  * Takes the time from a reply to a call that left at `sentAt` (`performance.now()`). The true time
  * lies between the stamp and the stamp plus the round trip, so a slow reply never spoils a good

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { toInstant } from '../../../../domain/time.js';
 import { errorText, formatInstant } from '../../format';
+import { serverTimeOf } from '../../state/serverClock';
 import { Notice } from '../display/Notice';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
@@ -62,7 +62,7 @@ export function StaleNotice({ query }) {
       tone="amber"
       icon="cloud-off-outline"
       title={errorText(query.error)}
-      text={t('common.states.stale', { time: formatInstant(toInstant(query.dataUpdatedAt)) })}
+      text={t('common.states.stale', { time: formatInstant(serverTimeOf(query.dataUpdatedAt)) })}
       action={retryOf(query, t)}
     />
   );

@@ -2,7 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
 import { Row } from '../../../components';
-import { dotted, formatChanges, formatDecline, formatInstant } from '../../../format';
+import { dotted, formatChanges, formatDecline, formatInstant, formatReason } from '../../../format';
 import { messageOf } from '../../../services/notificationText';
 
 const LOOKS = {
@@ -44,7 +44,7 @@ function detailOf({ amount, reason, changed, declineReason, rank }, t) {
     rank && t('inbox.finalRank', { rank }),
     changed?.length > 0 && formatChanges(changed),
     declineReason && formatDecline({ reason: declineReason }),
-    reason && t('inbox.reason', { reason }),
+    reason && t('inbox.reason', { reason: formatReason(reason) }),
   );
 }
 

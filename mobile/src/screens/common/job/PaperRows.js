@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { canOpenPaper } from '../../../../../domain/access.js';
 import { isPhoto } from '../../../../../domain/papers.js';
 import { confirm, IconButton, ProgressBar, Row, Stack } from '../../../components';
-import { dotted, formatInstant } from '../../../format';
+import { dotted, formatInstant, formatReason } from '../../../format';
 import { useUser } from '../../../hooks';
 import { changeEntry } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
@@ -10,7 +10,7 @@ import { useSending } from './useSending';
 
 function lookOf(paper, user, t) {
   if (paper.removed) {
-    const hint = dotted(t('papers.removed'), paper.removedReason);
+    const hint = dotted(t('papers.removed'), formatReason(paper.removedReason));
     return { icon: 'file-remove-outline', tone: 'neutral', hint, struck: true };
   }
   if (!canOpenPaper(user, paper)) {

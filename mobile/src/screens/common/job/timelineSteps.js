@@ -1,4 +1,4 @@
-import { dotted } from '../../../format';
+import { dotted, formatReason } from '../../../format';
 import { STATUS_LOOKS, WAITING_LOOK } from './looks';
 
 function statusStep(event, t) {
@@ -7,7 +7,7 @@ function statusStep(event, t) {
   return {
     ...(waiting ? WAITING_LOOK : STATUS_LOOKS[status]),
     title: t(event.byShipper ? 'trip.timeline.markedDelivered' : `trip.status.${status}`),
-    note: dotted(note, undoing, undoReason),
+    note: dotted(formatReason(note), undoing, formatReason(undoReason)),
     at,
     who: waiting ? t('outbox.waiting') : createdByName,
     struck: Boolean(undoneAt),
@@ -30,7 +30,7 @@ function awardSteps(award, events, t) {
       icon: 'undo',
       tone: 'red',
       title: t(`trip.timeline.${endKind}`, { name: transporterName }),
-      note: award.endReason,
+      note: formatReason(award.endReason),
       at: award.endedAt,
     },
   ];
@@ -48,7 +48,7 @@ export function timelineSteps(request, t) {
       icon: 'cancel',
       tone: 'red',
       title: t('trip.timeline.requestCancelled'),
-      note: request.cancelReason,
+      note: formatReason(request.cancelReason),
       at: request.cancelledAt,
     },
   ].filter((step) => step?.at);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../domain/money.js';
 import { Row } from '../../../components';
-import { dotted, formatDay, formatSigned } from '../../../format';
+import { dotted, formatDay, formatReason, formatSigned } from '../../../format';
 
 const METHOD_ICONS = {
   bank: 'bank-outline',
@@ -18,7 +18,8 @@ const linesOf = (about, what, detail) =>
 /** A voided entry is crossed out, and says by whom and why. */
 export function PaymentRow({ payment, about, onPress }) {
   const { t } = useTranslation();
-  const { method, reference, voidedByName: name, voidReason: reason } = payment;
+  const { method, reference, voidedByName: name, voidReason } = payment;
+  const reason = formatReason(voidReason);
   const what = dotted(t(`money.methods.${method}`), formatDay(payment.paidOn));
   const isVoided = payment.state === 'voided';
   const voidNote = t(payment.corrected ? 'money.correctedBy' : 'money.undoneBy', { name, reason });

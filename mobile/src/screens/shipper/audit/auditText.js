@@ -1,7 +1,7 @@
 import { formatRupees, isNegative, negate } from '../../../../../domain/money.js';
 import { formatPhone } from '../../../../../domain/typed/phone.js';
 import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
-import { dotted, formatDecline, formatInstant, formatMonth } from '../../../format';
+import { dotted, formatDecline, formatInstant, formatMonth, formatReason } from '../../../format';
 import { i18n } from '../../../locales';
 
 const REASONS = [
@@ -49,7 +49,7 @@ function detailOf({ action, entity, before, after }) {
     after.movedRequests > 0 && i18n.t('audit.moved', { count: after.movedRequests }),
     wasRenamed && i18n.t('audit.was', { name: before.name }),
     closesAt && i18n.t('audit.closesAt', { time: formatInstant(closesAt) }),
-    ...REASONS.map((field) => after[field] && `“${after[field]}”`),
+    ...REASONS.map((field) => after[field] && `“${formatReason(after[field])}”`),
   );
 }
 

@@ -8,6 +8,7 @@ import {
   formatDecline,
   formatLoad,
   formatPrice,
+  formatReason,
   formatRoute,
 } from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';
@@ -21,14 +22,14 @@ function quoteTrail({ quotes, quotesSent }) {
 function reasonRows({ quotes, declineReason, declineNote, endReason }, t) {
   const setAside = quotes.filter(({ setAsideReason }) => setAsideReason).at(-1);
   const declined = declineReason && formatDecline({ reason: declineReason, note: declineNote });
-  const reason = endReason || declined;
+  const reason = formatReason(endReason) || declined;
   return [
     setAside && {
       icon: 'alert-outline',
       tone: 'amber',
       text: t('bids.setAside', {
         amount: formatRupees(setAside.amountTotal),
-        reason: setAside.setAsideReason,
+        reason: formatReason(setAside.setAsideReason),
       }),
     },
     reason && { icon: 'comment-text-outline', text: t('inbox.reason', { reason }) },

@@ -3,7 +3,7 @@ import { formatRupees } from '../../../../../domain/money.js';
 import { canDecline } from '../../../../../domain/quoting.js';
 import { isAuction } from '../../../../../domain/requests.js';
 import { Button, Inline, Notice, Stack, SubmitButton, useLeaveGuard } from '../../../components';
-import { dotted, formatChanges } from '../../../format';
+import { dotted, formatChanges, formatReason } from '../../../format';
 import { useIsLargeText } from '../../../theme';
 import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';
@@ -17,7 +17,10 @@ function backgroundOf({ myQuote, changed }, t) {
   const total = myQuote && formatRupees(myQuote.amountTotal);
   const changes = changed.length > 0 && formatChanges(changed);
   if (myQuote?.status === 'set_aside') {
-    const text = dotted(changes, t('inbox.reason', { reason: myQuote.setAsideReason }));
+    const text = dotted(
+      changes,
+      t('inbox.reason', { reason: formatReason(myQuote.setAsideReason) }),
+    );
     return { tone: 'amber', title: t('invitation.setAside', { total }), text, lines: 2 };
   }
   if (myQuote?.status === 'active') return { text: t('invitation.stands', { total }) };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../../domain/time.js';
 import { canUndoOwnStatus, standingOf } from '../../../../../domain/trip.js';
-import { dotted } from '../../../format';
+import { dotted, formatReason } from '../../../format';
 import { useNow, useWrite } from '../../../hooks';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { changeEntry } from '../../../services/outbox/entries';
@@ -33,6 +33,10 @@ export function LastStatus({ request }) {
     onPress: () => (waiting ? changeEntry(waiting, { isTakenBack: true }) : undo.send(last)),
   };
   return (
-    <Receipt record={last} title={dotted(status, last.note)} action={canUndo ? action : null} />
+    <Receipt
+      record={last}
+      title={dotted(status, formatReason(last.note))}
+      action={canUndo ? action : null}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, Inline, Screen, Stack, StaleNotice, Text } from '../../../components';
-import { dotted, formatDecline, formatRoute } from '../../../format';
+import { dotted, formatDecline, formatReason, formatRoute } from '../../../format';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
 import { LoadCard } from '../../common/request/LoadCard';
@@ -24,7 +24,7 @@ function Verdict({ request }) {
   const { t } = useTranslation();
   const { outcome } = request;
   const { label, tone, icon } = outcomeStatus(outcome, t);
-  const reason = reasonOf(request);
+  const reason = formatReason(reasonOf(request));
   const detail = reason ? t('inbox.reason', { reason }) : rankText(request, t);
   return (
     <Card tone={tone}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Timeline } from '../../../components';
-import { dotted, formatPrice } from '../../../format';
+import { dotted, formatPrice, formatReason } from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';
 
 const IN_RANKING = { icon: 'check', tone: 'info' };
@@ -22,7 +22,7 @@ export function OwnQuotes({ request: { myQuotes } }) {
       icon,
       tone,
       title: formatPrice(quote),
-      note: dotted(label, quote.setAsideReason),
+      note: dotted(label, formatReason(quote.setAsideReason)),
       at: quote.createdAt,
       current: quote === myQuotes.at(-1),
     };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../../domain/money.js';
 import { isRanked } from '../../../../../../domain/ranking.js';
 import { Button, Card, Row } from '../../../../components';
-import { dotted, formatDecline, formatInstant } from '../../../../format';
+import { dotted, formatDecline, formatInstant, formatReason } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';
 
 const MOST_AT_FIRST = 6;
@@ -16,7 +16,7 @@ function setAsideAnswer({ quote, requoteUntil }, t) {
     hint: dotted(
       t('requests.invitees.setAside'),
       quote.amountTotal && formatRupees(quote.amountTotal),
-      quote.setAsideReason,
+      formatReason(quote.setAsideReason),
     ),
     meta: mayRequote && t('requests.invitees.mayRequote', { time: formatInstant(requoteUntil) }),
   };

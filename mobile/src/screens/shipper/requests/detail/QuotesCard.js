@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAuction, opensAt } from '../../../../../../domain/requests.js';
 import { Button, Card, IconLine } from '../../../../components';
-import { formatInstant } from '../../../../format';
+import { formatInstant, formatReason } from '../../../../format';
 import { RankingRows } from '../RankingRows';
 
 const RUNNERS_UP = 2;
@@ -31,7 +31,7 @@ function Ranking({ request }) {
       <RankingRows request={request} rows={rows} actions />
       {winner && award.reason ? (
         <IconLine icon="message-text-outline" tone="muted">
-          {t('requests.quotes.awardReason', { reason: award.reason })}
+          {t('requests.quotes.awardReason', { reason: formatReason(award.reason) })}
         </IconLine>
       ) : null}
       {rows.length < ranking.length && (

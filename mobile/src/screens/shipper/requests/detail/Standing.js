@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Inline, Notice, Stack, StatusPill, Text } from '../../../../components';
+import { formatReason } from '../../../../format';
 import { useCan } from '../../../../hooks';
 import { requestStatus } from '../../../common/request/requestStatus';
 import { keyFigureOf } from '../requestWords';
@@ -9,7 +10,7 @@ function Holdup({ request }) {
   const { t } = useTranslation();
   const decides = useCan('manageRequests');
   const { state, award, cancelReason, quoteCount, canReopen } = request;
-  const because = (reason) => reason && t('inbox.reason', { reason });
+  const because = (reason) => reason && t('inbox.reason', { reason: formatReason(reason) });
 
   if (cancelReason) return <Notice tone="neutral" text={because(cancelReason)} />;
   if (state !== 'closed') return null;

@@ -1,0 +1,29 @@
+import { i18n, LANGUAGE_OPTIONS } from '../locales';
+
+const ONE_TAP_GROUPS = [
+  'money.undoReasons',
+  'papers.reasons',
+  'ranking.award.reasons',
+  'ranking.setAside.reasons',
+  'requests.cancelSheet.reasons',
+  'requests.takeBackSheet.reasons',
+  'trip.backOut.reasons',
+  'trip.correct.reasons',
+  'trip.delay.reasons',
+];
+
+const keysBySentence = (group, lng) =>
+  Object.entries(i18n.t(group, { lng, returnObjects: true })).map(([name, sentence]) => [
+    sentence,
+    `${group}.${name}`,
+  ]);
+
+const KEY_OF_SENTENCE = new Map(
+  ONE_TAP_GROUPS.flatMap((group) =>
+    LANGUAGE_OPTIONS.flatMap(({ value }) => keysBySentence(group, value)),
+  ),
+);
+
+/** A reason is free text. The one-tap ones are shown in the reader's language, whoever tapped them. */
+export const formatReason = (text) =>
+  KEY_OF_SENTENCE.has(text) ? i18n.t(KEY_OF_SENTENCE.get(text)) : text;
