@@ -20,7 +20,7 @@ export { StatusPill } from './display/StatusPill';
 export { Tiles } from './display/Tiles';
 export { Timeline } from './display/Timeline';
 export { ChoiceField, Picker, PickerField } from './forms/ChoiceFields';
-export { DateTimeField, DayField, DayPicker } from './forms/DateFields';
+export { DateTimeField, DayField } from './forms/DateFields';
 export { Field } from './forms/Field';
 export { FormNotice, SubmitButton } from './forms/FormActions';
 export { FormSheet } from './forms/FormSheet';

@@ -10,17 +10,20 @@ import { useField } from './useSchemaForm';
 const END_OF_WORKING_DAY = '18:00';
 
 /** Holds a day, 'YYYY-MM-DD'. `min` and `max` are days. */
-export function DayPicker({ label, hint, error, grow, ...input }) {
+export function DayField({ form, name, label, hint, grow, ...input }) {
+  const { value, onChange, error } = useField(form, name);
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
-      <DateTimeInput mode="date" label={label} invalid={Boolean(error)} {...input} />
+      <DateTimeInput
+        mode="date"
+        label={label}
+        value={value}
+        invalid={Boolean(error)}
+        onChange={onChange}
+        {...input}
+      />
     </Field>
   );
-}
-
-export function DayField({ form, name, ...picker }) {
-  const { value, onChange, error } = useField(form, name);
-  return <DayPicker value={value} error={error} onChange={onChange} {...picker} />;
 }
 
 /** Holds an instant, picked as an Indian day and time. `min` and `max` are days. */

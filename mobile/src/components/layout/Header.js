@@ -17,12 +17,11 @@ function useGoBack() {
   return isPushed ? navigation.goBack : null;
 }
 
-export function Header({ title, subtitle, right, onBack, hero }) {
+export function Header({ title, subtitle, right, hero }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const goBack = useGoBack();
-  const back = onBack ?? goBack;
+  const back = useGoBack();
   const topLevelVariant = hero ? 'hero' : 'title';
   const ground = {
     backgroundColor: hero ? colors.hero : colors.card,

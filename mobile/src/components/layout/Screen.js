@@ -47,17 +47,7 @@ function Footer({ children }) {
  * The frame of every screen. The body scrolls, padded and spaced; with `scroll={false}` it is bare,
  * for a list or a map. `footer` stays pinned, above the keyboard too.
  */
-export function Screen({
-  title,
-  subtitle,
-  right,
-  onBack,
-  hero,
-  scroll = true,
-  footer,
-  children,
-  ...body
-}) {
+export function Screen({ title, subtitle, right, hero, scroll = true, footer, children, ...body }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -73,9 +63,7 @@ export function Screen({
     <View style={[styles.fill, frame]}>
       {hero && <HeroStatusBar />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {title ? (
-          <Header title={title} subtitle={subtitle} right={right} onBack={onBack} hero={hero} />
-        ) : null}
+        {title ? <Header title={title} subtitle={subtitle} right={right} hero={hero} /> : null}
         {scroll ? (
           <ScrollingBody {...body}>{children}</ScrollingBody>
         ) : (

@@ -20,7 +20,6 @@ export function ReasonSheet({
   title,
   message,
   reasons = [],
-  noteLabel,
   submitLabel,
   destructive,
   onSubmit,
@@ -51,7 +50,7 @@ export function ReasonSheet({
     if (!reason.needsNote) send(reason);
   }
 
-  const label = noteLabel ?? t('common.reason');
+  const label = t('common.reason');
   const footer = (failure || chosen?.needsNote) && (
     <>
       <FailureNotice failure={failure} />
