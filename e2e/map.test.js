@@ -76,11 +76,18 @@ test('the map draws tiles and a route, and a position moves live, all from our o
   await phone.page.waitForURL(`/requests/${request.id}`);
 });
 
-test('a tap on a route opens its request, and Back returns to the map', async () => {
-  const { director, request } = await worldWithTruck();
-  const phone = await open('/map', { as: director });
+test('a tap on a route opens its request, which can be followed alone', async () => {
+  const { director, request, inTransit } = await worldWithTruck();
+  const phone = await open('/map', { as: await addStaff(server, director) });
   await untilDrawn(phone);
   await phone.page.getByTestId('map').click();
+  await phone.page.waitForURL(`/requests/${request.id}`);
+  await inTransit();
+  await phone.tap('Follow on the map');
+  await phone.tap('List');
+  await phone.see('#1001');
+  await phone.seeNo('#1002');
+  await phone.tap('Back');
   await phone.page.waitForURL(`/requests/${request.id}`);
   await phone.tap('Back');
   await untilDrawn(phone);

@@ -90,6 +90,7 @@ test('a transporter reminds a late shipper, takes its statement and reads its ea
   await phone.tap('स्टेटमेंट');
   await phone.tap('CSV (Excel)');
   const file = await fileSavedBy(phone, 'स्टेटमेंट निकालें');
+  assert.match(file.suggestedFilename(), /^statement_Sample-Mills_/);
   assert.match(await readFile(await file.path(), 'utf8'), /कुल बाकी,,,,49500\.00\r\n$/);
 
   await phone.tap('वापस');

@@ -21,7 +21,7 @@ const placeholdersIn = (sentence) => [...new Set(sentence.match(/{{.*?}}/g))].so
 const SRC = path.join(__dirname, '../src');
 const source = fs
   .readdirSync(SRC, { recursive: true })
-  .filter((file) => file.endsWith('.js') && !file.startsWith('locales'))
+  .filter((file) => /\.js(on)?$/.test(file) && !file.startsWith('locales'))
   .map((file) => fs.readFileSync(path.join(SRC, file), 'utf8'))
   .join('\n');
 const inSource = (pattern) => [...source.matchAll(pattern)].map(([, found]) => found);

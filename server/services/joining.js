@@ -1,7 +1,8 @@
 import { isTransporter } from '../../domain/access.js';
-import { ensure } from '../../domain/errors.js';
+import { ensure, Refusal } from '../../domain/errors.js';
 import { formatPhone } from '../../domain/typed/phone.js';
-import { findInvite, lockInvite } from '../queries/invites.js';
+import { findInvite, findInvitesTo, lockInvite } from '../queries/invites.js';
+import { findNewestSeq } from '../queries/notifications.js';
 import { findLink } from '../queries/transporters.js';
 
 const linksCompanies = (invite) =>
@@ -9,7 +10,7 @@ const linksCompanies = (invite) =>
 const isUsable = (invite, now) =>
   invite && !invite.usedAt && !invite.revokedAt && invite.expiresAt > now;
 
-function createUser({ unit, input, now }, company, { role, isFounder }) {
+function createUser({ unit, input, now }, company, { role, isFounder, readNotificationsTo = 0 }) {
   const user = unit.create('users', {
     companyId: company.id,
     role,
@@ -18,6 +19,7 @@ function createUser({ unit, input, now }, company, { role, isFounder }) {
     language: input.language ?? 'en',
     canSeePrices: role !== 'staff',
     isFounder,
+    readNotificationsTo,
     createdAt: now,
   });
   unit.actor = user;
@@ -48,9 +50,19 @@ async function linkToShipper({ unit, tx, now }, user, invite) {
   unit.notify(shipperCompanyId, 'transporter_joined', { companyName });
 }
 
+/**
+ * Keeps an invited phone from founding a shipper by mistake. It never says by whom: the number may
+ * have been mistyped, and only the code shows that the invitation was meant for this person.
+ */
+async function signUpRequired({ tx, input, now }) {
+  const invites = (await findInvitesTo(tx, input.phone)).filter((one) => isUsable(one, now));
+  const invitedAs = invites.some(linksCompanies) ? 'owner' : 'member';
+  return new Refusal('signup_required', invites.length > 0 ? { params: { invitedAs } } : {});
+}
+
 export async function signUp(context) {
   const { unit, tx, input, now } = context;
-  ensure(input.inviteCode || input.companyName, 'signup_required');
+  if (!input.inviteCode && !input.companyName) throw await signUpRequired(context);
   if (!input.inviteCode) return foundCompany(context, 'shipper', 'director');
 
   const invite = await lockInvite(tx, input.inviteCode, input.phone);
@@ -58,7 +70,12 @@ export async function signUp(context) {
   unit.change('invites', invite, { usedAt: now });
   if (!linksCompanies(invite)) {
     const company = { id: invite.companyId, name: invite.companyName };
-    return createUser(context, company, { role: invite.role, isFounder: false });
+    const readNotificationsTo = await findNewestSeq(tx, invite);
+    return createUser(context, company, {
+      role: invite.role,
+      isFounder: false,
+      readNotificationsTo,
+    });
   }
   const founder = foundCompany(context, 'transporter', 'transporter');
   await linkToShipper(context, founder, invite);

@@ -40,6 +40,21 @@ test('an invitation is for one phone, one use and fourteen days, and can be revo
   await refused(accept(old), 'invite_invalid');
 });
 
+test('a new phone learns that it is invited but not by whom, and starts with nothing unread', async () => {
+  const director = await signUpDirector(server);
+  await addTransporter(server, director);
+  for (const [role, invitedAs] of [
+    ['staff', 'member'],
+    ['transporter', 'owner'],
+  ]) {
+    const phone = newPhone();
+    await director.post('/invites', { phone, role });
+    await refused(signIn(server, { phone }), 'signup_required', { params: { invitedAs } });
+  }
+  const { items, unreadCount } = await (await addStaff(server, director)).get('/notifications');
+  assert.deepEqual([items.length, unreadCount], [1, 0]);
+});
+
 test("only its owner renames a transporter, and its shipper's log says so", async () => {
   const director = await signUpDirector(server);
   const owner = await addTransporter(server, director, 'Sample Roadlnes');

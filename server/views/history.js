@@ -14,7 +14,7 @@ const ROUTE = { pickup: town, drop: town };
 export const partner = open('id name');
 
 const bid = own(
-  `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode
+  `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode state
    invitedAt outcome finalRank amountTotal ratePerKg quotesSent declineReason declineNote endReason`,
   { ...ROUTE, quotes: quote },
 );

@@ -31,6 +31,8 @@ export default {
     shipper: 'I send goods',
     shipperHint: 'Set up your company as its Director',
   },
+  invitedElsewhere:
+    'This number has an invitation. With a company of your own, you cannot accept it.',
   inviteCode: 'Invitation code',
   inviteCodeHint: 'It is in the WhatsApp message. You can paste the whole message.',
   yourName: 'Your name',

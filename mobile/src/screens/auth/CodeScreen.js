@@ -52,7 +52,7 @@ export function CodeScreen({ navigation, route }) {
       await signIn({ phone, code });
     } catch (failure) {
       if (failure.code !== 'signup_required') throw failure;
-      navigation.navigate('NewAccount', { phone, code, draft });
+      navigation.navigate('NewAccount', { phone, code, draft, ...failure.params });
     }
   }
 

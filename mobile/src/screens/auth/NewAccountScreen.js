@@ -4,6 +4,7 @@ import { invitedAccountSchema, shipperAccountSchema } from '../../../../domain/s
 import {
   Card,
   FormNotice,
+  Notice,
   OptionRow,
   Screen,
   Stack,
@@ -20,9 +21,9 @@ const CODE_FAILURES = ['wrong_code', 'code_expired', 'too_many_tries'];
 
 export function NewAccountScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { phone, code, draft } = route.params;
+  const { phone, code, draft, invitedAs } = route.params;
   const linkedInvite = useLinkedInvite();
-  const [kind, setKind] = useState(draft?.kind ?? (linkedInvite && 'invited'));
+  const [kind, setKind] = useState(draft?.kind ?? ((linkedInvite || invitedAs) && 'invited'));
   const isInvited = kind === 'invited';
   const form = useSchemaForm(isInvited ? invitedAccountSchema : shipperAccountSchema, {
     name: '',
@@ -66,6 +67,7 @@ export function NewAccountScreen({ navigation, route }) {
       </Card>
       {kind && (
         <Stack>
+          {invitedAs && !isInvited && <Notice tone="amber" text={t('auth.invitedElsewhere')} />}
           {isInvited && (
             <TextField
               form={form}
@@ -82,13 +84,15 @@ export function NewAccountScreen({ navigation, route }) {
             autoComplete="name"
             label={t('auth.yourName')}
           />
-          <TextField
-            form={form}
-            name="companyName"
-            kind="name"
-            label={isInvited ? t('auth.transportName') : t('auth.companyName')}
-            hint={isInvited && t('auth.transportNameHint')}
-          />
+          {!(isInvited && invitedAs === 'member') && (
+            <TextField
+              form={form}
+              name="companyName"
+              kind="name"
+              label={isInvited ? t('auth.transportName') : t('auth.companyName')}
+              hint={isInvited && t('auth.transportNameHint')}
+            />
+          )}
         </Stack>
       )}
     </Screen>

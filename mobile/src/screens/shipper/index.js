@@ -5,7 +5,7 @@ export { TeamScreen as Team } from '../common/team/TeamScreen';
 export { AnalyticsScreen as Analytics } from './analytics/AnalyticsScreen';
 export { ConsoleScreen as Console } from './auction/ConsoleScreen';
 export { AuditScreen as Audit } from './audit/AuditScreen';
-export { MapScreen as Map } from './map/MapScreen';
+export { MapScreen as Map, MapScreen as Track } from './map/MapScreen';
 export { MastersScreen as Masters } from './masters/MastersScreen';
 export { MonthSheetScreen as MonthSheet } from './payments/MonthSheetScreen';
 export { PaymentsScreen as Payments } from './payments/PaymentsScreen';

@@ -11,10 +11,10 @@ import { serverNow } from '../../../state/serverClock';
 import { PeriodField } from '../filter/PeriodField';
 
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
+const NAME_LENGTH = 40;
 
-function PartyField({ form }) {
+function PartyField({ form, parties }) {
   const { t } = useTranslation();
-  const parties = useServerData('/statements');
   const onlyId = parties.data?.items.length === 1 && parties.data.items[0].id;
   const { setValue } = form;
   useEffect(() => {
@@ -31,15 +31,20 @@ function PartyField({ form }) {
   );
 }
 
-function download({ partyId, ...params }) {
+const inFileName = (text) => text?.replace(/[^\w\u0900-\u097f]+/g, '-').slice(0, NAME_LENGTH);
+
+/** The file is named after the other company too, so that two statements can be told apart. */
+function download({ partyId, ...params }, parties = []) {
   const { from, to, format } = params;
-  const name = `${['statement', from, to].filter(Boolean).join('_')}.${format}`;
+  const party = parties.find(({ id }) => id === partyId);
+  const name = `${['statement', inFileName(party?.name), from, to].filter(Boolean).join('_')}.${format}`;
   return saveOrShareFile(`/statements/${partyId}`, { params, name, type: MEDIA_TYPES[format] });
 }
 
 function StatementSheet({ partyId, period, onClose }) {
   const { t, i18n } = useTranslation();
   const { from, to } = period ?? daysOfFinancialYear(financialYearOf(dayOf(serverNow())));
+  const parties = useServerData('/statements');
   const formats = optionsOf(t, 'money.statement.formats', STATEMENT_FORMATS);
   return (
     <FormSheet
@@ -48,12 +53,12 @@ function StatementSheet({ partyId, period, onClose }) {
       schema={statementFormSchema}
       defaults={{ partyId: partyId ?? '', from, to, format: 'pdf', language: i18n.language }}
       submitLabel={t('money.statement.get')}
-      onSubmit={download}
+      onSubmit={(values) => download(values, parties.data?.items)}
       onClose={onClose}
     >
       {(form) => (
         <>
-          {!partyId && <PartyField form={form} />}
+          {!partyId && <PartyField form={form} parties={parties} />}
           <PeriodField form={form} />
           <Stack gap="sm">
             <ChoiceField

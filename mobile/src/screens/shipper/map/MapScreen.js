@@ -10,7 +10,7 @@ import {
   Stack,
   StaleNotice,
 } from '../../../components';
-import { dotted } from '../../../format';
+import { dotted, formatRoute } from '../../../format';
 import { column, space } from '../../../theme';
 import { Bell } from '../../common/Bell';
 import { canDrawMap } from './MapCanvas';
@@ -20,19 +20,24 @@ import { useShipments } from './useShipments';
 
 const VIEWS = { map: 'map-outline', list: 'format-list-bulleted' };
 
-export function MapScreen() {
+/** Every load on the road or, opened from a request, that one. */
+export function MapScreen({ navigation, route }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
-  const { query, shipments } = useShipments();
+  const onlyId = route.params?.id;
+  const { query, shipments } = useShipments(onlyId);
   const [isSupported] = useState(canDrawMap);
   const [view, setView] = useState(isSupported ? 'map' : 'failed');
 
-  const open = (id) => linkTo(`/requests/${id}`);
+  const open = (id) =>
+    onlyId ? navigation.popTo('Request', { id }) : navigation.navigate('Request', { id });
   const hasShipments = Boolean(dataOf(query)) && shipments.length > 0;
   const showsMap = hasShipments && view === 'map';
   const unplaced = shipments.filter(({ position }) => !position).length;
   const subtitle = dotted(
-    t('map.onTheRoad', { count: shipments.length }),
+    onlyId
+      ? hasShipments && formatRoute(shipments[0])
+      : t('map.onTheRoad', { count: shipments.length }),
     unplaced > 0 && t('map.unplaced', { count: unplaced }),
   );
   const retry = isSupported && { label: t('common.retry'), onPress: () => setView('map') };
@@ -41,7 +46,7 @@ export function MapScreen() {
     <Screen
       title={t('map.title')}
       subtitle={hasShipments && subtitle}
-      right={<Bell />}
+      right={!onlyId && <Bell />}
       scroll={false}
     >
       {hasShipments && (

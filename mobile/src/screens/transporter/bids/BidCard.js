@@ -36,6 +36,13 @@ function reasonRows({ quotes, declineReason, declineNote, endReason }, t) {
   ];
 }
 
+/** An invitation is `open` until the award, which may come days after the close. */
+function statusOf({ outcome, state }, t) {
+  const status = outcomeStatus(outcome, t);
+  const awaitsAward = outcome === 'open' && state !== 'open';
+  return awaitsAward ? { ...status, label: t('outcome.waiting') } : status;
+}
+
 export function BidCard({ bid }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,7 +52,7 @@ export function BidCard({ bid }) {
   return (
     <RecordCard
       number={dotted(`#${bid.number}`, formatDay(bid.invitedAt))}
-      status={outcomeStatus(outcome, t)}
+      status={statusOf(bid, t)}
       title={formatRoute(bid)}
       rows={[
         { icon: 'domain', text: bid.shipperName },

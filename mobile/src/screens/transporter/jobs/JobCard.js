@@ -30,8 +30,10 @@ function statusOf(job, now, t) {
 
 function timingOf(job, now, t) {
   const { type, group, dueAt = job.closesAt } = job;
-  if (type === 'trip')
-    return { note: t('jobs.deliverBy', { day: formatDay(job.expectedDelivery) }) };
+  if (type === 'trip') {
+    const note = t('jobs.deliverBy', { day: formatDay(job.expectedDelivery) });
+    return { note, noteTone: job.expectedDelivery < now ? 'red' : 'muted' };
+  }
   if (group === 'overdue') {
     const duration = formatDuration(msBetween(dueAt, now));
     return { note: t('jobs.late', { duration }), noteTone: 'red' };

@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../../../../domain/money.js';
@@ -33,7 +33,7 @@ const STEPS = {
   reopen: { icon: 'clock-plus-outline', Sheet: DeadlineSheet },
   call: { icon: 'phone-outline', run: ({ request }) => callPhone(request.contact.phone) },
   pay: { icon: 'currency-inr', Sheet: PaySheet },
-  track: { icon: 'map-marker-path', run: ({ linkTo }) => linkTo('/map') },
+  track: { icon: 'map-marker-path', run: goTo('Track') },
   edit: { icon: 'pencil-outline', run: goTo('EditRequest') },
   extend: { icon: 'clock-plus-outline', Sheet: DeadlineSheet },
   invite: { icon: 'account-plus-outline', Sheet: MoreInviteesSheet },
@@ -49,7 +49,7 @@ const STEPS = {
 export function useSteps(request) {
   const { t } = useTranslation();
   const user = useUser();
-  const context = { request, t, navigation: useNavigation(), linkTo: useLinkTo() };
+  const context = { request, t, navigation: useNavigation() };
   const [open, setOpen] = useState(null);
 
   const steps = (request ? stepsOn(request, user) : []).map((name) => {

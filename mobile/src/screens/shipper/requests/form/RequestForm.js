@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changesBetween } from '../../../../../../domain/requests.js';
@@ -17,6 +18,7 @@ import {
 } from '../../../../components';
 import { formatDetails } from '../../../../format';
 import { useWrite } from '../../../../hooks';
+import { askBeforeReload } from '../../../../platform/askBeforeReload';
 import { DateFields } from './DateFields';
 import { bodyOf, valuesOf } from './formValues';
 import { GoodsFields } from './GoodsFields';
@@ -72,6 +74,8 @@ export function RequestForm({ header, request, source, choices }) {
   const navigation = useNavigation();
   const form = useSchemaForm(requestFormSchema, valuesOf(source, choices));
   useLeaveGuard(form);
+  const { isDirty } = useFormState({ control: form.control });
+  useEffect(() => (isDirty ? askBeforeReload() : undefined), [isDirty]);
   const published = request?.publishedAt ? request : null;
   const write = useWrite(
     request ? 'PATCH' : 'POST',
