@@ -1,4 +1,4 @@
-export { useConnection } from '../state/connection';
+export { useIsLive } from '../state/connection';
 export { useCan, useUser } from '../state/session';
 export { useIsOnScreen } from './useIsOnScreen';
 export { useLastKnown } from './useLastKnown';

@@ -51,7 +51,15 @@ export function useSchemaForm(schema, defaultValues) {
         form.setError(ownerOf(failure.field, shownFields), error, { shouldFocus: true });
       }
     });
-  return { ...form, shownFields, submit };
+
+  /** Sets a field as the user would: it counts as unsaved, and an error that it mends goes. */
+  const fill = (name, value) =>
+    form.setValue(name, value, {
+      shouldDirty: true,
+      shouldValidate: form.getFieldState(name).invalid,
+    });
+
+  return { ...form, shownFields, submit, fill };
 }
 
 /** Binds a control to a form: `{value, onChange, onBlur, ref, error}`. */

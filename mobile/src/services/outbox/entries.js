@@ -15,6 +15,8 @@ export const useOutbox = create(() => ({ entries: [], progress: {} }));
 export const entriesNow = () => useOutbox.getState().entries;
 export const currentOf = (entry) => entriesNow().find(({ id }) => id === entry.id);
 
+export const isWaiting = (entry) => !entry.refusal && !entry.isTakenBack;
+
 const userId = () => useSession.getState().user?.id;
 const prefixOf = (id) => `outbox:${id}:`;
 

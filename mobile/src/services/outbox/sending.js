@@ -10,6 +10,7 @@ import {
   dropEntry,
   entriesNow,
   isStored,
+  isWaiting,
   loadEntries,
   useOutbox,
 } from './entries';
@@ -83,7 +84,7 @@ function openLane(type) {
 }
 
 function signOutWarning() {
-  const count = entriesNow().filter((entry) => !entry.refusal && !entry.isTakenBack).length;
+  const count = entriesNow().filter(isWaiting).length;
   return count > 0 ? i18n.t('outbox.signOutWarning', { count }) : null;
 }
 

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useConnection, useIsOnScreen } from '../../../hooks';
+import { useIsLive, useIsOnScreen } from '../../../hooks';
 
 function Awake() {
   // Releasing throws where the lock was never granted, as in a browser on plain HTTP.
@@ -11,6 +11,6 @@ function Awake() {
 export function KeepAwake() {
   const isOnScreen = useIsOnScreen();
   // A browser drops the lock when the page is hidden. Each return reconnects, and so takes a new one.
-  const isLive = useConnection((state) => state.isLive);
+  const isLive = useIsLive();
   return isOnScreen ? <Awake key={isLive} /> : null;
 }

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { AUCTION_EXTENSION } from '../../../../../domain/quoting.js';
 import { IconLine, Notice, StatusPill } from '../../../components';
 import { formatDuration, formatTime } from '../../../format';
-import { useConnection } from '../../../hooks';
+import { useIsLive } from '../../../hooks';
 
 /** True when bids may have come that the screen does not show. */
 export function useIsStale(query) {
-  const isLive = useConnection((state) => state.isLive);
+  const isLive = useIsLive();
   return !isLive || Boolean(query.error) || !query.isFetchedAfterMount;
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { errorText, formatInstant } from '../../../format';
-import { dropEntry, useOutbox } from '../../../services/outbox/entries';
+import { dropEntry, isWaiting, useOutbox } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
 
 function Refused({ entry, namesJob }) {
@@ -29,7 +29,7 @@ export function UnsentNotices({ requestId }) {
   const refused = entries.filter(
     (one) => one.refusal && (!requestId || one.requestId === requestId),
   );
-  const count = requestId ? 0 : entries.filter((one) => !one.refusal && !one.isTakenBack).length;
+  const count = requestId ? 0 : entries.filter(isWaiting).length;
   return (
     <>
       {refused.map((entry) => (

@@ -19,7 +19,7 @@ export function AdjustmentSheet({ award, onClose }) {
   const kind = award.endedAt ? 'cancellation_charge' : 'detention';
 
   function chooseKind(form, chosen) {
-    form.setValue('kind', chosen, { shouldDirty: true });
+    form.fill('kind', chosen);
     if (USUAL_DIRECTIONS[chosen]) form.setValue('direction', USUAL_DIRECTIONS[chosen]);
   }
   return (

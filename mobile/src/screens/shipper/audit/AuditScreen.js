@@ -4,7 +4,7 @@ import { AUDIT_KINDS } from '../../../../../domain/audit.js';
 import { dayOf } from '../../../../../domain/time.js';
 import { Chips, PagedList, Screen, SearchField } from '../../../components';
 import { filterOptionsOf, formatNearDay } from '../../../format';
-import { useConnection, useLastKnown, useServerList } from '../../../hooks';
+import { useIsLive, useLastKnown, useServerList } from '../../../hooks';
 import { FilterButton, FilterNotice, useFilter } from '../../common/filter/Filter';
 import { AuditRow } from './AuditRow';
 
@@ -13,7 +13,7 @@ export function AuditScreen({ route }) {
   const [number, setNumber] = useState(route.params?.number ?? '');
   const [kind, setKind] = useState('');
   const filter = useFilter('actorId');
-  const isLive = useConnection((state) => state.isLive);
+  const isLive = useIsLive();
   const list = useServerList('/audit', { number, kind, ...filter.params });
   const people = useLastKnown(list.summary?.people);
 

@@ -45,9 +45,7 @@ function TruckTypeField({ form, used }) {
         label={t('fleet.truck.usualTypes')}
         options={truckTypesAfter([used], t)}
         value={value}
-        onChange={(type) =>
-          form.setValue('type', type, { shouldDirty: true, shouldValidate: true })
-        }
+        onChange={(type) => form.fill('type', type)}
       />
     </Stack>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { formatInstant } from '../../../format';
-import { useConnection } from '../../../hooks';
+import { useIsLive } from '../../../hooks';
 import { WAITING_LOOK } from '../../common/job/looks';
 import { useSending } from '../../common/job/useSending';
 
@@ -9,7 +9,7 @@ import { useSending } from '../../common/job/useSending';
 export function Receipt({ record, ...notice }) {
   const { t } = useTranslation();
   const { text } = useSending(record);
-  const isLive = useConnection((connection) => connection.isLive);
+  const isLive = useIsLive();
   if (record.waiting) {
     return <Notice {...WAITING_LOOK} text={isLive ? text : t('outbox.noSignal')} {...notice} />;
   }

@@ -3,7 +3,7 @@ import { formatRupees, priceOf } from '../../../../../domain/money.js';
 import { pricedOnOf } from '../../../../../domain/requests.js';
 import { confirm } from '../../../components';
 import { formatPerKg } from '../../../format';
-import { useConnection, useWrite } from '../../../hooks';
+import { useIsLive, useWrite } from '../../../hooks';
 import { vibrate } from '../../../platform/haptics';
 import { queryClient } from '../../../services/queryClient';
 
@@ -31,7 +31,7 @@ function lowQuoteQuestion({ compared }, { amountTotal, ratePerKg }, t) {
  */
 export function useQuoteSender(id, request) {
   const { t } = useTranslation();
-  const isLive = useConnection((state) => state.isLive);
+  const isLive = useIsLive();
   const write = useWrite('POST', `/requests/${id}/quotes`, {
     body: ({ quote, pricedOn, confirmLow }) => ({ ...quote, pricedOn, confirmLow }),
     onSuccess: showAsReceived,

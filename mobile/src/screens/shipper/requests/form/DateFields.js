@@ -7,7 +7,6 @@ import { addDays, dayOf } from '../../../../../../domain/time.js';
 import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
 import { formatDistance, formatNearDay } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';
-import { fill } from './fill';
 
 const QUICK_DAYS = [0, 1, 2];
 
@@ -48,7 +47,7 @@ export function DateFields({ form }) {
           label={t('requestForm.quickDays')}
           options={quickDays.map((day) => ({ value: day, label: formatNearDay(day) }))}
           value={loadDate}
-          onChange={(day) => fill(form, 'loadDate', day)}
+          onChange={(day) => form.fill('loadDate', day)}
         />
       </Stack>
       <DateTimeField

@@ -17,7 +17,6 @@ import { Chips, DateTimeField, Notice, Stack } from '../../../../components';
 import { formatDuration, formatNearDay } from '../../../../format';
 import { useNow } from '../../../../hooks';
 import { serverNow } from '../../../../state/serverClock';
-import { fill } from './fill';
 
 const QUICK_SPANS = [HOUR, 2 * HOUR, 4 * HOUR];
 const NEXT_MORNING = '11:00';
@@ -55,7 +54,7 @@ export function DeadlineField({ form, closesAt, loadDate }) {
   function pickQuick(value) {
     const choice = quickDeadlines(closesAt, t).find((quick) => quick.value === value);
     setTapped(choice);
-    fill(form, 'deadline', choice.at);
+    form.fill('deadline', choice.at);
   }
   return (
     <Stack gap="xs">

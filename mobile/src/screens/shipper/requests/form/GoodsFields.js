@@ -15,7 +15,6 @@ import {
 import { formatTruckType, formatWeight } from '../../../../format';
 import { truckTypesAfter } from '../../../common/request/truckTypes';
 import { ProductSheet } from '../../masters/ProductSheet';
-import { fill } from './fill';
 
 const truckTypeSchema = requestSchema.pick({ truckType: true });
 
@@ -36,7 +35,7 @@ function ProductField({ form, products }) {
         <ProductSheet
           record={adding}
           existing={products}
-          onSaved={({ id }) => fill(form, 'productId', id)}
+          onSaved={({ id }) => form.fill('productId', id)}
           onClose={() => setAdding(null)}
         />
       )}
@@ -51,7 +50,7 @@ function WeightField({ form }) {
   const isUnclear = weightMayBeTonnes(typed);
   const answer = (sentence) => {
     const label = t(sentence, { value: typed.trim() });
-    return <Button variant="tonal" label={label} onPress={() => fill(form, 'weightKg', label)} />;
+    return <Button variant="tonal" label={label} onPress={() => form.fill('weightKg', label)} />;
   };
   const question = (
     <Inline wrap>
@@ -94,7 +93,7 @@ function TruckTypeField({ form, used }) {
           schema={truckTypeSchema}
           defaults={adding}
           submitLabel={t('common.done')}
-          onSubmit={({ truckType }) => fill(form, 'truckType', truckType)}
+          onSubmit={({ truckType }) => form.fill('truckType', truckType)}
           onClose={() => setAdding(null)}
         >
           {(sheet) => <TextField autoFocus form={sheet} name="truckType" label={label} />}

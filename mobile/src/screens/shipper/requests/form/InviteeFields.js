@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Inline, Notice, PickerField } from '../../../../components';
 import { InviteSheet } from '../../../common/team/InviteSheet';
-import { fill } from './fill';
 
 /** `noneText` says why there is nobody to choose from. */
 export function InviteeFields({ form, transporters, groups, noneText }) {
@@ -25,7 +24,7 @@ export function InviteeFields({ form, transporters, groups, noneText }) {
   const count = allIds.filter((id) => invitedIds.includes(id) || grouped.includes(id)).length;
 
   function pickGroups(ids) {
-    fill(form, 'groupIds', ids);
+    form.fill('groupIds', ids);
     form.clearErrors('invitedIds');
   }
   return (
@@ -57,7 +56,7 @@ export function InviteeFields({ form, transporters, groups, noneText }) {
             variant="text"
             icon="check-all"
             label={t('requestForm.chooseAll', { total: allIds.length })}
-            onPress={() => fill(form, 'invitedIds', allIds)}
+            onPress={() => form.fill('invitedIds', allIds)}
           />
         )}
         <Button

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Card, PickerField } from '../../../../components';
 import { PlaceField } from '../../../common/request/PlaceField';
 import { ConsigneeSheet } from '../../masters/ConsigneeSheet';
-import { fill } from './fill';
 
 export function RouteFields({ form, consignees }) {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(null);
 
   function fillDrop({ place, address }) {
-    if (place || address) fill(form, 'drop', place ?? { text: address });
+    if (place || address) form.fill('drop', place ?? { text: address });
   }
   function takeNew(consignee) {
-    fill(form, 'consigneeId', consignee.id);
+    form.fill('consigneeId', consignee.id);
     fillDrop(consignee);
   }
   return (
