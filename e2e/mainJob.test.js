@@ -19,7 +19,9 @@ async function invite(director, number) {
   await director.type('Their mobile number', number);
   await director.tap('Create invitation');
   const code = await director.text(/^[A-Z0-9]+-[A-Z0-9]+$/).innerText();
-  await director.tap('Close');
+  // The browser's back button closes the sheet, and leaves the form beneath it as it was.
+  await director.page.goBack();
+  await director.seeNo(code);
   return code;
 }
 

@@ -82,6 +82,9 @@ test('a quote revised after a set-aside shows both amounts, and is awarded with 
   await director.tap('Looks like a typo');
   await director.see('May send one new quote until');
   assert.equal(await rankingOn(director), 'B');
+  await director.doubleTap(/^Award the lowest.*Roadlines B/);
+  await director.see(/Sample Roadlines A has until .* to send a new quote/);
+  await director.tap('Close');
 
   await quote(world.transporters[0], request, '48000');
   await director.see('Revised after opening · was ₹4,800');

@@ -9,6 +9,8 @@ const nextId = () => ++lastId;
 
 const useWindows = create(() => ({ ids: [] }));
 
+export const hasOpenSheet = () => useWindows.getState().ids.length > 1;
+
 /** An open sheet is a window of its own that covers the app's. True for the newest window. */
 export function useIsTopWindow() {
   // Numbered at the first render, which reaches a parent before its child, as effects do not.

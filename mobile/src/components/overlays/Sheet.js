@@ -12,6 +12,7 @@ import { Inline, Stack } from '../layout/Stack';
 import { confirmDiscard, useIsAsking } from './confirm';
 import { InSheetContext } from './InSheetContext';
 import { Overlays, useIsTopWindow } from './Overlays';
+import { useBrowserBack } from './useBrowserBack';
 
 const TALL = ['100%'];
 const OPENING = { duration: 200 };
@@ -54,6 +55,7 @@ function SheetWindow({ title, onClose, dirty = false, tall = false, footer, chil
   async function close() {
     if (!dirty || (await confirmDiscard())) onClose();
   }
+  useBrowserBack(() => isTop && close());
   const onFooterLayout = (event) => setFooterHeight(event.nativeEvent.layout.height);
 
   return (

@@ -3,9 +3,11 @@ import { formatRupees } from '../../../../../domain/money.js';
 import { chanceAfterSetAside, REQUOTE_WINDOW } from '../../../../../domain/quoting.js';
 import { awardNeedsReason } from '../../../../../domain/ranking.js';
 import { awardSchema } from '../../../../../domain/schemas/quote.js';
-import { FormSheet, ReasonSheet, Text, toast } from '../../../components';
-import { formatDuration, formatPrice, reasonsOf } from '../../../format';
+import { dayOf } from '../../../../../domain/time.js';
+import { FormSheet, Notice, ReasonSheet, Text, toast } from '../../../components';
+import { formatDay, formatDuration, formatInstant, formatPrice, reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
+import { serverNow } from '../../../state/serverClock';
 
 const AWARD_REASONS = ['reliable', 'truck', 'route'];
 const REVISED_REASONS = ['typo', 'agreed'];
@@ -45,6 +47,20 @@ function whyAReasonIsAsked(row, lowest, t) {
   return [revised, notLowest, t('ranking.award.tapAwards')].filter(Boolean).join(' ');
 }
 
+/** What the Director might regret not having noticed. */
+function cautionsOn({ loadDate, invitees }, t) {
+  const now = serverNow();
+  const requotes = invitees
+    .filter(({ quote, requoteUntil }) => quote?.status === 'set_aside' && requoteUntil > now)
+    .map(({ transporterName: name, requoteUntil }) =>
+      t('ranking.award.endsRequote', { name, time: formatInstant(requoteUntil) }),
+    );
+  const isPast = loadDate < dayOf(now);
+  return isPast
+    ? [t('ranking.award.pastLoadDate', { day: formatDay(loadDate) }), ...requotes]
+    : requotes;
+}
+
 export function AwardSheet({ request, row, onClose }) {
   const { t } = useTranslation();
   const { quoteId, transporterName: name } = row;
@@ -59,11 +75,12 @@ export function AwardSheet({ request, row, onClose }) {
   // A quote that has left the ranking meanwhile goes to the server, which says so.
   const [lowest = row] = request.ranking;
   const current = request.ranking.find((ranked) => ranked.quoteId === quoteId) ?? row;
+  const cautions = cautionsOn(request, t);
   if (awardNeedsReason(current)) {
     return (
       <ReasonSheet
         {...sheet}
-        message={whyAReasonIsAsked(current, lowest, t)}
+        message={[...cautions, whyAReasonIsAsked(current, lowest, t)].join(' ')}
         reasons={reasonsOf(
           t,
           'ranking.award.reasons',
@@ -79,6 +96,7 @@ export function AwardSheet({ request, row, onClose }) {
         <>
           <Text variant="figure">{formatPrice(row)}</Text>
           <Text tone="muted">{t('ranking.award.effect')}</Text>
+          {cautions.length > 0 && <Notice tone="amber" text={cautions.join(' ')} />}
         </>
       )}
     </FormSheet>
