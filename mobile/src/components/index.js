@@ -1,6 +1,6 @@
 export { Button } from './basics/Button';
 export { Icon, IconDisc } from './basics/Icon';
-export { CountedIcon, IconButton } from './basics/IconButton';
+export { Count, IconButton } from './basics/IconButton';
 export { Text } from './basics/Text';
 export { Touchable } from './basics/Touchable';
 export { Chips, Segmented } from './controls/Choices';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, TOUCH_TARGET, useTheme } from '../../theme';
+import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
 import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,25 +8,14 @@ const MOST_SHOWN = 99;
 
 const shortCount = (count) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : count);
 
-function Count({ count }) {
+/** The number on an icon's corner, which `style` places. Its button's label must say it too. */
+export function Count({ count, style }) {
   const { color, onColor } = useTheme().tones.red;
-  // A phone would wrap a wider badge to the icon's own width.
-  const width = 11 + 7 * String(shortCount(count)).length;
   return (
-    <View style={[styles.count, { backgroundColor: color, width }]}>
+    <View style={[styles.count, { backgroundColor: color }, style]}>
       <Text variant="meta" bold maxFontSizeMultiplier={1} style={{ color: onColor }}>
         {shortCount(count)}
       </Text>
-    </View>
-  );
-}
-
-/** An icon with a number on its corner. Its button's label must say that number too. */
-export function CountedIcon({ count, ...icon }) {
-  return (
-    <View aria-hidden>
-      <Icon size={24} {...icon} />
-      {count > 0 && <Count count={count} />}
     </View>
   );
 }
@@ -43,8 +32,9 @@ export function IconButton({ icon, label, count = 0, tone = null, filled, onPres
       {filled ? (
         <IconDisc name={icon} tone={tone ?? 'primary'} solid />
       ) : (
-        <CountedIcon name={icon} tone={tone} count={count} />
+        <Icon name={icon} size={24} tone={tone} />
       )}
+      {count > 0 && <Count count={count} style={styles.corner} />}
     </Touchable>
   );
 }
@@ -57,11 +47,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  corner: { top: space.xs, right: 2 },
   count: {
     position: 'absolute',
-    top: -6,
-    right: -10,
+    minWidth: 18,
     alignItems: 'center',
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
   },
 });

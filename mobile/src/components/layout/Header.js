@@ -8,6 +8,9 @@ import { IconButton } from '../basics/IconButton';
 import { InkContext, Text } from '../basics/Text';
 import { Inline } from './Stack';
 
+// The header never scrolls away, so in large text it must leave room for the screen.
+const WORDS = { lines: 2, maxFontSizeMultiplier: 1.4 };
+
 /** A way back for every screen that lies on top of another in a stack. */
 function useGoBack() {
   const navigation = useContext(NavigationContext);
@@ -33,11 +36,11 @@ export function Header({ title, subtitle, right, hero }) {
         <Inline gap="xs" style={[styles.bar, back && styles.barWithBack, hero && styles.band]}>
           {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={back} />}
           <View style={styles.titles}>
-            <Text role="heading" variant={back ? 'heading' : topLevelVariant} lines={2}>
+            <Text role="heading" variant={back ? 'heading' : topLevelVariant} {...WORDS}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant={hero ? 'body' : 'meta'} tone="muted" lines={2}>
+              <Text variant={hero ? 'body' : 'meta'} tone="muted" {...WORDS}>
                 {subtitle}
               </Text>
             ) : null}

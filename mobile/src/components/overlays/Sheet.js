@@ -31,7 +31,7 @@ function Handle() {
   return (
     <View style={styles.handle}>
       <View style={[styles.grip, { backgroundColor: colors.border }]} />
-      <Inline>
+      <Inline style={styles.title}>
         <Text role="heading" aria-level={2} variant="section" lines={3} grow>
           {title}
         </Text>
@@ -142,6 +142,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   handle: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  title: { paddingTop: space.xs },
   grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs },
   footer: {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../../locales';
 import { ModalWindow } from '../../platform/ModalWindow';
-import { radius, space } from '../../theme';
+import { radius, space, useTheme } from '../../theme';
 import { Button } from '../basics/Button';
 import { TapShield } from '../basics/tapShield';
 import { Text } from '../basics/Text';
@@ -39,6 +39,7 @@ export const confirmDiscard = () =>
 
 export function ConfirmDialog() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { question } = useQuestion();
   if (!question) return null;
 
@@ -46,8 +47,14 @@ export function ConfirmDialog() {
   const dismiss = () => answer(null);
   return (
     <ModalWindow stacked label={title} onRequestClose={dismiss}>
-      <Dialog visible dismissable={false} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content} style={styles.scroll}>
+      {/* Paper's Dialog would name its backdrop in English. */}
+      <Modal
+        visible
+        dismissable={false}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.raised }]}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="section">
             {title}
           </Text>
@@ -65,7 +72,7 @@ export function ConfirmDialog() {
             />
           </Inline>
         </ScrollView>
-      </Dialog>
+      </Modal>
       <TapShield />
     </ModalWindow>
   );
@@ -76,11 +83,9 @@ const styles = StyleSheet.create({
     width: '90%',
     maxWidth: 420,
     maxHeight: '90%',
-    marginHorizontal: 0,
     alignSelf: 'center',
     borderRadius: radius.sheet,
   },
-  scroll: { marginTop: 0 },
   content: { padding: space.xl, gap: space.sm },
   actions: { marginTop: space.md },
 });

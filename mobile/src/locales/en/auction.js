@@ -1,6 +1,7 @@
 export default {
   clock: { calm: 'left', amber: 'Ending soon', red: 'Last minute', over: 'Time is up' },
   live: 'Live',
+  makes: 'to {{total}}',
   notLive: 'Not live',
   youAre: 'You are',
   youWere: 'You were',

@@ -1,6 +1,7 @@
 export default {
   clock: { calm: 'बाकी', amber: 'जल्द खत्म', red: 'आखिरी मिनट', over: 'समय खत्म' },
   live: 'लाइव',
+  makes: 'कुल {{total}}',
   notLive: 'लाइव नहीं',
   youAre: 'आपका नंबर',
   youWere: 'पिछला नंबर',
@@ -11,7 +12,7 @@ export default {
   staleRanking: 'ताज़ा बोलियों का इंतज़ार है। क्रम बदला हो सकता है।',
   yourBid: 'आपकी बोली',
   lowerBy: 'इतना घटाएँ',
-  lowerByTo: '{{step}} घटाकर {{total}} करें',
+  lowerByTo: 'घटाएँ {{step}}, कुल {{total}}',
   otherAmount: 'दूसरी रकम',
   sending: 'बोली जा रही है',
   mustBeUnder: 'अभी आपकी बोली {{total}} है। नई बोली इससे कम रखें।',

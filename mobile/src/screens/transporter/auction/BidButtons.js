@@ -62,7 +62,7 @@ export function BidButtons({ request, sender }) {
             key={step}
             grow
             label={`−${formatAmount(step)}`}
-            hint={formatRupees(amount)}
+            hint={t('auction.makes', { total: formatRupees(amount) })}
             aria-label={t('auction.lowerByTo', {
               step: formatAmount(step),
               total: formatRupees(amount),

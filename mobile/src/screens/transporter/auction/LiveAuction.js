@@ -71,7 +71,6 @@ export function LiveAuction({ query, request, sender }) {
   useAuctionAlerts(request);
   return (
     <Screen
-      centred
       title={formatRoute(request)}
       subtitle={dotted(`#${request.number}`, request.shipperName)}
       right={<LivePill isStale={isStale} />}
@@ -79,7 +78,7 @@ export function LiveAuction({ query, request, sender }) {
       footer={<BidButtons request={request} sender={sender} />}
     >
       <KeepAwake />
-      <Inline>
+      <Inline style={{ flexGrow: 1 }}>
         <Rank request={request} isStale={isStale} />
         <Stack grow>
           <AuctionClock request={request} />
