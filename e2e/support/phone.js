@@ -59,6 +59,11 @@ function actionsOn(page) {
     storedText: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
     /** As after unlocking the phone. It also makes the app hear a server clock that has been moved. */
     returnToApp: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+    /** The browser's font size setting, which the app takes as a phone's. It holds from the next load. */
+    async setTextSize(scale) {
+      const browser = await page.context().newCDPSession(page);
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+    },
     async screenshot(name) {
       await page.evaluate(() => document.fonts.ready);
       await page.screenshot({ path: path.join(SCREENSHOTS, `${name}.png`) });

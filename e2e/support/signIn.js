@@ -1,4 +1,4 @@
-const WORDS = {
+export const SIGN_IN_WORDS = {
   en: {
     phone: 'Mobile number',
     sendCode: 'Send code',
@@ -27,7 +27,7 @@ const WORDS = {
 
 /** Goes through the phone and code screens, with the code that the server sent. */
 export async function enterCode(phone, server, number, language = 'en') {
-  const words = WORDS[language];
+  const words = SIGN_IN_WORDS[language];
   await phone.type(words.phone, number);
   await phone.tap(words.sendCode);
   await phone.field(words.code).waitFor();
@@ -40,7 +40,7 @@ export async function signUp(
   server,
   { number, name, companyName, inviteCode, language = 'en' },
 ) {
-  const words = WORDS[language];
+  const words = SIGN_IN_WORDS[language];
   await enterCode(phone, server, number, language);
   await phone.tap(inviteCode ? words.invited : words.shipper);
   if (inviteCode) await phone.type(words.inviteCode, inviteCode);

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { seedDemo, signInAs } from '../server/demo/index.js';
+import { DEMO_CODE } from '../server/services/signInCodes.js';
+import { startApp } from './support/app.js';
+import { tour } from './support/inspection/tour.js';
+import { registeredScreens } from './support/registeredScreens.js';
+import { SIGN_IN_WORDS } from './support/signIn.js';
+
+const { server, open } = await startApp({ demo: true });
+const requests = await seedDemo(server);
+const people = {};
+for (const who of ['transporter', 'director', 'staffWithPrices', 'staff']) {
+  people[who] = await signInAs(server, who);
+}
+await people.director.put('/month-sheet', { choice: 'carry' });
+
+const PHONE = { width: 360, height: 640 };
+const DESKTOP = { width: 1280, height: 800 };
+// Any two of language, theme and width meet on every screen. A theme moves no text and a width
+// changes no colour, so the four other combinations would only double the time.
+const LOOKS = {
+  en: [
+    ['light', PHONE],
+    ['dark', DESKTOP],
+  ],
+  hi: [
+    ['dark', PHONE],
+    ['light', DESKTOP],
+  ],
+};
+
+const ID_FOR_SCREEN = {
+  Console: requests.liveAuction,
+  EditRequest: requests.draft,
+  Transporter: people.transporter.user.companyId,
+  ShipperMoney: people.director.user.companyId,
+};
+
+// The buttons that open the main sheets and dialogs: the screen, then the name in each language.
+const SHEETS = {
+  transporter: [
+    ['Request open', /More$/, /और देखें$/],
+    ['Request open', "Can't do", 'मना करें'],
+    ['Request quoted', 'Withdraw', 'वापस लें'],
+    ['Request liveAuction', 'Other amount', 'दूसरी रकम'],
+    ['Request inTransit', 'Add a paper', 'कागज़ जोड़ें'],
+    ['Fleet', 'Add a truck', 'गाड़ी जोड़ें'],
+    ['Money', 'Statement', 'स्टेटमेंट'],
+  ],
+  director: [
+    ['Request closed', /^Set aside the quote/, /की बोली अलग रखें$/],
+    ['Request closed', /^Award to/, /^Sample.* को काम दें$/],
+    ['Request open', 'More actions', 'और विकल्प'],
+    ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],
+    ['Masters', 'Merge', 'एक करें'],
+  ],
+};
+
+/** Every screen that this person may open, with a request in each state, and then the sheets. */
+function stopsOf(who, language) {
+  const screens = registeredScreens(people[who].user).flatMap(({ name, path }) => {
+    const linkTo = (id) =>
+      `/${path.replace(/\/:\w+\?/, '').replace(/:\w+/, () => id ?? assert.fail(`Give ${name} an id to open.`))}`;
+    return name === 'Request'
+      ? Object.entries(requests).map(([state, id]) => ({
+          name: `${name} ${state}`,
+          link: linkTo(id),
+        }))
+      : [{ name, link: linkTo(ID_FOR_SCREEN[name]) }];
+  });
+  const sheets = (SHEETS[who] ?? []).map(([screen, en, hi]) => ({
+    name: `${screen}, ${en}`,
+    link: screens.find(({ name }) => name === screen).link,
+    opens: { en, hi }[language],
+  }));
+  return [...screens, ...sheets];
+}
+
+async function inBothLanguages(faultsIn) {
+  assert.deepEqual((await Promise.all(['en', 'hi'].map(faultsIn))).flat(), []);
+}
+
+for (const [who, as] of Object.entries(people)) {
+  test(`every screen of the ${who} is whole in both languages, themes and widths`, () =>
+    inBothLanguages(async (language) =>
+      tour(
+        await open('/', { as, language }),
+        { title: who, language, looks: LOOKS[language] },
+        stopsOf(who, language),
+      ),
+    ));
+}
+
+test("the transporter's screens are whole in Hindi at twice the text size", async () => {
+  const phone = await open('/', { as: people.transporter, language: 'hi' });
+  await phone.setTextSize(2);
+  const stops = stopsOf('transporter', 'hi');
+  assert.deepEqual(
+    await tour(
+      phone,
+      { title: 'large text', language: 'hi', looks: [['light', PHONE]], withAxe: false },
+      stops,
+    ),
+    [],
+  );
+  await phone.page.goto('/linked-data');
+  const size = await phone.text('पद').evaluate((label) => getComputedStyle(label).fontSize);
+  assert.equal(size, '28px');
+});
+
+test('the screens before sign-in are whole', () =>
+  inBothLanguages(async (language) => {
+    const phone = await open('/', { language });
+    const words = SIGN_IN_WORDS[language];
+    const number = { en: '9000000901', hi: '9000000902' }[language];
+    async function sendCode() {
+      await phone.type(words.phone, number);
+      await phone.tap(words.sendCode);
+      await phone.field(words.code).waitFor();
+    }
+    async function enterCode() {
+      await phone.type(words.code, DEMO_CODE);
+      await phone.control(words.invited).waitFor();
+    }
+    return tour(phone, { title: 'signed out', language, looks: LOOKS[language] }, [
+      { name: 'Phone' },
+      { name: 'Code', act: sendCode },
+      { name: 'NewAccount', act: enterCode },
+      { name: 'NewAccount, invited', act: () => phone.tap(words.invited) },
+    ]);
+  }));
