@@ -2,13 +2,21 @@ const path = require('node:path');
 
 const installed = (file) => path.join(__dirname, '../node_modules', file);
 
+// Babel takes most of a first run, so these are read from their ready-made CommonJS builds.
+const PREBUILT = ['paper', 'gesture-handler', 'screens', 'svg'].map(
+  (name) => `react-native-${name}`,
+);
+// Nothing in these differs between the platforms, so they run on one.
+const SAME_ON_BOTH = /(auditText|format|liveUpdates|locales|serverClock|useWrite)\.test\.js$/;
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: platform === 'ios' ? [SAME_ON_BOTH.source] : [],
   setupFiles: ['<rootDir>/test/support/nativeModules.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/appState.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/appState.js', '<rootDir>/test/support/timers.js'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -19,9 +27,11 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|standard-navigation))',
+    '/lib/commonjs/.*\\.js$',
   ],
   moduleNameMapper: {
+    [`^(${PREBUILT.join('|')})$`]: installed('$1/lib/commonjs/index.js'),
     // The library's own mock draws sheets that are closed.
     '^@gorhom/bottom-sheet$': installed('@gorhom/bottom-sheet/src/index.ts'),
     // Node's builds of these two reach the real test server.

@@ -52,6 +52,17 @@ test('news raises a system notification with no amount in it, and a tap opens it
   await screen.findByText(/₹21,347/);
 });
 
+test('a tap that starts the app opens its screen, and permission is asked for', async () => {
+  const content = { data: { path: '/notifications' } };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content } },
+  });
+  Notifications.requestPermissionsAsync.mockClear();
+  await renderApp('/', { as: await real.signUpDirector(real.server) });
+  await screen.findByText('No notifications yet');
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
 test('reminders are set by server time, and those already past are left out', async () => {
   const reminder = (id, offset) => ({
     id,

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import * as z from 'zod';
 import { amount } from '../../domain/schemas/fields.js';
 import {
@@ -87,6 +88,14 @@ describe('a form in a sheet', () => {
     expect(screen.getByDisplayValue('500')).toBeTruthy();
     await press('Save');
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+
+  test('on iOS, its question is not a Modal inside a Modal', async () => {
+    showForm(jest.fn());
+    await type('Amount', '500');
+    await press('Close');
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeTruthy();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   });
 
   test('asks before it drops what was typed', async () => {

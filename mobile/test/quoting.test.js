@@ -75,7 +75,8 @@ describe('a ticking clock renders only itself', () => {
 
   /** The texts that are rendered again while the clock that reads like `face` moves on. */
   async function renderedInOneTick(face) {
-    const read = () => screen.getByText(face).children.join('');
+    const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+    const read = () => textOf(screen.getByText(face));
     async function tick() {
       const before = read();
       await waitFor(() => expect(read()).not.toBe(before));
