@@ -27,7 +27,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|standard-navigation))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@maplibre|@shopify|@gorhom|standard-navigation))',
     '/lib/commonjs/.*\\.js$',
   ],
   moduleNameMapper: {
