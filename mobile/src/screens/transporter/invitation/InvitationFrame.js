@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { isAuction } from '../../../../../domain/requests.js';
 import { Screen, StaleNotice, TimeLeft } from '../../../components';
 import { ClockPill } from '../../common/auction/AuctionClock';
 import { DetailsSheet } from '../quoting/DetailsSheet';
 import { OwnQuotes } from '../quoting/OwnQuotes';
 import { LoadSummary, TermsSummary } from './Summaries';
+
+const ROOMY_HEIGHT = 760;
 
 function Subtitle({ request }) {
   const { t } = useTranslation();
@@ -21,21 +24,22 @@ function Subtitle({ request }) {
 
 /**
  * The load and its terms, above whatever the transporter can do next. It fits 360 × 640: when a
- * notice makes it `crowded`, long texts are cut to a line.
+ * notice makes it `crowded`, long texts are cut to a line. A taller phone also gets the addresses.
  */
 export function InvitationFrame({ query, request, footer, crowded, children }) {
   const [showsDetails, setShowsDetails] = useState(false);
   const showDetails = () => setShowsDetails(true);
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !crowded;
   return (
     <Screen
-      dense
+      dense={!roomy}
       title={request.shipperName}
       subtitle={<Subtitle request={request} />}
       right={request.live && <ClockPill request={request} />}
       onRefresh={query.refetch}
       footer={footer}
     >
-      <LoadSummary request={request} crowded={crowded} onPress={showDetails} />
+      <LoadSummary request={request} crowded={crowded} roomy={roomy} onPress={showDetails} />
       <TermsSummary request={request} crowded={crowded} onPress={showDetails} />
       {children}
       <StaleNotice query={query} />

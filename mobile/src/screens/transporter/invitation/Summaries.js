@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconLine, Inline, Stack, Text, Touchable } from '../../../components';
 import { formatDay, formatDistance, formatLoad, formatRoute, formatTerms } from '../../../format';
 
-export function LoadSummary({ request, crowded, onPress }) {
+export function LoadSummary({ request, crowded, roomy, onPress }) {
   const { t } = useTranslation();
   const { distanceKm, instructions } = request;
   const days = { load: formatDay(request.loadDate), deliver: formatDay(request.expectedDelivery) };
@@ -19,18 +19,30 @@ export function LoadSummary({ request, crowded, onPress }) {
             </Text>
           )}
         </Inline>
+        {roomy && (
+          <>
+            <IconLine icon="circle-outline" lines={2}>
+              {request.pickup.text}
+            </IconLine>
+            <IconLine icon="map-marker" lines={2}>
+              {request.drop.text}
+            </IconLine>
+          </>
+        )}
         <IconLine icon="truck-outline" lines={1}>
           {formatLoad(request)}
         </IconLine>
         <IconLine icon="calendar-outline">{t('invitation.days', days)}</IconLine>
         <Inline align="flex-end">
           <Stack grow>
-            <IconLine
-              icon={instructions ? 'alert-circle-outline' : 'map-marker-outline'}
-              lines={crowded ? 1 : 3}
-            >
-              {instructions || request.pickup.text}
-            </IconLine>
+            {(instructions || !roomy) && (
+              <IconLine
+                icon={instructions ? 'alert-circle-outline' : 'map-marker-outline'}
+                lines={crowded ? 1 : 3}
+              >
+                {instructions || request.pickup.text}
+              </IconLine>
+            )}
           </Stack>
           <Text bold tone="primary">
             {t('invitation.more')}
