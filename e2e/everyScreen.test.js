@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { seedDemo, signInAs } from '../server/demo/index.js';
 import { DEMO_CODE } from '../server/services/signInCodes.js';
 import { startApp } from './support/app.js';
+import { inspect } from './support/inspection/inspect.js';
 import { tour } from './support/inspection/tour.js';
 import { registeredScreens } from './support/registeredScreens.js';
 import { SIGN_IN_WORDS } from './support/signIn.js';
@@ -34,6 +35,7 @@ const LOOKS = {
 const ID_FOR_SCREEN = {
   Console: requests.liveAuction,
   EditRequest: requests.draft,
+  Track: requests.inTransit,
   Transporter: people.transporter.user.companyId,
   ShipperMoney: people.director.user.companyId,
 };
@@ -58,17 +60,30 @@ const SHEETS = {
   ],
 };
 
+// A transporter gets no draft, and a shipper none of another's requests. One is tried all the same.
+const DENIED = {
+  transporter: ['draft'],
+  shipper: ['owedBySecondShipper', 'withdrawn', 'toDispatch', 'quoted'],
+};
+
+function linkTo(path, id) {
+  const required = path.replace(/\/:\w+\?/, '');
+  assert.ok(id || !required.includes(':'), `ID_FOR_SCREEN needs an id for ${path}.`);
+  return `/${required.replace(/:\w+/, id)}`;
+}
+
 /** Every screen that this person may open, with a request in each state, and then the sheets. */
 function stopsOf(who, language) {
+  const denied = DENIED[who] ?? DENIED.shipper;
   const screens = registeredScreens(people[who].user).flatMap(({ name, path }) => {
-    const linkTo = (id) =>
-      `/${path.replace(/\/:\w+\?/, '').replace(/:\w+/, () => id ?? assert.fail(`Give ${name} an id to open.`))}`;
-    return name === 'Request'
-      ? Object.entries(requests).map(([state, id]) => ({
-          name: `${name} ${state}`,
-          link: linkTo(id),
-        }))
-      : [{ name, link: linkTo(ID_FOR_SCREEN[name]) }];
+    if (name !== 'Request') return [{ name, link: linkTo(path, ID_FOR_SCREEN[name]) }];
+    return Object.entries(requests)
+      .filter(([state]) => !denied.slice(1).includes(state))
+      .map(([state, id]) => ({
+        name: `${name} ${state}`,
+        link: linkTo(path, id),
+        isRefused: state === denied[0],
+      }));
   });
   const sheets = (SHEETS[who] ?? []).map(([screen, en, hi]) => ({
     name: `${screen}, ${en}`,
@@ -127,7 +142,15 @@ test('the screens before sign-in are whole', () =>
     return tour(phone, { title: 'signed out', language, looks: LOOKS[language] }, [
       { name: 'Phone' },
       { name: 'Code', act: sendCode },
-      { name: 'NewAccount', act: enterCode },
+      { name: 'NewAccount', act: enterCode, isRefused: true },
       { name: 'NewAccount, invited', act: () => phone.tap(words.invited) },
     ]);
   }));
+
+test('the language pick is whole, and speaks both languages', async () => {
+  const { faults } = await inspect(await open('/', { language: null }), 'en');
+  assert.deepEqual(
+    [...new Set((await faults()).map((fault) => fault.split(':')[0]))],
+    ['untranslated'],
+  );
+});

@@ -23,6 +23,8 @@ async function seriousAxeFindings() {
 
 /** Walks a phone through the app without reloading it, and finds what is wrong with each screen. */
 export async function inspect({ page }, language) {
+  // A tour makes thousands of waits, and on a busy machine one of them will be slow.
+  page.setDefaultTimeout(60_000);
   const typed = new Set();
   const calls = new Set();
   page.on('request', (request) => {
@@ -37,7 +39,9 @@ export async function inspect({ page }, language) {
     calls.add(call);
   });
   await page.addInitScript(axe.source);
-  await page.reload();
+  await page.reload({ waitUntil: 'commit' });
+  // The calls of the page before may never be heard of again.
+  calls.clear();
 
   const frames = (count) =>
     page.evaluate(async (count) => {

@@ -3,6 +3,7 @@ import { inspect } from './inspect.js';
 /**
  * Visits each stop in each of `looks`, which are `[theme, viewport]`, and gives the faults found. A
  * stop has a `name`, and may have a `link`, a button that `opens` a sheet, or an `act` of its own.
+ * A refused call is a fault unless the stop `isRefused`, since an error page is easily whole.
  * With `SCREENSHOT_DIR` set, it keeps a picture of each.
  */
 export async function tour(phone, { title, language, looks, withAxe = true }, stops) {
@@ -13,8 +14,13 @@ export async function tour(phone, { title, language, looks, withAxe = true }, st
   await wear(order[0]);
   const inspector = await inspect(phone, language);
 
+  const refusals = [];
+  page.on('response', (reply) => {
+    if (reply.url().includes('/api/') && reply.status() >= 400) refusals.push(reply.url());
+  });
+
   const found = [];
-  for (const { name, link, opens, act } of stops) {
+  for (const { name, link, opens, act, isRefused } of stops) {
     if (link) await inspector.goTo(link);
     await act?.();
     if (opens) {
@@ -27,8 +33,10 @@ export async function tour(phone, { title, language, looks, withAxe = true }, st
       const where = `${title}, ${name} (${language}, ${theme}, ${width})`;
       const faults = await inspector.faults({ withAxe: withAxe && look === looks[0] });
       found.push(...faults.map((fault) => `${where}: ${fault}`));
-      if (process.env.SCREENSHOT_DIR) await phone.screenshot(where.replace(/\W+/g, '-'));
+      if (process.env.SCREENSHOT_DIR) await phone.screenshot(where.match(/\w+/g).join('-'));
     }
+    const refused = refusals.splice(0);
+    if (!isRefused) found.push(...refused.map((url) => `${title}, ${name}: refused: ${url}`));
     // The next stop starts in the look that this one ended in, which saves a redraw.
     order.reverse();
     if (opens) {
