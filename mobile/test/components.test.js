@@ -96,6 +96,7 @@ describe('a form in a sheet', () => {
     await press('Close');
     expect(screen.getByRole('button', { name: 'Discard' })).toBeTruthy();
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+    await press('Keep editing');
   });
 
   test('asks before it drops what was typed', async () => {
