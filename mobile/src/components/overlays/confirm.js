@@ -51,7 +51,7 @@ export function ConfirmDialog() {
       <Modal
         visible
         dismissable={false}
-        overlayAccessibilityLabel={t('common.close')}
+        overlayAccessibilityLabel={title}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.raised }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
