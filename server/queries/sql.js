@@ -34,8 +34,11 @@ export function run(tx, fragment) {
 }
 
 export const countUpToCap = async (tx, rows) =>
-  (await first(run(tx, sql`select count(*) from (select 1 ${rows} limit ${LIMITS.countCap}) capped`)))
-    .count;
+  (
+    await first(
+      run(tx, sql`select count(*) from (select 1 ${rows} limit ${LIMITS.countCap}) capped`),
+    )
+  ).count;
 
 /** A LIKE pattern in which the user's `%`, `_` and `\` are plain text. */
 export const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;

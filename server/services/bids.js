@@ -1,3 +1,4 @@
+import { stateSeenByLoser } from '../../domain/requests.js';
 import {
   countBids,
   findBids,
@@ -12,7 +13,8 @@ import { placeIdsNamed } from './placeAt.js';
 function bidOf(row, allQuotes) {
   const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);
   const { amountTotal = null, ratePerKg = null, total = 0 } = quotes.at(-1) ?? {};
-  return { ...row, amountTotal, ratePerKg, quotes, quotesSent: total };
+  const state = row.outcome === 'won' ? row.state : stateSeenByLoser(row.state);
+  return { ...row, state, amountTotal, ratePerKg, quotes, quotesSent: total };
 }
 
 /** What comes with the first page is bounded, so that it costs the same after years of bids. */

@@ -26,7 +26,9 @@ export async function describeEarnings({ tx, viewer: { companyId }, input, now }
     findEarningsByShipper(tx, companyId, days),
     findEarningsByRoute(tx, companyId, days),
   ]);
-  const months = monthsOfFinancialYear(year, thisMonth).map((one) => byMonth.find((row) => row.month === one) ?? { month: one, ...NOTHING });
+  const months = monthsOfFinancialYear(year, thisMonth).map(
+    (one) => byMonth.find((row) => row.month === one) ?? { month: one, ...NOTHING },
+  );
   const firstYear = financialYearOf(firstDay ?? thisMonth);
   return { ...total, ...days, year, month, firstYear, months, shippers, routes };
 }

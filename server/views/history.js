@@ -5,7 +5,7 @@ import { contact } from './company.js';
 import { adjustmentFields, ledger, paymentFields } from './jobs.js';
 import { quote } from './quotes.js';
 
-// A transporter's own records. None of these names a rival, a rival's amount or the request's state.
+// A transporter's own records. None of these names a rival or a rival's amount.
 
 const own = (fields, nested) => allow([transporterSide, fields, nested]);
 const town = open('town townHi');
