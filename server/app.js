@@ -1,6 +1,8 @@
+import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { SECOND } from '../domain/time.js';
 import { apiRouter } from './http/router.js';
 import { serveMapData } from './map/index.js';
 import { answerErrors } from './middleware/errors.js';
@@ -28,7 +30,7 @@ const pageHeaders = helmet({
 // Calls carry a bearer token and no cookies, so another origin gains nothing by being let in.
 const anyOrigin = cors({ exposedHeaders: ['Server-Time', 'Content-Disposition'], maxAge: 7200 });
 
-export function createExpressApp(app) {
+function createExpressApp(app) {
   return express()
     .disable('x-powered-by')
     .disable('etag')
@@ -38,4 +40,23 @@ export function createExpressApp(app) {
     .use('/map', serveMapData())
     .use(serveWebApp(app.config))
     .use(answerErrors(app));
+}
+
+// Longer than the idle time of the usual proxies, so that they never reuse a closing connection.
+const KEEP_ALIVE = 75 * SECOND;
+
+// Express gives each request and response its own prototype, and V8 is slow with an object whose
+// prototype has changed. Made with that prototype from the start, they need no change.
+export function createHttpServer(app) {
+  const handler = createExpressApp(app);
+  class Request extends IncomingMessage {}
+  class Response extends ServerResponse {}
+  handler.request = Object.setPrototypeOf(Request.prototype, handler.request);
+  handler.response = Object.setPrototypeOf(Response.prototype, handler.response);
+  const options = {
+    IncomingMessage: Request,
+    ServerResponse: Response,
+    keepAliveTimeout: KEEP_ALIVE,
+  };
+  return createServer(options, handler);
 }

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 import pino from 'pino';
 import { SECOND } from '../domain/time.js';
-import { createExpressApp } from './app.js';
+import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createAdmission } from './middleware/admission.js';
@@ -13,8 +12,6 @@ import { startScheduler } from './services/scheduler.js';
 import { createTokens } from './services/tokens.js';
 import { createWriter } from './writes/writer.js';
 
-// Longer than the idle time of the usual proxies, so that they never reuse a closing connection.
-const KEEP_ALIVE = 75 * SECOND;
 const SHUTDOWN_GRACE = 5 * SECOND;
 
 /** Serves the API, the sockets and the web app. It closes the database, its own or one given. */
@@ -25,7 +22,7 @@ export async function startServer(config, options = {}) {
   app.write = createWriter(app);
   app.admission = createAdmission(app);
 
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE }, createExpressApp(app));
+  const http = createHttpServer(app);
   let sockets;
   try {
     sockets = await serveSockets(app, http);

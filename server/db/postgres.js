@@ -3,6 +3,7 @@ import pg from 'pg';
 import { StartupError } from '../config/startupError.js';
 import { ConnectionError } from './errors.js';
 import { keepListening } from './listener.js';
+import { SESSION_SETTINGS } from './session.js';
 import { createStatements } from './statements.js';
 import { runTransaction } from './transaction.js';
 
@@ -11,8 +12,7 @@ const POOL_SIZE = 10;
 const RAW_TEXT = { getTypeParser: () => (text) => text };
 
 // The timeout frees the row locks of a process that froze or was cut off in mid-transaction.
-const SESSION_SETTINGS = `SET TimeZone = 'UTC'; SET DateStyle = 'ISO'; SET jit = off;
-  SET idle_in_transaction_session_timeout = '60s'`;
+const SETTINGS = `${SESSION_SETTINGS}; SET idle_in_transaction_session_timeout = '60s'`;
 
 const ignore = () => {};
 
@@ -46,7 +46,7 @@ export async function openPostgres(databaseUrl) {
   pool.on('error', ignore);
   pool.on('connect', (client) => {
     client.on('error', ignore);
-    client.query(SESSION_SETTINGS).catch(ignore);
+    client.query(SETTINGS).catch(ignore);
   });
 
   const statementFor = createStatements();

@@ -22,7 +22,7 @@ export const findTeam = (tx, companyId) =>
 export const findViewers = (tx, sessionIds) =>
   tx.query(
     `select s.id as session_id, ${USER}
-     from sessions s join users u on u.id = s.user_id
+     from sessions s, lateral (select * from users where id = s.user_id limit 1) u
      where s.id = any($1::uuid[]) and s.ended_at is null and u.removed_at is null`,
     [sessionIds],
   );

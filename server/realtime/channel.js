@@ -4,27 +4,33 @@
 const CHANNEL = 'freight_events';
 
 // NOTIFY carries under 8,000 bytes, so a message goes in numbered pieces.
-const PIECE_LENGTH = 7900;
+const PIECE = new Uint8Array(7900);
+const encoder = new TextEncoder();
+
+function piecesOf(text) {
+  const pieces = [];
+  for (let rest = text; rest;) {
+    const { read } = encoder.encodeInto(rest, PIECE);
+    pieces.push(rest.slice(0, read));
+    rest = rest.slice(read);
+  }
+  return pieces;
+}
 
 export function publish(tx, events) {
-  if (events.length === 0) return undefined;
-  const text = Buffer.from(JSON.stringify(events)).toString('base64');
-  const count = Math.ceil(text.length / PIECE_LENGTH);
-  const pieces = Array.from({ length: count }, (_, index) => {
-    const piece = text.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH);
-    return tx.query('select pg_notify($1, $2)', [CHANNEL, `${count - 1 - index} ${piece}`]);
-  });
-  return Promise.all(pieces);
+  const pieces = events.length === 0 ? [] : piecesOf(JSON.stringify(events));
+  const send = (piece, index) =>
+    tx.query('select pg_notify($1, $2)', [CHANNEL, `${pieces.length - 1 - index} ${piece}`]);
+  return Promise.all(pieces.map(send));
 }
 
 /** Each piece starts with the number of pieces still to come. */
 export function subscribe(db, { onEvents, onLost, onBack }) {
   let pieces = [];
   function onMessage(payload) {
-    const [toCome, piece] = payload.split(' ');
-    pieces.push(piece);
-    if (toCome !== '0') return;
-    const text = Buffer.from(pieces.join(''), 'base64').toString();
+    pieces.push(payload.slice(payload.indexOf(' ') + 1));
+    if (!payload.startsWith('0 ')) return;
+    const text = pieces.join('');
     pieces = [];
     onEvents(JSON.parse(text));
   }

@@ -1,12 +1,17 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { Refusal } from '../../domain/errors.js';
+import { SECOND } from '../../domain/time.js';
 
 const LIFETIME = { access: '30m', refresh: '180d' };
 
 export function createTokens(secret) {
   // jsonwebtoken is many times quicker with a key object than with a string.
   const key = createSecretKey(Buffer.from(secret));
+
+  // A phone sends the same token with every call, so its signature is checked once.
+  const verified = new LRUCache({ max: 10_000 });
 
   const sign = (audience, claims) =>
     jwt.sign(claims, key, { audience, expiresIn: LIFETIME[audience] });
@@ -24,7 +29,13 @@ export function createTokens(secret) {
       accessToken: sign('access', { userId, sessionId }),
       refreshToken: sign('refresh', { sessionId, generation }),
     }),
-    readAccess: (token) => verify('access', token),
+    readAccess(token) {
+      const known = verified.get(token);
+      if (known?.exp * SECOND > Date.now()) return known;
+      const claims = verify('access', token);
+      verified.set(token, claims);
+      return claims;
+    },
     readRefresh: (token) => verify('refresh', token),
     /** Keyed, because a plain hash of six digits is undone by trying them all. */
     hashCode: (phone, code) => createHmac('sha256', key).update(`${phone} ${code}`).digest('hex'),

@@ -1,4 +1,5 @@
-import { can } from '../../domain/access.js';
+import { can, isShipper } from '../../domain/access.js';
+import { findPacked, unpack } from '../realtime/packedRows.js';
 import { allow, everyone, shipperSide, transporterSide } from './allow.js';
 import { user } from './company.js';
 import { position } from './jobs.js';
@@ -24,24 +25,16 @@ function isFor(viewer, event) {
   return !event.directorsOnly || viewer.role === 'director';
 }
 
-function withOwnRank(viewer, { type, requestId, version, auctionEndsAt, ranking }) {
-  const own = ranking.find((row) => row.transporterCompanyId === viewer.companyId);
-  const myQuote = own && { id: own.quoteId, requestId, ...own };
-  const rank = own?.rank ?? null;
-  return {
-    type,
-    requestId,
-    version,
-    auctionEndsAt,
-    ranking,
-    bidderCount: ranking.length,
-    rank,
-    myQuote,
-  };
+function withStandings(viewer, { type, requestId, version, auctionEndsAt, ranking }) {
+  const event = { type, requestId, version, auctionEndsAt, bidderCount: ranking.rows.length };
+  if (isShipper(viewer)) return Object.assign(event, { ranking: unpack(ranking) });
+  const own = findPacked(ranking, 'transporterCompanyId', viewer.companyId);
+  const myQuote = own && Object.assign(own, { id: own.quoteId, requestId });
+  return Object.assign(event, { rank: own?.rank ?? null, myQuote });
 }
 
 /** What one socket is sent of an event addressed to its company, or null. */
 export function eventFor(viewer, event) {
   if (!isFor(viewer, event)) return null;
-  return view(viewer, event.ranking ? withOwnRank(viewer, event) : event);
+  return view(viewer, event.ranking ? withStandings(viewer, event) : event);
 }
