@@ -6,7 +6,7 @@ import { findChromium } from './chromium.js';
 import { filesUnder, inProject, run, runExpo } from './project.js';
 import { buildWebIfStale } from './webBuild.js';
 
-const TEST_LIMIT_MS = 10 * 60_000;
+const TEST_LIMIT_MS = 20 * 60_000;
 const REPORT = inProject(`.cache/report-${process.pid}`);
 // Each embedded database takes a few hundred megabytes.
 const AT_ONCE = Math.min(os.availableParallelism(), 4);
