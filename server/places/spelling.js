@@ -12,7 +12,7 @@ export function wordsOf(text) {
 /** Spaces do not count: 'Dehra Dun' is spelt as 'Dehradun'. */
 export const spellingOf = (name) => wordsOf(name).join('');
 
-export const isDevanagari = (text) => /\p{Script=Devanagari}/u.test(text);
+const isDevanagari = (text) => /\p{Script=Devanagari}/u.test(text);
 
 /** Hindi in the letters that people type for it: 'भिवंडी' gives 'bhivandi'. */
 export function inLatin(spelling) {

@@ -9,7 +9,7 @@ export const findTripEvents = (tx, requestId) =>
     [requestId],
   );
 
-export const PAYMENT_COLUMNS = `p.*, ${nameOf('p.recorded_by')} as recorded_by_name,
+const PAYMENT_COLUMNS = `p.*, ${nameOf('p.recorded_by')} as recorded_by_name,
   ${nameOf('p.voided_by')} as voided_by_name`;
 
 export const findPayments = (tx, requestId) =>
