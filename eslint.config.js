@@ -11,6 +11,17 @@ const missingFromHermes = ['toSorted', 'toSpliced', 'toLocaleString', 'toLocaleD
   (property) => ({ property, message: 'Missing from Hermes, or differs from phone to phone.' }),
 );
 
+const leftToOxlint = Object.fromEntries(
+  [
+    'named',
+    'default',
+    'export',
+    'namespace',
+    'no-named-as-default',
+    'no-named-as-default-member',
+  ].map((rule) => [`import/${rule}`, 'off']),
+);
+
 // The app's folders, lowest first. Each imports only from those before it.
 const APP_LAYERS = [
   'platform',
@@ -39,7 +50,7 @@ const screenZones = [
 export default defineConfig([
   globalIgnores(['web/', 'data/', 'demo-data/', '.cache/', 'mobile/{android,ios,.expo}/']),
   js.configs.recommended,
-  { files: ['mobile/**/*.js'], extends: [expo] },
+  { files: ['mobile/**/*.js'], extends: [expo], rules: leftToOxlint },
   {
     ignores: ['mobile/**', 'domain/**'],
     languageOptions: { globals: globals.node },

@@ -1,9 +1,11 @@
 module.exports = (api) => {
   const isWeb = api.caller((caller) => caller?.platform === 'web');
+  // Left to the preset, each animation's code is compiled twice, once as text for a phone's UI thread.
+  const hasUiThread = !isWeb && !api.env('test');
+  const forOneThread = { omitNativeOnlyData: true, disableSourceMaps: true };
   return {
-    presets: [['babel-preset-expo', { web: { worklets: false, reanimated: false } }]],
-    // Left to the preset, each animation's code is bundled twice, once as text for a phone's UI thread.
-    plugins: isWeb ? [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] : [],
+    presets: [['babel-preset-expo', { worklets: hasUiThread, reanimated: hasUiThread }]],
+    plugins: hasUiThread ? [] : [['react-native-worklets/plugin', forOneThread]],
     // Bundles only the parts of Paper that are used.
     env: { production: { plugins: ['react-native-paper/babel'] } },
   };

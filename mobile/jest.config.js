@@ -17,15 +17,7 @@ const project = (platform) => ({
   testPathIgnorePatterns: platform === 'ios' ? [SAME_ON_BOTH.source] : [],
   setupFiles: ['<rootDir>/test/support/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/appState.js', '<rootDir>/test/support/timers.js'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: path.join(__dirname, 'babel.config.js'),
-        caller: { name: 'metro', bundler: 'metro', platform },
-      },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/transformer.js', { platform }] },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@?expo|@react-navigation|@maplibre|@shopify|@gorhom|standard-navigation))',
     '/lib/commonjs/.*\\.js$',
@@ -40,4 +32,8 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { testTimeout: 60_000, projects: ['android', 'ios'].map(project) };
+module.exports = {
+  globalSetup: '<rootDir>/test/support/startRemoteControl.js',
+  testTimeout: 60_000,
+  projects: ['android', 'ios'].map(project),
+};

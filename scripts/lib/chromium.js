@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { StartupError } from '../../server/config/startupError.js';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const ON_MACOS = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 /** The path to give Playwright as `executablePath`. */

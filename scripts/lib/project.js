@@ -24,12 +24,14 @@ export async function run(command, args, { env, ...options } = {}) {
   return code === 0;
 }
 
+export const EXPO = {
+  cli: inProject('node_modules/expo/bin/cli'),
+  options: { cwd: inProject('mobile'), env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+};
+
 export function runExpo(args, { env, ...options } = {}) {
-  return run(process.execPath, [inProject('node_modules/expo/bin/cli'), ...args], {
-    cwd: inProject('mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    ...options,
-  });
+  const settings = { ...EXPO.options, ...options, env: { ...EXPO.options.env, ...env } };
+  return run(process.execPath, [EXPO.cli, ...args], settings);
 }
 
 /** Every file under a folder, in a fixed order, without the entries that `skip` matches. */

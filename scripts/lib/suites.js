@@ -1,77 +1,95 @@
 import fs from 'node:fs';
-import os from 'node:os';
+import path from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 
 import { startPostgresCluster } from '../../server/test/support/postgresCluster.js';
 import { findChromium } from './chromium.js';
-import { filesUnder, inProject, run, runExpo } from './project.js';
-import { buildWebIfStale } from './webBuild.js';
+import { AT_ONCE, runJob } from './jobs.js';
+import { EXPO, filesUnder, inProject, ROOT } from './project.js';
 
-const TEST_LIMIT_MS = 20 * 60_000;
-const REPORT = inProject(`.cache/report-${process.pid}`);
-// Each embedded database takes a few hundred megabytes.
-const AT_ONCE = Math.min(os.availableParallelism(), 4);
+// A test process is too short-lived to earn back the optimising of PGlite's WebAssembly, or the
+// slow growth of its heap. The servers and commands that it starts inherit these.
+const TEST_NODE = [
+  process.execPath,
+  ...['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'],
+  ...['--min-semi-space-size=32', '--max-semi-space-size=64'],
+];
 
-const tally = (succeeded) => ({ passed: Number(succeeded), failed: Number(!succeeded) });
+const NODE_TOTALS = { passed: /^ℹ pass (\d+)$/gm, failed: /^ℹ (?:fail|cancelled) (\d+)$/gm };
+const JEST_TOTALS = { passed: /^Tests:.* (\d+) passed/gm, failed: /^Tests: +(\d+) failed/gm };
 
-/** A runner that fails without a failing test, or leaves no report, still counts as a failure. */
-async function counted(running, readCounts) {
-  const succeeded = await running;
-  if (!fs.existsSync(REPORT)) return tally(false);
-  const { passed, failed } = readCounts(fs.readFileSync(REPORT, 'utf8'));
-  fs.rmSync(REPORT);
-  return { passed, failed: succeeded ? failed : Math.max(failed, 1) };
+/** A job with no `totals` is one check. One that ends badly, or ran no test, has failed. */
+async function check(title, command, { totals, ...options } = {}) {
+  const { succeeded, output } = await runJob(title, command, options);
+  if (!totals) return { title, passed: Number(succeeded), failed: Number(!succeeded) };
+  const text = stripVTControlCharacters(output);
+  const sumOf = (pattern) => [...text.matchAll(pattern)].reduce((sum, [, n]) => sum + Number(n), 0);
+  const isSound = succeeded && text.search(totals.passed) >= 0;
+  const failed = Math.max(sumOf(totals.failed), Number(!isSound));
+  return { title, passed: sumOf(totals.passed), failed };
 }
 
-// Node 20's runner takes no patterns, and given a folder it would run the support files too.
-function nodeTests(folders, env) {
-  const files = folders.flatMap((folder) => filesUnder(inProject(folder)));
-  const args = [
-    ...['--test', `--test-concurrency=${AT_ONCE}`, `--test-timeout=${TEST_LIMIT_MS}`],
-    ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
-    ...['--test-reporter=tap', `--test-reporter-destination=${REPORT}`],
-    ...files.filter((file) => file.endsWith('.test.js')),
-  ];
-  return counted(run(process.execPath, args, { env }), (tap) => {
-    const total = (name) => Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
-    return { passed: total('pass'), failed: total('fail') + total('cancelled') };
+/** The test files of those folders, shared out between as many processes as may run at once. */
+async function nodeTests(suite, folders, env) {
+  const files = folders
+    .flatMap((folder) => filesUnder(inProject(folder)))
+    .filter((file) => file.endsWith('.test.js'))
+    .map((file) => path.relative(ROOT, file));
+  const claims = fs.mkdtempSync(inProject('.cache/claims-'));
+  const runner = [...TEST_NODE, '--test-reporter=spec', inProject('scripts/runTestFiles.js')];
+  const share = (_, index) =>
+    check(`${suite} ${index + 1}`, [...runner, claims, ...files], { totals: NODE_TOTALS, env });
+  const results = await Promise.all(Array.from({ length: Math.min(AT_ONCE, files.length) }, share));
+  fs.rmSync(claims, { recursive: true });
+  return results;
+}
+
+// In one process, so that each library is compiled once.
+const appTests = () =>
+  check('app', [...TEST_NODE, inProject('node_modules/jest/bin/jest.js'), '--runInBand'], {
+    totals: JEST_TOTALS,
+    cwd: inProject('mobile'),
   });
-}
-
-function appTests() {
-  const jest = inProject('node_modules/jest/bin/jest.js');
-  const args = [jest, '--json', `--outputFile=${REPORT}`, `--maxWorkers=${AT_ONCE}`];
-  return counted(run(process.execPath, args, { cwd: inProject('mobile') }), (json) => {
-    const { numPassedTests, numFailedTests } = JSON.parse(json);
-    return { passed: numPassedTests, failed: numFailedTests };
-  });
-}
 
 async function postgresTests() {
-  if (process.env.TEST_DATABASE_URL) return nodeTests(['server/test']);
+  const testsOn = (url) => nodeTests('postgres', ['server/test'], { TEST_DATABASE_URL: url });
+  if (process.env.TEST_DATABASE_URL) return testsOn(process.env.TEST_DATABASE_URL);
   const cluster = await startPostgresCluster();
-  return nodeTests(['server/test'], { TEST_DATABASE_URL: cluster.url }).finally(cluster.remove);
+  return testsOn(cluster.url).finally(cluster.remove);
+}
+
+let webBuild;
+
+async function onWebBuild(tests) {
+  webBuild ??= check('web build', [process.execPath, inProject('scripts/prepare.js'), '--web']);
+  const built = await webBuild;
+  return built.failed ? built : tests();
 }
 
 async function browserTests() {
   findChromium();
-  await buildWebIfStale({ quick: false });
-  return nodeTests(['e2e']);
+  return onWebBuild(() => nodeTests('browser', ['e2e']));
 }
 
 // Hermes's compiler ships for x86 Linux but not for Arm, and a bundle shows missing imports anyway.
-async function nativeBundles() {
+// A build for Hermes is not minified either.
+function nativeBundles() {
   const platforms = ['--platform', 'android', '--platform', 'ios'];
-  const output = ['--no-bytecode', '--output-dir', inProject('.cache/native')];
-  return tally(await runExpo(['export', ...platforms, ...output]));
+  const output = ['--no-bytecode', '--no-minify', '--output-dir', inProject('.cache/native')];
+  const command = [process.execPath, EXPO.cli, 'export', ...platforms, ...output];
+  return check('Android and iOS bundles', command, EXPO.options);
 }
 
-/** Each suite resolves to `{ passed, failed }`. */
+/**
+ * Each suite resolves to one or more `{ title, passed, failed }`. They start in this order, the
+ * longest jobs first, so that no core stands idle at the end.
+ */
 export const SUITES = {
-  lint: async () => tally(await run('npm', ['run', '--silent', 'lint'])),
-  node: () => nodeTests(['domain/test', 'server/test'], { TEST_DATABASE_URL: '' }),
-  app: appTests,
-  postgres: postgresTests,
   browser: browserTests,
+  app: appTests,
   native: nativeBundles,
-  package: () => nodeTests(['scripts/test']),
+  lint: () => check('lint', ['npm', 'run', '--silent', 'lint']),
+  package: () => onWebBuild(() => nodeTests('package', ['scripts/test'])),
+  node: () => nodeTests('node', ['server/test', 'domain/test'], { TEST_DATABASE_URL: '' }),
+  postgres: postgresTests,
 };

@@ -1,9 +1,6 @@
 import fs from 'node:fs';
 
 import { exitOnStartupError, StartupError } from '../config/startupError.js';
-import { backup, restore } from './backup.js';
-import { check } from './check.js';
-import { demo, serve } from './serve.js';
 
 const USAGE = `Usage: freight-bidding [command]
 
@@ -16,12 +13,13 @@ const USAGE = `Usage: freight-bidding [command]
 Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY,
 JWT_SECRET, OTP_SENDER_URL, RATE_LIMIT_PER_MINUTE and SIGN_IN_LIMIT_PER_HOUR.`;
 
+// Loaded on demand: the server's modules take a second, and most commands need few of them.
 const COMMANDS = {
-  serve: { run: serve },
-  demo: { run: demo },
-  backup: { run: backup, takesFile: true },
-  restore: { run: restore, takesFile: true },
-  check: { run: check },
+  serve: { load: () => import('./serve.js') },
+  demo: { load: () => import('./serve.js') },
+  backup: { load: () => import('./backup.js'), takesFile: true },
+  restore: { load: () => import('./backup.js'), takesFile: true },
+  check: { load: () => import('./check.js') },
 };
 
 const version = () =>
@@ -35,11 +33,11 @@ async function dispatch(words) {
   if (!Object.hasOwn(COMMANDS, name)) {
     throw new StartupError(`There is no command "${name}". See freight-bidding --help.`);
   }
-  const { run, takesFile } = COMMANDS[name];
+  const { load, takesFile } = COMMANDS[name];
   if (rest.length !== (takesFile ? 1 : 0) || rest[0]?.startsWith('-')) {
     throw new StartupError(`Usage: freight-bidding ${name}${takesFile ? ' FILE' : ''}`);
   }
-  return run(process.env, ...rest);
+  return (await load())[name](process.env, ...rest);
 }
 
 export const runCommand = (words) => dispatch(words).catch(exitOnStartupError);

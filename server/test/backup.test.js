@@ -25,7 +25,7 @@ import { startTestServer } from './support/server.js';
 import { SAMPLE_PNG } from './support/world.js';
 
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
-const EMBEDDED = '';
+const BLANK = { isBlank: true };
 
 let server;
 let history;
@@ -47,7 +47,7 @@ async function succeeds(args, storage) {
 }
 
 async function restoresSoundly(t, backup) {
-  const storage = await createStorage(t);
+  const storage = await createStorage(t, BLANK);
   return withDatabase(storage, async (db) => {
     await restoreBackup(db, { ...storage, file: backup });
     await assertSound(db, storage.dataDir);
@@ -67,7 +67,8 @@ after(() => server.close());
 
 // On PostgreSQL this goes from PostgreSQL to the embedded database, and back.
 test('every record and paper survives a move there and back, and work goes on', async (t) => {
-  const [there, back] = [await createStorage(t, EMBEDDED), await createStorage(t)];
+  const there = await createStorage(t, { ...BLANK, postgresUrl: '' });
+  const back = await createStorage(t, BLANK);
   const again = path.join(there.dataDir, 'again.tar.gz');
   await succeeds(['restore', file], there);
   assert.match(await succeeds(['backup', again], there), /100%.*\n.* and 2 papers/);
@@ -95,7 +96,7 @@ test('every record and paper survives a move there and back, and work goes on', 
 });
 
 test('a damaged file restores nothing, and a restore never overwrites', async (t) => {
-  const storage = await createStorage(t);
+  const storage = await createStorage(t, BLANK);
   const bytes = fs.readFileSync(file);
   const flipped = Buffer.from(bytes);
   flipped[bytes.length - 6] ^= 1;

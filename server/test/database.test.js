@@ -1,21 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, test } from 'node:test';
+import { after, test } from 'node:test';
 
-import { isRetryable, isUnavailable } from '../db/index.js';
+import { isRetryable, isUnavailable, openDatabase } from '../db/index.js';
 import { migrate } from '../db/migrate.js';
-import { createTestDatabase } from './support/database.js';
+import { makeStorage } from './support/database.js';
 import { eventually } from './support/processes.js';
 
-let database;
-let db;
-
-before(async () => {
-  database = await createTestDatabase();
-  ({ db } = database);
-  await db.query('create table notes (id integer primary key)');
-});
-after(() => database.drop());
+const { storage, remove } = await makeStorage();
+const db = await openDatabase(storage);
+await db.query('create table notes (id integer primary key)');
+after(() => db.close().then(remove));
 
 const add = (tx, id) => tx.query('insert into notes values ($1)', [id]);
 const has = async (id) => (await db.query('select from notes where id = $1', [id])).length === 1;

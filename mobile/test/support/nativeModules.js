@@ -2,6 +2,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import axios from 'axios';
 
+// React records a stack for each element that it makes, and jest's 100 frames slow every render.
+Error.stackTraceLimit = 10;
+
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
 globalThis.WebSocket = require('ws');

@@ -92,7 +92,7 @@ test(
   async (t) => {
     const cluster = await startPostgresCluster();
     afterTest(t, cluster.remove);
-    const storage = await createStorage(t, cluster.url);
+    const storage = await createStorage(t, { postgresUrl: cluster.url });
     await survive(t, {
       storage,
       rounds: sized(3, 50),

@@ -6,9 +6,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-import { PGlite } from '@electric-sql/pglite';
-
-import { blankImage, createPostgresDatabase, TEST_DATABASE_URL } from './database.js';
+import { makeStorage } from './database.js';
 import { GENEROUS_LIMITS } from './server.js';
 
 const COMMAND = fileURLToPath(new URL('../../../bin/freight-bidding.js', import.meta.url));
@@ -46,22 +44,18 @@ export function temporaryFolder(t) {
   return folder;
 }
 
-/** A data folder and a blank database: on `postgresUrl`, or embedded if that is empty. */
-export async function createStorage(t, postgresUrl = TEST_DATABASE_URL) {
-  const dataDir = temporaryFolder(t);
-  if (postgresUrl) {
-    const { databaseUrl, drop } = await createPostgresDatabase(postgresUrl);
-    afterTest(t, drop);
-    return { dataDir, databaseUrl };
-  }
-  const loadDataDir = await blankImage();
-  await (await PGlite.create(path.join(dataDir, 'database'), { loadDataDir })).close();
-  return { dataDir };
+/** Storage that lasts for one test. Takes `makeStorage`'s options. */
+export async function createStorage(t, options) {
+  const { storage, remove } = await makeStorage(options);
+  afterTest(t, remove);
+  return storage;
 }
 
 function launch(args, { dataDir, databaseUrl, env, command = COMMAND }) {
   const settings = { PORT: '0', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...GENEROUS_LIMITS };
-  const child = spawn(process.execPath, [command, ...args], { env: { ...settings, ...env } });
+  const child = spawn(process.execPath, [...process.execArgv, command, ...args], {
+    env: { ...settings, ...env },
+  });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) child[name].on('data', (text) => (output[name] += text));
   return { child, output, ended: once(child, 'close').then(([code]) => ({ code, ...output })) };

@@ -1,22 +1,35 @@
-// Runs a test server and these helpers in a process of their own, for the app's jest tests to call.
+// Runs test servers and these helpers in a process of their own, for the app's jest tests to call.
+import { once } from 'node:events';
+
+import express from 'express';
+
 import * as people from './people.js';
 import { startTestServer } from './server.js';
 import * as world from './world.js';
 
-const { url, clock, codeFor, close } = await startTestServer();
-const functions = [() => ({ server: { url, clock, codeFor }, ...people, ...world })];
+async function start() {
+  const { url, clock, codeFor, close } = await startTestServer();
+  return { server: { url, clock, codeFor, close }, ...people, ...world };
+}
 
+const functions = [start];
 const functionsAsIds = (_key, value) =>
   typeof value === 'function' ? { functionId: functions.push(value) - 1 } : value;
 const idsAsFunctions = (_key, value) => (value?.functionId ? functions[value.functionId] : value);
 
-process.on('message', async ({ callId, functionId, args }) => {
-  try {
-    const result = await functions[functionId](...JSON.parse(args, idsAsFunctions));
-    process.send({ callId, result: JSON.stringify(result ?? null, functionsAsIds) });
-  } catch (error) {
-    process.send({ callId, error: error.message });
-  }
-});
-process.on('disconnect', close);
-process.send({ isReady: true });
+const listener = express()
+  .set('json replacer', functionsAsIds)
+  .post('/:functionId', express.json({ reviver: idsAsFunctions }), async (req, res) => {
+    try {
+      res.json({ result: await functions[req.params.functionId](...req.body) });
+    } catch (error) {
+      res.json({ error: error.message });
+    }
+  })
+  .listen(0, '127.0.0.1');
+
+// Jest may be too busy compiling to notice that an idle connection has closed.
+listener.keepAliveTimeout = 0;
+await once(listener, 'listening');
+process.on('disconnect', () => process.exit());
+process.send(`http://127.0.0.1:${listener.address().port}`);

@@ -1,11 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import pino from 'pino';
 import { movableClock } from '../../clock.js';
 import { readConfig } from '../../config/index.js';
+import { openDatabase } from '../../db/index.js';
 import { startServer } from '../../index.js';
-import { createTestDatabase } from './database.js';
+import { makeStorage } from './database.js';
 
 export const GENEROUS_LIMITS = {
   RATE_LIMIT_PER_MINUTE: '1000000',
@@ -17,14 +15,14 @@ export const GENEROUS_LIMITS = {
  * and `logs` its log lines. With `OTP_SENDER_URL` in `env`, codes go there instead.
  */
 export async function startTestServer({ env = {}, demo = false } = {}) {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'freight-test-'));
-  const database = await createTestDatabase();
-  const config = readConfig({ PORT: '0', DATA_DIR: dataDir, ...GENEROUS_LIMITS, ...env }, { demo });
+  const { storage, remove } = await makeStorage();
+  const settings = { PORT: '0', DATA_DIR: storage.dataDir, ...GENEROUS_LIMITS, ...env };
+  const config = readConfig(settings, { demo });
   const clock = movableClock();
   const codes = new Map();
   const logs = [];
   const server = await startServer(config, {
-    db: database.db,
+    db: await openDatabase(storage),
     clock,
     logger: pino({}, { write: (line) => logs.push(line) }),
     sendCode: config.otpSenderUrl ? undefined : async ({ phone, code }) => codes.set(phone, code),
@@ -32,14 +30,13 @@ export async function startTestServer({ env = {}, demo = false } = {}) {
   return {
     ...server,
     config,
-    databaseUrl: database.databaseUrl,
+    databaseUrl: storage.databaseUrl,
     clock,
     logs,
     codeFor: (phone) => codes.get(phone),
     async close() {
       await server.close();
-      await database.drop();
-      await rm(dataDir, { recursive: true });
+      await remove();
     },
   };
 }

@@ -1,0 +1,13 @@
+// Runs test files one after another in this process, which saves loading and warming up the server
+// for each. Several processes may be given the same files: each runs those that it claims first.
+import fs from 'node:fs';
+import path from 'node:path';
+import { describe } from 'node:test';
+import { pathToFileURL } from 'node:url';
+
+const [claimsFolder, ...files] = process.argv.slice(2);
+
+for (const file of files) {
+  const isMine = fs.mkdirSync(path.join(claimsFolder, file), { recursive: true }) !== undefined;
+  if (isMine) await describe(file, () => import(pathToFileURL(file)));
+}

@@ -1,0 +1,59 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { waitForLock } from 'fs-native-extensions';
+
+import { connect, openDatabase } from '../../db/index.js';
+
+const fromRoot = (...parts) =>
+  path.join(fileURLToPath(new URL('../../..', import.meta.url)), ...parts);
+
+/** Changes with the version of PGlite and with any migration. */
+function templatesFolder() {
+  const hash = createHash('sha256').update(fs.readFileSync(fromRoot('package-lock.json')));
+  for (const name of fs.readdirSync(fromRoot('server/migrations'))) {
+    hash.update(fs.readFileSync(fromRoot('server/migrations', name)));
+  }
+  return fromRoot('.cache', `pglite-${hash.digest('hex').slice(0, 12)}`);
+}
+
+function copyDatabase(from, to) {
+  fs.cpSync(path.join(from, 'database'), path.join(to, 'database'), { recursive: true });
+}
+
+async function makeTemplates(folder) {
+  const draft = `${folder}.new`;
+  const [blank, migrated] = [path.join(draft, 'blank'), path.join(draft, 'migrated')];
+  fs.rmSync(draft, { recursive: true, force: true });
+
+  const db = await connect({ dataDir: blank });
+  const unused = await db.query('select oid from pg_database where datname <> current_database()');
+  await db.close();
+  // PostgreSQL's own template databases are two thirds of the files, and nothing opens them.
+  for (const { oid } of unused) {
+    fs.rmSync(path.join(blank, 'database/base', String(oid)), { recursive: true });
+  }
+
+  copyDatabase(blank, migrated);
+  await (await openDatabase({ dataDir: migrated })).close();
+  fs.renameSync(draft, folder);
+}
+
+/**
+ * Puts a `blank` or a `migrated` embedded database in `dataDir`. Making one takes seconds, so it is
+ * copied from a template, which the first process to need it makes while the others wait.
+ */
+export async function copyTemplate(kind, dataDir) {
+  const folder = templatesFolder();
+  fs.mkdirSync(path.dirname(folder), { recursive: true });
+  const lock = fs.openSync(`${folder}.lock`, 'a');
+  try {
+    await waitForLock(lock);
+    if (!fs.existsSync(folder)) await makeTemplates(folder);
+  } finally {
+    fs.closeSync(lock);
+  }
+  copyDatabase(path.join(folder, kind), dataDir);
+}
