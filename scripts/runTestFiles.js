@@ -2,10 +2,13 @@
 // for each. Several processes may be given the same files: each runs those that it claims first.
 import fs from 'node:fs';
 import path from 'node:path';
-import { describe } from 'node:test';
+import { before, describe } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
 const [claimsFolder, ...files] = process.argv.slice(2);
+
+// Starts the reporter, so that a process that is left no file still prints its totals.
+before(() => {});
 
 for (const file of files) {
   const isMine = fs.mkdirSync(path.join(claimsFolder, file), { recursive: true }) !== undefined;

@@ -3,13 +3,16 @@ import path from 'node:path';
 
 import { StartupError } from '../../server/config/startupError.js';
 
+// The headless shell comes first: it runs the tests in two thirds of the time.
 const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const ON_MACOS = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 /** The path to give Playwright as `executablePath`. */
 export function findChromium() {
   const { CHROMIUM_PATH, PATH } = process.env;
-  const onPath = PATH.split(path.delimiter).flatMap((dir) => NAMES.map((n) => path.join(dir, n)));
+  const onPath = NAMES.flatMap((name) =>
+    PATH.split(path.delimiter).map((dir) => path.join(dir, name)),
+  );
   const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ON_MACOS]).find(fs.existsSync);
   if (found) return found;
   throw new StartupError(

@@ -37,6 +37,8 @@ async function makeTemplates(folder) {
   }
 
   copyDatabase(blank, migrated);
+  // Clearing the default 128 MB would take a third of each start.
+  fs.appendFileSync(path.join(migrated, 'database/postgresql.conf'), 'shared_buffers = 16MB\n');
   await (await openDatabase({ dataDir: migrated })).close();
   fs.renameSync(draft, folder);
 }

@@ -18,11 +18,14 @@ export async function startTestServer({ env = {}, demo = false } = {}) {
   const { storage, remove } = await makeStorage();
   const settings = { PORT: '0', DATA_DIR: storage.dataDir, ...GENEROUS_LIMITS, ...env };
   const config = readConfig(settings, { demo });
+  const db = await openDatabase(storage);
+  // It never crashes, so it need not wait for the disk. The fault tests run servers that do.
+  if (db.engine === 'embedded') await db.query('set synchronous_commit = off');
   const clock = movableClock();
   const codes = new Map();
   const logs = [];
   const server = await startServer(config, {
-    db: await openDatabase(storage),
+    db,
     clock,
     logger: pino({}, { write: (line) => logs.push(line) }),
     sendCode: config.otpSenderUrl ? undefined : async ({ phone, code }) => codes.set(phone, code),
