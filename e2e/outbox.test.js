@@ -116,3 +116,34 @@ test('signing out with something unsent asks first, and leaves none of it on the
   await phone.field('Mobile number').waitFor();
   await untilAllSent(phone);
 });
+
+test('with no signal, Jobs moves on as statuses and papers are queued, as it does once they arrive', async () => {
+  const { phone } = await readyToLoad();
+  const showsJobs = async (wanted) => {
+    await phone.tap('Back');
+    await eventually(async () => {
+      const actions = await phone.text(/^(Send the|Update the trip)/).allInnerTexts();
+      assert.deepEqual(actions.sort(), wanted);
+    });
+  };
+  await showsJobs(['Send the truck']);
+  await phone.goOffline();
+
+  await phone.tap(/Send the truck/);
+  await phone.tap('Loaded');
+  await showsJobs(['Send the LR (bilty)', 'Update the trip']);
+  await phone.screenshot('jobs-loaded-with-no-signal');
+
+  await phone.tap(/Update the trip/);
+  await phone.tap('Send the LR (bilty)');
+  await chooseFile(phone, 'Choose a file');
+  await phone.tap('Send');
+  await sheetsClosed(phone);
+  await phone.tap('Reached');
+  await showsJobs(['Send the proof of delivery']);
+
+  await phone.goOnline();
+  await untilAllSent(phone);
+  await phone.tap(/Send the proof of delivery/);
+  await showsJobs(['Send the proof of delivery']);
+});

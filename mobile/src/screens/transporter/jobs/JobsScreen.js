@@ -3,20 +3,21 @@ import { hasAuctionStarted } from '../../../../../domain/requests.js';
 import { dueGroupOf, hasLapsed } from '../../../../../domain/tasks.js';
 import { SECOND } from '../../../../../domain/time.js';
 import { PagedList, Screen } from '../../../components';
-import { useNow, useServerList } from '../../../hooks';
+import { useNow } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { JobCard } from './JobCard';
 import { jobKeyOf } from './jobText';
+import { useJobs } from './useJobs';
 
 /** An auction that is live comes before everything; what needs no action yet comes last. */
-function arrange({ items, summary, hasNextPage }, now) {
-  const ongoing = (summary?.ongoing ?? []).map((job) => {
+function arrange(jobs, hasNextPage, now) {
+  const ongoing = jobs.ongoing.map((job) => {
     const isLive = job.type === 'auction' && hasAuctionStarted(job, now);
     return { ...job, group: isLive ? 'live' : 'underWay' };
   });
   const inGroup = (name) => ongoing.filter(({ group }) => group === name);
-  const tasks = items
+  const tasks = jobs.tasks
     .filter((task) => !hasLapsed(task, now))
     .map((task) => ({ ...task, group: dueGroupOf(task, now) }));
   return [...inGroup('live'), ...tasks, ...(hasNextPage ? [] : inGroup('underWay'))];
@@ -24,7 +25,7 @@ function arrange({ items, summary, hasNextPage }, now) {
 
 export function JobsScreen({ navigation }) {
   const { t } = useTranslation();
-  const list = useServerList('/jobs');
+  const { list, jobs } = useJobs();
   const now = useNow(15 * SECOND);
   const shippers = list.summary?.shippers?.map(({ name }) => name).join(', ');
   const open = (job) => navigation.navigate('Request', { id: job.requestId });
@@ -32,12 +33,12 @@ export function JobsScreen({ navigation }) {
     <Screen
       scroll={false}
       title={t('jobs.title')}
-      subtitle={list.summary && t('jobs.count', { count: list.summary.count })}
+      subtitle={jobs && t('jobs.count', { count: jobs.count })}
       right={<Bell />}
     >
       <PagedList
         list={list}
-        items={arrange(list, now)}
+        items={jobs ? arrange(jobs, list.hasNextPage, now) : []}
         keyOf={jobKeyOf}
         sectionOf={({ group }) => t(`jobs.groups.${group}`)}
         header={<UnsentNotices />}

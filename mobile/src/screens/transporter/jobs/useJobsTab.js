@@ -1,14 +1,11 @@
-import { useMemo } from 'react';
-import { useServerList } from '../../../hooks';
+import { useJobs } from './useJobs';
 import { usePrefetch } from './usePrefetch';
 import { useReminders } from './useReminders';
 
 /** The count on the Jobs tab. It is mounted whichever screen is in front, so it runs the rest too. */
 export function useJobsTab() {
-  const { items, summary } = useServerList('/jobs', {}, { subscribed: true });
-  const ongoing = summary?.ongoing;
-  const jobs = useMemo(() => ongoing && [...items, ...ongoing], [items, ongoing]);
-  useReminders(jobs);
-  usePrefetch(jobs);
-  return summary?.count;
+  const { jobs } = useJobs({ subscribed: true });
+  useReminders(jobs?.all);
+  usePrefetch(jobs?.all);
+  return jobs?.count;
 }

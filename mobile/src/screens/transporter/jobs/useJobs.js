@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { paperTasks } from '../../../../../domain/tasks.js';
+import { msBetween } from '../../../../../domain/time.js';
+import { progressOf } from '../../../../../domain/trip.js';
+import { useServerList } from '../../../hooks';
+import { isWaiting, useOutbox } from '../../../services/outbox/entries';
+
+/** What a job will have become once the statuses and papers that wait for its load have arrived. */
+function afterWaiting(job, entries) {
+  const bodiesOf = (type) =>
+    entries
+      .filter((entry) => entry.type === type && entry.requestId === job.requestId)
+      .map(({ body }) => body);
+  const paperKinds = bodiesOf('paper').map(({ kind }) => kind);
+  if (job.type === 'upload') return paperKinds.includes(job.paperKind) ? [] : [job];
+
+  const progress = progressOf(bodiesOf('status'));
+  const hasMovedOn = job.type === 'trip' ? progress.tripStatus : progress.loadedAt;
+  if (!hasMovedOn) return [job];
+  const load = { ...job, outcome: 'won', dueAt: undefined };
+  const papers = paperTasks({ ...progress, paperKinds }).map((task) => ({ ...load, ...task }));
+  const trip = { ...load, type: 'trip', tripStatus: progress.tripStatus };
+  return progress.deliveredAt ? papers : [...papers, trip];
+}
+
+/** Gives the server's `list` and, once it has loaded, `jobs`: `{ all, tasks, ongoing, count }`. */
+export function useJobs(options) {
+  const list = useServerList('/jobs', {}, options);
+  const entries = useOutbox((outbox) => outbox.entries);
+  const { items, summary } = list;
+  const jobs = useMemo(() => {
+    if (!summary) return undefined;
+    const waiting = entries.filter(isWaiting);
+    const all = [...items, ...summary.ongoing].flatMap((job) => afterWaiting(job, waiting));
+    const tasks = all.filter(({ dueAt }) => dueAt).sort((a, b) => msBetween(b.dueAt, a.dueAt));
+    const ongoing = all.filter(({ dueAt }) => !dueAt);
+    return {
+      all: [...tasks, ...ongoing],
+      tasks,
+      ongoing,
+      count: summary.count + tasks.length - items.length,
+    };
+  }, [items, summary, entries]);
+  return { list, jobs };
+}
