@@ -124,3 +124,16 @@ test('closed with no quotes: the reasons, a new deadline, more invitees, then ca
   await director.see('Reason: The goods are not ready');
   await director.control('Repeat this load').waitFor();
 });
+
+test('an award that was taken back, or backed out of, is not shown as a withdrawn quote', async () => {
+  const world = await createWorld(server);
+  const request = await world.awarded(['50000', '52000']);
+  const path = `/requests/${request.id}`;
+  await world.director.post(`${path}/take-back`, { reason: 'No truck came' });
+  await world.director.post(`${path}/award`, { quoteId: request.quotes[1].id });
+  await world.transporters[1].post(`${path}/back-out`, { reason: 'No truck' });
+
+  const director = await openRequest(request, world.director);
+  await director.see('Invited (2)');
+  assert.match(await pageText(director), /Roadlines A\s+Taken back\s.*Roadlines B\s+Backed out/s);
+});

@@ -23,7 +23,7 @@ function setAsideAnswer({ quote, requoteUntil }, t) {
 }
 
 /** Where one transporter stands, as a Row's props. */
-function answerOf(invitee, t) {
+function answerOf(invitee, awards, t) {
   const { quote, decline, seenAt } = invitee;
   const said = (answer, at) => t(`requests.invitees.${answer}`, { time: at && formatInstant(at) });
   if (decline) {
@@ -35,6 +35,8 @@ function answerOf(invitee, t) {
     return { icon: 'check', tone: 'good', hint: said('quoted', quote.createdAt) };
   if (quote?.status === 'set_aside') return setAsideAnswer(invitee, t);
   if (quote) {
+    const { endKind } = awards.find((award) => award?.quoteId === quote.id) ?? {};
+    if (endKind) return { icon: 'undo-variant', tone: 'red', hint: t(`outcome.labels.${endKind}`) };
     const hint = said(quote.outdated ? 'askedAgain' : 'withdrawn');
     return { icon: 'undo-variant', tone: 'amber', hint };
   }
@@ -51,6 +53,7 @@ export function InviteesCard({ request }) {
   const invitees = request.invitees.filter((one) => !rankedIds.includes(one.transporterCompanyId));
   if (invitees.length === 0) return null;
 
+  const awards = [...request.earlierAwards, request.award];
   const shown = showsAll ? invitees : invitees.slice(0, MOST_AT_FIRST);
   const title = rankedIds.length > 0 ? 'requests.invitees.others' : 'requests.invitees.title';
   return (
@@ -59,7 +62,7 @@ export function InviteesCard({ request }) {
         <Row
           key={invitee.transporterCompanyId}
           title={invitee.transporterName}
-          {...answerOf(invitee, t)}
+          {...answerOf(invitee, awards, t)}
         />
       ))}
       {shown.length < invitees.length && (
