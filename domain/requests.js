@@ -110,5 +110,5 @@ export function changesBetween(before, after) {
 }
 
 /** Losers are told nothing of the winner, not even how its trip is going. */
-export const stateSeenByLoser = (state) =>
-  state === 'in_transit' || state === 'delivered' ? 'awarded' : state;
+export const stateSeenByTransporter = (state, { isWinner }) =>
+  !isWinner && (state === 'in_transit' || state === 'delivered') ? 'awarded' : state;

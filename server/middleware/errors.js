@@ -2,6 +2,7 @@ import { MulterError } from 'multer';
 import { Refusal } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
 import { isUnavailable } from '../db/index.js';
+import { loggable } from '../logging.js';
 import { stampTime } from './serverTime.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -17,15 +18,6 @@ function refusalFor(error) {
   if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
   return new Refusal('internal');
 }
-
-/** A database error's message and detail can quote the row, so only its code and place are kept. */
-export const loggable = (error) => ({
-  name: error.name,
-  code: error.code,
-  constraint: error.constraint,
-  message: error.severity ? undefined : error.message,
-  at: error.stack?.split('\n').filter((line) => line.startsWith('    at ')),
-});
 
 export const answerErrors = (app) => (error, req, res, next) => {
   if (res.headersSent) return next(error);

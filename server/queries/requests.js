@@ -1,4 +1,4 @@
-import { REQUEST_STATES, stateSeenByLoser } from '../../domain/requests.js';
+import { REQUEST_STATES, stateSeenByTransporter } from '../../domain/requests.js';
 import { simplify } from '../../domain/typed/plain.js';
 import { below, containing, countUpToCap, first, run, sql, when } from './sql.js';
 
@@ -22,9 +22,10 @@ const searched = ({ q, placeIds }) => when(q, q && sql`and ${matching(q, placeId
 
 /** A filter must not tell a loser what the record itself keeps from it. */
 function inStateSeenByTransporter(state) {
-  const lookAlikes = REQUEST_STATES.filter((real) => stateSeenByLoser(real) === state);
-  return sql`and case i.outcome
-    when 'won' then r.state = ${state} else r.state = any(${lookAlikes}::text[]) end`;
+  const lookAlikes = (isWinner) =>
+    REQUEST_STATES.filter((real) => stateSeenByTransporter(real, { isWinner }) === state);
+  return sql`and r.state = any(case i.outcome
+    when 'won' then ${lookAlikes(true)}::text[] else ${lookAlikes(false)}::text[] end)`;
 }
 
 export async function findShipperRequests(tx, companyId, filter) {

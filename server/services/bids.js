@@ -1,4 +1,4 @@
-import { stateSeenByLoser } from '../../domain/requests.js';
+import { stateSeenByTransporter } from '../../domain/requests.js';
 import {
   countBids,
   findBids,
@@ -13,7 +13,7 @@ import { placeIdsNamed } from './placeAt.js';
 function bidOf(row, allQuotes) {
   const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);
   const { amountTotal = null, ratePerKg = null, total = 0 } = quotes.at(-1) ?? {};
-  const state = row.outcome === 'won' ? row.state : stateSeenByLoser(row.state);
+  const state = stateSeenByTransporter(row.state, { isWinner: row.outcome === 'won' });
   return { ...row, state, amountTotal, ratePerKg, quotes, quotesSent: total };
 }
 

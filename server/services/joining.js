@@ -82,18 +82,18 @@ export async function signUp(context) {
   return founder;
 }
 
-export async function joinAnotherShipper(context, user, code, field) {
-  const { unit, tx, now } = context;
-  const invite = await lockInvite(tx, code, user.phone);
-  // Someone who signs in again through their old WhatsApp link should simply get in.
-  const isOldLink = invite?.usedAt && field === 'inviteCode';
-  if (isOldLink) return invite;
-
+async function joinAnotherShipper(context, user, invite, field) {
   ensure(!invite?.usedAt, 'invite_used', { field });
-  ensure(isUsable(invite, now), 'invite_invalid', { field });
+  ensure(isUsable(invite, context.now), 'invite_invalid', { field });
   ensure(isTransporter(user) && linksCompanies(invite), 'already_in_company', { field });
   await linkToShipper(context, user, invite);
-  return unit.change('invites', invite, { usedAt: now });
+  context.unit.change('invites', invite, { usedAt: context.now });
+}
+
+export async function joinAtSignIn(context, user) {
+  const invite = await lockInvite(context.tx, context.input.inviteCode, user.phone);
+  // Someone who signs in again through their old WhatsApp link should simply get in.
+  if (!invite?.usedAt) await joinAnotherShipper(context, user, invite, 'inviteCode');
 }
 
 /** Empty for a code that would not work. Accepting it says why. */
@@ -103,6 +103,8 @@ export async function previewInvite({ tx, viewer, input, now }) {
 }
 
 export async function acceptInvite(context) {
-  const invite = await joinAnotherShipper(context, context.viewer, context.input.code, 'code');
+  const { tx, viewer, input } = context;
+  const invite = await lockInvite(tx, input.code, viewer.phone);
+  await joinAnotherShipper(context, viewer, invite, 'code');
   return { shipperCompanyId: invite.companyId, companyName: invite.companyName };
 }

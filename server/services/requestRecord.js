@@ -4,7 +4,7 @@ import {
   isLive,
   latenessHours,
   roadKm,
-  stateSeenByLoser,
+  stateSeenByTransporter,
 } from '../../domain/requests.js';
 import { rankedQuotes } from '../../domain/tender.js';
 import { isRunning } from '../../domain/trip.js';
@@ -40,7 +40,7 @@ export function shipperRecordOf(tender, now) {
 
 /** `award` is the transporter's own latest, if it has had one. */
 export function transporterRecordOf(request, award, now) {
-  const state = isRunning(award) ? request.state : stateSeenByLoser(request.state);
+  const state = stateSeenByTransporter(request.state, { isWinner: isRunning(award) });
   // Until an auction is live, its version would tell how busy the rivals are.
   const version = request.openedAt ? request.version : 0;
   return { ...requestRecordOf(request, award, now), state, version };

@@ -1,5 +1,5 @@
 import { DAY, HOUR, later } from '../../domain/time.js';
-import { loggable } from '../middleware/errors.js';
+import { loggable } from '../logging.js';
 import { forgetCallCounts } from '../queries/callCounts.js';
 import { forgetIdempotencyRecords } from '../queries/idempotency.js';
 import { forgetSignInCodes } from '../queries/signIn.js';

@@ -1,7 +1,7 @@
 import { ensure, Refusal } from '../../domain/errors.js';
 import { findUserByPhone, findViewers } from '../queries/companies.js';
 import { findOpenSessions, lockSession } from '../queries/signIn.js';
-import { joinAnotherShipper, signUp } from './joining.js';
+import { joinAtSignIn, signUp } from './joining.js';
 import { spendCode } from './signInCodes.js';
 
 export async function signIn(context) {
@@ -12,8 +12,7 @@ export async function signIn(context) {
   const known = await findUserByPhone(tx, input.phone);
   const user = known ?? (await signUp(context));
   unit.actor = user;
-  if (known && input.inviteCode)
-    await joinAnotherShipper(context, user, input.inviteCode, 'inviteCode');
+  if (known && input.inviteCode) await joinAtSignIn(context, user);
 
   const values = { userId: user.id, createdAt: now };
   const session = unit.create('sessions', values, { action: 'session.started' });

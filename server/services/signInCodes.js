@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { ensure, Refusal } from '../../domain/errors.js';
 import { later, msBetween, SECOND } from '../../domain/time.js';
 import { SIGN_IN_CODE_VALID_FOR } from '../../domain/typed/signInCode.js';
-import { loggable } from '../middleware/errors.js';
+import { loggable } from '../logging.js';
 import { findUserByPhone } from '../queries/companies.js';
 import {
   countWrongTry,

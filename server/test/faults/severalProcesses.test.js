@@ -12,7 +12,7 @@ import { createWorld, paperForm, quote, SAMPLE_PNG } from '../support/world.js';
 
 /** They start together on a blank database and folder, so they also race to set those up. */
 async function startThree(t, { postgresUrl, env } = {}) {
-  const options = { ...(await createStorage(t, postgresUrl)), env };
+  const options = { ...(await createStorage(t, { postgresUrl })), env };
   return Promise.all([1, 2, 3].map(() => startProcess(t, options)));
 }
 

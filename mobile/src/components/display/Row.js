@@ -5,6 +5,7 @@ import { Icon, IconDisc } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Inline } from '../layout/Stack';
+import { Captioned } from './Captioned';
 
 /**
  * `value` is a figure or a pill at the end of the row. `right` lies outside the pressed area, so it
@@ -32,17 +33,14 @@ export function Row({
     >
       <Frame style={styles.row} {...rest}>
         {icon && <IconDisc name={icon} tone={tone} size={36} solid={Boolean(unread)} />}
-        <View style={styles.words}>
-          <Text bold struck={struck}>
-            {title}
-          </Text>
-          {hint ? <Text tone="muted">{hint}</Text> : null}
-          {meta ? (
-            <Text variant="meta" tone="muted">
-              {meta}
-            </Text>
-          ) : null}
-        </View>
+        <Captioned
+          title={title}
+          hint={hint}
+          meta={meta}
+          bold
+          struck={struck}
+          style={styles.words}
+        />
         {typeof value === 'string' ? (
           <Text bold align="right" struck={struck} style={styles.value}>
             {value}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { dotted, formatInstant } from '../../format';
 import { space, useTheme } from '../../theme';
 import { IconDisc } from '../basics/Icon';
-import { Text } from '../basics/Text';
 import { Inline } from '../layout/Stack';
+import { Captioned } from './Captioned';
 
 /** Steps are `{icon, title, note, at, who, tone, current, upcoming, struck}`; `at` is an instant. */
 export function Timeline({ steps }) {
@@ -13,7 +13,6 @@ export function Timeline({ steps }) {
       {steps.map(
         ({ icon = 'check', title, note, at, who, tone, current, upcoming, struck }, index) => {
           const isLast = index === steps.length - 1;
-          const meta = dotted(at && formatInstant(at), who);
           return (
             <Inline key={index} role="listitem" gap="md" align="stretch">
               <View style={styles.rail}>
@@ -25,17 +24,15 @@ export function Timeline({ steps }) {
                 />
                 {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
               </View>
-              <View style={[styles.words, !isLast && styles.spaced]}>
-                <Text bold={Boolean(current)} tone={upcoming ? 'muted' : undefined} struck={struck}>
-                  {title}
-                </Text>
-                {note ? <Text tone="muted">{note}</Text> : null}
-                {meta ? (
-                  <Text variant="meta" tone="muted">
-                    {meta}
-                  </Text>
-                ) : null}
-              </View>
+              <Captioned
+                title={title}
+                hint={note}
+                meta={dotted(at && formatInstant(at), who)}
+                bold={Boolean(current)}
+                tone={upcoming ? 'muted' : undefined}
+                struck={struck}
+                style={[styles.words, !isLast && styles.spaced]}
+              />
             </Inline>
           );
         },
