@@ -11,15 +11,15 @@ const missingFromHermes = ['toSorted', 'toSpliced', 'toLocaleString', 'toLocaleD
   (property) => ({ property, message: 'Missing from Hermes, or differs from phone to phone.' }),
 );
 
+// Rules that read every imported file, or run React's compiler: see .oxlintrc.json.
 const leftToOxlint = Object.fromEntries(
   [
-    'named',
-    'default',
-    'export',
-    'namespace',
-    'no-named-as-default',
-    'no-named-as-default-member',
-  ].map((rule) => [`import/${rule}`, 'off']),
+    ...['named', 'default', 'export', 'namespace'].map((rule) => `import/${rule}`),
+    ...['import/no-named-as-default', 'import/no-named-as-default-member'],
+    ...Object.keys(Object.assign({}, ...expo.map(({ rules }) => rules))).filter((rule) =>
+      /^react-hooks\/(?!rules-of-hooks|exhaustive-deps)/.test(rule),
+    ),
+  ].map((rule) => [rule, 'off']),
 );
 
 // The app's folders, lowest first. Each imports only from those before it.

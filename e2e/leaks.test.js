@@ -5,6 +5,7 @@ import { createCast } from '../server/test/access/support/cast.js';
 import { createSecrets } from '../server/test/access/support/secrets.js';
 import { playStory } from '../server/test/access/support/story.js';
 import { startApp } from './support/app.js';
+import { inspect } from './support/inspection/inspect.js';
 import { registeredScreens } from './support/registeredScreens.js';
 
 const { server, open } = await startApp();
@@ -12,6 +13,7 @@ const cast = await createCast(server);
 const secrets = createSecrets();
 const story = playStory(cast, secrets);
 
+const LONGEST_WAIT_TO_STORE_MS = 1500;
 const RUPEES = /₹\s*[1-9]/;
 
 async function playUntil(wanted) {
@@ -37,21 +39,26 @@ async function linksFor(viewer) {
 
 /** What each screen shows or reads aloud, and what the phone holds after it. */
 async function tour(viewer) {
-  const { page, context } = await open('/notifications', {
+  const phone = await open('/notifications', {
     as: cast[viewer],
     // Tall, so that long lists draw their rows.
     viewport: { width: 360, height: 2400 },
   });
-  const body = page.locator('body');
+  const { goTo } = await inspect(phone, 'en');
+  const body = phone.page.locator('body');
   const seen = [];
+  const noteStorage = (text) => seen.push({ viewer, where: 'storage', text });
   for (const link of await linksFor(cast[viewer])) {
-    await page.goto(link, { waitUntil: 'networkidle' });
-    await page.getByRole('heading').first().waitFor();
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'detached' });
-    const text = `${await body.innerText()}\n${await body.ariaSnapshot()}`;
-    const stored = JSON.stringify(await context.storageState({ indexedDB: true }));
-    seen.push({ viewer, where: link, text }, { viewer, where: 'storage', text: stored });
+    await goTo(link);
+    seen.push({
+      viewer,
+      where: link,
+      text: `${await body.innerText()}\n${await body.ariaSnapshot()}`,
+    });
+    noteStorage(await phone.storedText());
   }
+  await phone.page.waitForTimeout(LONGEST_WAIT_TO_STORE_MS);
+  noteStorage(JSON.stringify(await phone.context.storageState({ indexedDB: true })));
   return seen;
 }
 

@@ -9,7 +9,12 @@ import { storageFor } from './profile.js';
 import { startSmsGateway } from './smsGateway.js';
 
 // Software WebGL lets the map draw on a machine with no graphics card.
-const CHROMIUM_FLAGS = ['--disable-quic', '--enable-unsafe-swiftshader'];
+// The headless shell would widen text by hinting it, which no phone does.
+const CHROMIUM_FLAGS = [
+  '--disable-quic',
+  '--enable-unsafe-swiftshader',
+  '--font-render-hinting=none',
+];
 
 /** On some dates a test that moves the clock enters a new month, whose prompt would be in its way. */
 const closeMonthPrompts = (page) =>

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 
 import { inProject, run } from './project.js';
 
-const JOB_LIMIT_MS = 20 * 60_000;
+const JOB_LIMIT_MS = 30 * 60_000;
 // One more than the cores, since a test spends part of its time waiting. Each takes up to 1 GB.
 export const AT_ONCE = Math.min(os.availableParallelism() + 1, 6);
 const inTurn = pLimit(AT_ONCE);

@@ -19,15 +19,14 @@ function remote(functionId) {
 }
 
 /**
- * Runs a real server for the calling suite. Once tests begin, the result holds `server` and the
+ * Gives the calling suite a real server. Once tests begin, the result holds `server` and the
  * exports of server/test/support/{people,world}.js, whose functions are all async.
  */
 export function withRealServer() {
   const support = {};
   beforeAll(async () => {
-    Object.assign(support, await remote(0)());
+    Object.assign(support, await remote(0)(process.env.JEST_WORKER_ID));
     process.env.EXPO_PUBLIC_SERVER_URL = support.server.url;
   });
-  afterAll(() => support.server.close());
   return support;
 }

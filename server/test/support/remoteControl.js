@@ -7,12 +7,16 @@ import * as people from './people.js';
 import { startTestServer } from './server.js';
 import * as world from './world.js';
 
-async function start() {
-  const { url, clock, codeFor, close } = await startTestServer();
-  return { server: { url, clock, codeFor, close }, ...people, ...world };
+const servers = new Map();
+
+// Each of jest's workers has a server of its own, since tests move its clock.
+async function supportFor(workerId) {
+  if (!servers.has(workerId)) servers.set(workerId, await startTestServer());
+  const { url, clock, codeFor } = servers.get(workerId);
+  return { server: { url, clock, codeFor }, ...people, ...world };
 }
 
-const functions = [start];
+const functions = [supportFor];
 const functionsAsIds = (_key, value) =>
   typeof value === 'function' ? { functionId: functions.push(value) - 1 } : value;
 const idsAsFunctions = (_key, value) => (value?.functionId ? functions[value.functionId] : value);
@@ -31,5 +35,8 @@ const listener = express()
 // Jest may be too busy compiling to notice that an idle connection has closed.
 listener.keepAliveTimeout = 0;
 await once(listener, 'listening');
-process.on('disconnect', () => process.exit());
+process.on('disconnect', () => {
+  listener.close();
+  for (const server of servers.values()) server.close();
+});
 process.send(`http://127.0.0.1:${listener.address().port}`);
