@@ -10,7 +10,12 @@ const [claimsFolder, ...files] = process.argv.slice(2);
 // Starts the reporter, so that a process that is left no file still prints its totals.
 before(() => {});
 
+// If a test waits for something that can never come, Node ends the report. Nothing more may start.
+let isReporting = true;
+process.once('beforeExit', () => (isReporting = false));
+
 for (const file of files) {
+  if (!isReporting) break;
   const isMine = fs.mkdirSync(path.join(claimsFolder, file), { recursive: true }) !== undefined;
   if (isMine) await describe(file, () => import(pathToFileURL(file)));
 }

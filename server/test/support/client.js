@@ -45,7 +45,12 @@ async function connect(url, token) {
         taken.add(event);
         return event;
       }
-      await once(socket, 'message', { signal }).catch(() => assert.fail(`No ${type} event came`));
+      assert.ok(
+        socket.readyState !== WebSocket.CLOSED,
+        `The socket closed before any ${type} event`,
+      );
+      const message = once(socket, 'message', { signal });
+      await Promise.race([message, closed]).catch(() => assert.fail(`No ${type} event came`));
     }
   }
 
