@@ -6,8 +6,14 @@ import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 
+import { signInAs } from '../../server/demo/index.js';
 import { awardInRealTime } from '../../server/test/support/history.js';
-import { runCommand, startProcess, temporaryFolder } from '../../server/test/support/processes.js';
+import {
+  failsInOneLine,
+  runCommand,
+  startProcess,
+  temporaryFolder,
+} from '../../server/test/support/processes.js';
 import { createWorld } from '../../server/test/support/world.js';
 import { filesUnder, inProject, ROOT } from '../lib/project.js';
 
@@ -34,7 +40,11 @@ async function installAndUse(t, source) {
 
   assert.equal((await server.stop()).code, 0);
   assert.equal((await runCommand(['check'], options)).code, 0);
-  await startProcess(t, { command, dataDir: path.join(home, 'demo') }, 'demo');
+  const demoOptions = { command, dataDir: path.join(home, 'demo') };
+  const demo = await startProcess(t, demoOptions, 'demo');
+  assert.ok((await (await signInAs(demo, 'transporter')).get('/jobs')).count > 0);
+  await demo.stop();
+  await failsInOneLine(['serve'], demoOptions, /the demo's sample data/);
   return path.join(home, 'node_modules/freight-bidding');
 }
 

@@ -3,19 +3,16 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { callingAt, createClient } from './support/client.js';
+import { callingAt } from './support/client.js';
 import { TEST_DATABASE_URL } from './support/database.js';
 import { signUpDirector } from './support/people.js';
 import { freePort } from './support/postgresCluster.js';
-import { createStorage, runCommand, startProcess, temporaryFolder } from './support/processes.js';
-
-async function failsInOneLine(args, options, expected) {
-  const { code, stderr } = await runCommand(args, options);
-  assert.match(stderr, /^.+\n$/);
-  assert.match(stderr, expected);
-  assert.equal(code, 1);
-  return stderr;
-}
+import {
+  createStorage,
+  failsInOneLine,
+  startProcess,
+  temporaryFolder,
+} from './support/processes.js';
 
 // It is about the embedded database, whichever the other tests use.
 test(
@@ -43,14 +40,6 @@ test('a port in use is named, and the demo refuses real data', async (t) => {
   await failsInOneLine(['serve'], { ...(await createStorage(t)), env }, /Port \d+ is in use/);
   await server.stop();
   await failsInOneLine(['demo'], storage, /holds real data/);
-});
-
-test("the server refuses the demo's data, which the demo opens again", async (t) => {
-  const storage = await createStorage(t);
-  await (await startProcess(t, storage, 'demo')).stop();
-  await failsInOneLine(['serve'], storage, /the demo's sample data/);
-  const again = await startProcess(t, storage, 'demo');
-  assert.equal((await createClient(again.url).get('/health')).codeDelivery, 'demo');
 });
 
 test('an unreachable database is named without its password', async (t) => {

@@ -4,10 +4,12 @@ import { compare, isPositive } from '../../domain/money.js';
 import { REQUEST_STATES } from '../../domain/requests.js';
 import { TASK_TYPES } from '../../domain/tasks.js';
 import { DAY, MINUTE } from '../../domain/time.js';
+import { claimDatabase } from '../commands/installation.js';
 import { seedDemo, seedIfNew, signInAs } from '../demo/index.js';
 import { RIVALS } from '../demo/people.js';
 import { sampleRivals } from '../demo/rivals.js';
 import { createClient, refused } from './support/client.js';
+import { failsInOneLine, startProcess } from './support/processes.js';
 import { startTestServer } from './support/server.js';
 import { quote } from './support/world.js';
 
@@ -18,6 +20,7 @@ let transporter;
 
 before(async () => {
   server = await startTestServer({ demo: true });
+  await claimDatabase(server.db, server.config);
   examples = await seedDemo(server);
   director = await signInAs(server, 'director');
   transporter = await signInAs(server, 'transporter');
@@ -132,4 +135,11 @@ test('a seeded database is not seeded again', async () => {
   const countBefore = await count();
   await seedIfNew(server.db, server.config);
   assert.deepEqual(await count(), countBefore);
+});
+
+test("the server refuses the demo's data, which the demo opens again", async (t) => {
+  const storage = await server.stop();
+  await failsInOneLine(['serve'], storage, /the demo's sample data/);
+  const again = await startProcess(t, storage, 'demo');
+  assert.equal((await createClient(again.url).get('/health')).codeDelivery, 'demo');
 });

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
@@ -63,6 +64,14 @@ function launch(args, { dataDir, databaseUrl, env, command = COMMAND }) {
 
 /** Runs `freight-bidding` to its end, and gives `{ code, stdout, stderr }`. */
 export const runCommand = (args, options) => launch(args, options).ended;
+
+export async function failsInOneLine(args, options, expected) {
+  const { code, stderr } = await runCommand(args, options);
+  assert.match(stderr, /^.+\n$/);
+  assert.match(stderr, expected);
+  assert.equal(code, 1);
+  return stderr;
+}
 
 /** The server in a process of its own. `stop(signal)` gives what `runCommand` does. */
 export async function startProcess(t, options, name = 'serve') {

@@ -34,6 +34,8 @@ export async function startTestServer({ env = {}, demo = false } = {}) {
     ...server,
     config,
     databaseUrl: storage.databaseUrl,
+    /** Stops it, and gives its data to a command to open. */
+    stop: () => server.close().then(() => storage),
     clock,
     logs,
     codeFor: (phone) => codes.get(phone),
