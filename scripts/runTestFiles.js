@@ -16,6 +16,8 @@ process.once('beforeExit', () => (isReporting = false));
 
 for (const file of files) {
   if (!isReporting) break;
-  const isMine = fs.mkdirSync(path.join(claimsFolder, file), { recursive: true }) !== undefined;
+  const isMine =
+    fs.mkdirSync(path.join(claimsFolder, encodeURIComponent(file)), { recursive: true }) !==
+    undefined;
   if (isMine) await describe(file, () => import(pathToFileURL(file)));
 }

@@ -7,7 +7,7 @@ import { storageFor } from '../e2e/support/profile.js';
 import { exitOnStartupError } from '../server/config/startupError.js';
 import { seedDemo, signInAs } from '../server/demo/index.js';
 import { startTestServer } from '../server/test/support/server.js';
-import { findChromium } from './lib/chromium.js';
+import { launchOptions } from './lib/chromium.js';
 import { fail, inProject } from './lib/project.js';
 
 const scrollTo = (words) => (phone) =>
@@ -37,7 +37,7 @@ const picturesOf = (requests) => [
   },
 ];
 
-const launch = async () => chromium.launch({ executablePath: findChromium() });
+const launch = async () => chromium.launch(launchOptions());
 const browser = await launch().catch(exitOnStartupError);
 const server = await startTestServer({ demo: true });
 const requests = await seedDemo(server);

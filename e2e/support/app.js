@@ -2,19 +2,11 @@ import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { chromium } from 'playwright-core';
 
-import { findChromium } from '../../scripts/lib/chromium.js';
+import { launchOptions } from '../../scripts/lib/chromium.js';
 import { startTestServer } from '../../server/test/support/server.js';
 import { newPhone } from './phone.js';
 import { storageFor } from './profile.js';
 import { startSmsGateway } from './smsGateway.js';
-
-// Software WebGL lets the map draw on a machine with no graphics card.
-// The headless shell would widen text by hinting it, which no phone does.
-const CHROMIUM_FLAGS = [
-  '--disable-quic',
-  '--enable-unsafe-swiftshader',
-  '--font-render-hinting=none',
-];
 
 /** On some dates a test that moves the clock enters a new month, whose prompt would be in its way. */
 const closeMonthPrompts = (page) =>
@@ -28,7 +20,7 @@ const closeMonthPrompts = (page) =>
  * `startTestServer`'s options. Phones close after each test, and fail it if they logged an error.
  */
 export async function startApp({ env, ...options } = {}) {
-  const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+  const browser = await chromium.launch(launchOptions());
   const gateway = await startSmsGateway();
   const sender = options.demo ? {} : { OTP_SENDER_URL: gateway.url };
   const started = await startTestServer({ env: { ...sender, ...env }, ...options });

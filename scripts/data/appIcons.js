@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import { chromium } from 'playwright-core';
 
-import { findChromium } from '../lib/chromium.js';
+import { launchOptions } from '../lib/chromium.js';
 import { inProject } from '../lib/project.js';
 
 const FONT = inProject(
@@ -28,7 +28,7 @@ const pageFor = ({ size, share, ground }) => `
   </style>
   <div>${TRUCK}</div>`;
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(launchOptions());
 for (const picture of PICTURES) {
   const page = await browser.newPage({ viewport: { width: picture.size, height: picture.size } });
   await page.setContent(pageFor(picture));

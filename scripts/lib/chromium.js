@@ -7,7 +7,17 @@ import { StartupError } from '../../server/config/startupError.js';
 const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const ON_MACOS = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-/** The path to give Playwright as `executablePath`. */
+const FLAGS = [
+  '--disable-quic',
+  // Software WebGL lets the map draw on a machine with no graphics card.
+  '--enable-unsafe-swiftshader',
+  // The headless shell would widen text by hinting it, which no phone does.
+  '--font-render-hinting=none',
+];
+
+/** What to give Playwright's `chromium.launch`. */
+export const launchOptions = () => ({ executablePath: findChromium(), args: FLAGS });
+
 export function findChromium() {
   const { CHROMIUM_PATH, PATH } = process.env;
   const onPath = NAMES.flatMap((name) =>
