@@ -11,7 +11,8 @@ import { startSmsGateway } from './smsGateway.js';
 /** On some dates a test that moves the clock enters a new month, whose prompt would be in its way. */
 const closeMonthPrompts = (page) =>
   page.addLocatorHandler(
-    page.getByRole('button', { name: /^(Carry it over|बाकी आगे लाएँ)$/ }),
+    // Looked for before every action, and a search by role would read the whole page each time.
+    page.locator('[aria-modal="true"] button', { hasText: /^(Carry it over|बाकी आगे लाएँ)$/ }),
     (carry) => carry.click(),
   );
 
