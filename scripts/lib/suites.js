@@ -18,7 +18,7 @@ const TEST_NODE = [
 const NODE_TOTALS = { passed: /^ℹ pass (\d+)$/gm, failed: /^ℹ (?:fail|cancelled) (\d+)$/gm };
 const JEST_TOTALS = { passed: /^Tests:.* (\d+) passed/gm, failed: /^Tests: +(\d+) failed/gm };
 
-/** A job with no `totals` is one check. One that ends badly, or ran no test, has failed. */
+/** A job with no `totals` is one check. One that ends badly, or prints no totals, has failed. */
 async function check(title, command, { totals, ...options } = {}) {
   const { succeeded, output } = await runJob(title, command, options);
   if (!totals) return { title, passed: Number(succeeded), failed: Number(!succeeded) };

@@ -16,7 +16,7 @@ export async function runOn(databaseUrl, sql) {
 }
 
 /** Makes an empty database, with no tables, on a PostgreSQL server. */
-export async function createPostgresDatabase(serverUrl = TEST_DATABASE_URL) {
+async function createPostgresDatabase(serverUrl) {
   const name = `freight_test_${randomUUID().replaceAll('-', '')}`;
   await runOn(serverUrl, `CREATE DATABASE ${name}`);
   const databaseUrl = Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
@@ -25,7 +25,7 @@ export async function createPostgresDatabase(serverUrl = TEST_DATABASE_URL) {
 
 /**
  * A data folder and a database: on `postgresUrl`, or embedded if that is empty. Unless it `isBlank`,
- * an embedded one has had its migrations.
+ * an embedded one has had its migrations, and has a cache too small for benchmarks.
  */
 export async function makeStorage({ postgresUrl = TEST_DATABASE_URL, isBlank = false } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'freight-test-'));

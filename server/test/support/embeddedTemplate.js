@@ -1,22 +1,15 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { waitForLock } from 'fs-native-extensions';
 
+import { filesUnder, hashOfFiles, inProject } from '../../../scripts/lib/project.js';
 import { connect, openDatabase } from '../../db/index.js';
-
-const fromRoot = (...parts) =>
-  path.join(fileURLToPath(new URL('../../..', import.meta.url)), ...parts);
 
 /** Changes with the version of PGlite and with any migration. */
 function templatesFolder() {
-  const hash = createHash('sha256').update(fs.readFileSync(fromRoot('package-lock.json')));
-  for (const name of fs.readdirSync(fromRoot('server/migrations'))) {
-    hash.update(fs.readFileSync(fromRoot('server/migrations', name)));
-  }
-  return fromRoot('.cache', `pglite-${hash.digest('hex').slice(0, 12)}`);
+  const sources = [inProject('package-lock.json'), ...filesUnder(inProject('server/migrations'))];
+  return inProject('.cache', `pglite-${hashOfFiles(sources).slice(0, 12)}`);
 }
 
 function copyDatabase(from, to) {
