@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { seedDemo, signInAs } from '../server/demo/index.js';
-import { DEMO_CODE } from '../server/services/signInCodes.js';
+import { DEMO_CODE } from '../server/accounts/signInCodes.js';
 import { startApp } from './support/app.js';
 import { inspect } from './support/inspection/inspect.js';
 import { tour } from './support/inspection/tour.js';

@@ -7,7 +7,7 @@ import { apiRouter } from './http/router.js';
 import { serveMapData } from './map/index.js';
 import { answerErrors } from './middleware/errors.js';
 import { serveWebApp } from './middleware/webApp.js';
-import { routes } from './routes/index.js';
+import { routes } from './routes.js';
 
 function neverCache(_req, res, next) {
   res.setHeader('Cache-Control', 'no-store');

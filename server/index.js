@@ -7,9 +7,9 @@ import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createAdmission } from './middleware/admission.js';
 import { serveSockets } from './realtime/sockets.js';
-import { codeSenderFor } from './services/codeSender.js';
-import { startScheduler } from './services/scheduler.js';
-import { createTokens } from './services/tokens.js';
+import { codeSenderFor } from './accounts/codeSender.js';
+import { startScheduler } from './requests/scheduler.js';
+import { createTokens } from './accounts/tokens.js';
 import { createWriter } from './writes/writer.js';
 
 const SHUTDOWN_GRACE = 5 * SECOND;

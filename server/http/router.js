@@ -9,8 +9,8 @@ import { id as idSchema } from '../../domain/schemas/fields.js';
 import { validate } from '../../domain/schemas/validate.js';
 import { stampTime } from '../middleware/serverTime.js';
 import { readUpload } from '../middleware/upload.js';
-import { findRecord } from '../queries/records.js';
-import { recordPricesSeen } from '../services/priceViews.js';
+import { findRecord } from '../db/records.js';
+import { recordPricesSeen } from '../views/priceViews.js';
 import { idempotencyOf } from '../writes/idempotency.js';
 
 const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => true }));

@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/errors.js';
 import { HOUR, later, MINUTE, msBetween, SECOND } from '../../domain/time.js';
-import { countCalls } from '../queries/callCounts.js';
-import { findViewers } from '../queries/companies.js';
+import { countCalls } from './callCounts.sql.js';
+import { findViewers } from '../accounts/companies.sql.js';
 import { fulfilled, inBatches, rejected } from '../writes/batches.js';
 
 /**

@@ -1,5 +1,5 @@
-import { statementCsv } from '../statements/csv.js';
-import { statementPdf } from '../statements/pdf.js';
+import { statementCsv } from '../print/statementCsv.js';
+import { statementPdf } from '../print/statementPdf.js';
 import { allow, listOf, open, priceAccess, transporterSide } from './allow.js';
 import { contact } from './company.js';
 import { adjustmentFields, ledger, paymentFields } from './jobs.js';

@@ -14,7 +14,7 @@ import { decline, invitee, quote, rankingRow } from './quotes.js';
 
 const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
 
-// A transporter's record is built from its own seat and awards alone; see services/requestRecord.js.
+// A transporter's record is built from its own seat and awards alone; see requestRecord.js.
 export const request = allow(
   [
     everyone,

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { isAuction } from '../../domain/requests.js';
-import { lockTenders } from '../queries/tenders.js';
+import { lockTenders } from './tenders.sql.js';
 
 const MOST_SEATS = 20_000;
 

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { ensure } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
-import { findIdempotencyRecords } from '../queries/idempotency.js';
+import { findIdempotencyRecords } from './idempotency.sql.js';
 
 /** `call` is what makes two calls the same: the route, the record and the cleaned body. */
 export function idempotencyOf(key, call) {

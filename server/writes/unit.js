@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isForDirectorsOnly } from '../../domain/notifications.js';
-import { StagedRows } from '../queries/staged.js';
+import { StagedRows } from '../db/staged.js';
 import { publish } from '../realtime/channel.js';
 
 /** The audit log's name for a row of each table. */

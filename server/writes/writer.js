@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/errors.js';
 import { isRetryable, isUnavailable } from '../db/index.js';
-import { lockCompany } from '../queries/companies.js';
-import { applyClock } from '../services/clockwork.js';
+import { lockCompany } from '../accounts/companies.sql.js';
+import { applyClock } from './clockwork.js';
 import { createAuctionCache } from './auctionCache.js';
 import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
 import { loadReplays } from './idempotency.js';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { Refusal } from '../../../domain/errors.js';
 import { validate } from '../../../domain/schemas/validate.js';
-import { routes } from '../../routes/index.js';
+import { routes } from '../../routes.js';
 import { startTestServer } from '../support/server.js';
 import { createCast } from './support/cast.js';
 import { exampleFor } from './support/examples.js';

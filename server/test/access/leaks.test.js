@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { routes } from '../../routes/index.js';
+import { routes } from '../../routes.js';
 import { refused } from '../support/client.js';
 import { startTestServer } from '../support/server.js';
 import { quote } from '../support/world.js';

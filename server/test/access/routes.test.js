@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { routes } from '../../routes/index.js';
+import { routes } from '../../routes.js';
 import { startTestServer } from '../support/server.js';
 import { createCast } from './support/cast.js';
 import { changeDetector } from './support/database.js';

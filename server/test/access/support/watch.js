@@ -1,4 +1,4 @@
-import { routes } from '../../../routes/index.js';
+import { routes } from '../../../routes.js';
 import { allRecords } from './database.js';
 import { pdfText } from './pdfText.js';
 import { fieldsOf, pathOf, send } from './routes.js';

@@ -1,0 +1,38 @@
+import { first } from '../db/sql.js';
+
+/** Writes that are not about one request take turns on their company's row. */
+export const lockCompany = (tx, id) =>
+  tx.query('select 1 from companies where id = $1 for no key update', [id]);
+
+const USER = `
+  u.id, u.company_id, u.role, u.name, u.phone, u.language, u.can_see_prices, u.is_founder,
+  u.read_notifications_to, (select name from companies where id = u.company_id) as company_name`;
+
+export const findUserByPhone = (tx, phone) =>
+  first(tx.query(`select ${USER} from users u where phone = $1 and removed_at is null`, [phone]));
+
+export const findTeam = (tx, companyId) =>
+  tx.query(
+    `select ${USER} from users u where company_id = $1 and removed_at is null
+     order by created_at, id`,
+    [companyId],
+  );
+
+/** The users behind those sign-ins that still hold. */
+export const findViewers = (tx, sessionIds) =>
+  tx.query(
+    `select s.id as session_id, ${USER}
+     from sessions s, lateral (select * from users where id = s.user_id limit 1) u
+     where s.id = any($1::uuid[]) and s.ended_at is null and u.removed_at is null`,
+    [sessionIds],
+  );
+
+/** Whom to ring at a company: the given user while they are there, or else its longest-serving head. */
+export const findContact = (tx, companyId, preferredUserId) =>
+  first(
+    tx.query(
+      `select name, phone from users where company_id = $1 and removed_at is null and role <> 'staff'
+       order by id is not distinct from $2::uuid desc, is_founder desc, created_at limit 1`,
+      [companyId, preferredUserId ?? null],
+    ),
+  );

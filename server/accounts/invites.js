@@ -1,0 +1,68 @@
+import { randomBytes } from 'node:crypto';
+import { canInvite, isShipper } from '../../domain/access.js';
+import { ensure, found } from '../../domain/errors.js';
+import { DAY, later } from '../../domain/time.js';
+import { inviteCodeFromBytes } from '../../domain/typed/inviteCode.js';
+import { findPendingInvites } from './invites.sql.js';
+import { findOwn } from '../writes/ownership.js';
+
+const VALID_FOR = 14 * DAY;
+
+const withLink = (app, invite) => ({ ...invite, link: `${app.publicUrl}/join/${invite.code}` });
+/** The role of an invitation that adds someone to this user's own company. */
+export const teamRoleOf = (user) => (isShipper(user) ? 'staff' : 'transporter');
+
+const listChangedBy = (viewer, { role }) =>
+  isShipper(viewer) && role === 'transporter' ? 'transporters' : 'team';
+
+/** It never looks the phone up, so nobody can use it to learn who has an account. */
+export function invite({ app, unit, viewer, input: { phone, role }, now }) {
+  ensure(canInvite(viewer, role), 'forbidden');
+  const made = unit.create(
+    'invites',
+    {
+      companyId: viewer.companyId,
+      phone,
+      role,
+      code: inviteCodeFromBytes(randomBytes(8)),
+      createdBy: viewer.id,
+      createdAt: now,
+      expiresAt: later(now, VALID_FOR),
+    },
+    { action: 'invite.created', subject: phone },
+  );
+  if (viewer.role === 'staff') {
+    unit.notify(viewer.companyId, 'staff_invited_transporter', { actorName: viewer.name, phone });
+  }
+  unit.companyChanged(listChangedBy(viewer, made));
+  return withLink(app, made);
+}
+
+function revoke({ unit, now }, pending) {
+  const audit = { action: 'invite.revoked', subject: pending.phone };
+  return unit.change('invites', pending, { revokedAt: now }, audit);
+}
+
+export async function revokeInvite(context) {
+  const { unit, viewer } = context;
+  const pending = await findOwn(context, 'invites');
+  ensure(canInvite(viewer, pending.role), 'forbidden');
+  found(!pending.revokedAt);
+  ensure(!pending.usedAt, 'invite_used');
+  unit.companyChanged(listChangedBy(viewer, pending));
+  return revoke(context, pending);
+}
+
+/** A spare code, sent to a member or made by them, must not let them back in after a removal. */
+export async function revokeInvitesOf(context, member) {
+  const { tx, now } = context;
+  for (const pending of await findPendingInvites(tx, member.companyId, teamRoleOf(member), now)) {
+    if (pending.phone === member.phone || pending.createdBy === member.id) revoke(context, pending);
+  }
+}
+
+export async function pendingInvites({ app, tx, viewer, now }, role) {
+  if (!canInvite(viewer, role)) return undefined;
+  const pending = await findPendingInvites(tx, viewer.companyId, role, now);
+  return pending.map((one) => withLink(app, one));
+}

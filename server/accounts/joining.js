@@ -1,0 +1,110 @@
+import { isTransporter } from '../../domain/access.js';
+import { ensure, Refusal } from '../../domain/errors.js';
+import { formatPhone } from '../../domain/typed/phone.js';
+import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
+import { findNewestSeq } from '../notices/inbox.sql.js';
+import { findLink } from '../directory/transporters.sql.js';
+
+const linksCompanies = (invite) =>
+  invite.companyType === 'shipper' && invite.role === 'transporter';
+const isUsable = (invite, now) =>
+  invite && !invite.usedAt && !invite.revokedAt && invite.expiresAt > now;
+
+function createUser({ unit, input, now }, company, { role, isFounder, readNotificationsTo = 0 }) {
+  const user = unit.create('users', {
+    companyId: company.id,
+    role,
+    name: input.name ?? formatPhone(input.phone),
+    phone: input.phone,
+    language: input.language ?? 'en',
+    canSeePrices: role !== 'staff',
+    isFounder,
+    readNotificationsTo,
+    createdAt: now,
+  });
+  unit.actor = user;
+  unit.audit('users', user.id, { action: 'user.joined', subject: user.name, after: { role } });
+  unit.companyChanged('team');
+  return { ...user, companyName: company.name };
+}
+
+function foundCompany(context, type, role) {
+  const { unit, input, now } = context;
+  const name = input.companyName ?? input.name ?? formatPhone(input.phone);
+  const company = unit.create('companies', { name, type, createdAt: now });
+  return createUser(context, company, { role, isFounder: true });
+}
+
+async function linkToShipper({ unit, tx, now }, user, invite) {
+  const { companyId: shipperCompanyId } = invite;
+  const { companyId: transporterCompanyId, companyName } = user;
+  const audit = { action: 'link.joined', companyId: shipperCompanyId, subject: companyName };
+  unit.companyChanged('transporters', shipperCompanyId);
+  // A blocked transporter stays blocked: a second invitation must not get around that.
+  if (await findLink(tx, shipperCompanyId, transporterCompanyId)) {
+    unit.audit('invites', invite.id, audit);
+    return;
+  }
+  const link = { shipperCompanyId, transporterCompanyId, status: 'active', createdAt: now };
+  unit.create('transporter_links', link, audit);
+  unit.notify(shipperCompanyId, 'transporter_joined', { companyName });
+}
+
+/**
+ * Keeps an invited phone from founding a shipper by mistake. It never says by whom: the number may
+ * have been mistyped, and only the code shows that the invitation was meant for this person.
+ */
+async function signUpRequired({ tx, input, now }) {
+  const invites = (await findInvitesTo(tx, input.phone)).filter((one) => isUsable(one, now));
+  const invitedAs = invites.some(linksCompanies) ? 'owner' : 'member';
+  return new Refusal('signup_required', invites.length > 0 ? { params: { invitedAs } } : {});
+}
+
+export async function signUp(context) {
+  const { unit, tx, input, now } = context;
+  if (!input.inviteCode && !input.companyName) throw await signUpRequired(context);
+  if (!input.inviteCode) return foundCompany(context, 'shipper', 'director');
+
+  const invite = await lockInvite(tx, input.inviteCode, input.phone);
+  ensure(isUsable(invite, now), 'invite_invalid', { field: 'inviteCode' });
+  unit.change('invites', invite, { usedAt: now });
+  if (!linksCompanies(invite)) {
+    const company = { id: invite.companyId, name: invite.companyName };
+    const readNotificationsTo = await findNewestSeq(tx, invite);
+    return createUser(context, company, {
+      role: invite.role,
+      isFounder: false,
+      readNotificationsTo,
+    });
+  }
+  const founder = foundCompany(context, 'transporter', 'transporter');
+  await linkToShipper(context, founder, invite);
+  return founder;
+}
+
+async function joinAnotherShipper(context, user, invite, field) {
+  ensure(!invite?.usedAt, 'invite_used', { field });
+  ensure(isUsable(invite, context.now), 'invite_invalid', { field });
+  ensure(isTransporter(user) && linksCompanies(invite), 'already_in_company', { field });
+  await linkToShipper(context, user, invite);
+  context.unit.change('invites', invite, { usedAt: context.now });
+}
+
+export async function joinAtSignIn(context, user) {
+  const invite = await lockInvite(context.tx, context.input.inviteCode, user.phone);
+  // Someone who signs in again through their old WhatsApp link should simply get in.
+  if (!invite?.usedAt) await joinAnotherShipper(context, user, invite, 'inviteCode');
+}
+
+/** Empty for a code that would not work. Accepting it says why. */
+export async function previewInvite({ tx, viewer, input, now }) {
+  const invite = input.code && (await findInvite(tx, input.code, viewer.phone));
+  return invite?.usedAt || isUsable(invite, now) ? invite : {};
+}
+
+export async function acceptInvite(context) {
+  const { tx, viewer, input } = context;
+  const invite = await lockInvite(tx, input.code, viewer.phone);
+  await joinAnotherShipper(context, viewer, invite, 'code');
+  return { shipperCompanyId: invite.companyId, companyName: invite.companyName };
+}

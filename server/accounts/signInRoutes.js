@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import * as schemas from '../../domain/schemas/account.js';
+import { page } from '../../domain/schemas/fields.js';
+import { plain, read, write } from '../http/declare.js';
+import { listNotifications, markRead } from '../notices/inbox.js';
+import { refresh, signIn, signOutElsewhere, signOutHere } from './sessions.js';
+import { requestCode } from './signInCodes.js';
+import { changeProfile } from './team.js';
+import { listOf, open } from '../views/allow.js';
+import { tokens, user } from '../views/company.js';
+import { notification } from '../views/notifications.js';
+
+export const accountRoutes = [
+  plain('POST /auth/otp/request', {
+    summary: 'Send a sign-in code',
+    permission: 'public',
+    limitedByAddress: true,
+    input: schemas.codeRequestSchema,
+    run: requestCode,
+    view: open('codeDelivery resendAfterSeconds'),
+  }),
+  write('POST /auth/otp/verify', {
+    summary: 'Sign in, or sign up with a company name or an invitation code',
+    permission: 'public',
+    limitedByAddress: true,
+    input: schemas.signInSchema,
+    run: signIn,
+    view: tokens,
+  }),
+  write('POST /auth/refresh', {
+    summary: 'Exchange a refresh token for new tokens',
+    permission: 'public',
+    input: schemas.refreshSchema,
+    audited: false,
+    run: refresh,
+    view: tokens,
+  }),
+  write('POST /auth/sign-out', {
+    summary: 'End this sign-in',
+    permission: 'useAccount',
+    run: signOutHere,
+    view: open('ended'),
+  }),
+  write('POST /auth/sign-out-others', {
+    summary: 'End every other sign-in of yours',
+    permission: 'useAccount',
+    run: signOutElsewhere,
+    view: open('ended'),
+  }),
+  plain('GET /me', {
+    summary: 'The signed-in user',
+    permission: 'useAccount',
+    run: ({ viewer }) => viewer,
+    view: user,
+  }),
+  write('PATCH /me', {
+    summary: 'Change your name, language or push token, or (Director, owner) the company name',
+    permission: 'useAccount',
+    input: schemas.profileSchema,
+    run: changeProfile,
+    view: user,
+  }),
+  read('GET /notifications', {
+    summary: 'Your inbox, newest first',
+    permission: 'useAccount',
+    input: page,
+    run: listNotifications,
+    view: listOf(notification),
+  }),
+  write('POST /notifications/read', {
+    summary: 'Mark your inbox read, up to a `seq` or all of it',
+    permission: 'useAccount',
+    input: z.object({ upTo: z.int().min(0).optional() }),
+    audited: false,
+    run: markRead,
+    view: open('unreadCount'),
+  }),
+];

@@ -1,0 +1,109 @@
+import { ensure, found } from '../../domain/errors.js';
+import { isPositive, negate, ZERO } from '../../domain/money.js';
+import { awardNeedsReason } from '../../domain/ranking.js';
+import { rankingOf, runningAward } from '../../domain/tender.js';
+import { canEndAward } from '../../domain/trip.js';
+import { ownAwards, ownTender } from '../writes/ownership.js';
+import { addAdjustment } from '../money/payments.js';
+import { shipperRecordOf } from '../views/requestRecord.js';
+
+export function award(context) {
+  const { input, now } = context;
+  const tender = ownTender(context);
+  const { request } = tender;
+  ensure(!runningAward(tender), 'already_awarded');
+  ensure(request.state === 'closed', 'not_closed');
+  const ranking = rankingOf(tender);
+  const winner = ranking.find(({ quoteId }) => quoteId === input.quoteId);
+  ensure(winner, 'quote_not_active', { field: 'quoteId' });
+  ensure(input.reason || !awardNeedsReason(winner), 'reason_required', { field: 'reason' });
+
+  const values = {
+    quoteId: winner.quoteId,
+    shipperCompanyId: request.companyId,
+    transporterCompanyId: winner.transporterCompanyId,
+    routeKey: request.routeKey,
+    amount: winner.amountTotal,
+    ratePerKg: winner.ratePerKg,
+    advancePct: request.terms.advancePct,
+    balanceDays: request.terms.balanceDays,
+    cost: winner.amountTotal,
+    paid: ZERO,
+    reason: input.reason ?? null,
+    awardedAt: now,
+    paperKinds: [],
+  };
+  tender.awards.push(tender.create('awards', tender.seatOf(winner), values, 'award.made'));
+  tender.changeRequest({ state: 'awarded' });
+
+  for (const seat of tender.seats.values()) {
+    if (seat.invitation.requoteUntil) tender.changeInvitation(seat, { requoteUntil: null });
+  }
+  for (const row of ranking) {
+    const seat = tender.seatOf(row);
+    const status = row === winner ? 'won' : 'lost';
+    tender.changeQuote(seat, { status });
+    tender.changeInvitation(seat, { finalRank: row.rank });
+    tender.tell(seat, status, { rank: row.rank });
+  }
+  return shipperRecordOf(tender, now);
+}
+
+/** The cost goes to zero. What was paid stays on that transporter's ledger, to be returned. */
+export function endAward(context, ending, endKind) {
+  const { tender, input, now } = context;
+  const patch = { endedAt: now, endKind, endReason: input.reason ?? null, position: null };
+  tender.changeAward(ending, patch, `award.${endKind}`);
+  if (isPositive(ending.cost)) {
+    addAdjustment(context, ending, { kind: 'award_ended', amount: negate(ending.cost) });
+  }
+}
+
+/** The viewer's job on this request. Someone who never won it is told of no such job. */
+export function runningJob(context) {
+  const { viewer, tender } = context;
+  const job = ownAwards(context).at(-1);
+  if (viewer.companyId === tender.request.companyId) ensure(job, 'not_awarded');
+  ensure(!found(job).endedAt, 'job_ended');
+  return job;
+}
+
+function returnToRanking(context, endKind) {
+  const { tender } = context;
+  const job = runningJob(context);
+  ensure(canEndAward(job), 'already_loaded');
+  endAward(context, job, endKind);
+  tender.changeRequest({ state: 'closed' });
+  for (const seat of tender.seats.values()) {
+    const status = { won: 'withdrawn', lost: 'active' }[seat.quote?.status];
+    if (!status) continue;
+    tender.changeQuote(seat, { status });
+    if (status === 'active') {
+      tender.changeInvitation(seat, { finalRank: null });
+      tender.tell(seat, 'quote_active_again');
+    }
+  }
+  return job;
+}
+
+export function takeBackAward(context) {
+  const { tender, input, now } = context;
+  const job = returnToRanking(context, 'taken_back');
+  tender.tell(tender.seatOf(job), 'award_taken_back', { reason: input.reason });
+  return shipperRecordOf(tender, now);
+}
+
+export function backOut(context) {
+  const { tender, input } = context;
+  const job = returnToRanking(context, 'backed_out');
+  tender.tellShipper('backed_out', tender.seatOf(job), { reason: input.reason });
+  return job;
+}
+
+export function confirmJob(context) {
+  const { tender, now } = context;
+  const job = runningJob(context);
+  ensure(!job.confirmedAt, 'already_confirmed');
+  tender.tellShipper('job_confirmed', tender.seatOf(job));
+  return tender.changeAward(job, { confirmedAt: now }, 'award.confirmed');
+}

@@ -1,0 +1,50 @@
+import { stateSeenByTransporter } from '../../domain/requests.js';
+import {
+  countBids,
+  findBids,
+  findLastQuotes,
+  findRecentWinRate,
+  findWinsByRoute,
+} from './history.sql.js';
+import { findPartners } from '../accounts/partners.sql.js';
+import { pageOf } from '../db/sql.js';
+import { placeIdsNamed } from '../places/placeAt.js';
+
+function bidOf(row, allQuotes) {
+  const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);
+  const { amountTotal = null, ratePerKg = null, total = 0 } = quotes.at(-1) ?? {};
+  const state = stateSeenByTransporter(row.state, { isWinner: row.outcome === 'won' });
+  return { ...row, state, amountTotal, ratePerKg, quotes, quotesSent: total };
+}
+
+/** What comes with the first page is bounded, so that it costs the same after years of bids. */
+async function summaryOf({ tx, viewer: { companyId }, input }, shippers) {
+  const [count, recentWinRate] = await Promise.all([
+    input.q ? undefined : countBids(tx, companyId, input),
+    findRecentWinRate(tx, companyId),
+  ]);
+  return { count, recentWinRate, shippers };
+}
+
+export async function listBids(context) {
+  const { tx, viewer, input } = context;
+  const shippers = await findPartners(tx, viewer.companyId);
+  const search = { placeIds: placeIdsNamed(input.q), shipperIds: shippers.map(({ id }) => id) };
+  const rows = await findBids(tx, viewer.companyId, { ...input, ...search });
+  const { items, nextCursor } = pageOf(rows, input.limit, ({ seq }) => seq);
+  const requestIds = items.map(({ requestId }) => requestId);
+  const [quotes, summary] = await Promise.all([
+    findLastQuotes(tx, viewer.companyId, requestIds),
+    input.cursor ? undefined : summaryOf(context, shippers),
+  ]);
+  return { items: items.map((row) => bidOf(row, quotes)), nextCursor, ...summary };
+}
+
+export async function winRates({ tx, viewer, input }) {
+  const [routes, shippers] = await Promise.all([
+    findWinsByRoute(tx, viewer.companyId, input),
+    findPartners(tx, viewer.companyId),
+  ]);
+  const total = (figure) => routes.reduce((count, route) => count + route[figure], 0);
+  return { won: total('won'), decided: total('decided'), routes, shippers };
+}

@@ -1,0 +1,82 @@
+import { addDays, instantOn } from '../../domain/time.js';
+import { simplify } from '../../domain/typed/plain.js';
+import { matching, NAMES_OF_REQUEST } from '../requests/lists.sql.js';
+import { below, containing, countUpToCap, first, run, sql, when } from '../db/sql.js';
+
+// Everything here is read from one transporter's own invitations, quotes and awards.
+
+const QUOTES_SHOWN = 4;
+const RECENTLY_DECIDED = 100;
+
+const invitationsOf = (companyId, { outcome, shipperId, from, to }) => sql`
+  i.transporter_company_id = ${companyId}
+  ${when(outcome, sql`and i.outcome = ${outcome}`)}
+  ${when(shipperId, sql`and i.shipper_company_id = ${shipperId}`)}
+  ${when(from, sql`and i.created_at >= ${from && instantOn(from)}`)}
+  ${when(to, sql`and i.created_at < ${to && instantOn(addDays(to, 1))}`)}`;
+
+function searchFor({ q, placeIds, shipperIds }) {
+  // A number goes straight to the index, where other text must be tried on each row.
+  const [, number] = /^#?\s*(\d{1,9})$/.exec(simplify(q)) ?? [];
+  if (number) {
+    return sql`r.number = ${Number(number)} and r.company_id = any(${shipperIds}::uuid[])`;
+  }
+  return sql`(${matching(q, placeIds)} or r.company_id in (
+    select id from companies where id = any(${shipperIds}::uuid[]) and name ilike ${containing(q)}))`;
+}
+
+export const findBids = (tx, companyId, filter) =>
+  run(
+    tx,
+    sql`select i.seq, i.request_id, i.shipper_company_id, i.outcome, i.final_rank, i.decline_reason,
+        i.decline_note, i.created_at as invited_at, r.number, r.pickup, r.drop, r.weight_kg,
+        r.truck_type, r.load_date, r.mode, r.state, ${NAMES_OF_REQUEST},
+        (select end_reason from awards
+          where request_id = r.id and transporter_company_id = i.transporter_company_id
+            and end_kind = i.outcome order by seq desc limit 1) as end_reason
+      from invitations i join requests r on r.id = i.request_id
+      where ${invitationsOf(companyId, filter)} and i.seq < ${below(filter.cursor)}
+        ${when(filter.q, filter.q && sql`and ${searchFor(filter)}`)}
+      order by i.seq desc limit ${filter.limit + 1}`,
+  );
+
+export const countBids = (tx, companyId, filter) =>
+  countUpToCap(tx, sql`from invitations i where ${invitationsOf(companyId, filter)}`);
+
+/** The last few quotes on each request, oldest first, each with the `total` number sent. */
+export const findLastQuotes = (tx, companyId, requestIds) =>
+  tx.query(
+    `select q.* from unnest($2::uuid[]) as page (request_id), lateral (
+       select *, count(*) over () as total from quotes
+       where request_id = page.request_id and transporter_company_id = $1
+       order by turn desc limit ${QUOTES_SHOWN}
+     ) q order by q.turn`,
+    [companyId, requestIds],
+  );
+
+export const findRecentWinRate = (tx, companyId) =>
+  first(
+    tx.query(
+      `select count(*) filter (where outcome = 'won') as won, count(*) as decided from (
+         select i.outcome from unnest(array['won', 'lost']) as decided (outcome), lateral (
+           select outcome, seq from invitations
+           where transporter_company_id = $1 and outcome = decided.outcome
+           order by seq desc limit ${RECENTLY_DECIDED}
+         ) i order by i.seq desc limit ${RECENTLY_DECIDED}
+       ) recent`,
+      [companyId],
+    ),
+  );
+
+export const findWinsByRoute = (tx, companyId, filter) =>
+  run(
+    tx,
+    sql`select route.*, r.pickup, r.drop from (
+        select r.route_key, min(r.id::text)::uuid as example_id,
+          count(*) filter (where i.outcome = 'won') as won, count(*) as decided
+        from invitations i join requests r on r.id = i.request_id
+        where ${invitationsOf(companyId, filter)} and i.outcome in ('won', 'lost')
+        group by r.route_key
+      ) route join requests r on r.id = route.example_id
+      order by decided desc, won desc, route.route_key`,
+  );

@@ -1,0 +1,134 @@
+import { ensure } from '../../domain/errors.js';
+import { compare, priceOf } from '../../domain/money.js';
+import {
+  canDecline,
+  canQuote,
+  canSetAside,
+  canWithdraw,
+  chanceAfterSetAside,
+  extendedEnd,
+  hasActiveQuote,
+  mustUndercut,
+  REQUOTE_WINDOW,
+} from '../../domain/quoting.js';
+import { reachedTurnOf } from '../../domain/ranking.js';
+import { isAuction, isLive, pricedOnOf } from '../../domain/requests.js';
+import { later } from '../../domain/time.js';
+import { ensureWithinLimit } from '../../domain/typed/amount.js';
+import { lowQuoteQuestion } from './lowQuote.js';
+import { ownSeat, ownTender } from '../writes/ownership.js';
+
+export const NOT_DECLINED = { declineReason: null, declineNote: null, declinedAt: null };
+
+/** Takes a sealed quote or an auction bid. */
+export function placeQuote(context) {
+  const { tender, viewer, input, now } = context;
+  const seat = ownSeat(context);
+  const { request } = tender;
+  const { quote: previous, invitation } = seat;
+  ensure(canQuote(request, seat, now), 'quoting_closed');
+  ensure(!input.pricedOn || input.pricedOn === pricedOnOf(request), 'load_changed');
+
+  const price = priceOf(input, request.weightKg);
+  const { amountTotal } = price;
+  const field = 'amount';
+  ensureWithinLimit(amountTotal, field);
+  const isLower = !mustUndercut(request, seat) || compare(amountTotal, previous.amountTotal) < 0;
+  ensure(isLower, 'not_lower', { field });
+  const question = lowQuoteQuestion(context, seat, amountTotal);
+  if (question) return question;
+
+  const joinsRanking = !hasActiveQuote(seat);
+  const turn = request.lastTurn + 1;
+  const values = {
+    basis: input.basis,
+    ...price,
+    status: 'active',
+    setAsideReason: null,
+    sealed: !request.openedAt,
+    outdated: false,
+    revisedFrom: request.state === 'closed' ? previous.amountTotal : null,
+    turn,
+    reachedTurn: reachedTurnOf({ amountTotal, turn }, previous),
+    createdBy: viewer.id,
+    createdAt: now,
+  };
+  const quote = tender.replaceQuote(seat, values, isAuction(request) ? 'quote.bid' : 'quote.sent');
+
+  if (joinsRanking) {
+    tender.changeInvitation(seat, {
+      ...NOT_DECLINED,
+      changed: [],
+      requoteUntil: null,
+      seenAt: invitation.seenAt ?? now,
+    });
+    tender.tellShipper('quote_received', seat);
+  }
+  if (joinsRanking || !isLive(request)) tender.emit({ type: 'quote.new' });
+  const auctionEndsAt = extendedEnd(request, now);
+  if (auctionEndsAt)
+    tender.changeRequest({ auctionEndsAt }, 'request.auction_extended', { quietly: true });
+  return quote;
+}
+
+export function withdrawQuote(context) {
+  const { tender } = context;
+  const seat = ownSeat(context);
+  ensure(tender.request.state === 'open', 'quoting_closed');
+  ensure(hasActiveQuote(seat), 'quote_not_active');
+  ensure(canWithdraw(tender.request, seat), 'bid_is_binding');
+  return tender.changeQuote(seat, { status: 'withdrawn' }, 'quote.withdrawn');
+}
+
+export const declineOf = (invitation) =>
+  invitation.declineReason && {
+    id: invitation.id,
+    requestId: invitation.requestId,
+    transporterCompanyId: invitation.transporterCompanyId,
+    reason: invitation.declineReason,
+    note: invitation.declineNote,
+    createdAt: invitation.declinedAt,
+  };
+
+export function decline(context) {
+  const { tender, input, now } = context;
+  const seat = ownSeat(context);
+  ensure(tender.request.state === 'open', 'quoting_closed');
+  ensure(canDecline(tender.request, seat), 'bid_is_binding');
+  if (hasActiveQuote(seat)) tender.changeQuote(seat, { status: 'withdrawn' }, 'quote.withdrawn');
+  const patch = { declineReason: input.reason, declineNote: input.note ?? null, declinedAt: now };
+  tender.changeInvitation(seat, patch, 'invitation.declined');
+  tender.tellShipper('declined', seat, { declineReason: input.reason });
+  return declineOf(seat.invitation);
+}
+
+export function takeBackDecline(context) {
+  const { tender } = context;
+  const seat = ownSeat(context);
+  ensure(tender.request.state === 'open', 'quoting_closed');
+  ensure(seat.invitation.declineReason, 'not_declined');
+  tender.changeInvitation(seat, NOT_DECLINED, 'invitation.decline_taken_back');
+}
+
+export function setAside(context) {
+  const { id, input, now } = context;
+  const tender = ownTender(context);
+  const { request } = tender;
+  const seat = [...tender.seats.values()].find(({ quote }) => quote?.id === id);
+  ensure(seat && hasActiveQuote(seat) && canSetAside(request), 'quote_not_active');
+
+  if (chanceAfterSetAside(request, { revised: seat.quote.revisedFrom !== null }) === 'once') {
+    tender.changeInvitation(seat, { requoteUntil: later(now, REQUOTE_WINDOW) });
+  }
+  tender.tell(seat, 'set_aside', { reason: input.reason });
+  const patch = { status: 'set_aside', setAsideReason: input.reason };
+  return tender.changeQuote(seat, patch, 'quote.set_aside');
+}
+
+/** Notes that a transporter has opened its invitation, for the shipper to see. */
+export const markSeen = {
+  run({ tender, viewer, now }) {
+    const seat = tender.seats.get(viewer.companyId);
+    if (!seat.invitation.seenAt) tender.changeInvitation(seat, { seenAt: now }, 'invitation.seen');
+  },
+};

@@ -1,0 +1,65 @@
+import { page, withReason } from '../../domain/schemas/fields.js';
+import { declineSchema, quoteSchemaFor } from '../../domain/schemas/quote.js';
+import { read, write } from '../http/declare.js';
+import { listJobs } from '../trips/jobs.js';
+import { loadMedians } from './lowQuote.js';
+import {
+  decline,
+  placeQuote,
+  setAside,
+  takeBackDecline,
+  withdrawQuote,
+} from './quotes.js';
+import { done, everyone, listOf, open } from '../views/allow.js';
+import { ongoing, task } from '../views/jobs.js';
+import * as views from '../views/quotes.js';
+
+export const quoteRoutes = [
+  write('POST /requests/:id/quotes', {
+    summary: 'Send a sealed quote or an auction bid',
+    permission: 'quote',
+    about: 'requests',
+    input: quoteSchemaFor(),
+    together: true,
+    prepare: loadMedians,
+    run: placeQuote,
+    view: views.quote,
+  }),
+  write('POST /requests/:id/withdraw', {
+    summary: 'Withdraw your sealed quote',
+    permission: 'quote',
+    about: 'requests',
+    run: withdrawQuote,
+    view: views.quote,
+  }),
+  write('POST /requests/:id/decline', {
+    summary: 'Decline a load, with a reason that the shipper sees',
+    permission: 'quote',
+    about: 'requests',
+    input: declineSchema,
+    run: decline,
+    view: views.decline,
+  }),
+  write('DELETE /requests/:id/decline', {
+    summary: 'Take back a decline',
+    permission: 'quote',
+    about: 'requests',
+    run: takeBackDecline,
+    view: done,
+  }),
+  write('POST /quotes/:id/set-aside', {
+    summary: 'Take a quote out of the ranking',
+    permission: 'award',
+    about: 'quotes',
+    input: withReason,
+    run: setAside,
+    view: views.quote,
+  }),
+  read('GET /jobs', {
+    summary: "A transporter's tasks, soonest first, and its auctions and trips under way",
+    permission: 'quote',
+    input: page,
+    run: listJobs,
+    view: listOf(task, [everyone, '', { ongoing, shippers: open('id name') }]),
+  }),
+];

@@ -1,0 +1,66 @@
+import {
+  bidFilterSchema,
+  earningsFilterSchema,
+  moneyFilterSchema,
+  statementSchema,
+  winRateFilterSchema,
+} from '../../domain/schemas/history.js';
+import { read } from '../http/declare.js';
+import { listBids, winRates } from '../bidding/history.js';
+import { describeEarnings } from './earnings.js';
+import { describeMoney, listAdjustments } from './dues.js';
+import { listPartners, statementOf } from './statements.js';
+import { listOf } from '../views/allow.js';
+import * as views from '../views/history.js';
+
+export const historyRoutes = [
+  read('GET /bids', {
+    summary: "A transporter's invitations, newest first, each with its outcome and own quotes",
+    permission: 'quote',
+    input: bidFilterSchema,
+    run: listBids,
+    view: views.bids,
+  }),
+  read('GET /win-rates', {
+    summary: 'How many of its decided bids a transporter won, overall and by route',
+    permission: 'quote',
+    input: winRateFilterSchema,
+    run: winRates,
+    view: views.winRates,
+  }),
+  read('GET /money', {
+    summary: 'What a transporter is owed by shipper, or with `shipperId` by job, and its payments',
+    permission: 'readEarnings',
+    input: moneyFilterSchema,
+    run: describeMoney,
+    view: views.money,
+  }),
+  read('GET /money/adjustments', {
+    summary: "The changes made to a transporter's freight, newest first",
+    permission: 'readEarnings',
+    input: moneyFilterSchema,
+    run: listAdjustments,
+    view: views.adjustments,
+  }),
+  read('GET /earnings', {
+    summary: "A transporter's earnings in a financial year or month, by month, shipper and route",
+    permission: 'readEarnings',
+    input: earningsFilterSchema,
+    run: describeEarnings,
+    view: views.earnings,
+  }),
+  read('GET /statements', {
+    summary: 'The companies that the caller can get a statement for',
+    permission: 'readStatements',
+    run: listPartners,
+    view: listOf(views.partner),
+  }),
+  read('GET /statements/:id', {
+    summary: 'The statement of account with that company for a period, as PDF or CSV',
+    permission: 'readStatements',
+    input: statementSchema,
+    download: true,
+    run: statementOf,
+    view: views.statementFile,
+  }),
+];

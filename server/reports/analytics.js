@@ -1,0 +1,55 @@
+import { sum } from '../../domain/money.js';
+import { addMonths, instantOn, monthOf } from '../../domain/time.js';
+import * as queries from './analytics.sql.js';
+import { findPartners } from '../accounts/partners.sql.js';
+
+const COUNTS = [
+  'loadCount',
+  'deliveredCount',
+  'onTimeCount',
+  'closedCount',
+  'quoteCount',
+  'unquotedCount',
+];
+
+/** Adds up rows of any of the queries, each of which holds only some of the figures. */
+function figuresOf(rows) {
+  const totalOf = (name) => rows.reduce((total, row) => total + (row[name] ?? 0), 0);
+  const counts = Object.fromEntries(COUNTS.map((name) => [name, totalOf(name)]));
+  const { quoteCount, closedCount } = counts;
+  return {
+    ...counts,
+    spend: sum(rows.map((row) => row.spend ?? 0)),
+    quotesPerRequest: closedCount ? Math.round((10 * quoteCount) / closedCount) / 10 : null,
+  };
+}
+
+export async function describeAnalytics({ tx, viewer: { companyId }, input, now }) {
+  const months = Array.from({ length: input.months }, (_, index) =>
+    addMonths(monthOf(now), index + 1 - input.months),
+  );
+  const starts = months.map((month) => instantOn(`${month}-01`));
+  const [spend, deliveries, quotes, routes, partners] = await Promise.all([
+    queries.findSpendByMonth(tx, companyId, starts),
+    queries.findDeliveries(tx, companyId, starts),
+    queries.findQuoteCountsByMonth(tx, companyId, starts),
+    queries.findRatesByRoute(tx, companyId, starts),
+    findPartners(tx, companyId),
+  ]);
+  const rows = [...spend, ...deliveries, ...quotes];
+  const transporters = partners.map((partner) => ({
+    ...partner,
+    ...figuresOf(deliveries.filter((row) => row.transporterCompanyId === partner.id)),
+  }));
+  return {
+    ...figuresOf(rows),
+    months: months.map((month, index) => ({
+      month,
+      ...figuresOf(rows.filter((row) => row.month === index + 1)),
+    })),
+    routes,
+    transporters: transporters
+      .filter(({ deliveredCount }) => deliveredCount > 0)
+      .sort((a, b) => b.deliveredCount - a.deliveredCount),
+  };
+}

@@ -1,0 +1,14 @@
+import { analyticsFilterSchema } from '../../domain/schemas/analytics.js';
+import { read } from '../http/declare.js';
+import { describeAnalytics } from './analytics.js';
+import { analytics } from '../views/analytics.js';
+
+export const analyticsRoutes = [
+  read('GET /analytics', {
+    summary: 'On-time share and quotes per request; with price access, spend and rates too',
+    permission: 'readAnalytics',
+    input: analyticsFilterSchema,
+    run: describeAnalytics,
+    view: analytics,
+  }),
+];

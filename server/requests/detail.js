@@ -1,0 +1,136 @@
+import { can, isShipper } from '../../domain/access.js';
+import { ledgerOf } from '../../domain/ledger.js';
+import { quoteOpenUntil } from '../../domain/quoting.js';
+import { isLive } from '../../domain/requests.js';
+import { canReopen, rankedQuotes, rankingOf } from '../../domain/tender.js';
+import { dayOf } from '../../domain/time.js';
+import { isRunning } from '../../domain/trip.js';
+import { findContact } from '../accounts/companies.sql.js';
+import { findDaysToPay, findLastQuoteOnRoute, findOwnQuotes } from '../bidding/invitationFacts.sql.js';
+import {
+  findAdjustments,
+  findDocuments,
+  findPayments,
+  findTripEvents,
+} from '../trips/jobRecords.sql.js';
+import { findPriceViewers } from '../views/priceViews.sql.js';
+import { findRequestNames } from './lists.sql.js';
+import { findTender } from '../writes/tenders.sql.js';
+import { fleetOf } from '../directory/fleet.js';
+import { ownAwards, ownSeat } from '../writes/ownership.js';
+import { isPaperFor } from '../trips/papers.js';
+import { declineOf, markSeen } from '../bidding/quotes.js';
+import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
+
+/** Both sides get a job's trip, papers and money from here, so their figures cannot differ. */
+async function jobRecords({ tx, viewer, tender, now }, awards) {
+  const { id } = tender.request;
+  const hasJob = awards.length > 0;
+  const [documents, tripEvents, payments, adjustments] = await Promise.all([
+    findDocuments(tx, id),
+    ...[findTripEvents, findPayments, findAdjustments].map((find) => (hasJob ? find(tx, id) : [])),
+  ]);
+  const of = (award, records) => records.filter(({ awardId }) => awardId === award?.id);
+  const describe = (award) => ({
+    ...award,
+    transporterName: tender.seats.get(award.transporterCompanyId).transporterName,
+    ledger: ledgerOf(award, dayOf(now)),
+  });
+  const recordsOf = (award) => ({
+    tripEvents: of(award, tripEvents),
+    payments: of(award, payments),
+    adjustments: of(award, adjustments),
+  });
+  const latest = awards.at(-1);
+  return {
+    award: latest ? describe(latest) : null,
+    ...recordsOf(latest),
+    earlierAwards: awards
+      .slice(0, -1)
+      .map((award) => ({ ...describe(award), ...recordsOf(award) })),
+    documents: documents.filter((paper) => isPaperFor(viewer, awards, paper)),
+  };
+}
+
+const inviteeOf = ({ invitation, quote, transporterName }) => ({
+  transporterCompanyId: invitation.transporterCompanyId,
+  transporterName,
+  seenAt: invitation.seenAt,
+  requoteUntil: invitation.requoteUntil,
+  decline: declineOf(invitation),
+  quote,
+});
+
+async function forShipper({ app, tx, viewer, tender, now }, award) {
+  const { request, seats } = tender;
+  const winnerQuote = award && seats.get(award.transporterCompanyId).quote;
+  const [contact, priceViewers] = await Promise.all([
+    award && findContact(tx, award.transporterCompanyId, winnerQuote.createdBy),
+    can(viewer, 'seePriceViewers') ? findPriceViewers(tx, request.id) : undefined,
+  ]);
+  // By name: while quotes are sealed, even their order would tell.
+  const invitees = [...seats.values()].map(inviteeOf);
+  invitees.sort((a, b) => a.transporterName.localeCompare(b.transporterName));
+  return {
+    ...shipperRecordOf(tender, now),
+    ranking: request.openedAt ? rankingOf(tender) : undefined,
+    invitees,
+    canReopen: canReopen(tender),
+    link: `${app.publicUrl}/requests/${request.id}`,
+    contact,
+    priceViewers,
+  };
+}
+
+async function forTransporter(context, award) {
+  const { tx, viewer, tender, now } = context;
+  const { request } = tender;
+  const seat = ownSeat(context);
+  const { invitation } = seat;
+  const quoteUntil = quoteOpenUntil(request, seat);
+  const [myQuotes, contact, lastOnRoute, daysToPay, fleet] = await Promise.all([
+    findOwnQuotes(tx, request.id, viewer.companyId),
+    findContact(tx, request.companyId, request.createdBy),
+    quoteUntil ? findLastQuoteOnRoute(tx, viewer.companyId, request) : undefined,
+    quoteUntil ? findDaysToPay(tx, viewer.companyId, request.companyId) : undefined,
+    isRunning(award) && !award.deliveredAt ? fleetOf(context) : undefined,
+  ]);
+  // An auction's ranks stay in view after it ends; sealed ones are told only with the award.
+  const showsRanks = isLive(request) || (request.auctionEndsAt && request.state === 'closed');
+  const ranked = showsRanks ? rankedQuotes(tender) : undefined;
+  return {
+    ...transporterRecordOf(request, award, now),
+    myQuote: seat.quote,
+    myQuotes,
+    myRank: ranked ? ranked.indexOf(seat.quote) + 1 || null : invitation.finalRank,
+    bidderCount: ranked?.length,
+    myDecline: declineOf(invitation),
+    outcome: invitation.outcome,
+    tasks: invitation.tasks,
+    changed: invitation.changed,
+    seenAt: invitation.seenAt,
+    quoteUntil,
+    contact,
+    lastOnRoute,
+    daysToPay,
+    fleet,
+  };
+}
+
+export async function describeRequest(call) {
+  const { tx, viewer, id } = call;
+  const context = { ...call, tender: await findTender(tx, id) };
+  const awards = ownAwards(context);
+  const [record, records, names] = await Promise.all([
+    (isShipper(viewer) ? forShipper : forTransporter)(context, awards.at(-1)),
+    jobRecords(context, awards),
+    findRequestNames(tx, id),
+  ]);
+  return { ...record, ...records, ...names };
+}
+
+/** A phone that only fetches an invitation ahead of time has not shown it to anyone. */
+export async function noteFirstLook({ app, viewer, id, input }, record) {
+  const isFirstLook = record.seenAt === null && !input.prefetch;
+  if (isFirstLook) await app.write({ action: markSeen, viewer, requestId: id });
+}

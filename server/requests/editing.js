@@ -1,0 +1,135 @@
+import { ensure } from '../../domain/errors.js';
+import { hasActiveQuote } from '../../domain/quoting.js';
+import { canCancel, changesBetween, isAuction, remindAtFor } from '../../domain/requests.js';
+import { FIELDS_NEEDED_TO_PUBLISH } from '../../domain/schemas/request.js';
+import { canReopen, runningAward } from '../../domain/tender.js';
+import { latest } from '../../domain/time.js';
+import { findRecord } from '../db/records.js';
+import { endAward } from '../bidding/awards.js';
+import { ownTender } from '../writes/ownership.js';
+import {
+  addInvitees,
+  ensureDeadlineAhead,
+  ensureLoadDateAhead,
+  publish,
+  resolveInvitees,
+} from './publishing.js';
+import { NOT_DECLINED } from '../bidding/quotes.js';
+import { detailsFrom, given } from './loadColumns.js';
+import { shipperRecordOf } from '../views/requestRecord.js';
+
+/** In a draft, a field that is sent empty is cleared; one that is left out stays. */
+function clearedBy(input) {
+  const blank = FIELDS_NEEDED_TO_PUBLISH.filter((name) => name in input && !input[name]);
+  return Object.fromEntries(blank.map((name) => [name, null]));
+}
+
+async function saveDraft(context, tender, action) {
+  const { input } = context;
+  const { request } = tender;
+  await resolveInvitees(context, input);
+  const patch = {
+    ...(await detailsFrom(context, request, clearedBy(input))),
+    ...given(input, ['mode', 'deadline', 'auctionMinutes']),
+    draftInvitedIds: input.invitedIds ?? request.draftInvitedIds,
+    draftGroupIds: input.groupIds ?? request.draftGroupIds,
+  };
+  tender.changeRequest(patch, action);
+  if (input.publish) await publish(context, tender);
+}
+
+export async function createRequest(context) {
+  const { unit, tx, viewer, now } = context;
+  const company = await findRecord(tx, 'companies', viewer.companyId);
+  unit.change('companies', company, { lastRequestNumber: company.lastRequestNumber + 1 });
+  const blank = unit.create('requests', {
+    companyId: company.id,
+    number: company.lastRequestNumber,
+    state: 'draft',
+    expectedDelivery: null,
+    instructions: '',
+    draftInvitedIds: [],
+    draftGroupIds: [],
+    quoteCount: 0,
+    lastTurn: 0,
+    version: 0,
+    createdBy: viewer.id,
+    createdAt: now,
+  });
+  const request = { ...blank, shipperName: company.name };
+  const tender = context.adopt({ request, seats: new Map(), awards: [] });
+  await saveDraft(context, tender, 'request.created');
+  return shipperRecordOf(tender, now);
+}
+
+function askAgain(tender, seat, changed) {
+  if (hasActiveQuote(seat)) {
+    tender.changeQuote(seat, { status: 'withdrawn', outdated: true }, 'quote.outdated');
+  }
+  tender.changeInvitation(seat, {
+    changed: [...new Set([...seat.invitation.changed, ...changed])],
+    ...NOT_DECLINED,
+  });
+  tender.tell(seat, 'quote_again', { changed });
+}
+
+async function changeDetails(context, tender) {
+  const { request } = tender;
+  const patch = await detailsFrom(context, request);
+  const { changed, needsNewQuotes } = changesBetween(request, { ...request, ...patch });
+  if (changed.length === 0) return;
+  if (changed.includes('loadDate')) ensureLoadDateAhead(patch, context.now);
+  tender.changeRequest(patch, 'request.edited');
+  for (const seat of tender.seats.values()) {
+    if (needsNewQuotes) askAgain(tender, seat, changed);
+    else tender.tell(seat, 'request_changed', { changed });
+  }
+}
+
+/** Also opens again a request that closed with no quotes. An auction's start never moves. */
+function moveDeadline({ input: { deadline }, now }, tender) {
+  const { request } = tender;
+  ensure(deadline > request.deadline, 'deadline_shortened', { field: 'deadline' });
+  ensureDeadlineAhead({ deadline }, now);
+  const patch = { deadline, state: 'open', closedAt: null, remindAt: remindAtFor(deadline, now) };
+  const ofMode = isAuction(request)
+    ? { auctionEndsAt: latest(request.auctionEndsAt, deadline) }
+    : { openedAt: null };
+  tender.changeRequest({ ...patch, ...ofMode }, 'request.extended');
+  for (const seat of tender.seats.values()) tender.tell(seat, 'deadline_extended');
+}
+
+async function editPublished(context, tender) {
+  const { input } = context;
+  const { request } = tender;
+  const movesDeadline = input.deadline && input.deadline !== request.deadline;
+  ensure(request.state === 'open' || (movesDeadline && canReopen(tender)), 'not_editable');
+  for (const field of isAuction(request) ? ['mode', 'auctionMinutes'] : ['mode']) {
+    ensure((input[field] ?? request[field]) === request[field], 'mode_is_fixed', { field });
+  }
+  if (movesDeadline) moveDeadline(context, tender);
+  await changeDetails(context, tender);
+  await addInvitees(context, tender, input);
+}
+
+export async function editRequest(context) {
+  const tender = ownTender(context);
+  if (tender.request.state === 'draft') await saveDraft(context, tender, 'request.edited');
+  else await editPublished(context, tender);
+  return shipperRecordOf(tender, context.now);
+}
+
+export function cancelRequest(context) {
+  const { input, now } = context;
+  const tender = ownTender(context);
+  ensure(canCancel(tender.request), 'cannot_cancel');
+  const award = runningAward(tender);
+  if (award) endAward(context, award, 'cancelled');
+  const patch = { state: 'cancelled', cancelledAt: now, cancelReason: input.reason ?? null };
+  tender.changeRequest(patch, 'request.cancelled');
+  for (const seat of tender.seats.values()) {
+    const isOut = seat.quote?.status === 'lost' || seat.invitation.declineReason;
+    if (!isOut) tender.tell(seat, 'request_cancelled');
+  }
+  return shipperRecordOf(tender, now);
+}

@@ -1,0 +1,77 @@
+import { isShipper } from '../../domain/access.js';
+import { isRunning } from '../../domain/trip.js';
+import { countUnread } from '../notices/inbox.sql.js';
+import {
+  findInvitedRequests,
+  findLastPublished,
+  findLatestAwards,
+  findRequestsInTransit,
+  findShipperRequests,
+  findTruckTypesUsed,
+} from './lists.sql.js';
+import { pageOf, wholeList } from '../db/sql.js';
+import { findGroups, findLinks } from '../directory/transporters.sql.js';
+import { consignees, products } from '../directory/masters.js';
+import { monthToChoose } from '../money/monthSheets.js';
+import { placeIdsNamed } from '../places/placeAt.js';
+import { requestRecordOf, transporterRecordOf } from '../views/requestRecord.js';
+import { transporterOf } from '../directory/transporters.js';
+
+async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
+  const page = pageOf(rows, input.limit, ({ position }) => position);
+  const awards = await findLatestAwards(
+    tx,
+    page.items.map(({ id }) => id),
+    viewer.companyId,
+  );
+  const items = page.items.map((request) => {
+    const award = awards.find(({ requestId }) => requestId === request.id);
+    const transporterName = isRunning(award) ? award.transporterName : undefined;
+    return { ...recordOf(request, award, now), transporterName };
+  });
+  return { ...page, items };
+}
+
+export async function listRequests(context) {
+  const { tx, viewer, input } = context;
+  const filter = { ...input, placeIds: placeIdsNamed(input.q) };
+  if (!isShipper(viewer)) {
+    const invited = await findInvitedRequests(tx, viewer.companyId, filter);
+    return pageOfRequests(context, invited, transporterRecordOf);
+  }
+  const [[rows, count], unreadCount, month] = await Promise.all([
+    findShipperRequests(tx, viewer.companyId, filter),
+    countUnread(tx, viewer),
+    input.cursor ? undefined : monthToChoose(context),
+  ]);
+  const page = await pageOfRequests(context, rows, requestRecordOf);
+  return { ...page, count, unreadCount, monthToChoose: month };
+}
+
+export async function listShipments({ tx, viewer }) {
+  const rows = await findRequestsInTransit(tx, viewer.companyId);
+  const routeOf = ({ pickup, drop }) => [pickup, drop].map(({ lon, lat }) => [lon, lat]);
+  return wholeList(rows.map((row) => ({ ...row, route: routeOf(row) })));
+}
+
+/** All that the request form offers to pick from, in one call. */
+export async function requestChoices(context) {
+  const { tx, viewer } = context;
+  const [allProducts, allConsignees, links, groups, truckTypes, last] = await Promise.all([
+    products.all(context),
+    consignees.all(context),
+    findLinks(tx, viewer.companyId),
+    findGroups(tx, viewer.companyId),
+    findTruckTypesUsed(tx, viewer.companyId),
+    findLastPublished(tx, viewer.companyId),
+  ]);
+  const transporters = links.filter(({ status }) => status === 'active').map(transporterOf);
+  return {
+    products: allProducts,
+    consignees: allConsignees,
+    transporters,
+    groups,
+    truckTypes,
+    last,
+  };
+}

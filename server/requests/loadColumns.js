@@ -1,0 +1,35 @@
+import { ensure } from '../../domain/errors.js';
+import { expectedDeliveryFor } from '../../domain/requests.js';
+import { instantOn } from '../../domain/time.js';
+import { consignees, products } from '../directory/masters.js';
+import { placeAt } from '../places/placeAt.js';
+
+const TAKEN_AS_GIVEN = ['weightKg', 'truckType', 'loadDate', 'terms', 'instructions'];
+
+export const given = (input, fields) =>
+  Object.fromEntries(fields.filter((f) => input[f] !== undefined).map((f) => [f, input[f]]));
+
+const defaultDelivery = (request) =>
+  request.pickup && request.drop && request.loadDate ? expectedDeliveryFor(request) : null;
+
+/** The columns that describe the load, from the fields that the caller gave. */
+export async function detailsFrom(context, request, cleared) {
+  const { input } = context;
+  const patch = { ...cleared, ...given(input, TAKEN_AS_GIVEN) };
+  if (input.productId) patch.productId = await products.resolve(context, input.productId);
+  if (input.consigneeId) patch.consigneeId = await consignees.resolve(context, input.consigneeId);
+  for (const end of ['pickup', 'drop']) {
+    if (input[end]) patch[end] = placeAt(input[end], `${end}.placeId`);
+  }
+
+  const next = { ...request, ...patch };
+  if (next.pickup && next.drop) patch.routeKey = `${next.pickup.placeId}>${next.drop.placeId}`;
+  // A delivery time that nobody chose follows the route and the load date.
+  const wasChosen = request.expectedDelivery !== defaultDelivery(request);
+  const expectedDelivery =
+    input.expectedDelivery ?? (wasChosen ? request.expectedDelivery : defaultDelivery(next));
+  const isInOrder =
+    !expectedDelivery || !next.loadDate || expectedDelivery >= instantOn(next.loadDate);
+  ensure(isInOrder, 'delivery_before_loading', { field: 'expectedDelivery' });
+  return { ...patch, expectedDelivery };
+}

@@ -1,0 +1,92 @@
+import { ensure, found } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
+import {
+  auctionStartFor,
+  DEFAULT_AUCTION_MINUTES,
+  isAuction,
+  remindAtFor,
+} from '../../domain/requests.js';
+import { FIELDS_NEEDED_TO_PUBLISH } from '../../domain/schemas/request.js';
+import { dayOf } from '../../domain/time.js';
+import { findGroups, findLinks } from '../directory/transporters.sql.js';
+
+/** The links of those named and of the groups' members. Blocked members of a group are left out. */
+export async function resolveInvitees({ tx, viewer }, { invitedIds = [], groupIds = [] }) {
+  const [links, groups] = await Promise.all([
+    findLinks(tx, viewer.companyId),
+    findGroups(tx, viewer.companyId),
+  ]);
+  const byCompany = new Map(links.map((link) => [link.transporterCompanyId, link]));
+  for (const id of groupIds)
+    found(
+      groups.some((group) => group.id === id),
+      'groupIds',
+    );
+  const named = invitedIds.map((id) => found(byCompany.get(id), 'invitedIds'));
+  const grouped = links.filter(
+    (link) => link.status === 'active' && link.groupIds.some((id) => groupIds.includes(id)),
+  );
+  return [...new Set([...named, ...grouped])];
+}
+
+export async function addInvitees(context, tender, choice) {
+  const links = await resolveInvitees(context, choice);
+  const added = links.filter((link) => !tender.seats.has(link.transporterCompanyId));
+  const field = 'invitedIds';
+  const total = tender.seats.size + added.length;
+  ensure(total > 0, 'no_invitees', { field });
+  ensure(total <= LIMITS.invitees, 'too_many', { field, params: { limit: LIMITS.invitees } });
+
+  for (const { transporterCompanyId, name, status } of added) {
+    ensure(status === 'active', 'transporter_blocked', { field, params: { name } });
+    const seat = tender.addSeat(name, {
+      shipperCompanyId: tender.request.companyId,
+      transporterCompanyId,
+      createdAt: context.now,
+      changed: [],
+      comparisons: [],
+      outcome: 'open',
+      tasks: [],
+      ongoing: null,
+    });
+    tender.tell(seat, 'invited');
+  }
+}
+
+export const ensureLoadDateAhead = ({ loadDate }, now) =>
+  ensure(loadDate >= dayOf(now), 'load_date_passed', { field: 'loadDate' });
+
+export const ensureDeadlineAhead = ({ deadline }, now) =>
+  ensure(deadline > now, 'deadline_passed', { field: 'deadline' });
+
+function auctionTimes({ deadline, auctionMinutes }, now) {
+  const minutes = auctionMinutes ?? DEFAULT_AUCTION_MINUTES;
+  const auctionStartsAt = auctionStartFor({ deadline, auctionMinutes: minutes }, now);
+  const openedAt = auctionStartsAt <= now ? auctionStartsAt : null;
+  return { auctionMinutes: minutes, auctionStartsAt, auctionEndsAt: deadline, openedAt };
+}
+
+export async function publish(context, tender) {
+  const { request } = tender;
+  const { now } = context;
+  for (const field of FIELDS_NEEDED_TO_PUBLISH) ensure(request[field], 'required', { field });
+  ensureDeadlineAhead(request, now);
+  ensureLoadDateAhead(request, now);
+
+  // A group deleted since the draft was saved is no reason to refuse it.
+  const groups = await findGroups(context.tx, request.companyId);
+  const groupIds = request.draftGroupIds.filter((id) => groups.some((group) => group.id === id));
+  const choice = { invitedIds: request.draftInvitedIds, groupIds };
+  tender.changeRequest(
+    {
+      state: 'open',
+      publishedAt: now,
+      remindAt: remindAtFor(request.deadline, now),
+      draftInvitedIds: [],
+      draftGroupIds: [],
+      ...(isAuction(request) ? auctionTimes(request, now) : { auctionMinutes: null }),
+    },
+    'request.published',
+  );
+  await addInvitees(context, tender, choice);
+}

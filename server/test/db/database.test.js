@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+
+import { isRetryable, isUnavailable, openDatabase } from '../../db/index.js';
+import { migrate } from '../../db/migrate.js';
+import { makeStorage } from '../support/database.js';
+import { eventually } from '../support/processes.js';
+
+const { storage, remove } = await makeStorage();
+const db = await openDatabase(storage);
+await db.query('create table notes (id integer primary key)');
+after(() => db.close().then(remove));
+
+const add = (tx, id) => tx.query('insert into notes values ($1)', [id]);
+const has = async (id) => (await db.query('select from notes where id = $1', [id])).length === 1;
+
+test('rows and parameters have the same form on either engine', async () => {
+  const ids = [randomUUID()];
+  const texts = ['ट्रक', 'a "b", {c}\\', 'NULL', null];
+  const rows = await db.query(
+    `select 1234567.50::numeric as amount_total, '2027-03-31'::date as load_date,
+       '2027-01-01 05:30+05:30'::timestamptz as whole, $1::timestamptz as part, count(*) as seq,
+       $2::uuid[] as ids, $3::text[] as texts, array[0.10] as amounts, $4::text::jsonb as terms,
+       $5::boolean as flag, null as nothing`,
+    ['2027-01-06T06:01:15.120Z', ids, texts, '{"advance_pct":70}', false],
+  );
+  assert.deepEqual(rows, [
+    {
+      amountTotal: '1234567.50',
+      loadDate: '2027-03-31',
+      whole: '2027-01-01T00:00:00.000Z',
+      part: '2027-01-06T06:01:15.120Z',
+      seq: 1,
+      ids,
+      texts,
+      amounts: ['0.10'],
+      terms: { advance_pct: 70 },
+      flag: false,
+      nothing: null,
+    },
+  ]);
+});
+
+test('queries sent together run in order', async () => {
+  const [, , found] = await db.transaction((tx) =>
+    Promise.all([
+      add(tx, 1),
+      add(tx, 2),
+      tx.query('select id from notes where id < 3 order by id'),
+    ]),
+  );
+  assert.deepEqual(found, [{ id: 1 }, { id: 2 }]);
+});
+
+test('one failed query undoes those sent with it', async () => {
+  await assert.rejects(
+    db.transaction((tx) => Promise.all([add(tx, 10), add(tx, 10), add(tx, 11)])),
+    (error) => isRetryable(error) && !isUnavailable(error),
+  );
+  assert.deepEqual([await has(10), await has(11)], [false, false]);
+});
+
+test('a transaction that hides a failed query is not reported as committed', async () => {
+  const hiding = (tx) => add(tx, 20).then(() => add(tx, 20).catch(() => 'hidden'));
+  await assert.rejects(db.transaction(hiding), /rolled back/);
+  assert.equal(await has(20), false);
+});
+
+test('a transaction takes no query after its end, and a snapshot no write', async () => {
+  await assert.rejects(add(await db.transaction(async (tx) => tx), 30), /has ended/);
+  const writing = db.transaction((tx) => add(tx, 30), { readOnlySnapshot: true });
+  await assert.rejects(writing, /read-only/);
+});
+
+test('a message is heard only if its transaction commits', async () => {
+  const heard = [];
+  await db.listen('news', { onMessage: (text) => heard.push(text) });
+  const say = (tx, text) => tx.query(`select pg_notify('news', $1)`, [text]);
+  await assert.rejects(db.transaction((tx) => say(tx, 'undone').then(() => add(tx, null))));
+  await db.transaction((tx) => say(tx, 'kept'));
+  await eventually(() => assert.deepEqual(heard, ['kept']));
+});
+
+test('a database from a newer release, or with an edited migration, is refused', async () => {
+  const migrateAfter = (sql) => db.transaction((tx) => tx.query(sql).then(() => migrate(tx)));
+  await assert.rejects(migrateAfter('insert into schema_version values (999)'), /newer release/);
+  await assert.rejects(migrateAfter(`update schema_version set md5 = 'x'`), /checksum/);
+});

@@ -1,0 +1,63 @@
+import { first } from '../db/sql.js';
+
+const REQUESTS = `
+  select r.*, (select name from companies where id = r.company_id) as shipper_name
+  from requests r where r.id = any($1::uuid[]) order by r.id`;
+
+const NOT_AT_KNOWN_VERSION = `request_id = any(array(
+  select id from unnest($1::uuid[], $2::int[]) known (id, version)
+  where version is distinct from (select version from requests where id = known.id)
+))`;
+
+// The lock is taken in a statement of its own: one that also read the quotes would see stale ones.
+async function assemble(tx, requestsSql, ids, knownVersions) {
+  const wanted = [ids, knownVersions];
+  const [requests, invitations, quotes, awards] = await Promise.all([
+    tx.query(requestsSql, [ids]),
+    tx.query(
+      `select i.*, (select name from companies where id = i.transporter_company_id) as transporter_name
+       from invitations i where ${NOT_AT_KNOWN_VERSION} order by i.seq`,
+      wanted,
+    ),
+    tx.query(`select * from quotes where ${NOT_AT_KNOWN_VERSION} and is_latest`, wanted),
+    tx.query(`select * from awards where ${NOT_AT_KNOWN_VERSION} order by seq`, wanted),
+  ]);
+  const tenders = new Map(
+    requests.map((request) => [request.id, { request, seats: new Map(), awards: [] }]),
+  );
+  for (const { transporterName, ...invitation } of invitations) {
+    const seat = { invitation, transporterName, quote: null };
+    tenders.get(invitation.requestId)?.seats.set(invitation.transporterCompanyId, seat);
+  }
+  for (const quote of quotes) {
+    const seat = tenders.get(quote.requestId)?.seats.get(quote.transporterCompanyId);
+    if (seat) seat.quote = quote;
+  }
+  for (const award of awards) tenders.get(award.requestId)?.awards.push(award);
+  return [...tenders.values()];
+}
+
+/** A request that is still at its `knownVersions` entry comes without its seats and awards. */
+export const lockTenders = (tx, ids, knownVersions) =>
+  assemble(tx, `${REQUESTS} for no key update`, ids, knownVersions);
+
+export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id], [null]));
+
+export const findDueRequestIds = async (db, now) =>
+  (await db.query('select id from requests where due_at <= $1', [now])).map(({ id }) => id);
+
+/** Per request: the median awarded rate on its route for its shipper, and how many loads that is. */
+export const findRouteMedians = (tx, requestIds, since) =>
+  tx.query(
+    `select r.id as request_id, history.*
+     from requests r, lateral (
+       select count(*) as samples,
+         (percentile_disc(0.5) within group (order by rate_per_kg)
+           + percentile_disc(0.5) within group (order by rate_per_kg desc)) / 2 as median
+       from awards
+       where shipper_company_id = r.company_id and route_key = r.route_key
+         and ended_at is null and awarded_at >= $2
+     ) history
+     where r.id = any($1::uuid[])`,
+    [requestIds, since],
+  );
