@@ -47,6 +47,19 @@ const screenZones = [
   { target: screensOf('common', 'shipper', 'transporter'), from: screensOf('auth') },
 ];
 
+// The server's subjects, lowest first. Each imports only from those before it, and from outside a
+// subject only its index.js may be imported.
+const SUBJECTS = 'notices accounts directory money bidding trips requests reports'.split(' ');
+const subjectZones = SUBJECTS.slice(0, -1).map((subject, index) => ({
+  target: `./server/${subject}`,
+  from: SUBJECTS.slice(index + 1).map((higher) => `./server/${higher}`),
+}));
+const insideASubject = {
+  regex: `^\\.[./]*/(${SUBJECTS.join('|')})/(?!index\\.js$)`,
+  message: "Import it from the subject's index.js.",
+};
+const climbToDomain = { regex: '^\\.[./]*/domain/', message: 'Import it as #domain/….' };
+
 export default defineConfig([
   globalIgnores(['web/', 'data/', 'demo-data/', '.cache/', 'mobile/{android,ios,.expo}/']),
   js.configs.recommended,
@@ -73,12 +86,26 @@ export default defineConfig([
             { target: './domain', from: ['./server', './mobile'] },
             { target: './server', from: './mobile' },
             { target: './mobile/src', from: './server' },
+            ...subjectZones,
             ...appLayerZones,
             ...screenZones,
           ],
         },
       ],
     },
+  },
+  {
+    files: ['mobile/**/*.js'],
+    rules: {
+      // oxlint checks the names imported from there.
+      'import/no-unresolved': ['error', { ignore: ['^#domain/'] }],
+      'no-restricted-imports': ['error', { patterns: [climbToDomain] }],
+    },
+  },
+  {
+    files: ['server/**/*.js'],
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { patterns: [climbToDomain, insideASubject] }] },
   },
   {
     files: onPhones,

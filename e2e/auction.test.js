@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { later, MINUTE, SECOND } from '../domain/time.js';
+import { later, MINUTE, SECOND } from '#domain/time.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 import { leaveTime, loseQuoteReply, quotesOf, sendQuote } from './support/quoting.js';

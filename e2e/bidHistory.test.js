@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY } from '../domain/time.js';
+import { DAY } from '#domain/time.js';
 import { secondShipper } from '../server/test/support/accounts.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY, later } from '../domain/time.js';
+import { DAY, later } from '#domain/time.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 import { giveRouteAHistory, loseQuoteReply, quotesOf, sendQuote } from './support/quoting.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addDays, DAY, HOUR, instantOn, later } from '../domain/time.js';
+import { addDays, DAY, HOUR, instantOn, later } from '#domain/time.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';

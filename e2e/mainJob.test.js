@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { HOUR } from '../domain/time.js';
+import { HOUR } from '#domain/time.js';
 import { startApp } from './support/app.js';
 import { pageText } from './support/page.js';
 import { fillTheRest } from './support/requestForm.js';

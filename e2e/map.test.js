@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { later, MINUTE } from '../domain/time.js';
+import { later, MINUTE } from '#domain/time.js';
 import { addStaff } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld } from '../server/test/support/world.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import { DAY, instantOn } from '../domain/time.js';
+import { DAY, instantOn } from '#domain/time.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 import { fileSavedBy, linkOpenedBy } from './support/outside.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMonths, DAY, instantOn, monthOf } from '../domain/time.js';
+import { addMonths, DAY, instantOn, monthOf } from '#domain/time.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 

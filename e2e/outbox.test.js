@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE, msBetween } from '../domain/time.js';
+import { MINUTE, msBetween } from '#domain/time.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';

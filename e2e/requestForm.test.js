@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { expectedDeliveryFor } from '../domain/requests.js';
-import { dayOf, later, MINUTE, wallClock } from '../domain/time.js';
+import { expectedDeliveryFor } from '#domain/requests.js';
+import { dayOf, later, MINUTE, wallClock } from '#domain/time.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 import { fillTheRest, pick, takeStep } from './support/requestForm.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MINUTE } from '../domain/time.js';
+import { MINUTE } from '#domain/time.js';
 import { addTransporter, newPhone, signUpDirector } from '../server/test/support/people.js';
 import { startApp } from './support/app.js';
 import { enterCode, signUp } from './support/signIn.js';

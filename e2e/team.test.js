@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseInviteCode } from '../domain/typed/inviteCode.js';
+import { parseInviteCode } from '#domain/typed/inviteCode.js';
 import { refused } from '../server/test/support/client.js';
 import { addStaff, join, signIn } from '../server/test/support/people.js';
 import { createWorld } from '../server/test/support/world.js';

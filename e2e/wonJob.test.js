@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, later, MINUTE } from '../domain/time.js';
+import { HOUR, later, MINUTE } from '#domain/time.js';
 import { signIn } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, report } from '../server/test/support/world.js';

@@ -10,6 +10,8 @@ const PREBUILT = ['paper', 'gesture-handler', 'screens', 'svg'].map(
 const ALSO_ON_IOS = '{everyScreen,components,requestForm,wonJob}';
 
 const project = (platform) => ({
+  // Names the cache of compiled files, so that every checkout on a machine shares it.
+  id: `freight-bidding-${platform}`,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
@@ -22,6 +24,7 @@ const project = (platform) => ({
     '/lib/commonjs/.*\\.js$',
   ],
   moduleNameMapper: {
+    '^#domain/(.*)$': '<rootDir>/../domain/$1',
     [`^(${PREBUILT.join('|')})$`]: installed('$1/lib/commonjs/index.js'),
     // The library's own mock draws sheets that are closed.
     '^@gorhom/bottom-sheet$': installed('@gorhom/bottom-sheet/src/index.ts'),

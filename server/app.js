@@ -2,7 +2,7 @@ import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
-import { SECOND } from '../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { apiRouter } from './http/router.js';
 import { serveMapData } from './map/index.js';
 import { answerErrors } from './middleware/errors.js';

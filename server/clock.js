@@ -1,4 +1,4 @@
-import { toInstant } from '../domain/time.js';
+import { toInstant } from '#domain/time.js';
 
 export const systemClock = { now: () => toInstant(Date.now()) };
 

@@ -1,16 +1,15 @@
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
-import pino from 'pino';
-import { SECOND } from '../domain/time.js';
+import { SECOND } from '#domain/time.js';
+import { codeSenderFor, createTokens } from './accounts/index.js';
 import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createAdmission } from './middleware/admission.js';
 import { serveSockets } from './realtime/sockets.js';
-import { codeSenderFor } from './accounts/codeSender.js';
-import { startScheduler } from './requests/scheduler.js';
-import { createTokens } from './accounts/tokens.js';
+import { startScheduler } from './requests/index.js';
 import { createWriter } from './writes/writer.js';
+import pino from 'pino';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
 

@@ -1,37 +1,30 @@
 import { createRequire } from 'node:module';
+import { codeDeliveryOf, routes as accounts } from './accounts/index.js';
+import { routes as bidding } from './bidding/index.js';
 import { findDemoAccounts } from './demo/people.js';
+import { routes as directory } from './directory/index.js';
 import { plain } from './http/declare.js';
 import { openApiOf } from './http/openapi.js';
-import { codeDeliveryOf } from './accounts/codeSender.js';
+import { routes as money } from './money/index.js';
+import { routes as notices } from './notices/index.js';
+import { routes as reports } from './reports/index.js';
+import { routes as requests } from './requests/index.js';
+import { routes as trips } from './trips/index.js';
 import { open } from './views/allow.js';
-import { accountRoutes } from './accounts/signInRoutes.js';
-import { analyticsRoutes } from './reports/analyticsRoutes.js';
-import { auditRoutes } from './reports/auditRoutes.js';
-import { directoryRoutes } from './directory/routes.js';
-import { historyRoutes } from './money/earningsRoutes.js';
-import { payableRoutes } from './money/payableRoutes.js';
-import { paymentRoutes } from './money/paymentRoutes.js';
-import { quoteRoutes } from './bidding/routes.js';
-import { requestRoutes } from './requests/routes.js';
-import { teamRoutes } from './accounts/teamRoutes.js';
-import { tripRoutes } from './trips/routes.js';
 
 const { version } = createRequire(import.meta.url)('../package.json');
 let openApi;
 
 // Express tries routes in order, so the busiest come first.
 export const routes = [
-  ...quoteRoutes,
-  ...requestRoutes,
-  ...tripRoutes,
-  ...paymentRoutes,
-  ...historyRoutes,
-  ...accountRoutes,
-  ...teamRoutes,
-  ...directoryRoutes,
-  ...auditRoutes,
-  ...payableRoutes,
-  ...analyticsRoutes,
+  ...bidding,
+  ...requests,
+  ...trips,
+  ...money,
+  ...notices,
+  ...accounts,
+  ...directory,
+  ...reports,
   plain('GET /health', {
     summary: 'Whether the server is up, and how it delivers sign-in codes',
     permission: 'public',

@@ -1,4 +1,4 @@
-import { later } from '../../domain/time.js';
+import { later } from '#domain/time.js';
 
 /** Every quote that a transporter has sent for a request, as `[amountTotal, status]`. */
 export async function quotesOf(world, request, transporter = world.transporters[0]) {

@@ -1,4 +1,4 @@
-import { can } from '../../domain/access.js';
+import { can } from '#domain/access.js';
 import ROUTES from '../../mobile/src/navigation/routes.json' with { type: 'json' };
 
 /** `{name, path}` of every registered screen that this user may open. */

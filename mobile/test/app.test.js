@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import { HOUR, later } from '../../domain/time.js';
+import { HOUR, later } from '#domain/time.js';
 import { Notifier } from '../src/services/notifier';
 import { guardSignOut } from '../src/services/signOut';
 import { serverNow } from '../src/state/serverClock';

@@ -1,4 +1,4 @@
-import { AUDIT_ACTIONS, AUDIT_KINDS } from '../../domain/audit.js';
+import { AUDIT_ACTIONS, AUDIT_KINDS } from '#domain/audit.js';
 import { i18n, SENTENCES } from '../src/locales';
 import { auditText } from '../src/screens/shipper/audit/auditText';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import * as z from 'zod';
-import { amount } from '../../domain/schemas/fields.js';
+import { amount } from '#domain/schemas/fields.js';
 import {
   FormSheet,
   Loaded,

@@ -1,4 +1,4 @@
-import { DAY, HOUR, later, MINUTE, SECOND } from '../../domain/time.js';
+import { DAY, HOUR, later, MINUTE, SECOND } from '#domain/time.js';
 import {
   errorText,
   formatAge,

@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { later, SECOND } from '../../domain/time.js';
+import { later, SECOND } from '#domain/time.js';
 import { call, renewToken } from '../src/services/api';
 import { forgetLiveEvents } from '../src/services/liveRequests';
 import { startLiveUpdates } from '../src/services/liveUpdates';

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
-import { HOUR, later, MINUTE } from '../../domain/time.js';
+import { HOUR, later, MINUTE } from '#domain/time.js';
 import { Text } from '../src/components';
 import { i18n } from '../src/locales';
 import { queryClient } from '../src/services/queryClient';

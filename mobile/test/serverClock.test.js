@@ -1,4 +1,4 @@
-import { HOUR, later, MINUTE, SECOND } from '../../domain/time.js';
+import { HOUR, later, MINUTE, SECOND } from '#domain/time.js';
 import { hearServerTime, serverNow } from '../src/state/serverClock';
 import { setAppState } from './support/appState';
 

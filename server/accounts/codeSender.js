@@ -1,4 +1,4 @@
-import { SECOND } from '../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 
 const GATEWAY_TIMEOUT = 8 * SECOND;
 

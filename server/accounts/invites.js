@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { canInvite, isShipper } from '../../domain/access.js';
-import { ensure, found } from '../../domain/errors.js';
-import { DAY, later } from '../../domain/time.js';
-import { inviteCodeFromBytes } from '../../domain/typed/inviteCode.js';
-import { findPendingInvites } from './invites.sql.js';
+import { canInvite, isShipper } from '#domain/access.js';
+import { ensure, found } from '#domain/errors.js';
+import { DAY, later } from '#domain/time.js';
+import { inviteCodeFromBytes } from '#domain/typed/inviteCode.js';
 import { findOwn } from '../writes/ownership.js';
+import { findPendingInvites } from './invites.sql.js';
 
 const VALID_FOR = 14 * DAY;
 

@@ -1,9 +1,9 @@
-import { isTransporter } from '../../domain/access.js';
-import { ensure, Refusal } from '../../domain/errors.js';
-import { formatPhone } from '../../domain/typed/phone.js';
+import { isTransporter } from '#domain/access.js';
+import { ensure, Refusal } from '#domain/errors.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { findNewestSeq } from '../notices/index.js';
 import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
-import { findNewestSeq } from '../notices/inbox.sql.js';
-import { findLink } from '../directory/transporters.sql.js';
+import { findLink } from './links.sql.js';
 
 const linksCompanies = (invite) =>
   invite.companyType === 'shipper' && invite.role === 'transporter';

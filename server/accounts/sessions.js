@@ -1,7 +1,7 @@
-import { ensure, Refusal } from '../../domain/errors.js';
+import { ensure, Refusal } from '#domain/errors.js';
 import { findUserByPhone, findViewers } from './companies.sql.js';
-import { findOpenSessions, lockSession } from './signIn.sql.js';
 import { joinAtSignIn, signUp } from './joining.js';
+import { findOpenSessions, lockSession } from './signIn.sql.js';
 import { spendCode } from './signInCodes.js';
 
 export async function signIn(context) {

@@ -1,16 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { ensure, Refusal } from '../../domain/errors.js';
-import { later, msBetween, SECOND } from '../../domain/time.js';
-import { SIGN_IN_CODE_VALID_FOR } from '../../domain/typed/signInCode.js';
+import { ensure, Refusal } from '#domain/errors.js';
+import { later, msBetween, SECOND } from '#domain/time.js';
+import { SIGN_IN_CODE_VALID_FOR } from '#domain/typed/signInCode.js';
 import { loggable } from '../logging.js';
-import { findUserByPhone } from './companies.sql.js';
-import {
-  countWrongTry,
-  deleteSignInCode,
-  lockSignInCode,
-  storeSignInCode,
-} from './signIn.sql.js';
 import { codeDeliveryOf } from './codeSender.js';
+import { findUserByPhone } from './companies.sql.js';
+import { countWrongTry, deleteSignInCode, lockSignInCode, storeSignInCode } from './signIn.sql.js';
 
 const RESEND_AFTER = 30 * SECOND;
 const MOST_TRIES = 5;

@@ -1,14 +1,10 @@
-import * as z from 'zod';
-import * as schemas from '../../domain/schemas/account.js';
-import { page } from '../../domain/schemas/fields.js';
-import { plain, read, write } from '../http/declare.js';
-import { listNotifications, markRead } from '../notices/inbox.js';
+import * as schemas from '#domain/schemas/account.js';
+import { plain, write } from '../http/declare.js';
+import { open } from '../views/allow.js';
+import { tokens, user } from '../views/company.js';
 import { refresh, signIn, signOutElsewhere, signOutHere } from './sessions.js';
 import { requestCode } from './signInCodes.js';
 import { changeProfile } from './team.js';
-import { listOf, open } from '../views/allow.js';
-import { tokens, user } from '../views/company.js';
-import { notification } from '../views/notifications.js';
 
 export const accountRoutes = [
   plain('POST /auth/otp/request', {
@@ -59,20 +55,5 @@ export const accountRoutes = [
     input: schemas.profileSchema,
     run: changeProfile,
     view: user,
-  }),
-  read('GET /notifications', {
-    summary: 'Your inbox, newest first',
-    permission: 'useAccount',
-    input: page,
-    run: listNotifications,
-    view: listOf(notification),
-  }),
-  write('POST /notifications/read', {
-    summary: 'Mark your inbox read, up to a `seq` or all of it',
-    permission: 'useAccount',
-    input: z.object({ upTo: z.int().min(0).optional() }),
-    audited: false,
-    run: markRead,
-    view: open('unreadCount'),
   }),
 ];

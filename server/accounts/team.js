@@ -1,11 +1,11 @@
-import { can, isLastDirector, isPermanent, isShipper } from '../../domain/access.js';
-import { ensure, found } from '../../domain/errors.js';
-import { findTeam } from './companies.sql.js';
-import { findPartners } from './partners.sql.js';
-import { findOpenSessions } from './signIn.sql.js';
+import { can, isLastDirector, isPermanent, isShipper } from '#domain/access.js';
+import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
+import { findTeam } from './companies.sql.js';
 import { pendingInvites, revokeInvitesOf, teamRoleOf } from './invites.js';
+import { findPartners } from './partners.sql.js';
 import { endSessions } from './sessions.js';
+import { findOpenSessions } from './signIn.sql.js';
 
 export async function listTeam(context) {
   const { tx, viewer } = context;

@@ -1,8 +1,8 @@
 import { createHmac, createSecretKey } from 'node:crypto';
-import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
-import { Refusal } from '../../domain/errors.js';
-import { SECOND } from '../../domain/time.js';
+import { Refusal } from '#domain/errors.js';
+import { SECOND } from '#domain/time.js';
+import jwt from 'jsonwebtoken';
 
 const LIFETIME = { access: '30m', refresh: '180d' };
 

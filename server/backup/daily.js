@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { dayOf, HOUR } from '../../domain/time.js';
+import { dayOf, HOUR } from '#domain/time.js';
 import { writeBackup } from './write.js';
 
 const KEPT = 7;

@@ -1,11 +1,11 @@
-import { ensure, found } from '../../domain/errors.js';
-import { isPositive, negate, ZERO } from '../../domain/money.js';
-import { awardNeedsReason } from '../../domain/ranking.js';
-import { rankingOf, runningAward } from '../../domain/tender.js';
-import { canEndAward } from '../../domain/trip.js';
-import { ownAwards, ownTender } from '../writes/ownership.js';
-import { addAdjustment } from '../money/payments.js';
+import { ensure, found } from '#domain/errors.js';
+import { isPositive, negate, ZERO } from '#domain/money.js';
+import { awardNeedsReason } from '#domain/ranking.js';
+import { rankingOf, runningAward } from '#domain/tender.js';
+import { canEndAward } from '#domain/trip.js';
+import { addAdjustment } from '../money/index.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
+import { ownAwards, ownTender } from '../writes/ownership.js';
 
 export function award(context) {
   const { input, now } = context;

@@ -1,4 +1,7 @@
-import { stateSeenByTransporter } from '../../domain/requests.js';
+import { stateSeenByTransporter } from '#domain/requests.js';
+import { findPartners } from '../accounts/index.js';
+import { pageOf } from '../db/sql.js';
+import { placeIdsNamed } from '../places/placeAt.js';
 import {
   countBids,
   findBids,
@@ -6,9 +9,6 @@ import {
   findRecentWinRate,
   findWinsByRoute,
 } from './history.sql.js';
-import { findPartners } from '../accounts/partners.sql.js';
-import { pageOf } from '../db/sql.js';
-import { placeIdsNamed } from '../places/placeAt.js';
 
 function bidOf(row, allQuotes) {
   const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);

@@ -1,6 +1,6 @@
-import { addDays, instantOn } from '../../domain/time.js';
-import { simplify } from '../../domain/typed/plain.js';
-import { matching, NAMES_OF_REQUEST } from '../requests/lists.sql.js';
+import { addDays, instantOn } from '#domain/time.js';
+import { simplify } from '#domain/typed/plain.js';
+import { matching, NAMES_OF_REQUEST } from '../db/requestParts.js';
 import { below, containing, countUpToCap, first, run, sql, when } from '../db/sql.js';
 
 // Everything here is read from one transporter's own invitations, quotes and awards.

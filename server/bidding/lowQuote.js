@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
-import { Refusal } from '../../domain/errors.js';
-import { isLowQuote, LOW_QUOTE } from '../../domain/quoting.js';
-import { isAuction } from '../../domain/requests.js';
-import { DAY, later } from '../../domain/time.js';
+import { Refusal } from '#domain/errors.js';
+import { isLowQuote, LOW_QUOTE } from '#domain/quoting.js';
+import { isAuction } from '#domain/requests.js';
+import { DAY, later } from '#domain/time.js';
 import { findRouteMedians } from '../writes/tenders.sql.js';
 
 /** The usual rate on each request's route, for the requests that have enough history. */

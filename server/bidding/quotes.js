@@ -1,5 +1,5 @@
-import { ensure } from '../../domain/errors.js';
-import { compare, priceOf } from '../../domain/money.js';
+import { ensure } from '#domain/errors.js';
+import { compare, priceOf } from '#domain/money.js';
 import {
   canDecline,
   canQuote,
@@ -10,13 +10,13 @@ import {
   hasActiveQuote,
   mustUndercut,
   REQUOTE_WINDOW,
-} from '../../domain/quoting.js';
-import { reachedTurnOf } from '../../domain/ranking.js';
-import { isAuction, isLive, pricedOnOf } from '../../domain/requests.js';
-import { later } from '../../domain/time.js';
-import { ensureWithinLimit } from '../../domain/typed/amount.js';
-import { lowQuoteQuestion } from './lowQuote.js';
+} from '#domain/quoting.js';
+import { reachedTurnOf } from '#domain/ranking.js';
+import { isAuction, isLive, pricedOnOf } from '#domain/requests.js';
+import { later } from '#domain/time.js';
+import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownSeat, ownTender } from '../writes/ownership.js';
+import { lowQuoteQuestion } from './lowQuote.js';
 
 export const NOT_DECLINED = { declineReason: null, declineNote: null, declinedAt: null };
 

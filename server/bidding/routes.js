@@ -1,18 +1,10 @@
-import { page, withReason } from '../../domain/schemas/fields.js';
-import { declineSchema, quoteSchemaFor } from '../../domain/schemas/quote.js';
-import { read, write } from '../http/declare.js';
-import { listJobs } from '../trips/jobs.js';
-import { loadMedians } from './lowQuote.js';
-import {
-  decline,
-  placeQuote,
-  setAside,
-  takeBackDecline,
-  withdrawQuote,
-} from './quotes.js';
-import { done, everyone, listOf, open } from '../views/allow.js';
-import { ongoing, task } from '../views/jobs.js';
+import { withReason } from '#domain/schemas/fields.js';
+import { declineSchema, quoteSchemaFor } from '#domain/schemas/quote.js';
+import { write } from '../http/declare.js';
+import { done } from '../views/allow.js';
 import * as views from '../views/quotes.js';
+import { loadMedians } from './lowQuote.js';
+import { decline, placeQuote, setAside, takeBackDecline, withdrawQuote } from './quotes.js';
 
 export const quoteRoutes = [
   write('POST /requests/:id/quotes', {
@@ -54,12 +46,5 @@ export const quoteRoutes = [
     input: withReason,
     run: setAside,
     view: views.quote,
-  }),
-  read('GET /jobs', {
-    summary: "A transporter's tasks, soonest first, and its auctions and trips under way",
-    permission: 'quote',
-    input: page,
-    run: listJobs,
-    view: listOf(task, [everyone, '', { ongoing, shippers: open('id name') }]),
   }),
 ];

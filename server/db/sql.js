@@ -1,5 +1,5 @@
-import { ensure } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
+import { ensure } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
 
 export const first = async (rows) => (await rows)[0];
 

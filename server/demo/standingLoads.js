@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../../domain/time.js';
+import { DAY, MINUTE } from '#domain/time.js';
 
 const AUCTION_MINUTES = 20;
 

@@ -1,7 +1,7 @@
-import { ensure } from '../../domain/errors.js';
-import { findDrivers, findTrucks } from './fleet.sql.js';
+import { ensure } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
 import { findOwn } from '../writes/ownership.js';
+import { findDrivers, findTrucks } from './fleet.sql.js';
 
 /** Trucks and drivers are kept alike. Deleting hides one; jobs keep their own copy of its details. */
 function fleetIn(table, entity, { findAll, labelOf, check }) {

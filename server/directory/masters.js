@@ -1,8 +1,8 @@
-import { ensure, found } from '../../domain/errors.js';
-import { findMasters, holdMaster, repointToKeeper } from './masters.sql.js';
+import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
-import { findOwn } from '../writes/ownership.js';
 import { placeAt } from '../places/placeAt.js';
+import { findOwn } from '../writes/ownership.js';
+import { findMasters, holdMaster, repointToKeeper } from './masters.sql.js';
 
 /** Products and consignees are kept alike, and differ only in their fields. */
 function mastersIn(table, entity, { columnsOf, describe }) {

@@ -1,9 +1,9 @@
-import * as schemas from '../../domain/schemas/directory.js';
+import * as schemas from '#domain/schemas/directory.js';
 import { read, write } from '../http/declare.js';
-import { drivers, fleetOf, trucks } from './fleet.js';
-import { consignees, products } from './masters.js';
 import { listOf } from '../views/allow.js';
 import * as views from '../views/company.js';
+import { drivers, fleetOf, trucks } from './fleet.js';
+import { consignees, products } from './masters.js';
 
 /** List, add and edit, for the small lists that a company keeps. */
 function listRoutes(noun, service, permission, input) {

@@ -1,9 +1,8 @@
-import { found } from '../../domain/errors.js';
-import { findContact } from '../accounts/companies.sql.js';
+import { found } from '#domain/errors.js';
+import { findContact, findLink, findLinks, pendingInvites } from '../accounts/index.js';
 import { wholeList } from '../db/sql.js';
-import { findGroups, findLink, findLinks, findTransporterRecord } from './transporters.sql.js';
-import { pendingInvites } from '../accounts/invites.js';
 import { findOwn } from '../writes/ownership.js';
+import { findGroups, findTransporterRecord } from './transporters.sql.js';
 
 /** Callers know a transporter by its company's id, which is what `invitedIds` takes. */
 export const transporterOf = (link) => ({ ...link, id: link.transporterCompanyId });

@@ -1,4 +1,4 @@
-import { nothing } from '../../domain/schemas/fields.js';
+import { nothing } from '#domain/schemas/fields.js';
 
 /**
  * A route is data, from which the router, the OpenAPI file and the access tests are all made.

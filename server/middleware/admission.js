@@ -1,8 +1,8 @@
-import { Refusal } from '../../domain/errors.js';
-import { HOUR, later, MINUTE, msBetween, SECOND } from '../../domain/time.js';
-import { countCalls } from './callCounts.sql.js';
-import { findViewers } from '../accounts/companies.sql.js';
+import { Refusal } from '#domain/errors.js';
+import { HOUR, later, MINUTE, msBetween, SECOND } from '#domain/time.js';
+import { findViewers } from '../accounts/index.js';
 import { fulfilled, inBatches, rejected } from '../writes/batches.js';
+import { countCalls } from './callCounts.sql.js';
 
 /**
  * Decides who is calling, and whether they are within their rate limit. It asks the database on

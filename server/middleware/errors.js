@@ -1,6 +1,6 @@
 import { MulterError } from 'multer';
-import { Refusal } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
+import { Refusal } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
 import { isUnavailable } from '../db/index.js';
 import { loggable } from '../logging.js';
 import { stampTime } from './serverTime.js';

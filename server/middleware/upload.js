@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
-import { Refusal } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
+import { Refusal } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
 
 const receive = promisify(
   multer({

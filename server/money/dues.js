@@ -1,11 +1,10 @@
-import { found } from '../../domain/errors.js';
-import { ledgerOf, totalOf } from '../../domain/ledger.js';
-import { compare } from '../../domain/money.js';
-import { dayOf } from '../../domain/time.js';
-import { findContact } from '../accounts/companies.sql.js';
-import { findOwnAdjustments, findPaymentsReceived, findUnsettledJobs } from './dues.sql.js';
-import { findPartners } from '../accounts/partners.sql.js';
+import { found } from '#domain/errors.js';
+import { ledgerOf, totalOf } from '#domain/ledger.js';
+import { compare } from '#domain/money.js';
+import { dayOf } from '#domain/time.js';
+import { findContact, findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
+import { findOwnAdjustments, findPaymentsReceived, findUnsettledJobs } from './dues.sql.js';
 
 const mostPressingFirst = (a, b) => compare(b.overdue, a.overdue) || compare(b.owed, a.owed);
 

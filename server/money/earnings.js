@@ -1,11 +1,11 @@
-import { ZERO } from '../../domain/money.js';
+import { ZERO } from '#domain/money.js';
 import {
   daysOfFinancialYear,
   daysOfMonth,
   financialYearOf,
   monthOf,
   monthsOfFinancialYear,
-} from '../../domain/time.js';
+} from '#domain/time.js';
 import {
   findEarningsByMonth,
   findEarningsByRoute,

@@ -1,33 +1,16 @@
 import {
-  bidFilterSchema,
   earningsFilterSchema,
   moneyFilterSchema,
   statementSchema,
-  winRateFilterSchema,
-} from '../../domain/schemas/history.js';
+} from '#domain/schemas/history.js';
 import { read } from '../http/declare.js';
-import { listBids, winRates } from '../bidding/history.js';
-import { describeEarnings } from './earnings.js';
-import { describeMoney, listAdjustments } from './dues.js';
-import { listPartners, statementOf } from './statements.js';
 import { listOf } from '../views/allow.js';
 import * as views from '../views/history.js';
+import { describeMoney, listAdjustments } from './dues.js';
+import { describeEarnings } from './earnings.js';
+import { listPartners, statementOf } from './statements.js';
 
-export const historyRoutes = [
-  read('GET /bids', {
-    summary: "A transporter's invitations, newest first, each with its outcome and own quotes",
-    permission: 'quote',
-    input: bidFilterSchema,
-    run: listBids,
-    view: views.bids,
-  }),
-  read('GET /win-rates', {
-    summary: 'How many of its decided bids a transporter won, overall and by route',
-    permission: 'quote',
-    input: winRateFilterSchema,
-    run: winRates,
-    view: views.winRates,
-  }),
+export const earningsRoutes = [
   read('GET /money', {
     summary: 'What a transporter is owed by shipper, or with `shipperId` by job, and its payments',
     permission: 'readEarnings',

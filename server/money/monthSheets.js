@@ -1,6 +1,6 @@
-import { can } from '../../domain/access.js';
-import { sheetOf } from '../../domain/monthSheet.js';
-import { monthOf } from '../../domain/time.js';
+import { can } from '#domain/access.js';
+import { sheetOf } from '#domain/monthSheet.js';
+import { monthOf } from '#domain/time.js';
 import { findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
 
 async function thisMonth({ tx, viewer, now }) {

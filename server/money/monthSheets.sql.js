@@ -1,4 +1,4 @@
-import { instantOn } from '../../domain/time.js';
+import { instantOn } from '#domain/time.js';
 import { first } from '../db/sql.js';
 
 /** The month's row if it has one, beside the instant at which the company began. */

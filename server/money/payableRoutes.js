@@ -1,8 +1,8 @@
-import { paymentFilterSchema, sheetChoiceSchema } from '../../domain/schemas/payment.js';
+import { paymentFilterSchema, sheetChoiceSchema } from '#domain/schemas/payment.js';
 import { read, write } from '../http/declare.js';
+import * as views from '../views/payables.js';
 import { chooseMonthSheet, describeMonthSheet } from './monthSheets.js';
 import { listPayables, totalPayables } from './payables.js';
-import * as views from '../views/payables.js';
 
 export const payableRoutes = [
   read('GET /payments', {

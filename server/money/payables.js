@@ -1,9 +1,9 @@
-import { ledgerOf, totalOf } from '../../domain/ledger.js';
-import { compare, isPositive } from '../../domain/money.js';
-import { dayOf } from '../../domain/time.js';
-import { findPartners } from '../accounts/partners.sql.js';
-import { findPaidLoads, findUnsettledLedgers, findUnsettledLoads } from './payables.sql.js';
+import { ledgerOf, totalOf } from '#domain/ledger.js';
+import { compare, isPositive } from '#domain/money.js';
+import { dayOf } from '#domain/time.js';
+import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
+import { findPaidLoads, findUnsettledLedgers, findUnsettledLoads } from './payables.sql.js';
 
 export async function listPayables({ tx, viewer, input, now }) {
   const { show, limit } = input;

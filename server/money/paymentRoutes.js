@@ -1,7 +1,7 @@
-import { adjustmentSchema, paymentSchema, voidSchema } from '../../domain/schemas/payment.js';
+import { adjustmentSchema, paymentSchema, voidSchema } from '#domain/schemas/payment.js';
 import { write } from '../http/declare.js';
-import { adjustCost, recordPayment, voidPayment } from './payments.js';
 import { adjustment, payment } from '../views/jobs.js';
+import { adjustCost, recordPayment, voidPayment } from './payments.js';
 
 export const paymentRoutes = [
   write('POST /requests/:id/payments', {

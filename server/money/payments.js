@@ -1,8 +1,8 @@
-import { ensure, found } from '../../domain/errors.js';
-import { earnedOn, owedOn } from '../../domain/ledger.js';
-import { add, atLeastZero, compare, isNegative, subtract } from '../../domain/money.js';
-import { dayOf } from '../../domain/time.js';
-import { ensureWithinLimit } from '../../domain/typed/amount.js';
+import { ensure, found } from '#domain/errors.js';
+import { earnedOn, owedOn } from '#domain/ledger.js';
+import { add, atLeastZero, compare, isNegative, subtract } from '#domain/money.js';
+import { dayOf } from '#domain/time.js';
+import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownAwardRecord, ownTender } from '../writes/ownership.js';
 
 function awardNamed(context) {

@@ -1,8 +1,8 @@
-import { isShipper } from '../../domain/access.js';
-import { ensure, found } from '../../domain/errors.js';
-import { add, sum } from '../../domain/money.js';
-import { dayOf, daysOfFinancialYear, financialYearOf } from '../../domain/time.js';
-import { findPartners } from '../accounts/partners.sql.js';
+import { isShipper } from '#domain/access.js';
+import { ensure, found } from '#domain/errors.js';
+import { add, sum } from '#domain/money.js';
+import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
+import { findPartners } from '../accounts/index.js';
 import { wholeList } from '../db/sql.js';
 import { findBalanceBefore, findEntries } from './statements.sql.js';
 

@@ -1,5 +1,5 @@
-import { countUnread, findNewestSeq, findNotifications } from './inbox.sql.js';
 import { pageOf } from '../db/sql.js';
+import { countUnread, findNewestSeq, findNotifications } from './inbox.sql.js';
 
 export async function listNotifications({ tx, viewer, input }) {
   const [rows, unreadCount] = await Promise.all([

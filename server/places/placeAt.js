@@ -1,5 +1,5 @@
-import { ensure } from '../../domain/errors.js';
-import { placeOfTown } from '../../domain/place.js';
+import { ensure } from '#domain/errors.js';
+import { placeOfTown } from '#domain/place.js';
 import { placeById, searchPlaces } from './index.js';
 
 /** An address as typed, beside the town that it is in. */

@@ -1,4 +1,4 @@
-import { roadKm } from '../../domain/requests.js';
+import { roadKm } from '#domain/requests.js';
 import { readAddress } from './address.js';
 import { createNameMatcher } from './nameMatcher.js';
 

@@ -1,5 +1,5 @@
 import Sanscript from '@indic-transliteration/sanscript';
-import { simplify } from '../../domain/typed/plain.js';
+import { simplify } from '#domain/typed/plain.js';
 
 export const withoutAccents = (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 

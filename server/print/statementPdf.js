@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { formatRate, formatRupees, isNegative } from '../../domain/money.js';
+import { formatRate, formatRupees, isNegative } from '#domain/money.js';
 import { MARGIN, newDocument, rowOf, WIDTH } from './pdfPage.js';
 import { describeLine, WORDS } from './statementWords.js';
 

@@ -1,5 +1,5 @@
-import { LEDGER_WORDS } from '../../domain/ledgerWords.js';
-import { formatRupees } from '../../domain/money.js';
+import { LEDGER_WORDS } from '#domain/ledgerWords.js';
+import { formatRupees } from '#domain/money.js';
 
 export const WORDS = {
   en: {

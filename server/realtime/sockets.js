@@ -1,7 +1,7 @@
 import { WebSocket, WebSocketServer } from 'ws';
-import { Refusal } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
-import { SECOND } from '../../domain/time.js';
+import { Refusal } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
+import { SECOND } from '#domain/time.js';
 import { subscribe } from './channel.js';
 import { CLOSE, Hub } from './hub.js';
 

@@ -1,7 +1,7 @@
-import { sum } from '../../domain/money.js';
-import { addMonths, instantOn, monthOf } from '../../domain/time.js';
+import { sum } from '#domain/money.js';
+import { addMonths, instantOn, monthOf } from '#domain/time.js';
+import { findPartners } from '../accounts/index.js';
 import * as queries from './analytics.sql.js';
-import { findPartners } from '../accounts/partners.sql.js';
 
 const COUNTS = [
   'loadCount',

@@ -1,7 +1,7 @@
-import { analyticsFilterSchema } from '../../domain/schemas/analytics.js';
+import { analyticsFilterSchema } from '#domain/schemas/analytics.js';
 import { read } from '../http/declare.js';
-import { describeAnalytics } from './analytics.js';
 import { analytics } from '../views/analytics.js';
+import { describeAnalytics } from './analytics.js';
 
 export const analyticsRoutes = [
   read('GET /analytics', {

@@ -1,5 +1,5 @@
-import { findActors, findAuditEntries } from './audit.sql.js';
 import { pageOf } from '../db/sql.js';
+import { findActors, findAuditEntries } from './audit.sql.js';
 
 export async function listAudit({ tx, viewer, input }) {
   const [rows, people] = await Promise.all([

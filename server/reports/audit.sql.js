@@ -1,5 +1,5 @@
-import { AUDIT_KINDS } from '../../domain/audit.js';
-import { addDays, instantOn } from '../../domain/time.js';
+import { AUDIT_KINDS } from '#domain/audit.js';
+import { addDays, instantOn } from '#domain/time.js';
 import { below, run, sql, when } from '../db/sql.js';
 
 function conditions(companyId, { actorId, requestId, number, from, to, cursor }) {

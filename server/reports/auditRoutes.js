@@ -1,8 +1,8 @@
-import { auditFilterSchema } from '../../domain/schemas/audit.js';
+import { auditFilterSchema } from '#domain/schemas/audit.js';
 import { read } from '../http/declare.js';
-import { listAudit } from './audit.js';
 import { everyone, listOf } from '../views/allow.js';
 import { actor, auditEntries } from '../views/audit.js';
+import { listAudit } from './audit.js';
 
 export const auditRoutes = [
   read('GET /audit', {

@@ -1,26 +1,31 @@
-import { can, isShipper } from '../../domain/access.js';
-import { ledgerOf } from '../../domain/ledger.js';
-import { quoteOpenUntil } from '../../domain/quoting.js';
-import { isLive } from '../../domain/requests.js';
-import { canReopen, rankedQuotes, rankingOf } from '../../domain/tender.js';
-import { dayOf } from '../../domain/time.js';
-import { isRunning } from '../../domain/trip.js';
-import { findContact } from '../accounts/companies.sql.js';
-import { findDaysToPay, findLastQuoteOnRoute, findOwnQuotes } from '../bidding/invitationFacts.sql.js';
+import { can, isShipper } from '#domain/access.js';
+import { ledgerOf } from '#domain/ledger.js';
+import { quoteOpenUntil } from '#domain/quoting.js';
+import { isLive } from '#domain/requests.js';
+import { canReopen, rankedQuotes, rankingOf } from '#domain/tender.js';
+import { dayOf } from '#domain/time.js';
+import { isRunning } from '#domain/trip.js';
+import { findContact } from '../accounts/index.js';
+import {
+  findDaysToPay,
+  findLastQuoteOnRoute,
+  findOwnQuotes,
+  declineOf,
+  markSeen,
+} from '../bidding/index.js';
+import { fleetOf } from '../directory/index.js';
 import {
   findAdjustments,
   findDocuments,
   findPayments,
   findTripEvents,
-} from '../trips/jobRecords.sql.js';
+  isPaperFor,
+} from '../trips/index.js';
 import { findPriceViewers } from '../views/priceViews.sql.js';
-import { findRequestNames } from './lists.sql.js';
-import { findTender } from '../writes/tenders.sql.js';
-import { fleetOf } from '../directory/fleet.js';
-import { ownAwards, ownSeat } from '../writes/ownership.js';
-import { isPaperFor } from '../trips/papers.js';
-import { declineOf, markSeen } from '../bidding/quotes.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
+import { ownAwards, ownSeat } from '../writes/ownership.js';
+import { findTender } from '../writes/tenders.sql.js';
+import { findRequestNames } from './lists.sql.js';
 
 /** Both sides get a job's trip, papers and money from here, so their figures cannot differ. */
 async function jobRecords({ tx, viewer, tender, now }, awards) {

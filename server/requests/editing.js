@@ -1,12 +1,14 @@
-import { ensure } from '../../domain/errors.js';
-import { hasActiveQuote } from '../../domain/quoting.js';
-import { canCancel, changesBetween, isAuction, remindAtFor } from '../../domain/requests.js';
-import { FIELDS_NEEDED_TO_PUBLISH } from '../../domain/schemas/request.js';
-import { canReopen, runningAward } from '../../domain/tender.js';
-import { latest } from '../../domain/time.js';
+import { ensure } from '#domain/errors.js';
+import { hasActiveQuote } from '#domain/quoting.js';
+import { canCancel, changesBetween, isAuction, remindAtFor } from '#domain/requests.js';
+import { FIELDS_NEEDED_TO_PUBLISH } from '#domain/schemas/request.js';
+import { canReopen, runningAward } from '#domain/tender.js';
+import { latest } from '#domain/time.js';
+import { endAward, NOT_DECLINED } from '../bidding/index.js';
 import { findRecord } from '../db/records.js';
-import { endAward } from '../bidding/awards.js';
+import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownTender } from '../writes/ownership.js';
+import { detailsFrom, given } from './loadColumns.js';
 import {
   addInvitees,
   ensureDeadlineAhead,
@@ -14,9 +16,6 @@ import {
   publish,
   resolveInvitees,
 } from './publishing.js';
-import { NOT_DECLINED } from '../bidding/quotes.js';
-import { detailsFrom, given } from './loadColumns.js';
-import { shipperRecordOf } from '../views/requestRecord.js';
 
 /** In a draft, a field that is sent empty is cleared; one that is left out stays. */
 function clearedBy(input) {

@@ -1,6 +1,12 @@
-import { isShipper } from '../../domain/access.js';
-import { isRunning } from '../../domain/trip.js';
-import { countUnread } from '../notices/inbox.sql.js';
+import { isShipper } from '#domain/access.js';
+import { isRunning } from '#domain/trip.js';
+import { findLinks } from '../accounts/index.js';
+import { pageOf, wholeList } from '../db/sql.js';
+import { findGroups, consignees, products, transporterOf } from '../directory/index.js';
+import { monthToChoose } from '../money/index.js';
+import { countUnread } from '../notices/index.js';
+import { placeIdsNamed } from '../places/placeAt.js';
+import { requestRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import {
   findInvitedRequests,
   findLastPublished,
@@ -9,13 +15,6 @@ import {
   findShipperRequests,
   findTruckTypesUsed,
 } from './lists.sql.js';
-import { pageOf, wholeList } from '../db/sql.js';
-import { findGroups, findLinks } from '../directory/transporters.sql.js';
-import { consignees, products } from '../directory/masters.js';
-import { monthToChoose } from '../money/monthSheets.js';
-import { placeIdsNamed } from '../places/placeAt.js';
-import { requestRecordOf, transporterRecordOf } from '../views/requestRecord.js';
-import { transporterOf } from '../directory/transporters.js';
 
 async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
   const page = pageOf(rows, input.limit, ({ position }) => position);

@@ -1,7 +1,7 @@
-import { ensure } from '../../domain/errors.js';
-import { expectedDeliveryFor } from '../../domain/requests.js';
-import { instantOn } from '../../domain/time.js';
-import { consignees, products } from '../directory/masters.js';
+import { ensure } from '#domain/errors.js';
+import { expectedDeliveryFor } from '#domain/requests.js';
+import { instantOn } from '#domain/time.js';
+import { consignees, products } from '../directory/index.js';
 import { placeAt } from '../places/placeAt.js';
 
 const TAKEN_AS_GIVEN = ['weightKg', 'truckType', 'loadDate', 'terms', 'instructions'];

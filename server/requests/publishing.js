@@ -1,14 +1,15 @@
-import { ensure, found } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
+import { ensure, found } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
 import {
   auctionStartFor,
   DEFAULT_AUCTION_MINUTES,
   isAuction,
   remindAtFor,
-} from '../../domain/requests.js';
-import { FIELDS_NEEDED_TO_PUBLISH } from '../../domain/schemas/request.js';
-import { dayOf } from '../../domain/time.js';
-import { findGroups, findLinks } from '../directory/transporters.sql.js';
+} from '#domain/requests.js';
+import { FIELDS_NEEDED_TO_PUBLISH } from '#domain/schemas/request.js';
+import { dayOf } from '#domain/time.js';
+import { findLinks } from '../accounts/index.js';
+import { findGroups } from '../directory/index.js';
 
 /** The links of those named and of the groups' members. Blocked members of a group are left out. */
 export async function resolveInvitees({ tx, viewer }, { invitedIds = [], groupIds = [] }) {

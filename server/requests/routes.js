@@ -1,22 +1,18 @@
 import * as z from 'zod';
-import { search, withReason } from '../../domain/schemas/fields.js';
-import { awardSchema } from '../../domain/schemas/quote.js';
-import {
-  cancelSchema,
-  requestDraftSchema,
-  requestFilterSchema,
-} from '../../domain/schemas/request.js';
+import { search, withReason } from '#domain/schemas/fields.js';
+import { awardSchema } from '#domain/schemas/quote.js';
+import { cancelSchema, requestDraftSchema, requestFilterSchema } from '#domain/schemas/request.js';
+import { award, takeBackAward } from '../bidding/index.js';
+import { wholeList } from '../db/sql.js';
 import { plain, read, write } from '../http/declare.js';
 import { searchPlaces } from '../places/index.js';
-import { wholeList } from '../db/sql.js';
-import { award, takeBackAward } from '../bidding/awards.js';
-import { describeRequest, noteFirstLook } from './detail.js';
-import { listRequests, listShipments, requestChoices } from './lists.js';
-import { cancelRequest, createRequest, editRequest } from './editing.js';
 import { listOf, shipperSide } from '../views/allow.js';
 import { town } from '../views/company.js';
 import { shipment } from '../views/jobs.js';
 import * as views from '../views/requests.js';
+import { describeRequest, noteFirstLook } from './detail.js';
+import { cancelRequest, createRequest, editRequest } from './editing.js';
+import { listRequests, listShipments, requestChoices } from './lists.js';
 
 const TOWNS_OFFERED = 10;
 

@@ -1,8 +1,8 @@
-import { DAY, HOUR, later } from '../../domain/time.js';
+import { DAY, HOUR, later } from '#domain/time.js';
+import { forgetSignInCodes } from '../accounts/index.js';
 import { loggable } from '../logging.js';
 import { forgetCallCounts } from '../middleware/callCounts.sql.js';
 import { forgetIdempotencyRecords } from '../writes/idempotency.sql.js';
-import { forgetSignInCodes } from '../accounts/signIn.sql.js';
 import { findDueRequestIds } from '../writes/tenders.sql.js';
 
 const LOOK_EVERY = 250;

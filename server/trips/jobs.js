@@ -1,7 +1,7 @@
-import { countTasks, findOngoing, findTasks } from './jobs.sql.js';
-import { countUnread } from '../notices/inbox.sql.js';
-import { findPartners } from '../accounts/partners.sql.js';
+import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
+import { countUnread } from '../notices/index.js';
+import { countTasks, findOngoing, findTasks } from './jobs.sql.js';
 
 export async function listJobs({ tx, viewer, input, now }) {
   const { companyId } = viewer;

@@ -1,4 +1,4 @@
-import { NAMES_OF_REQUEST } from '../requests/lists.sql.js';
+import { NAMES_OF_REQUEST } from '../db/requestParts.js';
 import { first, run, sql } from '../db/sql.js';
 
 const LOAD = sql`

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { fileTypeFromBuffer } from 'file-type';
-import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '../../domain/access.js';
-import { ensure, found } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
-import { PAPER_TYPES, paperKindsOf, showsPriceByDefault } from '../../domain/papers.js';
-import { runningAward } from '../../domain/tender.js';
+import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '#domain/access.js';
+import { ensure, found } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
+import { PAPER_TYPES, paperKindsOf, showsPriceByDefault } from '#domain/papers.js';
+import { runningAward } from '#domain/tender.js';
+import { clampTripTime, isRunning } from '#domain/trip.js';
+import { runningJob } from '../bidding/index.js';
 import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
-import { clampTripTime, isRunning } from '../../domain/trip.js';
-import { findDocuments } from './jobRecords.sql.js';
 import { findRecord } from '../db/records.js';
-import { findTender } from '../writes/tenders.sql.js';
-import { runningJob } from '../bidding/awards.js';
 import { ownAwards, ownTender } from '../writes/ownership.js';
+import { findTender } from '../writes/tenders.sql.js';
+import { findDocuments } from './jobRecords.sql.js';
 
 /** The file and its name are on disk before the row commits, so no row ever lacks its file. */
 async function store({ config: { dataDir } }, id, bytes) {

@@ -1,16 +1,13 @@
-import { withReason } from '../../domain/schemas/fields.js';
-import * as schemas from '../../domain/schemas/trip.js';
+import { withReason, page } from '#domain/schemas/fields.js';
+import * as schemas from '#domain/schemas/trip.js';
+import { backOut, confirmJob } from '../bidding/index.js';
 import { read, write } from '../http/declare.js';
-import { backOut, confirmJob } from '../bidding/awards.js';
-import { addPaper, markPaper, openPaper, removePaper } from './papers.js';
-import {
-  assignTruck,
-  markDelivered,
-  reportPosition,
-  reportStatus,
-  undoStatus,
-} from './trips.js';
+import { everyone, listOf, open } from '../views/allow.js';
+import { ongoing, task } from '../views/jobs.js';
 import * as views from '../views/jobs.js';
+import { listJobs } from './jobs.js';
+import { addPaper, markPaper, openPaper, removePaper } from './papers.js';
+import { assignTruck, markDelivered, reportPosition, reportStatus, undoStatus } from './trips.js';
 
 export const tripRoutes = [
   write('POST /requests/:id/confirm', {
@@ -99,5 +96,12 @@ export const tripRoutes = [
     input: withReason,
     run: removePaper,
     view: views.paper,
+  }),
+  read('GET /jobs', {
+    summary: "A transporter's tasks, soonest first, and its auctions and trips under way",
+    permission: 'quote',
+    input: page,
+    run: listJobs,
+    view: listOf(task, [everyone, '', { ongoing, shippers: open('id name') }]),
   }),
 ];

@@ -1,6 +1,6 @@
-import { isShipper } from '../../domain/access.js';
-import { ensure, Refusal } from '../../domain/errors.js';
-import { earnedOn } from '../../domain/ledger.js';
+import { isShipper } from '#domain/access.js';
+import { ensure, Refusal } from '#domain/errors.js';
+import { earnedOn } from '#domain/ledger.js';
 import {
   canUndoOwnStatus,
   clampTripTime,
@@ -9,10 +9,10 @@ import {
   requestStateOf,
   statusesAllowed,
   tripStep,
-} from '../../domain/trip.js';
-import { findTripEvents } from './jobRecords.sql.js';
-import { runningJob } from '../bidding/awards.js';
+} from '#domain/trip.js';
+import { runningJob } from '../bidding/index.js';
 import { findOwn, ownAwardRecord } from '../writes/ownership.js';
+import { findTripEvents } from './jobRecords.sql.js';
 
 /** Why something cannot be done at each step of a trip. */
 const REFUSAL_AT_STEP = {

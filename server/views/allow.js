@@ -1,4 +1,4 @@
-import { can, isShipper, isTransporter } from '../../domain/access.js';
+import { can, isShipper, isTransporter } from '#domain/access.js';
 
 // Nothing leaves the server unless a view names it. Replies, socket events, notifications, audit
 // entries and exports all pass through the views in this folder.

@@ -1,4 +1,4 @@
-import { can, isShipper } from '../../domain/access.js';
+import { can, isShipper } from '#domain/access.js';
 import { findPacked, unpack } from '../realtime/packedRows.js';
 import { allow, everyone, shipperSide, transporterSide } from './allow.js';
 import { user } from './company.js';

@@ -1,4 +1,4 @@
-import { canOpenPaper } from '../../domain/access.js';
+import { canOpenPaper } from '#domain/access.js';
 import { allow, everyone, open, priceAccess, pricedShipperSide } from './allow.js';
 import { place } from './company.js';
 

@@ -1,4 +1,4 @@
-import { can } from '../../domain/access.js';
+import { can } from '#domain/access.js';
 import { insertPriceViews } from './priceViews.sql.js';
 
 const PRICE_FIELDS = ['amountTotal', 'purchaseCost', 'amount', 'cost', 'owed', 'shownPrice'];

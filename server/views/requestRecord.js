@@ -1,13 +1,13 @@
-import { owedOn } from '../../domain/ledger.js';
+import { owedOn } from '#domain/ledger.js';
 import {
   closesAt,
   isLive,
   latenessHours,
   roadKm,
   stateSeenByTransporter,
-} from '../../domain/requests.js';
-import { rankedQuotes } from '../../domain/tender.js';
-import { isRunning } from '../../domain/trip.js';
+} from '#domain/requests.js';
+import { rankedQuotes } from '#domain/tender.js';
+import { isRunning } from '#domain/trip.js';
 
 /** The request as the API gives it, with the figures of one award: the latest that the viewer knows. */
 export function requestRecordOf(request, award, now) {

@@ -1,4 +1,4 @@
-import { can } from '../../domain/access.js';
+import { can } from '#domain/access.js';
 import {
   allow,
   everyone,

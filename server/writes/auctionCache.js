@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { isAuction } from '../../domain/requests.js';
+import { isAuction } from '#domain/requests.js';
 import { lockTenders } from './tenders.sql.js';
 
 const MOST_SEATS = 20_000;

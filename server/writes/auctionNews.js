@@ -1,7 +1,7 @@
-import { hasActiveQuote } from '../../domain/quoting.js';
-import { isLive } from '../../domain/requests.js';
-import { rankingOf } from '../../domain/tender.js';
-import { MINUTE, msBetween } from '../../domain/time.js';
+import { hasActiveQuote } from '#domain/quoting.js';
+import { isLive } from '#domain/requests.js';
+import { rankingOf } from '#domain/tender.js';
+import { MINUTE, msBetween } from '#domain/time.js';
 import { pack } from '../realtime/packedRows.js';
 
 // A fight for first place must not fill the inbox.

@@ -1,6 +1,6 @@
-import { hasActiveQuote } from '../../domain/quoting.js';
-import { closesAt, opensAt } from '../../domain/requests.js';
-import { rankedQuotes } from '../../domain/tender.js';
+import { hasActiveQuote } from '#domain/quoting.js';
+import { closesAt, opensAt } from '#domain/requests.js';
+import { rankedQuotes } from '#domain/tender.js';
 
 const stillInterested = (tender) =>
   [...tender.seats.values()].filter(({ invitation }) => !invitation.declineReason);

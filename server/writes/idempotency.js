@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { ensure } from '../../domain/errors.js';
-import { LIMITS } from '../../domain/limits.js';
+import { ensure } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
 import { findIdempotencyRecords } from './idempotency.sql.js';
 
 /** `call` is what makes two calls the same: the route, the record and the cleaned body. */

@@ -1,6 +1,6 @@
-import { isShipper } from '../../domain/access.js';
-import { found } from '../../domain/errors.js';
-import { awardsOf } from '../../domain/tender.js';
+import { isShipper } from '#domain/access.js';
+import { found } from '#domain/errors.js';
+import { awardsOf } from '#domain/tender.js';
 import { findRecord } from '../db/records.js';
 
 // Every record that a caller names is reached through here, and answers 404 unless it is theirs.

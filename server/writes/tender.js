@@ -1,7 +1,7 @@
-import { outcomeOf } from '../../domain/outcome.js';
-import { isAuction, isLive, nextDueAt } from '../../domain/requests.js';
-import { ongoingOf, tasksOf } from '../../domain/tasks.js';
-import { awardsOf, rankedQuotes } from '../../domain/tender.js';
+import { outcomeOf } from '#domain/outcome.js';
+import { isAuction, isLive, nextDueAt } from '#domain/requests.js';
+import { ongoingOf, tasksOf } from '#domain/tasks.js';
+import { awardsOf, rankedQuotes } from '#domain/tender.js';
 import { announceAuction } from './auctionNews.js';
 
 const townOf = ({ town, townHi }) => ({ town, townHi });

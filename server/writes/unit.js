@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isForDirectorsOnly } from '../../domain/notifications.js';
+import { isForDirectorsOnly } from '#domain/notifications.js';
 import { StagedRows } from '../db/staged.js';
 import { publish } from '../realtime/channel.js';
 

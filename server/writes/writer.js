@@ -1,9 +1,9 @@
-import { Refusal } from '../../domain/errors.js';
+import { Refusal } from '#domain/errors.js';
+import { lockCompany } from '../accounts/index.js';
 import { isRetryable, isUnavailable } from '../db/index.js';
-import { lockCompany } from '../accounts/companies.sql.js';
-import { applyClock } from './clockwork.js';
 import { createAuctionCache } from './auctionCache.js';
 import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
+import { applyClock } from './clockwork.js';
 import { loadReplays } from './idempotency.js';
 import { EditableTender } from './tender.js';
 import { Unit } from './unit.js';

@@ -1,4 +1,4 @@
-import { formatAmount } from '../../../domain/money.js';
+import { formatAmount } from '#domain/money.js';
 import { i18n } from '../locales';
 
 const MONEY = /^\d+\.\d\d$/;

@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../domain/limits.js';
-import { formatRate, formatRupees, groupDigits, isPositive } from '../../../domain/money.js';
+import { LIMITS } from '#domain/limits.js';
+import { formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
 import { i18n, LANGUAGE_OPTIONS } from '../locales';
 
 /** '10,000 kg' */

@@ -9,7 +9,7 @@ import {
   msBetween,
   SECOND,
   wallClock,
-} from '../../../domain/time.js';
+} from '#domain/time.js';
 import { i18n } from '../locales';
 import { serverNow } from '../state/serverClock';
 

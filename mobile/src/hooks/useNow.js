@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
-import { SECOND } from '../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { serverNow } from '../state/serverClock';
 
 /** The server's time as an instant, renewed at that pace and on each return to the app. */

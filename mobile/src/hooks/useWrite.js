@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { SECOND } from '../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { call } from '../services/api';
 import { newIdempotencyKey } from '../services/idempotencyKey';
 import { refetchOnScreen } from '../services/queryClient';

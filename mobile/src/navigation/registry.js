@@ -1,4 +1,4 @@
-import { can } from '../../../domain/access.js';
+import { can } from '#domain/access.js';
 import * as common from '../screens/common';
 import * as shipper from '../screens/shipper';
 import * as transporter from '../screens/transporter';

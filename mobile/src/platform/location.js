@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { MINUTE } from '../../../domain/time.js';
+import { MINUTE } from '#domain/time.js';
 
 // A browser without HTTPS, or without the permissions API, fails rather than refuses.
 const isGranted = (answer) =>

@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { ensure, Refusal } from '../../../domain/errors.js';
-import { LIMITS } from '../../../domain/limits.js';
-import { PAPER_TYPES } from '../../../domain/papers.js';
+import { ensure, Refusal } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
+import { PAPER_TYPES } from '#domain/papers.js';
 
 // Enough to read the small print of an A4 page.
 const LONGEST_SIDE = 1800;

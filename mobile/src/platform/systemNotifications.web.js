@@ -1,4 +1,4 @@
-import { SECOND } from '../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 // Phone browsers show notifications only for a push service, which this product does without.

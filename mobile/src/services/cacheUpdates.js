@@ -1,5 +1,5 @@
-import { isShipper } from '../../../domain/access.js';
-import { SECOND } from '../../../domain/time.js';
+import { isShipper } from '#domain/access.js';
+import { SECOND } from '#domain/time.js';
 import { useSession } from '../state/session';
 import { LIVE_EVENT_TYPES, rememberLiveEvent, withLiveEvents } from './liveRequests';
 import { queryClient, refetchOnScreen } from './queryClient';

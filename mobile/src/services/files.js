@@ -1,4 +1,4 @@
-import { MINUTE } from '../../../domain/time.js';
+import { MINUTE } from '#domain/time.js';
 import { downloads } from '../platform/downloads';
 import { accessKeyOf, useSession } from '../state/session';
 import { call } from './api';

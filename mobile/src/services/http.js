@@ -1,5 +1,5 @@
 import { create, isAxiosError, isCancel } from 'axios';
-import { SECOND } from '../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { serverUrl } from '../platform/serverUrl';
 import { hearServerTime } from '../state/serverClock';
 

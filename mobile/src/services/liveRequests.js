@@ -1,4 +1,4 @@
-import { isShipper } from '../../../domain/access.js';
+import { isShipper } from '#domain/access.js';
 import { useSession } from '../state/session';
 
 // The newest auction events of each request. They are laid over every copy of the request that

@@ -1,4 +1,4 @@
-import { formatPhone } from '../../../domain/typed/phone.js';
+import { formatPhone } from '#domain/typed/phone.js';
 import { dotted, formatRoute } from '../format';
 import { i18n } from '../locales';
 

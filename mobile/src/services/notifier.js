@@ -1,4 +1,4 @@
-import { msBetween, SECOND } from '../../../domain/time.js';
+import { msBetween, SECOND } from '#domain/time.js';
 import { i18n } from '../locales';
 import { systemNotifications } from '../platform/systemNotifications';
 import { serverNow } from '../state/serverClock';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { MINUTE, msBetween } from '../../../domain/time.js';
+import { MINUTE, msBetween } from '#domain/time.js';
 import { askForLocation, locate } from '../platform/location';
 import { serverNow } from '../state/serverClock';
 import { useSession } from '../state/session';

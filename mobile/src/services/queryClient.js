@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
-import { DAY } from '../../../domain/time.js';
+import { DAY } from '#domain/time.js';
 import { noteUnreadCount } from '../state/unread';
 import { withLiveEvents } from './liveRequests';
 

@@ -1,5 +1,5 @@
-import { later, SECOND } from '../../../domain/time.js';
-import { SIGN_IN_CODE_VALID_FOR } from '../../../domain/typed/signInCode.js';
+import { later, SECOND } from '#domain/time.js';
+import { SIGN_IN_CODE_VALID_FOR } from '#domain/typed/signInCode.js';
 import { serverNow } from '../state/serverClock';
 import { saveSession } from '../state/session';
 import { useSettings } from '../state/settings';

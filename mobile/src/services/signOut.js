@@ -1,4 +1,4 @@
-import { SECOND } from '../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { openingLink } from '../platform/openingLink';
 import { clearSession } from '../state/session';
 import { call } from './api';

@@ -1,4 +1,4 @@
-import { SECOND } from '../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { hearServerTime } from '../state/serverClock';
 import { useSession } from '../state/session';
 import { renewToken } from './api';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { DAY } from '../../../domain/time.js';
+import { DAY } from '#domain/time.js';
 import { accessKeyOf, useSession } from '../state/session';
 import { useUnread } from '../state/unread';
 import { forgetLiveEvents } from './liveRequests';

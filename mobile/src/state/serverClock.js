@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
-import { SECOND, toInstant } from '../../../domain/time.js';
+import { SECOND, toInstant } from '#domain/time.js';
 
 const OFFSET_KEY = 'serverClockOffset';
 

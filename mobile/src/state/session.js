@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { can } from '../../../domain/access.js';
+import { can } from '#domain/access.js';
 import { sessionVault } from '../platform/sessionVault';
 
 const SIGNED_OUT = { user: null, accessToken: null, refreshToken: null };

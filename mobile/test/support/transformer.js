@@ -5,7 +5,9 @@ const createCacheKeyFunction = require('@jest/create-cache-key-function').defaul
 const babelJest = require('babel-jest');
 
 const configFile = path.join(__dirname, '../../babel.config.js');
-const lockFile = path.join(__dirname, '../../../package-lock.json');
+const compilers = ['babel-preset-expo', 'react-native-worklets', '@babel/core'].map((name) =>
+  require.resolve(`${name}/package.json`),
+);
 const compiled = new Map();
 
 exports.createTransformer = ({ platform }) => {
@@ -16,7 +18,7 @@ exports.createTransformer = ({ platform }) => {
   });
   return {
     // Babel's own key loads its whole configuration again for each file.
-    getCacheKey: createCacheKeyFunction([__filename, configFile, lockFile], [platform]),
+    getCacheKey: createCacheKeyFunction([__filename, configFile, ...compilers], [platform]),
     process(source, file, options) {
       if (source.includes('EXPO_OS')) return babel.process(source, file, options);
       const key = file + source;

@@ -1,4 +1,4 @@
-import { MAP_BOUNDS } from '../../../domain/mapExtent.js';
+import { MAP_BOUNDS } from '#domain/mapExtent.js';
 
 const [WEST, SOUTH, EAST, NORTH] = MAP_BOUNDS;
 const isInBounds = ([lon, lat]) => lon >= WEST && lon <= EAST && lat >= SOUTH && lat <= NORTH;

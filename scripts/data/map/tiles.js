@@ -1,4 +1,4 @@
-import { MAP_BOUNDS, TILE_ZOOMS } from '../../../domain/mapExtent.js';
+import { MAP_BOUNDS, TILE_ZOOMS } from '#domain/mapExtent.js';
 
 const column = (lon, zoom) => Math.floor(((lon + 180) / 360) * 2 ** zoom);
 const row = (lat, zoom) =>

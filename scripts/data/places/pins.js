@@ -1,4 +1,4 @@
-import { roadKm } from '../../../domain/requests.js';
+import { roadKm } from '#domain/requests.js';
 import { groupBy } from '../../../server/places/groupBy.js';
 import { spellingOf, wordsOf } from '../../../server/places/spelling.js';
 import { median } from './median.js';

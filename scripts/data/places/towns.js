@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { roadKm } from '../../../domain/requests.js';
+import { roadKm } from '#domain/requests.js';
 import { spellingOf, withoutAccents } from '../../../server/places/spelling.js';
 import { STATES } from '../../../server/places/states.js';
 import { rowsOf } from '../../../server/places/towns.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { Refusal } from '../../../domain/errors.js';
-import { validate } from '../../../domain/schemas/validate.js';
+import { Refusal } from '#domain/errors.js';
+import { validate } from '#domain/schemas/validate.js';
 import { routes } from '../../routes.js';
 import { startTestServer } from '../support/server.js';
 import { createCast } from './support/cast.js';

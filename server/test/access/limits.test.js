@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { MINUTE } from '../../../domain/time.js';
+import { MINUTE } from '#domain/time.js';
 import { adjust } from '../support/accounts.js';
 import { createClient, refused } from '../support/client.js';
 import { signUpDirector } from '../support/people.js';

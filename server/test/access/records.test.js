@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
-import { MINUTE } from '../../../domain/time.js';
+import { MINUTE } from '#domain/time.js';
 import { paperFile } from '../../config/dataFolder.js';
 import { refused } from '../support/client.js';
 import { addStaff, newPhone, signIn, signUpDirector } from '../support/people.js';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { MINUTE, SECOND } from '../../../domain/time.js';
+import { MINUTE, SECOND } from '#domain/time.js';
 import { createClient, refused } from '../support/client.js';
 import { newPhone, signIn, signUpDirector } from '../support/people.js';
 import { startTestServer } from '../support/server.js';

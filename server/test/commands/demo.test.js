@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { compare, isPositive } from '../../../domain/money.js';
-import { REQUEST_STATES } from '../../../domain/requests.js';
-import { TASK_TYPES } from '../../../domain/tasks.js';
-import { DAY, MINUTE } from '../../../domain/time.js';
+import { compare, isPositive } from '#domain/money.js';
+import { REQUEST_STATES } from '#domain/requests.js';
+import { TASK_TYPES } from '#domain/tasks.js';
+import { DAY, MINUTE } from '#domain/time.js';
 import { claimDatabase } from '../../commands/installation.js';
 import { seedDemo, seedIfNew, signInAs } from '../../demo/index.js';
 import { RIVALS } from '../../demo/people.js';

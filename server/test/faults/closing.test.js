@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { AUCTION_EXTENSION } from '../../../domain/quoting.js';
-import { later, MINUTE, msBetween } from '../../../domain/time.js';
+import { AUCTION_EXTENSION } from '#domain/quoting.js';
+import { later, MINUTE, msBetween } from '#domain/time.js';
 import { eventually } from '../support/processes.js';
 import { createWorld } from '../support/world.js';
 import {

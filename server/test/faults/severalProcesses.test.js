@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { REMINDER_LEAD } from '../../../domain/requests.js';
-import { later, SECOND } from '../../../domain/time.js';
+import { REMINDER_LEAD } from '#domain/requests.js';
+import { later, SECOND } from '#domain/time.js';
 import { callingAt, createClient, refused } from '../support/client.js';
 import { TEST_DATABASE_URL } from '../support/database.js';
 import { addStaff, newPhone, signUpDirector } from '../support/people.js';

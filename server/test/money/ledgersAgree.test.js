@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { instantOn } from '../../../domain/time.js';
+import { instantOn } from '#domain/time.js';
 import { amountsOf, only, secondShipper, statementLines } from '../support/accounts.js';
 import { anyStep, awardNew, paidOn, paise, takeStep } from '../support/ledgerModel.js';
 import { serverForFile } from '../support/suite.js';

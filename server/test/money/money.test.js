@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, instantOn } from '../../../domain/time.js';
+import { DAY, instantOn } from '#domain/time.js';
 import { adjust, only, secondShipper, voidPayment } from '../support/accounts.js';
 import { refused } from '../support/client.js';
 import { serverForFile } from '../support/suite.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { instantOn } from '../../../domain/time.js';
+import { instantOn } from '#domain/time.js';
 import { refused } from '../support/client.js';
 import { addStaff } from '../support/people.js';
 import { serverForFile } from '../support/suite.js';

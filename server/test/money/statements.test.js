@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { instantOn } from '../../../domain/time.js';
+import { instantOn } from '#domain/time.js';
 import { statementPdf } from '../../print/statementPdf.js';
 import { printable } from '../../print/printable.js';
 import {

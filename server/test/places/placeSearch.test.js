@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { always, reads } from '../../../domain/test/support/tables.js';
+import { always, reads } from '#domain/test/support/tables.js';
 import { placeById, searchPlaces } from '../../places/index.js';
 import { readTowns } from '../../places/towns.js';
 

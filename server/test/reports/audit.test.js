@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { AUDIT_ACTIONS } from '../../../domain/audit.js';
-import { addDays, DAY } from '../../../domain/time.js';
+import { AUDIT_ACTIONS } from '#domain/audit.js';
+import { addDays, DAY } from '#domain/time.js';
 import { serverForFile } from '../support/suite.js';
 import { createWorld, quote } from '../support/world.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, HOUR, instantOn, later, MINUTE } from '../../../domain/time.js';
+import { addDays, HOUR, instantOn, later, MINUTE } from '#domain/time.js';
 import { refused } from '../support/client.js';
 import { inboxOf, outcomesOf, serverForFile, tasksOf, types } from '../support/suite.js';
 import { createWorld, dispatch, quote, report } from '../support/world.js';

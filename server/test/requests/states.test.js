@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { HOUR, later } from '../../../domain/time.js';
+import { HOUR, later } from '#domain/time.js';
 import { findFaults } from '../../check/index.js';
 import { serverForFile } from '../support/suite.js';
 import { createWorld, dispatch, quote, report } from '../support/world.js';

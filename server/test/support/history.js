@@ -1,4 +1,4 @@
-import { later, SECOND } from '../../../domain/time.js';
+import { later, SECOND } from '#domain/time.js';
 import { eventually } from './processes.js';
 import { createWorld, paperForm, quote } from './world.js';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { DAY } from '../../../domain/time.js';
+import { DAY } from '#domain/time.js';
 import { adjust, voidPayment } from './accounts.js';
 import { refused } from './client.js';
 import { dispatch, report } from './world.js';

@@ -1,4 +1,4 @@
-import { addDays, dayOf, HOUR, later, toInstant } from '../../../domain/time.js';
+import { addDays, dayOf, HOUR, later, toInstant } from '#domain/time.js';
 import { addTransporter, signUpDirector } from './people.js';
 
 const ONE_PIXEL_PNG =

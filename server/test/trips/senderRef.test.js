@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { HOUR, later } from '../../../domain/time.js';
+import { HOUR, later } from '#domain/time.js';
 import { startTestServer } from '../support/server.js';
 import { createWorld, paperForm, report } from '../support/world.js';
 

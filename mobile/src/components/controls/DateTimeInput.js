@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { dayOf, instantOn, toInstant } from '../../../../domain/time.js';
+import { dayOf, instantOn, toInstant } from '#domain/time.js';
 import { formatDay, formatTime } from '../../format';
 import { serverNow } from '../../state/serverClock';
 import { useTheme } from '../../theme';

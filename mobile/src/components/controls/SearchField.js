@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../../domain/limits.js';
+import { LIMITS } from '#domain/limits.js';
 import { IconButton } from '../basics/IconButton';
 import { Input } from './Input';
 import { useAfterPause } from './useAfterPause';

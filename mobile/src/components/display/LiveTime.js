@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { msBetween, SECOND } from '../../../../domain/time.js';
+import { msBetween, SECOND } from '#domain/time.js';
 import { formatAge, formatDuration } from '../../format';
 import { useNow } from '../../hooks';
 

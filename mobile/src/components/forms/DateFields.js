@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf, instantOn } from '../../../../domain/time.js';
+import { dayOf, instantOn } from '#domain/time.js';
 import { formatTime } from '../../format';
 import { DateTimeInput } from '../controls/DateTimeInput';
 import { Inline, Stack } from '../layout/Stack';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { refusalOfIssue } from '../../../../domain/schemas/validate.js';
+import { refusalOfIssue } from '#domain/schemas/validate.js';
 
 /** Where a failure goes when no field on the screen is its cause. */
 export const WHOLE_FORM = 'wholeForm';

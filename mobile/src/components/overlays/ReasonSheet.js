@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../../domain/limits.js';
+import { LIMITS } from '#domain/limits.js';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Input } from '../controls/Input';

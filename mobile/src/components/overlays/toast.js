@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { SECOND } from '../../../../domain/time.js';
+import { SECOND } from '#domain/time.js';
 import { column, radius, space, useTheme } from '../../theme';
 import { Notice } from '../display/Notice';
 

@@ -1,4 +1,4 @@
-import { LEDGER_WORDS } from '../../../../domain/ledgerWords.js';
+import { LEDGER_WORDS } from '#domain/ledgerWords.js';
 
 export default {
   ...LEDGER_WORDS.en,

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { signInSchema } from '../../../../domain/schemas/account.js';
-import { msBetween } from '../../../../domain/time.js';
-import { formatPhone } from '../../../../domain/typed/phone.js';
+import { signInSchema } from '#domain/schemas/account.js';
+import { msBetween } from '#domain/time.js';
+import { formatPhone } from '#domain/typed/phone.js';
 import {
   Button,
   Card,

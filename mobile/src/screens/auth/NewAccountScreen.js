@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invitedAccountSchema, shipperAccountSchema } from '../../../../domain/schemas/account.js';
+import { invitedAccountSchema, shipperAccountSchema } from '#domain/schemas/account.js';
 import {
   Card,
   FormNotice,

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { codeRequestSchema } from '../../../../domain/schemas/account.js';
+import { codeRequestSchema } from '#domain/schemas/account.js';
 import {
   Card,
   FormNotice,

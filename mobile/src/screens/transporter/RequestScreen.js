@@ -1,7 +1,7 @@
 import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasActiveQuote } from '../../../../domain/quoting.js';
-import { isRunning } from '../../../../domain/trip.js';
+import { hasActiveQuote } from '#domain/quoting.js';
+import { isRunning } from '#domain/trip.js';
 import { dataOf, Loaded, Screen } from '../../components';
 import { useServerData } from '../../hooks';
 import { serverNow } from '../../state/serverClock';

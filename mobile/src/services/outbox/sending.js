@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '../../../../domain/time.js';
+import { MINUTE, SECOND } from '#domain/time.js';
 import { i18n } from '../../locales';
 import { useConnection } from '../../state/connection';
 import { refetchOnScreen } from '../queryClient';

@@ -1,4 +1,4 @@
-import { progressOf, standingOf } from '../../../../domain/trip.js';
+import { progressOf, standingOf } from '#domain/trip.js';
 import { useOutbox } from './entries';
 
 function merge(records, entries) {

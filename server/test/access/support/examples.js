@@ -1,4 +1,4 @@
-import { HOUR } from '../../../../domain/time.js';
+import { HOUR } from '#domain/time.js';
 import { addStaff, addTransporter, join, newPhone, signIn } from '../../support/people.js';
 import { paperForm, report } from '../../support/world.js';
 import { nameOf } from './routes.js';

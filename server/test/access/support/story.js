@@ -1,5 +1,5 @@
-import { percentOf, priceOf, subtract, sum } from '../../../../domain/money.js';
-import { DAY, HOUR, later, MINUTE } from '../../../../domain/time.js';
+import { percentOf, priceOf, subtract, sum } from '#domain/money.js';
+import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
 import { adjust, voidPayment } from '../../support/accounts.js';
 import { refused } from '../../support/client.js';
 import { link } from '../../support/people.js';

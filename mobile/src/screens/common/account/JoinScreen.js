@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { acceptInviteSchema } from '../../../../../domain/schemas/account.js';
+import { acceptInviteSchema } from '#domain/schemas/account.js';
 import {
   FormNotice,
   Notice,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
-import { HOUR, SECOND } from '../../../../../domain/time.js';
+import { HOUR, SECOND } from '#domain/time.js';
 import { StatusPill, Text } from '../../../components';
 import { formatCountdown, formatDuration } from '../../../format';
 import { space, useTheme } from '../../../theme';

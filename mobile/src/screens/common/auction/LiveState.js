@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AUCTION_EXTENSION } from '../../../../../domain/quoting.js';
+import { AUCTION_EXTENSION } from '#domain/quoting.js';
 import { IconLine, Notice, StatusPill } from '../../../components';
 import { formatDuration, formatTime } from '../../../format';
 import { useIsLive } from '../../../hooks';

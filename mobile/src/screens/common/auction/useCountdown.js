@@ -1,5 +1,5 @@
-import { clockUrgency } from '../../../../../domain/quoting.js';
-import { msBetween, SECOND } from '../../../../../domain/time.js';
+import { clockUrgency } from '#domain/quoting.js';
+import { msBetween, SECOND } from '#domain/time.js';
 import { useNow } from '../../../hooks';
 
 const TONES = { calm: 'primary', amber: 'amber', red: 'red' };

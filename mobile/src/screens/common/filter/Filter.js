@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterFormSchema } from '../../../../../domain/schemas/history.js';
+import { filterFormSchema } from '#domain/schemas/history.js';
 import { FormSheet, IconButton, Notice, PickerField } from '../../../components';
 import { dotted } from '../../../format';
 import { PeriodField } from './PeriodField';

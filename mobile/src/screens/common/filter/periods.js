@@ -4,7 +4,7 @@ import {
   daysOfMonth,
   financialYearOf,
   monthOf,
-} from '../../../../../domain/time.js';
+} from '#domain/time.js';
 import { formatDay, formatFinancialYear } from '../../../format';
 import { serverNow } from '../../../state/serverClock';
 

@@ -1,6 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { Row } from '../../../components';
 import { dotted, formatChanges, formatDecline, formatInstant, formatReason } from '../../../format';
 import { messageOf } from '../../../services/notificationText';

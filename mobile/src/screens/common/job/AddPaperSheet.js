@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PAPER_KINDS, showsPriceByDefault } from '../../../../../domain/papers.js';
+import { PAPER_KINDS, showsPriceByDefault } from '#domain/papers.js';
 import { Button, Chips, FailureNotice, Field, Row, Sheet, SwitchRow } from '../../../components';
 import { optionsOf } from '../../../format';
 import { choosePaper, photographPaper } from '../../../platform/pickPaper';

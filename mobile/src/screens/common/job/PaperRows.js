@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { canOpenPaper } from '../../../../../domain/access.js';
-import { isPhoto } from '../../../../../domain/papers.js';
+import { canOpenPaper } from '#domain/access.js';
+import { isPhoto } from '#domain/papers.js';
 import { confirm, IconButton, ProgressBar, Row, Stack } from '../../../components';
 import { dotted, formatInstant, formatReason } from '../../../format';
 import { useUser } from '../../../hooks';

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canMarkPaper, canOpenPaper, canRemovePaper } from '../../../../../domain/access.js';
-import { isPhoto } from '../../../../../domain/papers.js';
+import { canMarkPaper, canOpenPaper, canRemovePaper } from '#domain/access.js';
+import { isPhoto } from '#domain/papers.js';
 import { Button, Loaded, Notice, ReasonSheet, Sheet, SwitchRow, Text } from '../../../components';
 import { dotted, formatInstant, reasonsOf } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';

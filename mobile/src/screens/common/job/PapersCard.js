@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRunning } from '../../../../../domain/trip.js';
+import { isRunning } from '#domain/trip.js';
 import { Button, Card, Stack, Text } from '../../../components';
 import { useCan } from '../../../hooks';
 import { useWithWaiting } from '../../../services/outbox/withWaiting';

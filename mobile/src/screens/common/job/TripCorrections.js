@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { markDeliveredSchema } from '../../../../../domain/schemas/trip.js';
-import { dayOf } from '../../../../../domain/time.js';
-import { standingOf } from '../../../../../domain/trip.js';
+import { markDeliveredSchema } from '#domain/schemas/trip.js';
+import { dayOf } from '#domain/time.js';
+import { standingOf } from '#domain/trip.js';
 import {
   Button,
   DateTimeField,

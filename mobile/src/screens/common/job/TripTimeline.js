@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isRunning } from '../../../../../domain/trip.js';
+import { isRunning } from '#domain/trip.js';
 import { Card, Timeline } from '../../../components';
 import { useCan } from '../../../hooks';
 import { useWithWaiting } from '../../../services/outbox/withWaiting';

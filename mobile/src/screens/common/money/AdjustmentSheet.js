@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ADJUSTMENT_KINDS } from '../../../../../domain/ledger.js';
-import {
-  ADJUSTMENT_DIRECTIONS,
-  adjustmentFormSchema,
-} from '../../../../../domain/schemas/payment.js';
+import { ADJUSTMENT_KINDS } from '#domain/ledger.js';
+import { ADJUSTMENT_DIRECTIONS, adjustmentFormSchema } from '#domain/schemas/payment.js';
 import { ChoiceField, FormSheet, TextField, toast } from '../../../components';
 import { optionsOf } from '../../../format';
 import { useWrite } from '../../../hooks';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { amountInWords } from '../../../../../domain/amountInWords.js';
-import { amount as amountSchema } from '../../../../../domain/schemas/fields.js';
+import { amountInWords } from '#domain/amountInWords.js';
+import { amount as amountSchema } from '#domain/schemas/fields.js';
 import { TextField } from '../../../components';
 
 /** Rupees, read back in words so that a slipped zero is seen. */

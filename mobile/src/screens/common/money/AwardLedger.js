@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 import { Button, Card, Divider, Inline, Stack, StatusPill } from '../../../components';
 import { useCan } from '../../../hooks';
 import { AdjustmentSheet } from './AdjustmentSheet';

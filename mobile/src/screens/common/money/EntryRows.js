@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { Row } from '../../../components';
 import { dotted, formatDay, formatReason, formatSigned } from '../../../format';
 

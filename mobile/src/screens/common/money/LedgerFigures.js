@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { partsUnpaid } from '../../../../../domain/ledger.js';
-import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
+import { partsUnpaid } from '#domain/ledger.js';
+import { formatRupees, isPositive, subtract } from '#domain/money.js';
 import { IconLine, LabelValue, Stack } from '../../../components';
 import { formatDay, formatDays, formatSigned } from '../../../format';
 import { useCan } from '../../../hooks';

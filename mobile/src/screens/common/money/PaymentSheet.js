@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { PAYMENT_METHODS } from '../../../../../domain/ledger.js';
-import { formatAmount, formatRupees, isPositive } from '../../../../../domain/money.js';
-import { paymentSchema, voidSchema } from '../../../../../domain/schemas/payment.js';
-import { dayOf } from '../../../../../domain/time.js';
+import { PAYMENT_METHODS } from '#domain/ledger.js';
+import { formatAmount, formatRupees, isPositive } from '#domain/money.js';
+import { paymentSchema, voidSchema } from '#domain/schemas/payment.js';
+import { dayOf } from '#domain/time.js';
 import {
   ChoiceField,
   DayField,

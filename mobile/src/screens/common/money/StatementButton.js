@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STATEMENT_FORMATS, statementFormSchema } from '../../../../../domain/schemas/history.js';
-import { dayOf, daysOfFinancialYear, financialYearOf } from '../../../../../domain/time.js';
+import { STATEMENT_FORMATS, statementFormSchema } from '#domain/schemas/history.js';
+import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
 import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../components';
 import { optionsOf } from '../../../format';
 import { useCan, useServerData } from '../../../hooks';

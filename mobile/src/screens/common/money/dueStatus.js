@@ -1,4 +1,4 @@
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 
 /** A pill's props for the most pressing fact about a ledger, or about a sum of ledgers. */
 export function dueStatus({ owed, toReturn, due, overdue }, t) {

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { confirm, toast } from '../../../components';
 import { useWrite } from '../../../hooks';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../../../../domain/limits.js';
-import { placeOfTown } from '../../../../../domain/place.js';
+import { LIMITS } from '#domain/limits.js';
+import { placeOfTown } from '#domain/place.js';
 import {
   Button,
   Chips,

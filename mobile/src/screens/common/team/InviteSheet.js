@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { inviteSchema } from '../../../../../domain/schemas/account.js';
+import { inviteSchema } from '#domain/schemas/account.js';
 import { FormSheet, Text, TextField } from '../../../components';
 import { useUser, useWrite } from '../../../hooks';
 import { InviteCodeSheet } from './InviteCodeSheet';

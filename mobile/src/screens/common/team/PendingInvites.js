@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../../../../domain/typed/phone.js';
+import { formatPhone } from '#domain/typed/phone.js';
 import { Card, Row } from '../../../components';
 import { dotted, formatDay } from '../../../format';
 import { InviteCodeSheet } from './InviteCodeSheet';

@@ -1,4 +1,4 @@
-import { isTransporter } from '../../../../../domain/access.js';
+import { isTransporter } from '#domain/access.js';
 
 /** The sentences' key. A transporter's `transporter` invitation is for a colleague. */
 export const inviteWords = (user, role) =>

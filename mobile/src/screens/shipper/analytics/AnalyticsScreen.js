@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { Chips, dataOf, EmptyState, Hero, Loaded, Screen, Tiles } from '../../../components';
 import { formatMonth } from '../../../format';
 import { useServerData } from '../../../hooks';

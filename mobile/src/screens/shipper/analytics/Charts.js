@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { BarChart, Button, Card, LabelValue, Text } from '../../../components';
 import {
   formatMonth,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isAuction } from '../../../../../domain/requests.js';
+import { isAuction } from '#domain/requests.js';
 import {
   Button,
   Card,

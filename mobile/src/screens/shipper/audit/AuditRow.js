@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { auditKindOf } from '../../../../../domain/audit.js';
+import { auditKindOf } from '#domain/audit.js';
 import { Row, Text } from '../../../components';
 import { dotted, formatTime } from '../../../format';
 import { auditText } from './auditText';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AUDIT_KINDS } from '../../../../../domain/audit.js';
-import { dayOf } from '../../../../../domain/time.js';
+import { AUDIT_KINDS } from '#domain/audit.js';
+import { dayOf } from '#domain/time.js';
 import { Chips, PagedList, Screen, SearchField } from '../../../components';
 import { filterOptionsOf, formatNearDay } from '../../../format';
 import { useIsLive, useLastKnown, useServerList } from '../../../hooks';

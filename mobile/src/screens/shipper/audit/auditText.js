@@ -1,6 +1,6 @@
-import { formatRupees, isNegative, negate } from '../../../../../domain/money.js';
-import { formatPhone } from '../../../../../domain/typed/phone.js';
-import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { formatRupees, isNegative, negate } from '#domain/money.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { dotted, formatDecline, formatInstant, formatMonth, formatReason } from '../../../format';
 import { i18n } from '../../../locales';
 

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { TurboModuleRegistry } from 'react-native';
-import { MAP_BOUNDS } from '../../../../../domain/mapExtent.js';
+import { MAP_BOUNDS } from '#domain/mapExtent.js';
 import { boundsOf, boxAround, lonLatOf } from './geometry';
 import { FIT_PADDING, ROUTE_LAYER, useMapStyle, ZOOMS } from './mapStyle';
 import { TruckMarker } from './TruckMarker';

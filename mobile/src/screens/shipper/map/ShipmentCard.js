@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { latenessHours } from '../../../../../domain/requests.js';
-import { MINUTE } from '../../../../../domain/time.js';
-import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { latenessHours } from '#domain/requests.js';
+import { MINUTE } from '#domain/time.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
 import { dotted, formatAge, formatInstant, formatRoute } from '../../../format';
 import { useNow } from '../../../hooks';

@@ -1,6 +1,6 @@
 import { Map, Marker, setWorkerUrl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { MAP_BOUNDS } from '../../../../../domain/mapExtent.js';
+import { MAP_BOUNDS } from '#domain/mapExtent.js';
 import { boxAround } from './geometry';
 import { FIT_PADDING, ROUTE_LAYER, ZOOMS } from './mapStyle';
 

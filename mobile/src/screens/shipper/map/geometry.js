@@ -1,4 +1,4 @@
-import { INDIA_BOUNDS } from '../../../../../domain/mapExtent.js';
+import { INDIA_BOUNDS } from '#domain/mapExtent.js';
 
 // Keeps a short trip from filling the screen with a map that has no detail at that scale.
 const MARGIN_DEGREES = 0.3;

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { MAP_BOUNDS, TILE_ZOOMS } from '../../../../../domain/mapExtent.js';
+import { MAP_BOUNDS, TILE_ZOOMS } from '#domain/mapExtent.js';
 import { serverUrl } from '../../../platform/serverUrl';
 import { useTheme } from '../../../theme';
 import { routeFeatures } from './geometry';

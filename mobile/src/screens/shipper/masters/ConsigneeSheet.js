@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { consigneeSchema } from '../../../../../domain/schemas/directory.js';
+import { consigneeSchema } from '#domain/schemas/directory.js';
 import { PlaceField } from '../../common/request/PlaceField';
 import { MasterSheet } from './MasterSheet';
 

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { likelyDuplicates } from '../../../../../domain/typed/text.js';
+import { likelyDuplicates } from '#domain/typed/text.js';
 import { Card, FormSheet, Row, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
 import { addressOf } from './addressOf';

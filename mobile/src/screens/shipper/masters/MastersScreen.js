@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { likelyPairs } from '../../../../../domain/typed/text.js';
+import { likelyPairs } from '#domain/typed/text.js';
 import {
   Button,
   Card,

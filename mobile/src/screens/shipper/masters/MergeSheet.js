@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { mergeSchema } from '../../../../../domain/schemas/directory.js';
+import { mergeSchema } from '#domain/schemas/directory.js';
 import { Button, confirm, FormSheet, Inline, PickerField, Text, toast } from '../../../components';
 import { useWrite } from '../../../hooks';
 import { addressOf } from './addressOf';

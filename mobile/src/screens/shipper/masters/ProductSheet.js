@@ -1,4 +1,4 @@
-import { productSchema } from '../../../../../domain/schemas/directory.js';
+import { productSchema } from '#domain/schemas/directory.js';
 import { MasterSheet } from './MasterSheet';
 
 export const ProductSheet = (props) => (

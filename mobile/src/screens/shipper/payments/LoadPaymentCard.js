@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 import { Button, Card, Divider, Inline, Row, Stack, StatusPill, Text } from '../../../components';
 import { dotted, formatDay, formatDays, formatRoute } from '../../../format';
 import { useCan } from '../../../hooks';

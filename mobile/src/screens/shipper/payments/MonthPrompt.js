@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
-import { addMonths } from '../../../../../domain/time.js';
+import { formatRupees } from '#domain/money.js';
+import { addMonths } from '#domain/time.js';
 import { Button, Hero, Sheet, Text, toast } from '../../../components';
 import { formatMonth } from '../../../format';
 import { useIsOnScreen, useServerData, useWrite } from '../../../hooks';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive, negate, ZERO } from '../../../../../domain/money.js';
-import { SHEET_CHOICES } from '../../../../../domain/monthSheet.js';
+import { formatRupees, isPositive, negate, ZERO } from '#domain/money.js';
+import { SHEET_CHOICES } from '#domain/monthSheet.js';
 import {
   Card,
   dataOf,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
-import { PAYMENT_LISTS } from '../../../../../domain/schemas/payment.js';
+import { formatRupees, isPositive } from '#domain/money.js';
+import { PAYMENT_LISTS } from '#domain/schemas/payment.js';
 import {
   Button,
   Chips,

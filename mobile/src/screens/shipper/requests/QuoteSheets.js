@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
-import { chanceAfterSetAside, REQUOTE_WINDOW } from '../../../../../domain/quoting.js';
-import { awardNeedsReason } from '../../../../../domain/ranking.js';
-import { awardSchema } from '../../../../../domain/schemas/quote.js';
-import { dayOf } from '../../../../../domain/time.js';
+import { formatRupees } from '#domain/money.js';
+import { chanceAfterSetAside, REQUOTE_WINDOW } from '#domain/quoting.js';
+import { awardNeedsReason } from '#domain/ranking.js';
+import { awardSchema } from '#domain/schemas/quote.js';
+import { dayOf } from '#domain/time.js';
 import { FormSheet, Notice, ReasonSheet, Text, toast } from '../../../components';
 import { formatDay, formatDuration, formatInstant, formatPrice, reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';

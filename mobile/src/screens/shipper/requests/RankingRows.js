@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
-import { canSetAside } from '../../../../../domain/quoting.js';
+import { formatRupees, isPositive, subtract } from '#domain/money.js';
+import { canSetAside } from '#domain/quoting.js';
 import { Button, Divider, IconLine, Inline, Stack, StatusPill, Text } from '../../../components';
 import { dotted, formatInstant, formatPerKg } from '../../../format';
 import { useCan } from '../../../hooks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REQUEST_STATES } from '../../../../../domain/requests.js';
+import { REQUEST_STATES } from '#domain/requests.js';
 import { Chips, IconButton, PagedList, RecordCard, Screen, SearchField } from '../../../components';
 import { dotted, filterOptionsOf, formatCount, formatLoad, formatNearDay } from '../../../format';
 import { useCan, useServerList, useUser } from '../../../hooks';

@@ -1,4 +1,4 @@
-import { priceOf } from '../../../../../domain/money.js';
+import { priceOf } from '#domain/money.js';
 import { TimeLeft } from '../../../components';
 import { formatInstant, formatPrice, formatRoute } from '../../../format';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { groupSchema } from '../../../../../domain/schemas/directory.js';
+import { groupSchema } from '#domain/schemas/directory.js';
 import { FormSheet, PickerField, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
 import { DeleteButton } from '../../common/DeleteButton';

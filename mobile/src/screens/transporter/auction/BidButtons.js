@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatAmount, formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
-import { LOWER_BY_STEPS } from '../../../../../domain/quoting.js';
+import { formatAmount, formatRupees, isPositive, subtract } from '#domain/money.js';
+import { LOWER_BY_STEPS } from '#domain/quoting.js';
 import { Button, Inline, Sheet, SubmitButton, Text } from '../../../components';
 import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { Card, Icon, IconLine, Inline, Notice, Screen, Stack, Text } from '../../../components';
 import { dotted, formatPerKg, formatRoute, formatWeight } from '../../../format';
 import { AuctionClock } from '../../common/auction/AuctionClock';

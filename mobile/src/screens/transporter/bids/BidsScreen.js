@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OUTCOMES } from '../../../../../domain/outcome.js';
+import { OUTCOMES } from '#domain/outcome.js';
 import {
   Card,
   Chips,

@@ -1,4 +1,4 @@
-import { groupDigits } from '../../../../../domain/money.js';
+import { groupDigits } from '#domain/money.js';
 import { wholePercent } from '../../../format';
 
 export const winShare = ({ won, decided }) => wholePercent(won, decided);

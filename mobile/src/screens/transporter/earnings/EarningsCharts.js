@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 import { BarChart, Button, Card, Text } from '../../../components';
 import { dotted, formatMonthName, formatShortRupees } from '../../../format';
 

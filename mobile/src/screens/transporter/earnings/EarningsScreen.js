@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 import { EmptyState, Hero, Loaded, Screen, Tiles } from '../../../components';
 import { formatMonth, formatRoute } from '../../../format';
 import { useLastKnown, useServerData } from '../../../hooks';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { financialYearOf, monthOf, monthsOfFinancialYear } from '../../../../../domain/time.js';
+import { financialYearOf, monthOf, monthsOfFinancialYear } from '#domain/time.js';
 import { Picker } from '../../../components';
 import { formatMonth } from '../../../format';
 import { serverNow } from '../../../state/serverClock';

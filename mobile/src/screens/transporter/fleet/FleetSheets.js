@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { driverSchema, truckFormSchema } from '../../../../../domain/schemas/directory.js';
-import { groupDigits } from '../../../../../domain/money.js';
-import { formatPhone } from '../../../../../domain/typed/phone.js';
-import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { driverSchema, truckFormSchema } from '#domain/schemas/directory.js';
+import { groupDigits } from '#domain/money.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Chips, FormSheet, Stack, TextField } from '../../../components';
 import { useWrite } from '../../../hooks';
 import { DeleteButton } from '../../common/DeleteButton';

@@ -1,5 +1,5 @@
-import { formatPhone } from '../../../../../domain/typed/phone.js';
-import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { dotted, formatTruckType, formatWeight } from '../../../format';
 import { DriverSheet, TruckSheet } from './FleetSheets';
 

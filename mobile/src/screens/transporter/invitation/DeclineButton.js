@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DECLINE_REASONS } from '../../../../../domain/quoting.js';
+import { DECLINE_REASONS } from '#domain/quoting.js';
 import { Button, ReasonSheet } from '../../../components';
 import { reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';

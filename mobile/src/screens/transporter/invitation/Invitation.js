@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { hasActiveQuote } from '../../../../../domain/quoting.js';
+import { hasActiveQuote } from '#domain/quoting.js';
 import { Declined } from './Declined';
 import { QuoteEntry } from './QuoteEntry';
 import { QuoteReceived } from './QuoteReceived';

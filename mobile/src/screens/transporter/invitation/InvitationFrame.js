@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { isAuction } from '../../../../../domain/requests.js';
+import { isAuction } from '#domain/requests.js';
 import { Screen, StaleNotice, TimeLeft } from '../../../components';
 import { ClockPill } from '../../common/auction/AuctionClock';
 import { DetailsSheet } from '../quoting/DetailsSheet';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
+import { formatRupees } from '#domain/money.js';
 import { Text } from '../../../components';
 import { dotted, formatWeight } from '../../../format';
 import { outcomeStatus } from '../outcomeStatus';

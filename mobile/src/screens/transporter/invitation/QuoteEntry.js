@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
-import { canDecline } from '../../../../../domain/quoting.js';
-import { isAuction } from '../../../../../domain/requests.js';
+import { formatRupees } from '#domain/money.js';
+import { canDecline } from '#domain/quoting.js';
+import { isAuction } from '#domain/requests.js';
 import { Button, Inline, Notice, Stack, SubmitButton, useLeaveGuard } from '../../../components';
 import { dotted, formatChanges, formatReason } from '../../../format';
 import { useIsLargeText } from '../../../theme';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
-import { canWithdraw } from '../../../../../domain/quoting.js';
-import { isAuction } from '../../../../../domain/requests.js';
+import { formatRupees } from '#domain/money.js';
+import { canWithdraw } from '#domain/quoting.js';
+import { isAuction } from '#domain/requests.js';
 import {
   Button,
   Card,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isTooSmall } from '../../../../../domain/trip.js';
+import { isTooSmall } from '#domain/trip.js';
 import { Button, Field, Notice, Picker, useField } from '../../../components';
 import { dotted, formatWeight } from '../../../format';
 import { patchCachedRequest } from '../../../services/queryClient';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SECOND } from '../../../../../domain/time.js';
-import { canUndoOwnStatus, standingOf } from '../../../../../domain/trip.js';
+import { SECOND } from '#domain/time.js';
+import { canUndoOwnStatus, standingOf } from '#domain/trip.js';
 import { dotted, formatReason } from '../../../format';
 import { useNow, useWrite } from '../../../hooks';
 import { cacheRecord } from '../../../services/outbox/delivery';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../domain/money.js';
-import { latenessHours } from '../../../../../domain/requests.js';
-import { assignmentSchema } from '../../../../../domain/schemas/trip.js';
-import { HOUR } from '../../../../../domain/time.js';
-import { tripStep } from '../../../../../domain/trip.js';
+import { formatRupees } from '#domain/money.js';
+import { latenessHours } from '#domain/requests.js';
+import { assignmentSchema } from '#domain/schemas/trip.js';
+import { HOUR } from '#domain/time.js';
+import { tripStep } from '#domain/trip.js';
 import {
   Button,
   FailureNotice,

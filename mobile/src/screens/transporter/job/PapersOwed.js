@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { paperKindsOf } from '../../../../../domain/papers.js';
-import { paperTasks } from '../../../../../domain/tasks.js';
+import { paperKindsOf } from '#domain/papers.js';
+import { paperTasks } from '#domain/tasks.js';
 import { Button, Stack } from '../../../components';
 import { AddPaperSheet } from '../../common/job/AddPaperSheet';
 import { Receipt } from './Receipt';

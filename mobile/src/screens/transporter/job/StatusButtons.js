@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { statusesOffered } from '../../../../../domain/trip.js';
+import { statusesOffered } from '#domain/trip.js';
 import { Button, Inline, ReasonSheet, Stack } from '../../../components';
 import { reasonsOf } from '../../../format';
 import { queueStatus } from '../../../services/outbox/entries';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TRIP_STEPS } from '../../../../../domain/trip.js';
+import { TRIP_STEPS } from '#domain/trip.js';
 import { Card, Inline, ProgressBar, Stack, Text } from '../../../components';
 
 /** The card at the top of a job: how far it has come, and the one thing to do now. */

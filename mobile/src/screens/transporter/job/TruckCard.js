@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assignmentSchema } from '../../../../../domain/schemas/trip.js';
-import { isUnderWay } from '../../../../../domain/trip.js';
-import { formatPhone } from '../../../../../domain/typed/phone.js';
-import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { assignmentSchema } from '#domain/schemas/trip.js';
+import { isUnderWay } from '#domain/trip.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Button, Card, Divider, FormSheet, Row } from '../../../components';
 import { assignmentDefaults, AssignmentFields } from './AssignmentFields';
 import { useAwardWrite } from './useAwardWrite';

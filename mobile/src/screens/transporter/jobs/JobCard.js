@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { hasAuctionStarted, isAuction } from '../../../../../domain/requests.js';
-import { HOUR, msBetween } from '../../../../../domain/time.js';
+import { hasAuctionStarted, isAuction } from '#domain/requests.js';
+import { HOUR, msBetween } from '#domain/time.js';
 import { RecordCard, TimeLeft } from '../../../components';
 import {
   dotted,

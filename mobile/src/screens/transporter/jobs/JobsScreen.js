@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { hasAuctionStarted } from '../../../../../domain/requests.js';
-import { dueGroupOf, hasLapsed } from '../../../../../domain/tasks.js';
-import { SECOND } from '../../../../../domain/time.js';
+import { hasAuctionStarted } from '#domain/requests.js';
+import { dueGroupOf, hasLapsed } from '#domain/tasks.js';
+import { SECOND } from '#domain/time.js';
 import { PagedList, Screen } from '../../../components';
 import { useNow } from '../../../hooks';
 import { Bell } from '../../common/Bell';

@@ -1,4 +1,4 @@
-import { isAuction } from '../../../../../domain/requests.js';
+import { isAuction } from '#domain/requests.js';
 
 // A job is a task, or an auction or a trip under way, as `GET /jobs` gives them.
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { paperTasks } from '../../../../../domain/tasks.js';
-import { msBetween } from '../../../../../domain/time.js';
-import { progressOf } from '../../../../../domain/trip.js';
+import { paperTasks } from '#domain/tasks.js';
+import { msBetween } from '#domain/time.js';
+import { progressOf } from '#domain/trip.js';
 import { useServerList } from '../../../hooks';
 import { isWaiting, useOutbox } from '../../../services/outbox/entries';
 

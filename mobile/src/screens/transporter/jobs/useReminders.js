@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reminderTimesOf } from '../../../../../domain/reminders.js';
-import { msBetween } from '../../../../../domain/time.js';
+import { reminderTimesOf } from '#domain/reminders.js';
+import { msBetween } from '#domain/time.js';
 import { dotted, formatDuration, formatRoute } from '../../../format';
 import { Notifier } from '../../../services/notifier';
 import { actionText, jobKeyOf } from './jobText';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '../../../../../domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 import { dataOf, Hero, Notice, PagedList, Segmented } from '../../../components';
 import { dotted, formatRoute, optionsOf } from '../../../format';
 import { useServerList } from '../../../hooks';

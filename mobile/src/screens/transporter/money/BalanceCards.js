@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
-import { formatTruckNumber } from '../../../../../domain/typed/truckNumber.js';
+import { formatRupees, isPositive, subtract } from '#domain/money.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
 import { dotted, formatDay, formatRoute, formatSigned } from '../../../format';
 import { dueStatus } from '../../common/money/dueStatus';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isPositive } from '../../../../../domain/money.js';
+import { isPositive } from '#domain/money.js';
 import { Button, dataOf, Inline, Screen } from '../../../components';
 import { useServerList, useUser } from '../../../hooks';
 import { shareOnWhatsApp } from '../../common/contact';

@@ -1,4 +1,4 @@
-import { formatRupees, isPositive, subtract } from '../../../../../domain/money.js';
+import { formatRupees, isPositive, subtract } from '#domain/money.js';
 import { dotted, formatDay, formatDays, formatRoute } from '../../../format';
 
 const JOBS_IN_REMINDER = 10;

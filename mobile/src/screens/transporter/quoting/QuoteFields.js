@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, priceOf } from '../../../../../domain/money.js';
-import { BASES } from '../../../../../domain/quoting.js';
+import { formatRupees, priceOf } from '#domain/money.js';
+import { BASES } from '#domain/quoting.js';
 import { Button, failureOf, Inline, Segmented, Stack, TextField } from '../../../components';
 import { formatPerKg, optionsOf } from '../../../format';
 import { totalInWords } from './totalInWords';

@@ -1,4 +1,4 @@
-import { dayOf } from '../../../../../domain/time.js';
+import { dayOf } from '#domain/time.js';
 import { formatInstant, formatTime } from '../../../format';
 import { serverNow } from '../../../state/serverClock';
 

@@ -1,5 +1,5 @@
-import { amountInWords } from '../../../../../domain/amountInWords.js';
-import { formatRupees, percentOf } from '../../../../../domain/money.js';
+import { amountInWords } from '#domain/amountInWords.js';
+import { formatRupees, percentOf } from '#domain/money.js';
 import { dotted } from '../../../format';
 import { i18n } from '../../../locales';
 

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { formatAmount, formatRate, formatRupees } from '../../../../../domain/money.js';
-import { quoteSchemaFor } from '../../../../../domain/schemas/quote.js';
-import { likelySlip } from '../../../../../domain/typed/amount.js';
+import { formatAmount, formatRate, formatRupees } from '#domain/money.js';
+import { quoteSchemaFor } from '#domain/schemas/quote.js';
+import { likelySlip } from '#domain/typed/amount.js';
 import { confirm, useSchemaForm } from '../../../components';
 import { formatPerKg } from '../../../format';
 

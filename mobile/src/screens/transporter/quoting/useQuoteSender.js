@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees, priceOf } from '../../../../../domain/money.js';
-import { pricedOnOf } from '../../../../../domain/requests.js';
+import { formatRupees, priceOf } from '#domain/money.js';
+import { pricedOnOf } from '#domain/requests.js';
 import { confirm } from '../../../components';
 import { formatPerKg } from '../../../format';
 import { useIsLive, useWrite } from '../../../hooks';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../../domain/money.js';
-import { isRanked } from '../../../../../../domain/ranking.js';
+import { formatRupees } from '#domain/money.js';
+import { isRanked } from '#domain/ranking.js';
 import { Button, Card, Row } from '../../../../components';
 import { dotted, formatDecline, formatInstant, formatReason } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';

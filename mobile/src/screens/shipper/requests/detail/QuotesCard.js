@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAuction, opensAt } from '../../../../../../domain/requests.js';
+import { isAuction, opensAt } from '#domain/requests.js';
 import { Button, Card, IconLine } from '../../../../components';
 import { formatInstant, formatReason } from '../../../../format';
 import { RankingRows } from '../RankingRows';

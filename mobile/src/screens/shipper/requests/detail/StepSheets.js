@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { deadlineSchema, inviteesSchema } from '../../../../../../domain/schemas/request.js';
+import { deadlineSchema, inviteesSchema } from '#domain/schemas/request.js';
 import { FormSheet, Loaded, ReasonSheet, Text, toast } from '../../../../components';
 import { formatInstant, reasonsOf } from '../../../../format';
 import { useServerData, useWrite } from '../../../../hooks';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { isRunning, tripStep } from '../../../../../../domain/trip.js';
-import { formatPhone } from '../../../../../../domain/typed/phone.js';
-import { formatTruckNumber } from '../../../../../../domain/typed/truckNumber.js';
+import { isRunning, tripStep } from '#domain/trip.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Card, LabelValue, Text } from '../../../../components';
 import { dotted, formatRoute } from '../../../../format';
 import { ContactButtons } from '../../../common/contact';

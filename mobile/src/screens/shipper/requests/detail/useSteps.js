@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../../../../domain/money.js';
-import { stepsOn } from '../../../../../../domain/shipperSteps.js';
+import { formatRupees } from '#domain/money.js';
+import { stepsOn } from '#domain/shipperSteps.js';
 import { dotted } from '../../../../format';
 import { useUser } from '../../../../hooks';
 import { callPhone, shareOnWhatsApp } from '../../../common/contact';

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { expectedDeliveryFor, roadKm } from '../../../../../../domain/requests.js';
-import * as field from '../../../../../../domain/schemas/fields.js';
-import { addDays, dayOf } from '../../../../../../domain/time.js';
+import { expectedDeliveryFor, roadKm } from '#domain/requests.js';
+import * as field from '#domain/schemas/fields.js';
+import { addDays, dayOf } from '#domain/time.js';
 import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
 import { formatDistance, formatNearDay } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';

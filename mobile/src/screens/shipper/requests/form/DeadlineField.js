@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { doubtAboutDeadline } from '../../../../../../domain/requests.js';
+import { doubtAboutDeadline } from '#domain/requests.js';
 import {
   addDays,
   dayOf,
@@ -12,7 +12,7 @@ import {
   MINUTE,
   msBetween,
   toInstant,
-} from '../../../../../../domain/time.js';
+} from '#domain/time.js';
 import { Chips, DateTimeField, Notice, Stack } from '../../../../components';
 import { formatDuration, formatNearDay } from '../../../../format';
 import { useNow } from '../../../../hooks';

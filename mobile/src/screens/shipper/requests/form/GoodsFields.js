@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestSchema } from '../../../../../../domain/schemas/request.js';
-import { weightMayBeTonnes } from '../../../../../../domain/typed/weight.js';
+import { requestSchema } from '#domain/schemas/request.js';
+import { weightMayBeTonnes } from '#domain/typed/weight.js';
 import {
   Button,
   Card,

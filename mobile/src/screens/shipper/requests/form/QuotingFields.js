@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isAuction, MODES } from '../../../../../../domain/requests.js';
-import { MINUTE } from '../../../../../../domain/time.js';
+import { isAuction, MODES } from '#domain/requests.js';
+import { MINUTE } from '#domain/time.js';
 import { Card, ChoiceField } from '../../../../components';
 import { formatDuration, optionsOf } from '../../../../format';
 import { DeadlineField } from './DeadlineField';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changesBetween } from '../../../../../../domain/requests.js';
-import { requestFormSchema } from '../../../../../../domain/schemas/request.js';
+import { changesBetween } from '#domain/requests.js';
+import { requestFormSchema } from '#domain/schemas/request.js';
 import {
   Button,
   Card,

@@ -1,5 +1,5 @@
-import { DEFAULT_AUCTION_MINUTES } from '../../../../../../domain/requests.js';
-import { FIELDS_NEEDED_TO_PUBLISH } from '../../../../../../domain/schemas/request.js';
+import { DEFAULT_AUCTION_MINUTES } from '#domain/requests.js';
+import { FIELDS_NEEDED_TO_PUBLISH } from '#domain/schemas/request.js';
 import { formatWeight } from '../../../../format';
 
 const FIRST_TERMS = { advancePct: 0, balanceDays: 30, note: '' };

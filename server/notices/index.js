@@ -1,0 +1,5 @@
+import { inboxRoutes } from './routes.js';
+
+export { countUnread, findNewestSeq } from './inbox.sql.js';
+
+export const routes = [...inboxRoutes];

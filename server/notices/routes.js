@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import { page } from '#domain/schemas/fields.js';
+import { read, write } from '../http/declare.js';
+import { listOf, open } from '../views/allow.js';
+import { notification } from '../views/notifications.js';
+import { listNotifications, markRead } from './inbox.js';
+
+export const inboxRoutes = [
+  read('GET /notifications', {
+    summary: 'Your inbox, newest first',
+    permission: 'useAccount',
+    input: page,
+    run: listNotifications,
+    view: listOf(notification),
+  }),
+  write('POST /notifications/read', {
+    summary: 'Mark your inbox read, up to a `seq` or all of it',
+    permission: 'useAccount',
+    input: z.object({ upTo: z.int().min(0).optional() }),
+    audited: false,
+    run: markRead,
+    view: open('unreadCount'),
+  }),
+];

@@ -1,0 +1,4 @@
+import { analyticsRoutes } from './analyticsRoutes.js';
+import { auditRoutes } from './auditRoutes.js';
+
+export const routes = [...analyticsRoutes, ...auditRoutes];

@@ -1,0 +1,6 @@
+import { tripRoutes } from './routes.js';
+
+export { findAdjustments, findDocuments, findPayments, findTripEvents } from './jobRecords.sql.js';
+export { isPaperFor } from './papers.js';
+
+export const routes = [...tripRoutes];
