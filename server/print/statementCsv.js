@@ -26,7 +26,7 @@ export function statementCsv(statement) {
     shipper: statement.shipperName,
     transporter: statement.transporterName,
   }));
-  return stringify(records, {
+  const text = stringify(records, {
     bom: true,
     header: true,
     columns: [...TEXT_COLUMNS, ...AMOUNT_COLUMNS].map((key) => ({ key, header: words[key] })),
@@ -35,4 +35,5 @@ export function statementCsv(statement) {
     escape_formulas: true,
     cast: { object: (amount) => ({ value: amount.toFixed(2), escape_formulas: false }) },
   });
+  return Buffer.from(text);
 }

@@ -1,5 +1,4 @@
-import { statementCsv } from '../print/statementCsv.js';
-import { statementPdf } from '../print/statementPdf.js';
+import { print } from '../print/index.js';
 import { allow, listOf, open, priceAccess, transporterSide } from './allow.js';
 import { contact } from './company.js';
 import { adjustmentFields, ledger, paymentFields } from './jobs.js';
@@ -72,14 +71,14 @@ const statement = allow([
   },
 ]);
 
-const WRITERS = { pdf: statementPdf, csv: statementCsv };
+const WRITERS = { pdf: 'statementPdf', csv: 'statementCsv' };
 
 export async function statementFile(viewer, record) {
   const shown = statement(viewer, record);
   return {
     type: record.format,
     name: `statement-${shown.from}-to-${shown.to}.${record.format}`,
-    content: await WRITERS[record.format](shown),
+    content: await print(WRITERS[record.format], shown),
     shows: shown.lines,
   };
 }

@@ -1,0 +1,2 @@
+export { statementCsv } from './statementCsv.js';
+export { statementPdf } from './statementPdf.js';
