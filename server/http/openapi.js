@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { replySchemaOf } from './replySchema.js';
 
 const jsonSchemaOf = (schema) => {
   const { $schema: _dialect, ...rest } = z.toJSONSchema(schema, {
@@ -41,10 +42,20 @@ function parametersOf({ method, path, kind, permission }, input) {
 
 function bodyOf({ method, upload }, input) {
   if (method === 'GET' || method === 'DELETE') return undefined;
-  if (!upload) return { content: { 'application/json': { schema: input } } };
+  const required = Boolean(upload || input.required?.length);
+  if (!upload) return { required, content: { 'application/json': { schema: input } } };
   const properties = { ...input.properties, file: { type: 'string', format: 'binary' } };
-  const schema = { ...input, properties, required: [...input.required, 'file'] };
-  return { content: { 'multipart/form-data': { schema } } };
+  const schema = { ...input, properties, required: [...(input.required ?? []), 'file'] };
+  return { required, content: { 'multipart/form-data': { schema } } };
+}
+
+function successOf({ download, view }) {
+  if (download) {
+    const schema = { type: 'string', format: 'binary' };
+    return { description: 'The file', content: { '*/*': { schema } } };
+  }
+  const content = { 'application/json': { schema: replySchemaOf(view) } };
+  return { description: 'The fields that the caller may see', content };
 }
 
 function operationOf(route) {
@@ -57,7 +68,7 @@ function operationOf(route) {
     parameters: parametersOf(route, input),
     requestBody: bodyOf(route, input),
     responses: {
-      200: { description: route.download ? 'The file' : 'The fields that the caller may see' },
+      200: successOf(route),
       default: { description: 'A refusal', content: refusal },
     },
   };

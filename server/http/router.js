@@ -10,7 +10,7 @@ import { validate } from '#domain/schemas/validate.js';
 import { stampTime } from '../middleware/serverTime.js';
 import { readUpload } from '../middleware/upload.js';
 import { findRecord } from '../db/records.js';
-import { recordPricesSeen } from '../views/priceViews.js';
+import { show } from '../views/priceViews.js';
 import { idempotencyOf } from '../writes/idempotency.js';
 
 const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => true }));
@@ -66,8 +66,7 @@ const handlerOf = (app, route) => async (req, res) => {
   const input = await readInput(route, req, res);
   const id = req.params.id && found(idSchema.safeParse(req.params.id).data);
   const record = await RUN[route.kind](app, route, { app, viewer, id, input }, req);
-  const shown = await route.view(viewer, record);
-  await recordPricesSeen(app, viewer, route.download ? shown.shows : shown);
+  const shown = await show(app, route.view, viewer, record);
   stampTime(app, res);
   return route.download ? sendFile(res, shown) : res.json(shown);
 };

@@ -26,7 +26,9 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
   const items = page.items.map((request) => {
     const award = awards.find(({ requestId }) => requestId === request.id);
     const transporterName = isRunning(award) ? award.transporterName : undefined;
-    return { ...recordOf(request, award, now), transporterName };
+    // A shipper's card shows no amount once the award has ended, so it must not count as a look.
+    const shownAward = isRunning(award) || !isShipper(viewer) ? award : undefined;
+    return { ...recordOf(request, shownAward, now), transporterName };
   });
   return { ...page, items };
 }

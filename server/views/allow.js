@@ -9,33 +9,51 @@ export const transporterSide = isTransporter;
 export const priceAccess = (viewer) => can(viewer, 'seePrices');
 export const pricedShipperSide = (viewer) => can(viewer, 'readPayments');
 
+const fieldOf = (word) => ({ name: word.replace('₹', ''), isAmount: word.startsWith('₹') });
+
 /**
  * Makes a view, `(viewer, record) => what they may see`, from groups of `[rule, fields, nested]`:
  * who may read them, the names of plain fields, and the views of fields that hold records.
  * A view takes a list of records as well as one.
+ *
+ * A field marked `₹` is an amount. Showing one counts as a look at the prices of the record's
+ * `requestId`, or else of the enclosing record's. Other fields take their type from fieldTypes.js.
  */
-export function allow(...groups) {
-  const compiled = groups.map(([rule, fields, nested = {}]) => ({
+export function allow(...declared) {
+  const groups = declared.map(([rule, fields, nested = {}]) => ({
     rule,
-    fields: fields.split(/\s+/).filter(Boolean),
+    fields: fields.split(/\s+/).filter(Boolean).map(fieldOf),
     nested: Object.entries(nested),
   }));
 
-  return function view(viewer, record) {
+  function view(viewer, record, enclosingId) {
     if (record === null || record === undefined) return record;
-    if (Array.isArray(record)) return record.map((item) => view(viewer, item));
+    if (Array.isArray(record)) return record.map((item) => view(viewer, item, enclosingId));
+    const requestId = record.requestId ?? enclosingId;
     const shown = {};
-    for (const { rule, fields, nested } of compiled) {
+    for (const { rule, fields, nested } of groups) {
       if (!rule(viewer, record)) continue;
-      for (const field of fields) {
-        if (record[field] !== undefined) shown[field] = record[field];
+      for (const { name, isAmount } of fields) {
+        if (record[name] === undefined) continue;
+        shown[name] = record[name];
+        if (isAmount && requestId && Number(record[name])) viewer?.looks?.add(requestId);
       }
-      for (const [field, inner] of nested) {
-        if (record[field] !== undefined) shown[field] = inner(viewer, record[field]);
+      for (const [name, inner] of nested) {
+        if (record[name] !== undefined) shown[name] = inner(viewer, record[name], requestId);
       }
     }
     return shown;
-  };
+  }
+  return Object.assign(view, { groups });
+}
+
+/** The same view, of each record as `prepare(record, viewer)` gives it. */
+export function after(prepare, view) {
+  function prepared(viewer, record, enclosingId) {
+    if (Array.isArray(record)) return record.map((item) => prepared(viewer, item, enclosingId));
+    return view(viewer, record && prepare(record, viewer), enclosingId);
+  }
+  return Object.assign(prepared, { groups: view.groups });
 }
 
 export const open = (fields, nested) => allow([everyone, fields, nested]);

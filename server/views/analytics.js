@@ -4,7 +4,7 @@ import { place } from './company.js';
 const ON_TIME = 'deliveredCount onTimeCount';
 const FIGURES = [
   [shipperSide, `month ${ON_TIME} closedCount quoteCount unquotedCount quotesPerRequest`],
-  [pricedShipperSide, 'spend loadCount'],
+  [pricedShipperSide, '₹spend loadCount'],
 ];
 
 export const analytics = allow(
@@ -17,6 +17,6 @@ export const analytics = allow(
   [
     pricedShipperSide,
     '',
-    { routes: open('routeKey loadCount ratePerKg', { pickup: place, drop: place }) },
+    { routes: open('routeKey loadCount ₹ratePerKg', { pickup: place, drop: place }) },
   ],
 );

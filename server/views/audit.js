@@ -1,4 +1,4 @@
-import { done, open } from './allow.js';
+import { after, done, open } from './allow.js';
 import { monthSheet } from './payables.js';
 import { consignee, group, inviteWithoutCode, product, user } from './company.js';
 import { adjustment, award, paper, payment, tripEvent } from './jobs.js';
@@ -23,16 +23,21 @@ const VIEW_OF_ENTITY = {
   user,
 };
 
-const heading = open(
-  'id companyId actorId actorName action entity entityId requestId requestNumber subject at',
-);
-
 /** `before` and `after` pass through the same view as the record itself, as things stand today. */
-function entry(viewer, record) {
-  const view = VIEW_OF_ENTITY[record.entity] ?? done;
-  const shown = (values) => values && view(viewer, { ...values, sealed: record.sealed });
-  return { ...heading(viewer, record), before: shown(record.before), after: shown(record.after) };
+const values = (viewer, { entity, fields }, requestId) =>
+  fields && (VIEW_OF_ENTITY[entity] ?? done)(viewer, fields, requestId);
+
+function withValues(entry) {
+  const { entity, sealed } = entry;
+  const valuesOf = (stored) => ({ entity, fields: stored && { ...stored, sealed } });
+  return { ...entry, before: valuesOf(entry.before), after: valuesOf(entry.after) };
 }
 
-export const auditEntries = (viewer, records) => records.map((record) => entry(viewer, record));
+export const auditEntries = after(
+  withValues,
+  open('id companyId actorId actorName action entity entityId requestId requestNumber subject at', {
+    before: values,
+    after: values,
+  }),
+);
 export const actor = open('id name companyName');

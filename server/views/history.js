@@ -14,7 +14,7 @@ export const partner = open('id name');
 
 const bid = own(
   `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode state
-   invitedAt outcome finalRank amountTotal ratePerKg quotesSent declineReason declineNote endReason`,
+   invitedAt outcome finalRank ₹amountTotal ₹ratePerKg quotesSent declineReason declineNote endReason`,
   { ...ROUTE, quotes: quote },
 );
 
@@ -29,7 +29,7 @@ export const winRates = own('won decided', {
   shippers: partner,
 });
 
-const BALANCE = 'owed toReturn due overdue unpaidSince ageDays jobCount';
+const BALANCE = '₹owed ₹toReturn ₹due ₹overdue unpaidSince ageDays jobCount';
 
 export const money = listOf(
   allow(paymentFields, [transporterSide, 'number shipperName corrected', ROUTE]),
@@ -40,7 +40,7 @@ export const money = listOf(
       shippers: own(`id name ${BALANCE}`),
       shipper: partner,
       contact,
-      jobs: own('id requestId number truckNumber amount cost paid deliveredAt endKind', {
+      jobs: own('id requestId number truckNumber ₹amount ₹cost ₹paid deliveredAt endKind', {
         ...ROUTE,
         ledger,
       }),
@@ -52,9 +52,9 @@ export const adjustments = listOf(
   allow(adjustmentFields, [transporterSide, 'number shipperName', ROUTE]),
 );
 
-const EARNED = 'earned received pending jobCount';
+const EARNED = '₹earned ₹received ₹pending jobCount';
 
-export const earnings = own(`${EARNED} tds from to year month firstYear`, {
+export const earnings = own(`${EARNED} ₹tds from to year month firstYear`, {
   months: own(`month ${EARNED}`),
   shippers: own(`id name ${EARNED}`),
   routes: own(`routeKey ${EARNED}`, ROUTE),
@@ -62,10 +62,10 @@ export const earnings = own(`${EARNED} tds from to year month firstYear`, {
 
 const statement = allow([
   priceAccess,
-  'language from to madeOn shipperName transporterName opening charged paid closing',
+  'language from to madeOn shipperName transporterName ₹opening ₹charged ₹paid ₹closing',
   {
     lines: open(
-      'requestId number truckNumber day type kind amount reference reason voidedByName balance',
+      'requestId number truckNumber day type kind ₹amount reference reason voidedByName ₹balance',
       ROUTE,
     ),
   },
@@ -79,6 +79,5 @@ export async function statementFile(viewer, record) {
     type: record.format,
     name: `statement-${shown.from}-to-${shown.to}.${record.format}`,
     content: await print(WRITERS[record.format], shown),
-    shows: shown.lines,
   };
 }

@@ -1,5 +1,5 @@
 import { canOpenPaper } from '#domain/access.js';
-import { allow, everyone, open, priceAccess, pricedShipperSide } from './allow.js';
+import { after, allow, everyone, open, priceAccess, pricedShipperSide } from './allow.js';
 import { place } from './company.js';
 
 export const position = open('lat lon at');
@@ -30,22 +30,19 @@ const paperFields = allow(
 );
 
 const withUrl = (record) =>
-  record?.id ? { ...record, fileUrl: `/api/documents/${record.id}/file` } : record;
+  record.id ? { ...record, fileUrl: `/api/documents/${record.id}/file` } : record;
 
-export const paper = (viewer, records) =>
-  paperFields(viewer, Array.isArray(records) ? records.map(withUrl) : withUrl(records));
+export const paper = after(withUrl, paperFields);
 
-export const paperFile = (
-  _viewer,
+export function paperFile(
+  viewer,
   { paper: { requestId, contentType, showsPrice }, name, content },
-) => ({
-  type: contentType,
-  name,
-  content,
-  shows: { requestId, shownPrice: showsPrice },
-});
+) {
+  if (showsPrice) viewer.looks?.add(requestId);
+  return { type: contentType, name, content };
+}
 
-const PAYMENT = `id requestId awardId payeeCompanyId amount paidOn method reference state replacesId
+const PAYMENT = `id requestId awardId payeeCompanyId ₹amount paidOn method reference state replacesId
   recordedByName createdAt voidedBy voidedByName voidedAt voidReason`;
 
 export const paymentFields = [priceAccess, PAYMENT];
@@ -57,13 +54,13 @@ export const payment = allow(paymentFields, [
 
 export const adjustmentFields = [
   priceAccess,
-  'id requestId awardId kind amount reason createdByName createdAt',
+  'id requestId awardId kind ₹amount reason createdByName createdAt',
 ];
 export const adjustment = allow(adjustmentFields);
 
 export const ledger = allow([
   priceAccess,
-  'owed toReturn advance due overdue advanceDueOn balanceDueOn unpaidSince ageDays',
+  '₹owed ₹toReturn ₹advance ₹due ₹overdue advanceDueOn balanceDueOn unpaidSince ageDays',
 ]);
 
 export const award = allow(
@@ -76,7 +73,7 @@ export const award = allow(
   ],
   [
     priceAccess,
-    'amount ratePerKg cost paid endReason',
+    '₹amount ₹ratePerKg ₹cost ₹paid endReason',
     { ledger, payments: payment, adjustments: adjustment },
   ],
   // Why this quote was preferred may name a rival or its price.

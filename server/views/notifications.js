@@ -7,7 +7,7 @@ const params = allow(
     'number companyName actorName phone changed rank kind status declineReason quoteCount',
     { pickup: place, drop: place },
   ],
-  [priceAccess, 'amount reason'],
+  [priceAccess, '₹amount reason'],
 );
 
 export const notification = open('id seq type requestId createdAt read', { params });

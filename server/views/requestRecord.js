@@ -16,6 +16,7 @@ export function requestRecordOf(request, award, now) {
   const deliveredAt = job?.deliveredAt ?? null;
   return {
     ...request,
+    requestId: request.id,
     closesAt: closesAt(request),
     live: isLive(request),
     distanceKm: pickup && drop ? roadKm(pickup, drop) : null,

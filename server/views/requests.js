@@ -34,7 +34,7 @@ export const request = allow(
       documents: paper,
     },
   ],
-  [priceAccess, 'purchaseCost owed', { payments: payment, adjustments: adjustment }],
+  [priceAccess, '₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
     'createdBy invitedIds groupIds quoteCount openedAt transporterName canReopen link',
@@ -54,7 +54,7 @@ export const request = allow(
       myQuotes: quote,
       myDecline: decline,
       tasks: task,
-      lastOnRoute: open('requestId amountTotal ratePerKg weightKg outcome createdAt'),
+      lastOnRoute: open('requestId ₹amountTotal ₹ratePerKg weightKg outcome createdAt'),
       daysToPay: open('days jobs'),
       fleet,
     },

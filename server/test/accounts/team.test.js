@@ -177,6 +177,27 @@ test('the Director sees who has looked at prices, by whichever screen', async ()
   assert.equal((await world.detail(request, reader)).priceViewers, undefined);
 });
 
+test('a card that shows no amount is not a look at the prices', async () => {
+  const world = await createWorld(server);
+  const reader = await addStaff(server, world.director, {
+    name: 'Sample Reader',
+    canSeePrices: true,
+  });
+  const request = await world.publish();
+  const { id: quoteId } = await quote(world.transporters[0], request, '50000');
+  await world.close(request);
+  await world.director.post(`/requests/${request.id}/award`, { quoteId });
+  await world.director.post(`/requests/${request.id}/take-back`, { reason: 'Wrong transporter' });
+
+  const { items } = await reader.get('/requests');
+  assert.equal(items[0].purchaseCost, undefined);
+  const { priceViewers } = await world.detail(request);
+  assert.deepEqual(
+    priceViewers.map(({ name }) => name),
+    ['Sample Director'],
+  );
+});
+
 test('blocking stops invitations and nothing else, and Directors hear what Staff did', async () => {
   const world = await createWorld(server);
   const {
