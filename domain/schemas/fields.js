@@ -65,6 +65,9 @@ export const month = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
 export const wholeNumber = (min, max) =>
   typed((value) => parseWholeNumber(value)).pipe(z.number().min(min).max(max));
 
+/** Of the record that an edit was made on; see server/writes/revision.js. */
+export const revision = optional(z.int().min(0));
+
 // Instants compare as text, which holds only while the year has four digits.
 export const instant = z.iso.datetime({ offset: true }).transform(
   refusing((text) => {

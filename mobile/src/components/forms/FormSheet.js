@@ -5,11 +5,13 @@ import { useSchemaForm } from './useSchemaForm';
 
 /**
  * A small form in a sheet; `children(form)` draws its fields. It closes once `onSubmit(values)`
- * resolves, unless to false, and stays open with the failure if that throws.
+ * resolves, unless to false, and stays open with the failure if that throws. `edits` is for a
+ * stored record, as in `useSchemaForm`.
  */
 export function FormSheet({
   schema,
   defaults,
+  edits,
   onSubmit,
   submitLabel,
   destructive,
@@ -18,7 +20,7 @@ export function FormSheet({
   children,
   ...sheet
 }) {
-  const form = useSchemaForm(schema, defaults);
+  const form = useSchemaForm(schema, defaults, edits);
   const { isDirty } = useFormState({ control: form.control });
 
   async function save(values) {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { refusalOfIssue } from '#domain/schemas/validate.js';
+import { changesOf, differencesIn, typedOver } from './edits';
 
 /** Where a failure goes when no field on the screen is its cause. */
 export const WHOLE_FORM = 'wholeForm';
@@ -35,16 +36,35 @@ const forShownFields = (schema, shownFields) =>
  * react-hook-form on one of the schemas that the server uses too. `form.submit(save)` gives a press
  * handler that calls `save(cleanValues)`. If that throws, the failure shows beside its field or in
  * the FormNotice, and what was typed stays.
+ *
+ * With `edits` (see edits.js) it starts from a stored record, and `save` gets only what changed.
+ * If a colleague saved first, the form takes in those changes and says what they were; the next
+ * save then goes through. `form.record` is the copy that the form stands on.
  */
-export function useSchemaForm(schema, defaultValues) {
+export function useSchemaForm(schema, defaults, edits) {
   const [shownFields] = useState(() => new Set());
+  const [record, setRecord] = useState(edits?.record);
   const resolver = zodResolver(forShownFields(schema, shownFields));
-  const form = useForm({ defaultValues, resolver });
+  const form = useForm({ defaultValues: record ? edits.valuesOf(record) : defaults, resolver });
+
+  async function saveChanges(save, clean, edit) {
+    try {
+      await save(changesOf(edit, form.getValues(), clean));
+    } catch (failure) {
+      const current = failure.code === 'changed_meanwhile' && failure.params?.current;
+      if (!current) throw failure;
+      const values = typedOver(current, edit, form.getValues(), [...shownFields]);
+      setRecord(current);
+      form.reset(edit.valuesOf(current), { keepFieldsRef: true });
+      form.reset(values, { keepFieldsRef: true, keepDefaultValues: true });
+      throw Object.assign(failure, { params: { differences: differencesIn(current, edit) } });
+    }
+  }
 
   const submit = (save) =>
     form.handleSubmit(async (values) => {
       try {
-        await save(values);
+        await (record ? saveChanges(save, values, { ...edits, record }) : save(values));
       } catch (failure) {
         if (!failure.code) console.error(failure);
         const error = { message: messageOf(failure) };
@@ -59,7 +79,7 @@ export function useSchemaForm(schema, defaultValues) {
       shouldValidate: form.getFieldState(name).invalid,
     });
 
-  return { ...form, shownFields, submit, fill };
+  return { ...form, record, shownFields, submit, fill };
 }
 
 /** Binds a control to a form: `{value, onChange, onBlur, ref, error}`. */
