@@ -23,7 +23,7 @@ export const findPaymentsReceived = (tx, companyId, { shipperId, cursor, limit }
         (select name from users where id = p.voided_by) as voided_by_name,
         (select id from payments where replaces_id = p.id) is not null as corrected
       from payments p join requests r on r.id = p.request_id
-      where p.payee_company_id = ${companyId} and p.seq < ${below(cursor)}
+      where p.payee_company_id = ${companyId} and p.line = 1 and p.seq < ${below(cursor)}
         ${when(shipperId, sql`and p.payer_company_id = ${shipperId}`)}
       order by p.seq desc limit ${limit + 1}`,
   );

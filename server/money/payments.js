@@ -1,6 +1,6 @@
 import { ensure, found } from '#domain/errors.js';
 import { earnedOn, owedOn } from '#domain/ledger.js';
-import { add, atLeastZero, compare, isNegative, subtract } from '#domain/money.js';
+import { add, atLeastZero, compare, isNegative, subtract, ZERO } from '#domain/money.js';
 import { dayOf } from '#domain/time.js';
 import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownAwardRecord, ownTender } from '../writes/ownership.js';
@@ -39,6 +39,7 @@ function addPayment({ tender, viewer, now }, award, entry, { action, fieldPrefix
     amount,
     paidOn,
     method: entry.method ?? 'bank',
+    tds: entry.method === 'tds' ? amount : ZERO,
     reference: entry.reference || null,
     state: 'valid',
     replacesId: entry.replacesId ?? null,

@@ -17,9 +17,12 @@ export class EditableTender {
   #before;
   #stale = new Set();
   #toRefresh = new Set();
+  #isOneOfMany;
 
-  constructor(unit, { request, seats, awards }) {
+  /** `isOneOfMany`: it holds one transporter's seat alone, and its write tells each side once. */
+  constructor(unit, { request, seats, awards, isOneOfMany = false }) {
     this.#unit = unit;
+    this.#isOneOfMany = isOneOfMany;
     this.request = request;
     this.seats = seats;
     this.awards = awards;
@@ -118,6 +121,7 @@ export class EditableTender {
   }
 
   finish() {
+    if (this.#isOneOfMany) return this.#stale.forEach((seat) => this.#updateStanding(seat));
     if (this.#stale.size === 0 && this.#toRefresh.size === 0) return;
     const { request } = this;
     const quotes = rankedQuotes(this);

@@ -7,6 +7,9 @@ import { publish } from '../realtime/channel.js';
 const ENTITY_OF_TABLE = {
   adjustments: 'adjustment',
   awards: 'award',
+  billing_details: 'billing',
+  bills: 'bill',
+  claims: 'claim',
   companies: 'company',
   consignees: 'consignee',
   documents: 'document',
@@ -20,6 +23,7 @@ const ENTITY_OF_TABLE = {
   quotes: 'quote',
   requests: 'request',
   sessions: 'session',
+  transfers: 'transfer',
   transporter_links: 'link',
   trip_events: 'tripEvent',
   trucks: 'truck',
