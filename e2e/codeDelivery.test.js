@@ -7,7 +7,7 @@ const demo = await startApp({ demo: true });
 const withoutSms = await startApp({ env: { OTP_SENDER_URL: undefined } });
 
 test('the demo signs in to a sample account with one tap', async () => {
-  await seedDemo(demo.server);
+  await seedDemo(demo.server, { busyDay: false });
   const phone = await demo.open('/more');
   await phone.see('the code is always 123456');
   await phone.tap(/Staff without price access/);

@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 import { compare, isPositive } from '#domain/money.js';
 import { REQUEST_STATES } from '#domain/requests.js';
 import { TASK_TYPES } from '#domain/tasks.js';
-import { DAY, MINUTE } from '#domain/time.js';
+import { DAY, MINUTE, msBetween } from '#domain/time.js';
 import { claimDatabase } from '../../commands/installation.js';
 import { seedDemo, seedIfNew, signInAs } from '../../demo/index.js';
 import { RIVALS } from '../../demo/people.js';
@@ -27,7 +27,7 @@ before(async () => {
 });
 after(() => server.close());
 
-const itemsOf = async (client, path) => (await client.get(`${path}?limit=100`)).items;
+const itemsOf = async (client, path) => (await client.get(`${path}?limit=200`)).items;
 const valuesOf = (items, field) => new Set(items.map((item) => item[field]));
 const liveAuctions = async () =>
   (await itemsOf(director, '/requests')).filter(({ live, state }) => live && state === 'open');
@@ -63,6 +63,17 @@ test('the Director has requests in every state, and the transporter every task a
     valuesOf(await itemsOf(transporter, '/bids'), 'outcome'),
     new Set(outcomes.split(' ')),
   );
+});
+
+test('the transporter has a busy day with five shippers, and a year behind it', async () => {
+  const { items, ongoing } = await transporter.get('/jobs?limit=200');
+  const countOf = (...types) =>
+    [...items, ...ongoing].filter(({ type }) => types.includes(type)).length;
+  assert.deepEqual([countOf('quote'), countOf('confirm', 'dispatch', 'trip')], [20, 10]);
+  assert.ok(countOf('upload') >= 10);
+  assert.equal(valuesOf(items, 'shipperName').size, 5);
+  const oldest = (await itemsOf(transporter, '/bids')).at(-1);
+  assert.ok(msBetween(oldest.invitedAt, server.clock.now()) > 360 * DAY);
 });
 
 test("each role's lists are filled", async () => {
