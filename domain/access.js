@@ -4,7 +4,10 @@ const isDirector = (user) => user.role === 'director';
 export const isTransporter = (user) => user.role === 'transporter';
 export const isShipper = (user) => isDirector(user) || user.role === 'staff';
 const isFounder = (user) => isTransporter(user) && user.isFounder === true;
-const hasPriceAccess = (user) =>
+/** A transporter's colleague without price access: it runs trips, trucks and papers. */
+export const isDispatcher = (user) => isTransporter(user) && user.canSeePrices !== true;
+const isPricedTransporter = (user) => isTransporter(user) && !isDispatcher(user);
+const isPricedShipper = (user) =>
   isDirector(user) || (user.role === 'staff' && user.canSeePrices === true);
 const anyOf =
   (...rules) =>
@@ -17,33 +20,34 @@ const POLICY = {
   readRequests: anyone,
   handlePapers: anyone,
   /** A transporter sees amounts too, but only its own. */
-  seePrices: anyOf(hasPriceAccess, isTransporter),
+  seePrices: anyOf(isPricedShipper, isPricedTransporter),
 
   watchShipments: isShipper,
   manageTransporters: isShipper,
   manageMasters: isShipper,
   readAudit: isShipper,
   readAnalytics: isShipper,
-  readPayments: hasPriceAccess,
+  readPayments: isPricedShipper,
 
   manageRequests: isDirector,
   award: isDirector,
   correctTrips: isDirector,
   managePayments: isDirector,
-  manageAccess: isDirector,
+  changeRoles: isDirector,
   seePriceViewers: isDirector,
 
   readTeam: anyOf(isDirector, isTransporter),
   manageTeam: anyOf(isDirector, isFounder),
+  manageAccess: anyOf(isDirector, isFounder),
   renameCompany: anyOf(isDirector, isFounder),
   invite: anyOf(isShipper, isFounder),
   undoTripStatus: anyOf(isDirector, isTransporter),
-  readStatements: anyOf(hasPriceAccess, isTransporter),
+  readStatements: anyOf(isPricedShipper, isPricedTransporter),
 
-  quote: isTransporter,
+  quote: isPricedTransporter,
   runTrips: isTransporter,
   manageFleet: isTransporter,
-  readEarnings: isTransporter,
+  readEarnings: isPricedTransporter,
   joinShippers: isTransporter,
 };
 
@@ -58,14 +62,22 @@ export function canInvite(user, role) {
 /** The user who opened a transporter's account cannot be removed from it. */
 export const isPermanent = isFounder;
 
-/** A Director always sees prices, and so does a transporter. */
-export const needsPriceGrant = (member) => member.role === 'staff';
+/** A Director always sees prices, and so does a transporter's founder. */
+export const needsPriceGrant = (member) => !isDirector(member) && !isFounder(member);
 
 export const isLastDirector = (member, team) =>
   isDirector(member) && team.filter(isDirector).length === 1;
 
+// These show the goods' value and not the freight, and the truck is stopped without them.
+const FOR_THE_ROAD = ['invoice', 'eway_bill'];
+
+const opensWithoutPrices = (user, paper) =>
+  !paper.showsPrice ||
+  (isTransporter(user) && (FOR_THE_ROAD.includes(paper.kind) || paper.uploadedBy === user.id));
+
 export const canOpenPaper = (user, paper) =>
-  (!paper.showsPrice || can(user, 'seePrices')) && !(paper.removed && isTransporter(user));
+  (can(user, 'seePrices') || opensWithoutPrices(user, paper)) &&
+  !(paper.removed && isTransporter(user));
 
 export const canRemovePaper = (user, paper) =>
   !paper.removed && (isShipper(user) || paper.uploaderCompanyId === user.companyId);

@@ -42,3 +42,13 @@ export const NOTIFICATION_PARAMS = {
 };
 
 export const isForDirectorsOnly = (type) => type.startsWith('staff_');
+
+/** All that a dispatcher is told of: its jobs, and nothing of quotes or money. */
+export const FOR_DISPATCHERS = [
+  'won',
+  'award_taken_back',
+  'request_cancelled',
+  'trip_corrected',
+  'paper_added',
+  'paper_removed',
+];

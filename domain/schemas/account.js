@@ -28,7 +28,11 @@ export const profileSchema = z.object({
   pushToken: textUpTo(LIMITS.noteLength).nullish(),
 });
 
-export const inviteSchema = z.object({ phone, role: z.enum(['staff', 'transporter']) });
+export const inviteSchema = z.object({
+  phone,
+  role: z.enum(['staff', 'transporter']),
+  canSeePrices: flag.optional(),
+});
 export const acceptInviteSchema = z.object({ code: inviteCode });
 
 export const accessSchema = z.object({

@@ -7,7 +7,7 @@ import { renderApp, untilLive } from './support/renderApp';
 
 const real = withRealServer();
 const VIEWERS = {
-  transporter: { role: 'transporter', isFounder: true },
+  transporter: { role: 'transporter', isFounder: true, canSeePrices: true },
   director: { role: 'director' },
   staff: { role: 'staff', canSeePrices: false },
 };

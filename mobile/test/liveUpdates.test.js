@@ -40,7 +40,10 @@ async function show(path, reply) {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  useSession.setState({ user: { id: 'u1', role: 'transporter' }, accessToken: 'token' });
+  useSession.setState({
+    user: { id: 'u1', role: 'transporter', canSeePrices: true },
+    accessToken: 'token',
+  });
   call.mockImplementation(async () => useSession.getState().user);
   renewToken.mockResolvedValue();
   stops = [startLiveUpdates()];

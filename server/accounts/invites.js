@@ -16,7 +16,8 @@ const listChangedBy = (viewer, { role }) =>
   isShipper(viewer) && role === 'transporter' ? 'transporters' : 'team';
 
 /** It never looks the phone up, so nobody can use it to learn who has an account. */
-export function invite({ app, unit, viewer, input: { phone, role }, now }) {
+export function invite({ app, unit, viewer, input, now }) {
+  const { phone, role, canSeePrices = role !== 'staff' } = input;
   ensure(canInvite(viewer, role), 'forbidden');
   const made = unit.create(
     'invites',
@@ -24,6 +25,7 @@ export function invite({ app, unit, viewer, input: { phone, role }, now }) {
       companyId: viewer.companyId,
       phone,
       role,
+      canSeePrices,
       code: inviteCodeFromBytes(randomBytes(8)),
       createdBy: viewer.id,
       createdAt: now,

@@ -10,14 +10,15 @@ const linksCompanies = (invite) =>
 const isUsable = (invite, now) =>
   invite && !invite.usedAt && !invite.revokedAt && invite.expiresAt > now;
 
-function createUser({ unit, input, now }, company, { role, isFounder, readNotificationsTo = 0 }) {
+function createUser({ unit, input, now }, company, place) {
+  const { role, isFounder, canSeePrices, readNotificationsTo = 0 } = place;
   const user = unit.create('users', {
     companyId: company.id,
     role,
     name: input.name ?? formatPhone(input.phone),
     phone: input.phone,
     language: input.language ?? 'en',
-    canSeePrices: role !== 'staff',
+    canSeePrices,
     isFounder,
     readNotificationsTo,
     createdAt: now,
@@ -32,7 +33,7 @@ function foundCompany(context, type, role) {
   const { unit, input, now } = context;
   const name = input.companyName ?? input.name ?? formatPhone(input.phone);
   const company = unit.create('companies', { name, type, createdAt: now });
-  return createUser(context, company, { role, isFounder: true });
+  return createUser(context, company, { role, isFounder: true, canSeePrices: true });
 }
 
 async function linkToShipper({ unit, tx, now }, user, invite) {
@@ -74,6 +75,7 @@ export async function signUp(context) {
     return createUser(context, company, {
       role: invite.role,
       isFounder: false,
+      canSeePrices: invite.canSeePrices,
       readNotificationsTo,
     });
   }

@@ -1,4 +1,4 @@
-import { can, isLastDirector, isPermanent, isShipper } from '#domain/access.js';
+import { can, isLastDirector, isPermanent, isShipper, needsPriceGrant } from '#domain/access.js';
 import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
 import { findTeam } from './companies.sql.js';
@@ -23,13 +23,15 @@ async function findMember({ tx, viewer, id }) {
 }
 
 export async function changeAccess(context) {
-  const { unit, input } = context;
+  const { unit, viewer, input } = context;
   const { member, team } = await findMember(context);
+  ensure(!input.role || can(viewer, 'changeRoles'), 'forbidden');
   const role = input.role ?? member.role;
   ensure(role === 'director' || !isLastDirector(member, team), 'last_director');
-  ensure(role === 'staff' || input.canSeePrices !== false, 'director_sees_prices');
+  const isHead = !needsPriceGrant({ ...member, role });
+  ensure(!isHead || input.canSeePrices !== false, 'director_sees_prices');
   const keepsPrices = role === member.role && member.canSeePrices;
-  const canSeePrices = role === 'director' || (input.canSeePrices ?? keepsPrices);
+  const canSeePrices = isHead || (input.canSeePrices ?? keepsPrices);
   if (role === member.role && canSeePrices === member.canSeePrices) return member;
 
   const priceAction = canSeePrices ? 'user.prices_granted' : 'user.prices_revoked';

@@ -1,8 +1,11 @@
+import { isDispatcher } from '#domain/access.js';
+import { FOR_DISPATCHERS } from '#domain/notifications.js';
 import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
 
 const inboxOf = (viewer) =>
   sql`from notifications where company_id = ${viewer.companyId}
-    ${when(viewer.role !== 'director', sql`and not directors_only`)}`;
+    ${when(viewer.role !== 'director', sql`and not directors_only`)}
+    ${when(isDispatcher(viewer), sql`and type = any(${FOR_DISPATCHERS}::text[])`)}`;
 
 export const findNotifications = (tx, viewer, { cursor, limit }) =>
   run(

@@ -99,7 +99,7 @@ export const tripRoutes = [
   }),
   read('GET /jobs', {
     summary: "A transporter's tasks, soonest first, and its auctions and trips under way",
-    permission: 'quote',
+    permission: 'runTrips',
     input: page,
     run: listJobs,
     view: listOf(task, [everyone, '', { ongoing, shippers: open('id name') }]),

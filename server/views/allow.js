@@ -6,8 +6,14 @@ import { can, isShipper, isTransporter } from '#domain/access.js';
 export const everyone = () => true;
 export const shipperSide = isShipper;
 export const transporterSide = isTransporter;
+/** Leaves out a dispatcher, who gets no amount and nothing of the bidding. */
+export const pricedTransporterSide = (viewer) => can(viewer, 'quote');
 export const priceAccess = (viewer) => can(viewer, 'seePrices');
 export const pricedShipperSide = (viewer) => can(viewer, 'readPayments');
+
+/** For typed words, which may hold a price: whoever wrote them, named in `authorField`, has them too. */
+export const orAuthor = (rule, authorField) => (viewer, record) =>
+  rule(viewer, record) || record[authorField] === viewer.id;
 
 const fieldOf = (word) => ({ name: word.replace('₹', ''), isAmount: word.startsWith('₹') });
 

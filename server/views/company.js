@@ -9,7 +9,7 @@ export const user = open(
 );
 export const tokens = open('accessToken refreshToken', { user });
 
-const INVITE = 'id phone role createdAt expiresAt revokedAt';
+const INVITE = 'id phone role canSeePrices createdAt expiresAt revokedAt';
 export const invite = open(`${INVITE} code link`);
 export const inviteWithoutCode = open(INVITE);
 

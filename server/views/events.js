@@ -1,6 +1,7 @@
-import { can, isShipper } from '#domain/access.js';
+import { can, isDispatcher, isShipper } from '#domain/access.js';
+import { FOR_DISPATCHERS } from '#domain/notifications.js';
 import { findPacked, unpack } from '../realtime/packedRows.js';
-import { allow, everyone, shipperSide, transporterSide } from './allow.js';
+import { allow, everyone, shipperSide, pricedTransporterSide } from './allow.js';
 import { user } from './company.js';
 import { position } from './jobs.js';
 import { notification } from './notifications.js';
@@ -12,16 +13,22 @@ const view = allow(
     'type requestId version auctionEndsAt bidderCount status subject',
     { notification, user },
   ],
-  [transporterSide, 'rank', { myQuote: quote }],
+  [pricedTransporterSide, 'rank', { myQuote: quote }],
   [shipperSide, '', { position }],
   // Staff get prices only by asking for them, which is recorded for the Director to see.
   [(viewer) => can(viewer, 'award'), '', { ranking: rankingRow }],
 );
 
+const TRIP_EVENTS = ['request.changed', 'company.changed', 'trip.event'];
+
+const concernsTrips = ({ type, notification }) =>
+  notification ? FOR_DISPATCHERS.includes(notification.type) : TRIP_EVENTS.includes(type);
+
 function isFor(viewer, event) {
   if (event.type === 'sessions.ended') return false;
   if (event.type === 'access.changed') return event.user.id === viewer.id;
   if (event.type === 'audit.new') return can(viewer, 'readAudit');
+  if (isDispatcher(viewer)) return concernsTrips(event);
   return !event.directorsOnly || viewer.role === 'director';
 }
 

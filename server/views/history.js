@@ -1,12 +1,12 @@
 import { print } from '../print/index.js';
-import { allow, listOf, open, priceAccess, transporterSide } from './allow.js';
+import { allow, listOf, open, priceAccess, pricedTransporterSide } from './allow.js';
 import { contact } from './company.js';
 import { adjustmentFields, ledger, paymentFields } from './jobs.js';
 import { quote } from './quotes.js';
 
 // A transporter's own records. None of these names a rival or a rival's amount.
 
-const own = (fields, nested) => allow([transporterSide, fields, nested]);
+const own = (fields, nested) => allow([pricedTransporterSide, fields, nested]);
 const town = open('town townHi');
 const ROUTE = { pickup: town, drop: town };
 
@@ -19,7 +19,7 @@ const bid = own(
 );
 
 export const bids = listOf(bid, [
-  transporterSide,
+  pricedTransporterSide,
   '',
   { recentWinRate: own('won decided'), shippers: partner },
 ]);
@@ -32,9 +32,9 @@ export const winRates = own('won decided', {
 const BALANCE = '₹owed ₹toReturn ₹due ₹overdue unpaidSince ageDays jobCount';
 
 export const money = listOf(
-  allow(paymentFields, [transporterSide, 'number shipperName corrected', ROUTE]),
+  allow(paymentFields, [pricedTransporterSide, 'number shipperName corrected', ROUTE]),
   [
-    transporterSide,
+    pricedTransporterSide,
     BALANCE,
     {
       shippers: own(`id name ${BALANCE}`),
@@ -49,7 +49,7 @@ export const money = listOf(
 );
 
 export const adjustments = listOf(
-  allow(adjustmentFields, [transporterSide, 'number shipperName', ROUTE]),
+  allow(adjustmentFields, [pricedTransporterSide, 'number shipperName', ROUTE]),
 );
 
 const EARNED = '₹earned ₹received ₹pending jobCount';

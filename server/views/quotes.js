@@ -1,10 +1,10 @@
-import { allow, everyone, priceAccess, pricedShipperSide, shipperSide } from './allow.js';
+import { allow, everyone, priceAccess, shipperSide } from './allow.js';
 
 const isOwn = (viewer, quote) => quote.transporterCompanyId === viewer.companyId;
 
 /** A record that does not say that it is unsealed counts as sealed. */
 const mayReadAmounts = (viewer, quote) =>
-  isOwn(viewer, quote) || (pricedShipperSide(viewer) && quote.sealed === false);
+  priceAccess(viewer) && (isOwn(viewer, quote) || (shipperSide(viewer) && quote.sealed === false));
 
 const AMOUNTS = 'basis ₹amountTotal ₹ratePerKg ₹revisedFrom';
 

@@ -5,6 +5,7 @@ import {
   open,
   priceAccess,
   pricedShipperSide,
+  pricedTransporterSide,
   shipperSide,
   transporterSide,
 } from './allow.js';
@@ -46,17 +47,16 @@ export const request = allow(
     '',
     { priceViewers: open('userId name role firstAt') },
   ],
+  [transporterSide, 'outcome', { tasks: task, fleet }],
   [
-    transporterSide,
-    'myRank bidderCount outcome changed quoteUntil',
+    pricedTransporterSide,
+    'myRank bidderCount changed quoteUntil',
     {
       myQuote: quote,
       myQuotes: quote,
       myDecline: decline,
-      tasks: task,
       lastOnRoute: open('requestId ₹amountTotal ₹ratePerKg weightKg outcome createdAt'),
       daysToPay: open('days jobs'),
-      fleet,
     },
   ],
 );

@@ -30,7 +30,10 @@ test('at no stage does anything planted reach someone who may not know it', asyn
       const sources = await gather({ withFilters: stage === 'delivered' });
       assert.deepEqual(secrets.leaksIn(sources), []);
       const stillSealed = stage === 'sealed' ? ['director', 'staffWithPrices'] : [];
-      assert.deepEqual(amountsSentTo(['staff', 'uninvited', ...stillSealed], sources), []);
+      assert.deepEqual(
+        amountsSentTo(['staff', 'dispatcher', 'uninvited', ...stillSealed], sources),
+        [],
+      );
     });
   }
 });

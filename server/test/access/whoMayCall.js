@@ -24,106 +24,107 @@ export const SIDES = {
     Lo: 'loser',
     Bl: 'blocked',
     Un: 'uninvited',
+    'D-': 'dispatcher',
   },
 };
 
 const TABLE = `
-                                  Di S+ S- Ot Re No   Wi Co Lo Bl Un
-GET /health                       Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y
-GET /openapi.json                 Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y
-POST /auth/otp/request            Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y
-POST /auth/otp/verify             Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y
-POST /auth/refresh                Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y
+                                  Di S+ S- Ot Re No   Wi Co Lo Bl Un D-
+GET /health                       Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
+GET /openapi.json                 Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
+POST /auth/otp/request            Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
+POST /auth/otp/verify             Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
+POST /auth/refresh                Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
 
-POST /auth/sign-out               Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-POST /auth/sign-out-others        Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-GET /me                           Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-PATCH /me                         Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-GET /notifications                Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-POST /notifications/read          Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-GET /places                       Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
+POST /auth/sign-out               Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+POST /auth/sign-out-others        Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+GET /me                           Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+PATCH /me                         Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+GET /notifications                Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+POST /notifications/read          Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+GET /places                       Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 
-GET /request-choices              Y  -  -  Y  !  !    -  -  -  -  -
-POST /requests                    Y  -  -  ?  !  !    -  -  -  -  -
-PATCH /requests/:id               Y  -  -  ?  !  !    -  -  -  -  -
-POST /requests/:id/cancel         Y  -  -  ?  !  !    -  -  -  -  -
-POST /quotes/:id/set-aside        Y  -  -  ?  !  !    -  -  -  -  -
-POST /requests/:id/award          Y  -  -  ?  !  !    -  -  -  -  -
-POST /requests/:id/take-back      Y  -  -  ?  !  !    -  -  -  -  -
-POST /requests/:id/deliver        Y  -  -  ?  !  !    -  -  -  -  -
+GET /request-choices              Y  -  -  Y  !  !    -  -  -  -  -  -
+POST /requests                    Y  -  -  ?  !  !    -  -  -  -  -  -
+PATCH /requests/:id               Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/cancel         Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /quotes/:id/set-aside        Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/award          Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/take-back      Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/deliver        Y  -  -  ?  !  !    -  -  -  -  -  -
 
-POST /requests/:id/payments       Y  -  -  ?  !  !    -  -  -  -  -
-POST /payments/:id/void           Y  -  -  ?  !  !    -  -  -  -  -
-POST /requests/:id/adjustments    Y  -  -  ?  !  !    -  -  -  -  -
-PUT /month-sheet                  Y  -  -  Y  !  !    -  -  -  -  -
+POST /requests/:id/payments       Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /payments/:id/void           Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/adjustments    Y  -  -  ?  !  !    -  -  -  -  -  -
+PUT /month-sheet                  Y  -  -  Y  !  !    -  -  -  -  -  -
 
-GET /team                         Y  -  -  Y  !  !    Y  Y  Y  Y  Y
-PATCH /team/:id                   Y  -  -  ?  !  !    -  -  -  -  -
-DELETE /team/:id                  Y  -  -  ?  !  !    Y  -  ?  ?  ?
-POST /invites                     Y  Y  Y  Y  !  !    Y  -  Y  Y  Y
-DELETE /invites/:id               Y  Y  Y  ?  !  !    Y  -  ?  ?  ?
-GET /invites/preview              -  -  -  -  !  !    Y  Y  Y  Y  Y
-POST /invites/accept              -  -  -  -  !  !    Y  Y  Y  Y  Y
+GET /team                         Y  -  -  Y  !  !    Y  Y  Y  Y  Y  Y
+PATCH /team/:id                   Y  -  -  ?  !  !    Y  -  ?  ?  ?  -
+DELETE /team/:id                  Y  -  -  ?  !  !    Y  -  ?  ?  ?  -
+POST /invites                     Y  Y  Y  Y  !  !    Y  -  Y  Y  Y  -
+DELETE /invites/:id               Y  Y  Y  ?  !  !    Y  -  ?  ?  ?  -
+GET /invites/preview              -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+POST /invites/accept              -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 
-GET /transporters                 Y  Y  Y  Y  !  !    -  -  -  -  -
-GET /transporters/:id             Y  Y  Y  ?  !  !    -  -  -  -  -
-PATCH /transporters/:id           Y  Y  Y  ?  !  !    -  -  -  -  -
-GET /groups                       Y  Y  Y  Y  !  !    -  -  -  -  -
-POST /groups                      Y  Y  Y  ?  !  !    -  -  -  -  -
-PUT /groups/:id                   Y  Y  Y  ?  !  !    -  -  -  -  -
-DELETE /groups/:id                Y  Y  Y  ?  !  !    -  -  -  -  -
-GET /products                     Y  Y  Y  Y  !  !    -  -  -  -  -
-POST /products                    Y  Y  Y  Y  !  !    -  -  -  -  -
-PUT /products/:id                 Y  Y  Y  ?  !  !    -  -  -  -  -
-POST /products/merge              Y  Y  Y  ?  !  !    -  -  -  -  -
-GET /consignees                   Y  Y  Y  Y  !  !    -  -  -  -  -
-POST /consignees                  Y  Y  Y  Y  !  !    -  -  -  -  -
-PUT /consignees/:id               Y  Y  Y  ?  !  !    -  -  -  -  -
-POST /consignees/merge            Y  Y  Y  ?  !  !    -  -  -  -  -
+GET /transporters                 Y  Y  Y  Y  !  !    -  -  -  -  -  -
+GET /transporters/:id             Y  Y  Y  ?  !  !    -  -  -  -  -  -
+PATCH /transporters/:id           Y  Y  Y  ?  !  !    -  -  -  -  -  -
+GET /groups                       Y  Y  Y  Y  !  !    -  -  -  -  -  -
+POST /groups                      Y  Y  Y  ?  !  !    -  -  -  -  -  -
+PUT /groups/:id                   Y  Y  Y  ?  !  !    -  -  -  -  -  -
+DELETE /groups/:id                Y  Y  Y  ?  !  !    -  -  -  -  -  -
+GET /products                     Y  Y  Y  Y  !  !    -  -  -  -  -  -
+POST /products                    Y  Y  Y  Y  !  !    -  -  -  -  -  -
+PUT /products/:id                 Y  Y  Y  ?  !  !    -  -  -  -  -  -
+POST /products/merge              Y  Y  Y  ?  !  !    -  -  -  -  -  -
+GET /consignees                   Y  Y  Y  Y  !  !    -  -  -  -  -  -
+POST /consignees                  Y  Y  Y  Y  !  !    -  -  -  -  -  -
+PUT /consignees/:id               Y  Y  Y  ?  !  !    -  -  -  -  -  -
+POST /consignees/merge            Y  Y  Y  ?  !  !    -  -  -  -  -  -
 
-GET /requests                     Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y
-GET /requests/:id                 Y  Y  Y  ?  !  !    Y  Y  Y  Y  ?
-GET /shipments                    Y  Y  Y  Y  !  !    -  -  -  -  -
-GET /audit                        Y  Y  Y  Y  !  !    -  -  -  -  -
-GET /analytics                    Y  Y  Y  Y  !  !    -  -  -  -  -
+GET /requests                     Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+GET /requests/:id                 Y  Y  Y  ?  !  !    Y  Y  Y  Y  ?  Y
+GET /shipments                    Y  Y  Y  Y  !  !    -  -  -  -  -  -
+GET /audit                        Y  Y  Y  Y  !  !    -  -  -  -  -  -
+GET /analytics                    Y  Y  Y  Y  !  !    -  -  -  -  -  -
 
-POST /requests/:id/documents      Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?
-GET /documents/:id/file           Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?
-PATCH /documents/:id              Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?
-POST /documents/:id/remove        Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?
+POST /requests/:id/documents      Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?  Y
+GET /documents/:id/file           Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?  Y
+PATCH /documents/:id              Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?  Y
+POST /documents/:id/remove        Y  Y  Y  ?  !  !    Y  Y  ?  ?  ?  Y
 
-GET /payments                     Y  Y  -  Y  !  !    -  -  -  -  -
-GET /payments/totals              Y  Y  -  Y  !  !    -  -  -  -  -
-GET /month-sheet                  Y  Y  -  Y  !  !    -  -  -  -  -
-GET /statements                   Y  Y  -  Y  !  !    Y  Y  Y  Y  Y
-GET /statements/:id               Y  Y  -  ?  !  !    Y  Y  Y  Y  Y
+GET /payments                     Y  Y  -  Y  !  !    -  -  -  -  -  -
+GET /payments/totals              Y  Y  -  Y  !  !    -  -  -  -  -  -
+GET /month-sheet                  Y  Y  -  Y  !  !    -  -  -  -  -  -
+GET /statements                   Y  Y  -  Y  !  !    Y  Y  Y  Y  Y  -
+GET /statements/:id               Y  Y  -  ?  !  !    Y  Y  Y  Y  Y  -
 
-GET /jobs                         -  -  -  -  !  !    Y  Y  Y  Y  Y
-GET /bids                         -  -  -  -  !  !    Y  Y  Y  Y  Y
-GET /win-rates                    -  -  -  -  !  !    Y  Y  Y  Y  Y
-GET /money                        -  -  -  -  !  !    Y  Y  Y  Y  Y
-GET /money/adjustments            -  -  -  -  !  !    Y  Y  Y  Y  Y
-GET /earnings                     -  -  -  -  !  !    Y  Y  Y  Y  Y
-POST /requests/:id/quotes         -  -  -  -  !  !    Y  Y  Y  Y  ?
-POST /requests/:id/withdraw       -  -  -  -  !  !    Y  Y  Y  Y  ?
-POST /requests/:id/decline        -  -  -  -  !  !    Y  Y  Y  Y  ?
-DELETE /requests/:id/decline      -  -  -  -  !  !    Y  Y  Y  Y  ?
-POST /requests/:id/confirm        -  -  -  -  !  !    Y  Y  ?  ?  ?
-POST /requests/:id/back-out       -  -  -  -  !  !    Y  Y  ?  ?  ?
-PUT /requests/:id/assignment      -  -  -  -  !  !    Y  Y  ?  ?  ?
-POST /requests/:id/trip-events    -  -  -  -  !  !    Y  Y  ?  ?  ?
-PUT /requests/:id/position        -  -  -  -  !  !    Y  Y  ?  ?  ?
-POST /trip-events/:id/undo        Y  -  -  ?  !  !    Y  Y  ?  ?  ?
+GET /jobs                         -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+GET /bids                         -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+GET /win-rates                    -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+GET /money                        -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+GET /money/adjustments            -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+GET /earnings                     -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+POST /requests/:id/quotes         -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+POST /requests/:id/withdraw       -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+POST /requests/:id/decline        -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+DELETE /requests/:id/decline      -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+POST /requests/:id/confirm        -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+POST /requests/:id/back-out       -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+PUT /requests/:id/assignment      -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+POST /requests/:id/trip-events    -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+PUT /requests/:id/position        -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+POST /trip-events/:id/undo        Y  -  -  ?  !  !    Y  Y  ?  ?  ?  Y
 
-GET /fleet                        -  -  -  -  !  !    Y  Y  Y  Y  Y
-GET /trucks                       -  -  -  -  !  !    Y  Y  Y  Y  Y
-POST /trucks                      -  -  -  -  !  !    Y  Y  Y  Y  Y
-PUT /trucks/:id                   -  -  -  -  !  !    Y  Y  ?  ?  ?
-DELETE /trucks/:id                -  -  -  -  !  !    Y  Y  ?  ?  ?
-GET /drivers                      -  -  -  -  !  !    Y  Y  Y  Y  Y
-POST /drivers                     -  -  -  -  !  !    Y  Y  Y  Y  Y
-PUT /drivers/:id                  -  -  -  -  !  !    Y  Y  ?  ?  ?
-DELETE /drivers/:id               -  -  -  -  !  !    Y  Y  ?  ?  ?
+GET /fleet                        -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+GET /trucks                       -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+POST /trucks                      -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+PUT /trucks/:id                   -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+DELETE /trucks/:id                -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+GET /drivers                      -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+POST /drivers                     -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+PUT /drivers/:id                  -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+DELETE /drivers/:id               -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
 `;
 
 const STATUS_OF_MARK = { Y: 200, '-': 403, '?': 404, '!': 401 };

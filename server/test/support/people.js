@@ -36,6 +36,14 @@ export async function addStaff(
   return staff;
 }
 
+/** A transporter's colleague without price access. */
+export async function addDispatcher(server, founder) {
+  const phone = newPhone();
+  const invitation = { phone, role: 'transporter', canSeePrices: false };
+  const { code } = await founder.post('/invites', invitation);
+  return signIn(server, { phone, inviteCode: code, name: 'Sample Dispatcher' });
+}
+
 /** Links a transporter that already has an account to another shipper. */
 export async function link(director, transporter) {
   const { code } = await director.post('/invites', {

@@ -1,10 +1,11 @@
 import { createClient } from '../../support/client.js';
-import { addStaff, join } from '../../support/people.js';
+import { addDispatcher, addStaff, join } from '../../support/people.js';
 import { createWorld } from '../../support/world.js';
 
 /**
  * One of every kind of viewer around one shipper. The winner, the loser and the blocked transporter
- * are invited to its loads; `colleague` works for the winner, and `removed` was a Director.
+ * are invited to its loads; `colleague` works for the winner, as does `dispatcher`, who has no
+ * price access. `removed` was a Director.
  */
 export async function createCast(server) {
   const world = await createWorld(server, { transporters: 4 });
@@ -26,6 +27,7 @@ export async function createCast(server) {
     nobody: createClient(server.url),
     winner,
     colleague: await join(server, winner, 'transporter', { name: 'Sample Colleague' }),
+    dispatcher: await addDispatcher(server, winner),
     loser,
     blocked,
     uninvited,

@@ -96,9 +96,7 @@ const EXAMPLES = {
   'POST /auth/sign-out-others': (cast, actor) => secondSignIn(cast, actor).then(() => ({})),
   'PATCH /me': sending(() => ({ language: 'en' })),
 
-  'PATCH /team/:id': on(({ server, director }) => newMember({ server }, director), {
-    canSeePrices: true,
-  }),
+  'PATCH /team/:id': on(newMember, (_cast, member) => ({ canSeePrices: !member.canSeePrices })),
   'DELETE /team/:id': on(newMember),
   'POST /invites': sending(() => invitation()),
   'DELETE /invites/:id': on((_cast, actor) => actor.post('/invites', invitation())),

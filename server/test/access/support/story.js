@@ -8,7 +8,7 @@ import { dispatch, paperForm, quote, report, SAMPLE_PNG } from '../../support/wo
 const PRICED = ['director', 'staffWithPrices'];
 const SHIPPER = [...PRICED, 'staff'];
 const BIDDERS = ['winner', 'loser', 'blocked'];
-export const WATCHED = [...SHIPPER, ...BIDDERS, 'uninvited', 'otherShipper'];
+export const WATCHED = [...SHIPPER, ...BIDDERS, 'dispatcher', 'uninvited', 'otherShipper'];
 
 // Light enough that a rate per kg has five digits, and can be searched for.
 const WEIGHT = 1370;
@@ -57,14 +57,19 @@ export async function* playStory(cast, secrets) {
   // Names: rivals are kept from each other, and the winner's two shippers likewise.
   for (const name of [...BIDDERS, 'uninvited']) {
     const { companyName, companyId, phone } = cast[name].user;
-    const knownTo = [...SHIPPER, name, ...(name === 'winner' ? ['otherShipper'] : [])];
+    const knownTo = [
+      ...SHIPPER,
+      name,
+      ...(name === 'winner' ? ['otherShipper', 'dispatcher'] : []),
+    ];
     secrets.words(companyName, knownTo);
     for (const words of [companyId, phone]) secrets.words(words, knownTo, MAYBE_SHOWN);
   }
   for (const name of ['director', 'otherShipper']) {
     const own = name === 'director' ? WATCHED.filter((one) => one !== 'otherShipper') : [name];
     const { companyName, companyId } = cast[name].user;
-    for (const words of [companyName, companyId]) secrets.words(words, [...own, 'winner']);
+    for (const words of [companyName, companyId])
+      secrets.words(words, [...own, 'winner', 'dispatcher']);
   }
   await link(otherWorld.director, winner);
   otherWorld.transporters.push(winner);
@@ -130,10 +135,14 @@ export async function* playStory(cast, secrets) {
   await act(blocked, sealed, 'back-out', { reason: toPriced('Lemur', 'blocked') });
   await award(sealed, lowest, 'Meerkat');
   await dispatch(winner, sealed);
-  secrets.words((await world.detail(sealed)).award.truckNumber, [...SHIPPER, 'winner']);
+  secrets.words((await world.detail(sealed)).award.truckNumber, [
+    ...SHIPPER,
+    'winner',
+    'dispatcher',
+  ]);
   await report(winner, sealed, 'loaded', { lat: 20.5, lon: 73.1 });
   await report(winner, sealed, 'delayed', {
-    note: secrets.words('Walrus', [...SHIPPER, 'winner']),
+    note: secrets.words('Walrus', [...SHIPPER, 'winner', 'dispatcher']),
   });
   const bill = Buffer.concat([SAMPLE_PNG, Buffer.from(toPriced('Dugong', 'winner'))]);
   await act(winner, sealed, 'documents', paperForm({ kind: 'freight_bill' }, bill));

@@ -19,7 +19,7 @@ export function MemberCard({ member, team }) {
   const canManageAccess = useCan('manageAccess');
   const { changeRole, remove, setPriceAccess } = useMemberActions(member);
   const isChangeable = canManageTeam && !isPermanent(member) && !isLastDirector(member, team);
-  const actions = canManageAccess ? [changeRole, remove] : [remove];
+  const actions = useCan('changeRoles') ? [changeRole, remove] : [remove];
   const role = isPermanent(member) ? 'founder' : member.role;
 
   return (
