@@ -19,6 +19,8 @@ const ROAD_DETOUR = 1.2;
 const TRUCK_KM_PER_DAY = 350;
 
 export const isAuction = (request) => request.mode === 'auction';
+export const hasRoute = ({ pickup, drop }) => Boolean(pickup?.placeId && drop?.placeId);
+export const hasTerms = ({ terms }) => terms?.advancePct >= 0 && terms?.balanceDays >= 0;
 export const closesAt = (request) => request.auctionEndsAt ?? request.deadline;
 
 /** When the shipper first sees amounts: at the deadline if sealed, at the start of an auction. */
@@ -51,6 +53,15 @@ export function doubtAboutDeadline({ deadline, loadDate }, now) {
   return loadDate && dayOf(deadline) > loadDate ? 'afterLoading' : null;
 }
 
+/** The same load again, with its dates left to choose. */
+export const repeatOf = (request) => ({
+  ...request,
+  state: 'draft',
+  loadDate: null,
+  expectedDelivery: null,
+  deadline: null,
+});
+
 export function auctionStartFor({ deadline, auctionMinutes }, now) {
   return later(deadline, -Math.min(auctionMinutes * MINUTE, msBetween(now, deadline)));
 }
@@ -77,37 +88,20 @@ export function latenessHours({ expectedDelivery, deliveredAt }, now) {
 }
 
 /** What a quote was priced on. Changing one of these withdraws the quotes and asks again. */
-const PRICED_ON = {
-  route: ({ pickup, drop }) => [pickup.placeId, drop.placeId],
-  weight: ({ weightKg }) => [weightKg],
-  truck: ({ truckType }) => [truckType],
-  loadDate: ({ loadDate }) => [loadDate],
-  terms: ({ terms }) => [terms.advancePct, terms.balanceDays, terms.note],
+export const PRICED_ON = {
+  route: ['pickup.placeId', 'drop.placeId'],
+  weight: ['weightKg'],
+  truck: ['truckType'],
+  loadDate: ['loadDate'],
+  terms: ['terms.advancePct', 'terms.balanceDays', 'terms.note'],
 };
+
+export const valuesAt = (request, paths) =>
+  paths.map((path) => path.split('.').reduce((value, name) => value[name], request));
 
 /** A quote may carry this, so that one priced on an old copy of the load is refused. */
 export const pricedOnOf = (request) =>
-  JSON.stringify(Object.values(PRICED_ON).flatMap((valuesOf) => valuesOf(request)));
-
-const ALSO_SHOWN = {
-  address: ({ pickup, drop }) => [pickup.text, drop.text],
-  product: ({ productId }) => [productId],
-  consignee: ({ consigneeId }) => [consigneeId],
-  expectedDelivery: ({ expectedDelivery }) => [expectedDelivery],
-  instructions: ({ instructions }) => [instructions],
-};
-
-export const CHANGEABLE_DETAILS = Object.keys({ ...PRICED_ON, ...ALSO_SHOWN });
-
-export function changesBetween(before, after) {
-  const differing = (details) =>
-    Object.keys(details).filter((name) => {
-      const was = details[name](before);
-      return details[name](after).some((value, index) => value !== was[index]);
-    });
-  const repriced = differing(PRICED_ON);
-  return { changed: [...repriced, ...differing(ALSO_SHOWN)], needsNewQuotes: repriced.length > 0 };
-}
+  JSON.stringify(valuesAt(request, Object.values(PRICED_ON).flat()));
 
 /** Losers are told nothing of the winner, not even how its trip is going. */
 export const stateSeenByTransporter = (state, { isWinner }) =>

@@ -125,3 +125,48 @@ test('a repeated load needs only its dates, and a very near deadline is warned o
   }
   assert.equal(second.invitedIds.length, 2);
 });
+
+test('two Directors edit one load: nothing typed or saved is lost, and each change is shown', async () => {
+  const world = await createWorld(server);
+  const draft = await world.publish({ publish: false });
+  const colleagueSaves = (changes) => world.director.patch(`/requests/${draft.id}`, changes);
+  const director = await open(`/requests/${draft.id}`, { as: world.director });
+  await director.tap('Review and publish');
+  await director.type('Pickup', 'Gate 2, Vapi');
+  await chosen(director, 'Vapi, Gujarat');
+  await director.type('Advance at loading', '50');
+
+  await colleagueSaves({
+    drop: { text: 'Shed 9', placeId: 'pune-mh' },
+    terms: { advancePct: 70, balanceDays: 45 },
+    publish: true,
+  });
+  await quote(world.transporters[0], draft, '50000');
+  await director.tap('Save draft');
+  await director.see('Drop: Shed 9 · Pune');
+  await director.see('Published: the invitations are sent');
+  await director.screenshot('changed-meanwhile');
+  assert.equal(await director.field('Drop').inputValue(), 'Shed 9');
+  assert.equal((await world.detail(draft)).quoteCount, 1);
+
+  await director.tap('Save changes');
+  await director.see('This withdraws the 1 quote that is in.');
+  await director.tap('Save and ask again');
+  await director.see('Asked to quote again');
+  const { pickup, drop, terms } = await world.detail(draft);
+  assert.deepEqual([pickup.text, drop.town], ['Gate 2, Vapi', 'Pune']);
+  assert.deepEqual([terms.advancePct, terms.balanceDays], [50, 45]);
+});
+
+test('a draft saves with no town and no advance', async () => {
+  const world = await createWorld(server);
+  const director = await open('/requests/new', { as: world.director });
+  await director.type('Drop', 'Xyzkheda');
+  await director.type('Advance at loading', '');
+  await director.tap('Save draft');
+  await director.see('Route not set');
+  await director.see('Xyzkheda');
+  await director.seeNo(/undefined|NaN/);
+  await director.tap('Review and publish');
+  assert.equal(await director.field('Advance at loading').inputValue(), '');
+});

@@ -18,7 +18,11 @@ const terms = z.object({
   note: field.textUpTo(LIMITS.noteLength).default(''),
 });
 
-const neededToPublish = {
+// A field added to one of these two is stored, edited, repeated and sent by the form with no more
+// lists to join. server/test/requests/fields.test.js names each place that still needs it.
+
+/** These can be edited until quoting closes. */
+const aboutLoad = {
   pickup: place,
   drop: place,
   productId: field.id,
@@ -26,24 +30,48 @@ const neededToPublish = {
   weightKg: field.typed(parseWeight),
   truckType: field.name,
   loadDate: field.day,
-  mode: z.enum(MODES),
-  deadline: field.instant,
+  expectedDelivery: field.optional(field.instantOrDay),
   terms,
+  instructions: field.textUpTo(LIMITS.instructionsLength).optional(),
 };
 
+/** These are fixed by publishing. */
+const aboutQuoting = {
+  mode: z.enum(MODES),
+  auctionMinutes: field.optional(field.wholeNumber(1, MAX_INTEGER)),
+};
+
+const stored = { ...aboutLoad, ...aboutQuoting, deadline: field.instant };
+const neededToPublish = Object.fromEntries(
+  Object.entries(stored).filter(([, schema]) => !schema.safeParse(undefined).success),
+);
+
+export const LOAD_FIELDS = Object.keys(aboutLoad);
+export const QUOTING_FIELDS = Object.keys(aboutQuoting);
+export const REQUEST_FIELDS = Object.keys(stored);
 export const FIELDS_NEEDED_TO_PUBLISH = Object.keys(neededToPublish);
+
+/** What a stored request must hold to be published. */
+export const completeRequestSchema = z.object(neededToPublish);
+
+/** A draft may lack any field, and any part of one: an address may have no town yet. */
+function unfinished(schema) {
+  if (schema instanceof z.ZodDefault) return schema;
+  if (!schema.shape) return field.optional(schema);
+  const parts = Object.entries(schema.shape).map(([name, part]) => [name, unfinished(part)]);
+  return field.optional(z.object(Object.fromEntries(parts)));
+}
 
 /** A draft or an edit: any of the fields. */
 export const requestDraftSchema = z.object({
+  ...stored,
   ...Object.fromEntries(
-    Object.entries(neededToPublish).map(([name, schema]) => [name, field.optional(schema)]),
+    Object.entries(neededToPublish).map(([name, schema]) => [name, unfinished(schema)]),
   ),
-  auctionMinutes: field.optional(field.wholeNumber(1, MAX_INTEGER)),
-  expectedDelivery: field.optional(field.instantOrDay),
-  instructions: field.textUpTo(LIMITS.instructionsLength).optional(),
   invitedIds: field.idsUpTo(LIMITS.invitees).optional(),
   groupIds: field.idsUpTo(LIMITS.groups).optional(),
   publish: field.flag.optional(),
+  revision: field.revision,
 });
 
 /** The whole form, as it must be to publish. */

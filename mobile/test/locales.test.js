@@ -3,7 +3,7 @@ import path from 'node:path';
 import { STATUS_OF_CODE } from '#domain/errors.js';
 import { NOTIFICATION_PARAMS } from '#domain/notifications.js';
 import { DECLINE_REASONS } from '#domain/quoting.js';
-import { CHANGEABLE_DETAILS } from '#domain/requests.js';
+import { CHANGEABLE_DETAILS } from '#domain/requestChanges.js';
 import { i18n, SENTENCES } from '../src/locales';
 
 const flatten = (node, prefix = '') =>

@@ -1,13 +1,21 @@
 import { ensure } from '#domain/errors.js';
 import { hasActiveQuote } from '#domain/quoting.js';
-import { canCancel, changesBetween, isAuction, remindAtFor } from '#domain/requests.js';
-import { FIELDS_NEEDED_TO_PUBLISH } from '#domain/schemas/request.js';
+import { changesBetween } from '#domain/requestChanges.js';
+import { canCancel, isAuction, remindAtFor } from '#domain/requests.js';
+import {
+  completeRequestSchema,
+  FIELDS_NEEDED_TO_PUBLISH,
+  QUOTING_FIELDS,
+} from '#domain/schemas/request.js';
+import { validate } from '#domain/schemas/validate.js';
 import { canReopen, runningAward } from '#domain/tender.js';
 import { latest } from '#domain/time.js';
 import { endAward, NOT_DECLINED } from '../bidding/index.js';
 import { findRecord } from '../db/records.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownTender } from '../writes/ownership.js';
+import { changedMeanwhile, nextRevision } from '../writes/revision.js';
+import { findRequestNames } from './lists.sql.js';
 import { detailsFrom, given } from './loadColumns.js';
 import {
   addInvitees,
@@ -29,7 +37,7 @@ async function saveDraft(context, tender, action) {
   await resolveInvitees(context, input);
   const patch = {
     ...(await detailsFrom(context, request, clearedBy(input))),
-    ...given(input, ['mode', 'deadline', 'auctionMinutes']),
+    ...given(input, [...QUOTING_FIELDS, 'deadline']),
     draftInvitedIds: input.invitedIds ?? request.draftInvitedIds,
     draftGroupIds: input.groupIds ?? request.draftGroupIds,
   };
@@ -52,6 +60,7 @@ export async function createRequest(context) {
     quoteCount: 0,
     lastTurn: 0,
     version: 0,
+    revision: 1,
     createdBy: viewer.id,
     createdAt: now,
   });
@@ -75,7 +84,9 @@ function askAgain(tender, seat, changed) {
 async function changeDetails(context, tender) {
   const { request } = tender;
   const patch = await detailsFrom(context, request);
-  const { changed, needsNewQuotes } = changesBetween(request, { ...request, ...patch });
+  const next = { ...request, ...patch };
+  validate(completeRequestSchema, next);
+  const { changed, needsNewQuotes } = changesBetween(request, next);
   if (changed.length === 0) return;
   if (changed.includes('loadDate')) ensureLoadDateAhead(patch, context.now);
   tender.changeRequest(patch, 'request.edited');
@@ -98,24 +109,36 @@ function moveDeadline({ input: { deadline }, now }, tender) {
   for (const seat of tender.seats.values()) tender.tell(seat, 'deadline_extended');
 }
 
+const movesDeadline = ({ deadline }, request) => deadline && deadline !== request.deadline;
+
 async function editPublished(context, tender) {
   const { input } = context;
   const { request } = tender;
-  const movesDeadline = input.deadline && input.deadline !== request.deadline;
-  ensure(request.state === 'open' || (movesDeadline && canReopen(tender)), 'not_editable');
-  for (const field of isAuction(request) ? ['mode', 'auctionMinutes'] : ['mode']) {
+  for (const field of QUOTING_FIELDS.filter((name) => request[name] !== null)) {
     ensure((input[field] ?? request[field]) === request[field], 'mode_is_fixed', { field });
   }
-  if (movesDeadline) moveDeadline(context, tender);
+  if (movesDeadline(input, request)) moveDeadline(context, tender);
   await changeDetails(context, tender);
   await addInvitees(context, tender, input);
 }
 
 export async function editRequest(context) {
+  const { unit, tx, input, now } = context;
   const tender = ownTender(context);
-  if (tender.request.state === 'draft') await saveDraft(context, tender, 'request.edited');
-  else await editPublished(context, tender);
-  return shipperRecordOf(tender, context.now);
+  const { request } = tender;
+  const isDraft = request.state === 'draft';
+  const reopens = movesDeadline(input, request) && canReopen(tender);
+  ensure(isDraft || request.state === 'open' || reopens, 'not_editable');
+
+  const current = { ...shipperRecordOf(tender, now), ...(await findRequestNames(tx, request.id)) };
+  const revised = nextRevision(context, current);
+  // Whoever saves a draft has not heard that it was published, and must not withdraw its quotes.
+  if (!isDraft && input.publish === false) throw changedMeanwhile(context, current);
+
+  const { auditCount } = unit;
+  await (isDraft ? saveDraft(context, tender, 'request.edited') : editPublished(context, tender));
+  if (unit.auditCount > auditCount) unit.change('requests', request, revised);
+  return shipperRecordOf(tender, now);
 }
 
 export function cancelRequest(context) {

@@ -1,29 +1,28 @@
 import { ensure } from '#domain/errors.js';
-import { expectedDeliveryFor } from '#domain/requests.js';
+import { expectedDeliveryFor, hasRoute } from '#domain/requests.js';
+import { LOAD_FIELDS } from '#domain/schemas/request.js';
 import { instantOn } from '#domain/time.js';
 import { consignees, products } from '../directory/index.js';
 import { placeAt } from '../places/placeAt.js';
-
-const TAKEN_AS_GIVEN = ['weightKg', 'truckType', 'loadDate', 'terms', 'instructions'];
 
 export const given = (input, fields) =>
   Object.fromEntries(fields.filter((f) => input[f] !== undefined).map((f) => [f, input[f]]));
 
 const defaultDelivery = (request) =>
-  request.pickup && request.drop && request.loadDate ? expectedDeliveryFor(request) : null;
+  hasRoute(request) && request.loadDate ? expectedDeliveryFor(request) : null;
 
 /** The columns that describe the load, from the fields that the caller gave. */
 export async function detailsFrom(context, request, cleared) {
   const { input } = context;
-  const patch = { ...cleared, ...given(input, TAKEN_AS_GIVEN) };
+  const patch = { ...cleared, ...given(input, LOAD_FIELDS) };
   if (input.productId) patch.productId = await products.resolve(context, input.productId);
   if (input.consigneeId) patch.consigneeId = await consignees.resolve(context, input.consigneeId);
   for (const end of ['pickup', 'drop']) {
-    if (input[end]) patch[end] = placeAt(input[end], `${end}.placeId`);
+    if (input[end]?.placeId) patch[end] = placeAt(input[end], `${end}.placeId`);
   }
 
   const next = { ...request, ...patch };
-  if (next.pickup && next.drop) patch.routeKey = `${next.pickup.placeId}>${next.drop.placeId}`;
+  patch.routeKey = hasRoute(next) ? `${next.pickup.placeId}>${next.drop.placeId}` : null;
   // A delivery time that nobody chose follows the route and the load date.
   const wasChosen = request.expectedDelivery !== defaultDelivery(request);
   const expectedDelivery =

@@ -6,7 +6,8 @@ import {
   isAuction,
   remindAtFor,
 } from '#domain/requests.js';
-import { FIELDS_NEEDED_TO_PUBLISH } from '#domain/schemas/request.js';
+import { completeRequestSchema } from '#domain/schemas/request.js';
+import { validate } from '#domain/schemas/validate.js';
 import { dayOf } from '#domain/time.js';
 import { findLinks } from '../accounts/index.js';
 import { findGroups } from '../directory/index.js';
@@ -70,7 +71,7 @@ function auctionTimes({ deadline, auctionMinutes }, now) {
 export async function publish(context, tender) {
   const { request } = tender;
   const { now } = context;
-  for (const field of FIELDS_NEEDED_TO_PUBLISH) ensure(request[field], 'required', { field });
+  validate(completeRequestSchema, request);
   ensureDeadlineAhead(request, now);
   ensureLoadDateAhead(request, now);
 

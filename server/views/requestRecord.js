@@ -1,6 +1,7 @@
 import { owedOn } from '#domain/ledger.js';
 import {
   closesAt,
+  hasRoute,
   isLive,
   latenessHours,
   roadKm,
@@ -19,7 +20,7 @@ export function requestRecordOf(request, award, now) {
     requestId: request.id,
     closesAt: closesAt(request),
     live: isLive(request),
-    distanceKm: pickup && drop ? roadKm(pickup, drop) : null,
+    distanceKm: hasRoute(request) ? roadKm(pickup, drop) : null,
     awardedQuoteId: job?.quoteId,
     tripStatus: job?.tripStatus,
     deliveredAt: job ? deliveredAt : undefined,

@@ -38,7 +38,7 @@ export const request = allow(
   [priceAccess, '₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
-    'createdBy invitedIds groupIds quoteCount openedAt transporterName canReopen link',
+    'revision createdBy invitedIds groupIds quoteCount openedAt transporterName canReopen link',
     { ranking: rankingRow, invitees: invitee },
   ],
   [pricedShipperSide, 'cancelReason'],

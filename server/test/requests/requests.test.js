@@ -44,6 +44,58 @@ test('a field sent empty is cleared from a draft, but never from an open request
   assert.deepEqual([open.weightKg, open.drop.town], [10000, 'Indore']);
 });
 
+test('a draft keeps an address with no town and half of its terms, but is not published so', async () => {
+  const world = await createWorld(server);
+  const unfinished = { drop: { text: 'Xyzkheda' }, terms: { advancePct: '', balanceDays: '20' } };
+  const draft = await world.detail(await world.publish({ ...unfinished, publish: false }));
+  assert.deepEqual(draft.drop, { text: 'Xyzkheda' });
+  assert.deepEqual(draft.terms, { balanceDays: 20, note: '' });
+  assert.equal(draft.distanceKm, null);
+
+  await refused(edit(world, draft, { publish: true }), 'required', { field: 'drop.placeId' });
+  const { drop } = world.form();
+  await refused(edit(world, draft, { drop, publish: true }), 'required', {
+    field: 'terms.advancePct',
+  });
+  const open = await world.publish();
+  await refused(edit(world, open, { drop: unfinished.drop }), 'required', {
+    field: 'drop.placeId',
+  });
+});
+
+test('an edit of an older revision is refused with the request as it is now', async () => {
+  const world = await createWorld(server);
+  const request = await world.publish();
+  const { revision } = request;
+  await quote(world.transporters[0], request, '50000');
+  assert.equal((await edit(world, request, { weightKg: 10000, revision })).revision, revision);
+
+  const edits = ['A', 'B'].map((instructions) => edit(world, request, { instructions, revision }));
+  assert.deepEqual(await outcomesOf(edits), { succeeded: 1, codes: ['changed_meanwhile'] });
+  const now = await world.detail(request);
+  const { params } = await edit(world, request, { weightKg: 9000, revision }).catch((e) => e);
+  assert.deepEqual(
+    [params.current.revision, params.current.instructions],
+    [revision + 1, now.instructions],
+  );
+  assert.equal((await world.detail(request)).quoteCount, 1);
+  assert.equal((await world.detail(request, world.transporters[0])).revision, undefined);
+});
+
+test('saving a draft that a colleague has published leaves its quotes alone', async () => {
+  const world = await createWorld(server);
+  const draft = await world.publish({ publish: false });
+  await edit(world, draft, { publish: true });
+  await quote(world.transporters[0], draft, '50000');
+  for (const revision of [draft.revision, undefined]) {
+    await refused(
+      edit(world, draft, { weightKg: 9000, publish: false, revision }),
+      'changed_meanwhile',
+    );
+  }
+  assert.equal((await world.detail(draft)).quoteCount, 1);
+});
+
 test('a bad request is refused for its cause and uses up no number', async () => {
   const world = await createWorld(server);
   const other = await createWorld(server, { transporters: 1 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasTerms } from '#domain/requests.js';
 import { Card, Divider, IconLine, LabelValue, Stack, Text } from '../../../components';
 import {
   dotted,
@@ -58,7 +59,7 @@ export function LoadCard({ request }) {
         label={t('load.deliverBy')}
         value={expectedDelivery && formatInstant(expectedDelivery)}
       />
-      <LabelValue label={t('load.payment')} value={terms && formatTerms(terms)} />
+      <LabelValue label={t('load.payment')} value={hasTerms(request) ? formatTerms(terms) : null} />
       <Remark label={t('load.paymentNote')} text={terms?.note} />
       <Remark label={t('load.instructions')} text={request.instructions} />
     </Card>

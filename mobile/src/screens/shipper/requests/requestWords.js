@@ -1,9 +1,10 @@
 import { priceOf } from '#domain/money.js';
+import { hasRoute } from '#domain/requests.js';
 import { TimeLeft } from '../../../components';
 import { formatInstant, formatPrice, formatRoute } from '../../../format';
 
 export const titleOf = (request, t) =>
-  request.pickup && request.drop ? formatRoute(request) : t('requests.noRoute');
+  hasRoute(request) ? formatRoute(request) : t('requests.noRoute');
 
 function punctualityOf({ state, latenessHours, expectedDelivery }, t) {
   if (latenessHours > 0) return [t('requests.late', { count: latenessHours }), 'red'];

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { expectedDeliveryFor, roadKm } from '#domain/requests.js';
+import { expectedDeliveryFor, hasRoute, roadKm } from '#domain/requests.js';
 import * as field from '#domain/schemas/fields.js';
 import { addDays, dayOf } from '#domain/time.js';
 import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
@@ -30,13 +30,13 @@ export function DateFields({ form }) {
     control: form.control,
     name: ['pickup', 'drop', 'loadDate'],
   });
-  const hasRoute = Boolean(pickup?.placeId && drop?.placeId);
-  const canSuggest = hasRoute && field.day.safeParse(loadDate).success;
+  const isRouted = hasRoute({ pickup, drop });
+  const canSuggest = isRouted && field.day.safeParse(loadDate).success;
   useSuggestedDelivery(form, canSuggest ? expectedDeliveryFor({ pickup, drop, loadDate }) : null);
 
   const today = dayOf(serverNow());
   const quickDays = QUICK_DAYS.map((days) => addDays(today, days));
-  const deliveryHint = hasRoute
+  const deliveryHint = isRouted
     ? t('requestForm.deliveryFrom', { distance: formatDistance(roadKm(pickup, drop)) })
     : t('requestForm.deliveryWaits');
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changesBetween } from '#domain/requests.js';
+import { changesBetween } from '#domain/requestChanges.js';
 import { requestFormSchema } from '#domain/schemas/request.js';
 import {
   Button,
@@ -20,25 +20,26 @@ import { formatDetails } from '../../../../format';
 import { useWrite } from '../../../../hooks';
 import { askBeforeReload } from '../../../../platform/askBeforeReload';
 import { DateFields } from './DateFields';
-import { bodyOf, valuesOf } from './formValues';
+import { describeRequest } from './describeRequest';
+import { sentUntouched, valuesOf } from './formValues';
 import { GoodsFields } from './GoodsFields';
 import { InviteeFields } from './InviteeFields';
 import { QuotingFields } from './QuotingFields';
 import { RouteFields } from './RouteFields';
 import { TermsFields } from './TermsFields';
 
-function agreesToAskAgain(request, values, t) {
+function agreesToAskAgain(request, quoteCount, values, t) {
   const { changed, needsNewQuotes } = changesBetween(request, { ...request, ...values });
   if (!needsNewQuotes) return true;
   return confirm({
     title: t('requestForm.askAgain.title'),
     message: t('requestForm.askAgain.message', {
-      count: request.quoteCount,
+      count: quoteCount,
       changes: formatDetails(changed),
     }),
     confirmLabel: t('requestForm.askAgain.confirm'),
     cancelLabel: t('common.discard.cancel'),
-    destructive: request.quoteCount > 0,
+    destructive: quoteCount > 0,
   });
 }
 
@@ -72,21 +73,25 @@ function SaveButtons({ form, published, onSubmit }) {
 export function RequestForm({ header, request, source, choices }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useSchemaForm(requestFormSchema, valuesOf(source, choices));
+  const form = useSchemaForm(requestFormSchema, valuesOf(source, choices), {
+    record: request,
+    valuesOf: (record) => valuesOf(record, choices),
+    describe: (record) => describeRequest(record, t),
+    always: sentUntouched,
+  });
   useLeaveGuard(form);
   const { isDirty } = useFormState({ control: form.control });
   useEffect(() => (isDirty ? askBeforeReload() : undefined), [isDirty]);
-  const published = request?.publishedAt ? request : null;
+  const published = form.record?.publishedAt ? form.record : null;
   const write = useWrite(
     request ? 'PATCH' : 'POST',
     request ? `/requests/${request.id}` : '/requests',
-    {
-      body: bodyOf,
-    },
   );
 
   async function save(values) {
-    if (published && !(await agreesToAskAgain(published, values, t))) return;
+    // An edit of an old copy is refused, so the question waits for the save that can go through.
+    const isCurrent = published && published.revision >= request.revision;
+    if (isCurrent && !(await agreesToAskAgain(published, request.quoteCount, values, t))) return;
     const { id } = await write.send(values);
     const outcome = values.publish ? 'published' : 'draft';
     toast(t(`requestForm.saved.${published ? 'changes' : outcome}`));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { repeatOf } from '#domain/requests.js';
 import { dataOf, Loaded, Screen } from '../../../../components';
 import { useServerData } from '../../../../hooks';
-import { repeatOf } from './formValues';
 import { RequestForm } from './RequestForm';
 
 /** A form takes its values once, so it waits for the server rather than start from a saved copy. */

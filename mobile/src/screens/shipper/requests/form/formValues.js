@@ -1,8 +1,16 @@
 import { DEFAULT_AUCTION_MINUTES } from '#domain/requests.js';
-import { FIELDS_NEEDED_TO_PUBLISH } from '#domain/schemas/request.js';
+import { REQUEST_FIELDS } from '#domain/schemas/request.js';
 import { formatWeight } from '../../../../format';
 
-const FIRST_TERMS = { advancePct: 0, balanceDays: 30, note: '' };
+/** What the form holds where the request has nothing. Any other field starts as empty text. */
+const STARTS_AS = {
+  pickup: null,
+  drop: null,
+  mode: 'sealed',
+  auctionMinutes: DEFAULT_AUCTION_MINUTES,
+  terms: { advancePct: 0, balanceDays: 30, note: '' },
+};
+const blankOf = (name) => (name in STARTS_AS ? STARTS_AS[name] : '');
 
 /** Those who were blocked, and groups that were deleted, since the request was saved drop out. */
 function inviteesStillOffered({ invitedIds = [], groupIds = [] }, { transporters, groups }) {
@@ -15,21 +23,15 @@ function inviteesStillOffered({ invitedIds = [], groupIds = [] }, { transporters
 /** The form's starting values from a request, or for a new one from the last pickup and terms. */
 export function valuesOf(request, choices) {
   const source = request ?? choices.last ?? {};
-  const terms = source.terms ?? FIRST_TERMS;
+  const terms = source.terms ?? STARTS_AS.terms;
   return {
-    pickup: source.pickup ?? null,
-    drop: source.drop ?? null,
-    productId: source.productId ?? '',
-    consigneeId: source.consigneeId ?? '',
+    ...Object.fromEntries(REQUEST_FIELDS.map((name) => [name, source[name] ?? blankOf(name)])),
     weightKg: source.weightKg ? formatWeight(source.weightKg) : '',
-    truckType: source.truckType ?? '',
-    loadDate: source.loadDate ?? '',
-    expectedDelivery: source.expectedDelivery ?? '',
-    mode: source.mode ?? 'sealed',
-    deadline: source.deadline ?? '',
-    auctionMinutes: source.auctionMinutes ?? DEFAULT_AUCTION_MINUTES,
-    terms: { ...terms, advancePct: `${terms.advancePct}`, balanceDays: `${terms.balanceDays}` },
-    instructions: source.instructions ?? '',
+    terms: {
+      ...terms,
+      advancePct: `${terms.advancePct ?? ''}`,
+      balanceDays: `${terms.balanceDays ?? ''}`,
+    },
     ...(source.state === 'open'
       ? { invitedIds: source.invitedIds, groupIds: [] }
       : inviteesStillOffered(source, choices)),
@@ -37,17 +39,13 @@ export function valuesOf(request, choices) {
   };
 }
 
-/** The same load again, with its dates left to choose. */
-export const repeatOf = (request) => ({
-  ...request,
-  state: 'draft',
-  loadDate: null,
-  expectedDelivery: null,
-  deadline: null,
-});
-
-/** An empty field is sent as null, so that a draft forgets what was there. */
-export const bodyOf = (values) => ({
-  ...values,
-  ...Object.fromEntries(FIELDS_NEEDED_TO_PUBLISH.map((name) => [name, values[name] ?? null])),
-});
+/** A draft takes what the form filled in or dropped by itself, though the user never touched it. */
+export const sentUntouched = (request) =>
+  request.publishedAt
+    ? ['publish']
+    : [
+        'publish',
+        'invitedIds',
+        'groupIds',
+        ...Object.keys(STARTS_AS).filter((name) => !request[name]),
+      ];
