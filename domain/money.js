@@ -17,13 +17,16 @@ export const min = (a, b) => (compare(a, b) <= 0 ? a : b);
 export const atLeastZero = (amount) => (isPositive(amount) ? amount : ZERO);
 export const percentOf = (amount, percent) => toMoney(new Big(amount).times(percent).div(100));
 
-/** The figure that was typed rules; the other is derived from it, half up. */
+/** The figure that was typed rules; the others are derived from it, half up. */
 export function priceOf({ basis, amount }, weightKg) {
-  const typed = new Big(amount);
-  return basis === 'kg'
-    ? { amountTotal: toMoney(typed.times(weightKg)), ratePerKg: toMoney(typed) }
-    : { amountTotal: toMoney(typed), ratePerKg: toMoney(typed.div(weightKg)) };
+  const kgPaidFor = { truck: weightKg, tonne: 1000, kg: 1 }[basis];
+  const priceFor = (kg) => toMoney(new Big(amount).times(kg).div(kgPaidFor));
+  return { amountTotal: priceFor(weightKg), ratePerTonne: priceFor(1000), ratePerKg: priceFor(1) };
 }
+
+/** The figure of a price that its sender typed. */
+export const typedFigureOf = ({ basis, amountTotal, ratePerTonne, ratePerKg }) =>
+  ({ truck: amountTotal, tonne: ratePerTonne, kg: ratePerKg })[basis];
 
 /** Indian grouping: 1234567.5 becomes '12,34,567.5'. */
 export function groupDigits(number) {

@@ -4,7 +4,7 @@ import { HOUR, later, MINUTE, msBetween } from './time.js';
 
 // A seat is one transporter's place at a request: `{ invitation, quote }`, with its latest quote.
 
-export const BASES = ['truck', 'kg'];
+export const BASES = ['truck', 'tonne', 'kg'];
 export const DECLINE_REASONS = [
   'no_truck',
   'rate_too_low',

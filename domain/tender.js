@@ -22,6 +22,7 @@ export const rankingOf = (tender) =>
     sealed: quote.sealed,
     basis: quote.basis,
     amountTotal: quote.amountTotal,
+    ratePerTonne: quote.ratePerTonne,
     ratePerKg: quote.ratePerKg,
     revised: quote.revisedFrom !== null,
     revisedFrom: quote.revisedFrom,

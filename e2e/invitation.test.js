@@ -86,8 +86,17 @@ test('the field reads amounts as people type them, and explains those it cannot'
 
   await phone.tap('Per kg');
   await sendQuote(phone, '1.565');
-  await phone.tap('Use ₹15,650');
-  await phone.see('= ₹1.57/kg');
+  await phone.tap('Use ₹1,565/tonne');
+  await phone.see('= ₹15,650');
+
+  await phone.tap('Whole truck');
+  await phone.type('Your price', '1500/ton');
+  await phone.see('= ₹15,000');
+  await sendQuote(phone, '3500');
+  await phone.see('Did you mean ₹3,500/tonne (₹35,000)?');
+  await phone.tap('Change to ₹3,500/tonne');
+  await phone.see('= ₹35,000');
+  await phone.tap('Whole truck');
 
   await sendQuote(phone, '45');
   await phone.tap('Change to ₹45,000');

@@ -29,7 +29,7 @@ test('the winner adds a truck and driver in place, and is warned of a truck that
   await phone.tap('Use 9 MT');
   await phone.tap('Save');
   await sheetsClosed(phone);
-  await phone.see('It carries 9,000 kg, and the load is 10,000 kg.');
+  await phone.see('It carries 9 t, and the load is 10 t.');
 
   await phone.tap('Add a driver');
   await phone.type("Driver's name", 'Sample Driver 1');
@@ -74,7 +74,7 @@ test('a saved truck is one truck however it is typed, and deleting it leaves its
   await phone.see('You have already saved this truck.');
   await phone.type('Truck number', 'DL 1L AB 123');
   await phone.tap('Save');
-  await phone.see('32 ft container · 9,500 kg');
+  await phone.see('32 ft container · 9.5 t');
 
   await phone.tap(/Sample Driver/);
   await phone.type("Driver's mobile number", '09876543210');

@@ -20,6 +20,7 @@ describe('money', () => {
   test('₹50,000 for 9,000 kg shows 5.56 per kg and stays ₹50,000', () => {
     assert.deepEqual(priceOf({ basis: 'truck', amount: '50000.00' }, 9000), {
       amountTotal: '50000.00',
+      ratePerTonne: '5555.56',
       ratePerKg: '5.56',
     });
   });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { formatAmount, formatRupees, negate } from '../money.js';
-import { likelySlip, parseAmount, parseQuoteAmount } from '../typed/amount.js';
+import { formatAmount, formatRupees, negate, priceOf } from '../money.js';
+import { likelySlip } from '../slips.js';
+import { basisTypedIn, parseAmount, parseQuoteAmount } from '../typed/amount.js';
 import { always, anyAmount, reads, refuses, suggests, unlessRefused } from './support/tables.js';
 
 describe('an amount', () => {
@@ -80,13 +81,43 @@ describe('a quote per kg', () => {
     ['amount_is_per_weight', '1500/ton', '1500 PMT', '150 प्रति क्विंटल'],
   ]);
 
-  test('with three places is refused with the whole-truck figure that it makes', () => {
+  test('with three places is refused with the rate per tonne that it makes', () => {
     assert.throws(() => perKg('1.565'), {
       code: 'rate_too_precise',
-      params: { wholeTruck: '15650.00', wholeTruckRupees: '₹15,650' },
+      params: { perTonne: '1565.00', wholeTruck: '15650.00' },
     });
     assert.throws(() => parseQuoteAmount('1.565', { basis: 'kg' }), { code: 'amount_too_precise' });
   });
+});
+
+describe('a quote per tonne', () => {
+  const perTonne = (text) => parseQuoteAmount(text, { basis: 'tonne' });
+  const priced = (weightKg) => (text) =>
+    priceOf({ basis: 'tonne', amount: perTonne(text) }, weightKg);
+
+  reads(priced(18_000), [
+    [
+      { amountTotal: '63000.00', ratePerTonne: '3500.00', ratePerKg: '3.50' },
+      ...['3500', '3,500/MT', '₹3500 प्रति टन', '3500 pmt', '350/qtl', '350 प्रति क्विंटल'],
+    ],
+  ]);
+  reads(priced(9250), [
+    [{ amountTotal: '14476.25', ratePerTonne: '1565.00', ratePerKg: '1.57' }, '1565'],
+  ]);
+  suggests(perTonne, [['1.565', '1,565']]);
+  refuses(perTonne, [
+    ['amount_is_per_kg', '3.50/kg'],
+    ['amount_is_whole_truck', '63000 full truck'],
+  ]);
+});
+
+describe('a unit beside the figure', () => {
+  reads(basisTypedIn, [
+    ['tonne', '1500/ton', '150 प्रति क्विंटल'],
+    ['kg', '5/kg'],
+    ['truck', '50000 per trip'],
+    [undefined, '45 thousand', '45k', '', 'Rs .50'],
+  ]);
 });
 
 describe('a quote for the whole truck', () => {
@@ -101,8 +132,8 @@ describe('a quote for the whole truck', () => {
 });
 
 describe('a likely slip', () => {
-  const meant = ([basis, amount, weightKg]) => {
-    const slip = likelySlip({ basis, amount }, weightKg);
+  const meant = ([basis, amount, weightKg, distanceKm = 480]) => {
+    const slip = likelySlip({ basis, amount }, { weightKg, distanceKm });
     return slip && `${formatAmount(slip.amount)} ${slip.basis}`;
   };
 
@@ -113,5 +144,9 @@ describe('a likely slip', () => {
     ['50,000 truck', ['kg', '50000.00', 10_000]],
     [null, ['truck', '50000.00', 10_000], ['truck', '1500.00', 500], ['kg', '5.00', 100_000]],
     [null, ['kg', '60.00', 500]],
+    ['3,500 tonne', ['truck', '3500.00', 18_000, 900], ['kg', '3500.00', 18_000, 900]],
+    ['63,000 truck', ['tonne', '63000.00', 18_000, 900]],
+    ['3.50 kg', ['tonne', '3.50', 18_000, 900]],
+    [null, ['truck', '3500.00', 18_000, 20], ['tonne', '3500.00', 18_000, 900]],
   ]);
 });

@@ -14,9 +14,15 @@ const PER = '(?:/|per|प्रति) ?';
 const LEAD = new RegExp(`^([-+]?) ?(?:(?:${RUPEES})\\.?(?: ?:-?)? ?)?([-+]?) ?`);
 const FLOURISH = new RegExp(` ?(?:/ ?[-=]+|/|=|only|मात्र|केवल|${RUPEES})\\.?$`);
 const UNIT = new RegExp(
-  ` ?(?:(?:${PER})?(${KG})|(?:${PER})?(${TONNE}|${QUINTAL}|pmt)|(?:${PER}|full |whole |पूरा |पूरी )(${TRUCK}))\\.?$`,
+  ` ?(?:(?:${PER})?(${KG})|(?:${PER})?(${TONNE}|pmt)|(?:${PER})?(${QUINTAL})|(?:${PER}|full |whole |पूरा |पूरी )(${TRUCK}))\\.?$`,
 );
 const EXTRAS = /\d.*(\+|plus|extra|toll|gst|अलग|टोल)/;
+const QUINTALS_IN_A_TONNE = 10;
+const WRONG_UNIT = {
+  truck: 'amount_is_whole_truck',
+  tonne: 'amount_is_per_weight',
+  kg: 'amount_is_per_kg',
+};
 const MAX_AMOUNT = new Big(LIMITS.maxAmount);
 
 function withoutFlourishes(text) {
@@ -27,16 +33,15 @@ function withoutFlourishes(text) {
 function splitAmount(text) {
   const [lead, signBefore, signAfter] = LEAD.exec(text);
   const body = withoutFlourishes(text.slice(lead.length));
-  const [unit = '', perKg, perWeight, perTruck] = UNIT.exec(body) ?? [];
+  const [unit = '', perKg, perTonne, perQuintal, perTruck] = UNIT.exec(body) ?? [];
   const figure = withoutFlourishes(body.slice(0, body.length - unit.length));
   // In 'Rs .50' the dot may be either.
   ensure(!(/[^-+. ] \.\d/.test(text) && figure.startsWith('.')), 'amount_not_understood');
   return {
     isNegative: `${signBefore}${signAfter}`.includes('-'),
     figure,
-    perKg,
-    perWeight,
-    perTruck,
+    unit: (perKg && 'kg') || ((perTonne || perQuintal) && 'tonne') || (perTruck && 'truck'),
+    scale: perQuintal ? QUINTALS_IN_A_TONNE : 1,
   };
 }
 
@@ -44,7 +49,7 @@ function refuseExtraPlaces(rate, weightKg) {
   ensure(weightKg > 0, 'amount_too_precise');
   const wholeTruck = toMoney(rate.times(weightKg));
   throw new Refusal('rate_too_precise', {
-    params: { wholeTruck, wholeTruckRupees: formatRupees(wholeTruck) },
+    params: { perTonne: toMoney(rate.times(1000)), wholeTruck },
   });
 }
 
@@ -53,19 +58,17 @@ export function ensureWithinLimit(amount, field) {
   throw new Refusal('amount_too_large', { field, params: { max: formatRupees(MAX_AMOUNT) } });
 }
 
-function readAmount(input, { basis, weightKg, allowNegative }) {
+function readAmount(input, { basis = 'truck', weightKg, allowNegative }) {
   const text = plainText(input);
-  const { isNegative, figure, perKg, perWeight, perTruck } = splitAmount(text);
+  const { isNegative, figure, unit = basis, scale } = splitAmount(text);
   ensure(allowNegative || !isNegative, 'number_negative');
 
-  const value = readFigure(figure);
+  const value = readFigure(figure)?.times(scale);
   if (!value || (basis !== 'kg' && dotMayBeComma(figure))) {
     refuseIfMistyped(figure, { before: isNegative ? '-' : '' });
     throw new Refusal(EXTRAS.test(text) ? 'amount_has_extras' : 'amount_not_understood');
   }
-  ensure(!perWeight, 'amount_is_per_weight');
-  ensure(!perKg || basis === 'kg', 'amount_is_per_kg');
-  ensure(!perTruck || basis !== 'kg', 'amount_is_whole_truck');
+  ensure(unit === basis, WRONG_UNIT[unit]);
   ensure(value.gt(0), 'amount_zero');
   ensureWithinLimit(value);
   if (!hasPlaces(value, 2)) refuseExtraPlaces(value, weightKg);
@@ -78,27 +81,16 @@ function readAmount(input, { basis, weightKg, allowNegative }) {
 /** A sum of money that is not zero: '₹1,25,000/-' gives '125000.00'. */
 export const parseAmount = (input, { allowNegative } = {}) => readAmount(input, { allowNegative });
 
-/** A price for the whole truck or per kg. A unit typed beside it must agree with the basis. */
+/** A price for the whole truck, a tonne or a kg. A unit typed beside it must agree with the basis. */
 export const parseQuoteAmount = (input, { basis, weightKg } = {}) =>
   readAmount(input, { basis, weightKg: basis === 'kg' ? weightKg : undefined });
 
-const LEAST_USUAL_TOTAL = 500;
-const MOST_USUAL_TOTAL = 300_000;
-const MOST_USUAL_RATE = 30;
-const LEAST_TOTAL_TYPED_AS_RATE = 1000;
-
-/** What a quote that looks like the other basis, or like a slip, probably meant; else null. */
-export function likelySlip({ basis, amount }, weightKg) {
-  const typed = new Big(amount);
-  const isTooDearPerKg = typed.gt(MOST_USUAL_RATE) && typed.times(weightKg).gt(MOST_USUAL_TOTAL);
-  const inThousands = { basis: 'truck', amount: toMoney(typed.times(1000)) };
-
-  if (basis === 'truck') {
-    if (typed.gte(LEAST_USUAL_TOTAL)) return null;
-    return isTooDearPerKg ? inThousands : { basis: 'kg', amount: toMoney(typed) };
+/** The basis that a unit typed beside the figure names, if there is one: '1500/ton' gives 'tonne'. */
+export function basisTypedIn(input) {
+  try {
+    return splitAmount(plainText(input)).unit;
+  } catch (error) {
+    if (error instanceof Refusal) return undefined;
+    throw error;
   }
-  if (typed.gte(LEAST_TOTAL_TYPED_AS_RATE)) return { basis: 'truck', amount: toMoney(typed) };
-  if (!isTooDearPerKg) return null;
-  // 550 is 5.50 without its point; 45 is 45,000 without its zeros.
-  return typed.gte(100) ? { basis: 'kg', amount: toMoney(typed.div(100)) } : inThousands;
 }

@@ -75,7 +75,7 @@ test('Hindi keeps the digits 0-9, and the English name of a town that has no oth
   await i18n.changeLanguage('hi');
   expect(formatDay('2027-01-08')).toBe('8 जनवरी');
   expect(formatAge(later(NOW, -2 * HOUR))).toBe('2 घंटे पहले');
-  expect(formatWeight(125000)).toBe('1,25,000 किलो');
+  expect([800, 9250, 125000].map(formatWeight)).toEqual(['800 किलो', '9.25 टन', '125 टन']);
   expect(formatRoute(ROUTE)).toBe('वापी → Pithampur');
 });
 

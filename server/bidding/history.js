@@ -12,9 +12,15 @@ import {
 
 function bidOf(row, allQuotes) {
   const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);
-  const { amountTotal = null, ratePerKg = null, total = 0 } = quotes.at(-1) ?? {};
+  const {
+    basis,
+    amountTotal = null,
+    ratePerTonne,
+    ratePerKg = null,
+    total = 0,
+  } = quotes.at(-1) ?? {};
   const state = stateSeenByTransporter(row.state, { isWinner: row.outcome === 'won' });
-  return { ...row, state, amountTotal, ratePerKg, quotes, quotesSent: total };
+  return { ...row, state, basis, amountTotal, ratePerTonne, ratePerKg, quotes, quotesSent: total };
 }
 
 /** What comes with the first page is bounded, so that it costs the same after years of bids. */

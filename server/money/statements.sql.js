@@ -36,7 +36,9 @@ export const findBalanceBefore = async (tx, parties, day) =>
 export const findEntries = (tx, parties, { from, to }) =>
   run(
     tx,
-    sql`select e.*, a.request_id, a.truck_number, r.number, r.pickup, r.drop,
+    sql`select e.*, a.request_id, a.truck_number, r.number, r.pickup, r.drop, r.weight_kg,
+        (select rate_per_tonne from quotes
+         where id = a.quote_id and basis = 'tonne' and e.type = 'freight') as rate_per_tonne,
         (select name from users where id = e.voided_by) as voided_by_name
       ${ENTRIES}, requests r
       where r.id = a.request_id and ${pair(parties)} and e.day between ${from} and ${to}

@@ -22,6 +22,7 @@ export const WORDS = {
     belowZero: 'A balance below zero was paid ahead, or is to be returned to the shipper.',
     between: (from, to) => `${from} to ${to}`,
     reference: (text) => `Ref. ${text}`,
+    perTonne: (tonnes, rate) => `${tonnes} t at ${rate} a tonne`,
     voided: (amount, name, reason) => `${amount} crossed out by ${name}: ${reason}`,
     footer: (day, page, pages) =>
       `Amounts in rupees, as recorded on ${day} · Page ${page} of ${pages}`,
@@ -46,6 +47,7 @@ export const WORDS = {
     belowZero: 'माइनस में बाकी का मतलब: रकम पहले मिल गई, या पार्टी को लौटानी है।',
     between: (from, to) => `${from} से ${to}`,
     reference: (text) => `रेफ़रेंस ${text}`,
+    perTonne: (tonnes, rate) => `${tonnes} टन, ${rate} प्रति टन`,
     voided: (amount, name, reason) => `${amount} की एंट्री ${name} ने काटी: ${reason}`,
     footer: (day, page, pages) => `रकम रुपयों में, ${day} तक दर्ज · पन्ना ${page} / ${pages}`,
   },
@@ -60,11 +62,15 @@ export function describeLine(line, language) {
   const isCharge = type === 'freight' || type === 'adjustment';
   const why =
     type === 'voided' ? words.voided(formatRupees(amount), line.voidedByName, reason) : reason;
+  const rate =
+    line.ratePerTonne && words.perTonne(line.weightKg / 1000, formatRupees(line.ratePerTonne));
   return {
     entry: isCharge ? (kinds[kind] ?? words.freight) : methods[kind],
     route: words.between(townOf(line.pickup), townOf(line.drop)),
     // The label also stops a spreadsheet from rounding a long bank reference as a number.
-    note: [line.reference && words.reference(line.reference), why].filter(Boolean).join(' · '),
+    note: [rate, line.reference && words.reference(line.reference), why]
+      .filter(Boolean)
+      .join(' · '),
     charged: isCharge ? amount : null,
     paid: type === 'payment' ? amount : null,
   };

@@ -14,7 +14,8 @@ export const partner = open('id name');
 
 const bid = own(
   `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode state
-   invitedAt outcome finalRank ₹amountTotal ₹ratePerKg quotesSent declineReason declineNote endReason`,
+   invitedAt outcome finalRank basis ₹amountTotal ₹ratePerTonne ₹ratePerKg quotesSent
+   declineReason declineNote endReason`,
   { ...ROUTE, quotes: quote },
 );
 
@@ -65,7 +66,8 @@ const statement = allow([
   'language from to madeOn shipperName transporterName ₹opening ₹charged ₹paid ₹closing',
   {
     lines: open(
-      'requestId number truckNumber day type kind ₹amount reference reason voidedByName ₹balance',
+      `requestId number truckNumber day type kind ₹amount weightKg ₹ratePerTonne reference reason
+       voidedByName ₹balance`,
       ROUTE,
     ),
   },

@@ -6,7 +6,7 @@ const isOwn = (viewer, quote) => quote.transporterCompanyId === viewer.companyId
 const mayReadAmounts = (viewer, quote) =>
   priceAccess(viewer) && (isOwn(viewer, quote) || (shipperSide(viewer) && quote.sealed === false));
 
-const AMOUNTS = 'basis ₹amountTotal ₹ratePerKg ₹revisedFrom';
+const AMOUNTS = 'basis ₹amountTotal ₹ratePerTonne ₹ratePerKg ₹revisedFrom';
 
 export const quote = allow(
   [everyone, 'id requestId transporterCompanyId status outdated createdAt'],

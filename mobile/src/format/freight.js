@@ -1,9 +1,13 @@
 import { LIMITS } from '#domain/limits.js';
-import { formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
+import { formatAmount, formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
 import { i18n, LANGUAGE_OPTIONS } from '../locales';
 
 /** '10,000 kg' */
-export const formatWeight = (kg) => i18n.t('common.units.kg', { value: groupDigits(kg) });
+export const formatKg = (kg) => i18n.t('common.units.kg', { value: groupDigits(kg) });
+
+/** '9.25 t', never rounded, or '800 kg'. */
+export const formatWeight = (kg) =>
+  kg < 1000 ? formatKg(kg) : i18n.t('common.units.tonnes', { value: groupDigits(kg / 1000) });
 
 /** '1,480 km' */
 export const formatDistance = (km) =>
@@ -11,6 +15,14 @@ export const formatDistance = (km) =>
 
 /** '₹5.00/kg' */
 export const formatPerKg = (rate) => i18n.t('common.units.perKg', { value: formatRate(rate) });
+
+/** '₹1,565/tonne' */
+export const formatPerTonne = (rate) =>
+  i18n.t('common.units.perTonne', { value: formatAmount(rate) });
+
+/** A price's rate: per tonne if it was quoted so, or else per kg. */
+export const formatRateOf = ({ basis, ratePerTonne, ratePerKg }) =>
+  basis === 'tonne' ? formatPerTonne(ratePerTonne) : formatPerKg(ratePerKg);
 
 /** A list's `count`: '240', or '1,000+' where the server stopped counting. */
 export const formatCount = (count) =>
@@ -37,7 +49,7 @@ export function formatTruckType(type) {
   return usualIn(i18n.language)[index] ?? type;
 }
 
-/** '10,000 kg · 22 ft open · Cotton yarn'. A draft may lack any of them. */
+/** '10 t · 22 ft open · Cotton yarn'. A draft may lack any of them. */
 export const formatLoad = ({ weightKg, truckType, productName }) =>
   dotted(weightKg && formatWeight(weightKg), formatTruckType(truckType), productName);
 
@@ -50,8 +62,7 @@ export const formatRoute = ({ pickup, drop }) => `${formatTown(pickup)} → ${fo
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** '₹50,000 · ₹5.00/kg' */
-export const formatPrice = ({ amountTotal, ratePerKg }) =>
-  dotted(formatRupees(amountTotal), formatPerKg(ratePerKg));
+export const formatPrice = (price) => dotted(formatRupees(price.amountTotal), formatRateOf(price));
 
 /** 'weight, load date', from the names of a request's changed details. */
 export const formatDetails = (names) =>

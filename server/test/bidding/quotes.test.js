@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
+import { statementLines } from '../support/accounts.js';
 import { refused } from '../support/client.js';
 import { inboxOf, outcomesOf, serverForFile, tasksOf, types } from '../support/suite.js';
 import { createWorld, quote } from '../support/world.js';
@@ -30,6 +31,24 @@ test('the typed figure rules and the other is derived, half up', async () => {
   assert.deepEqual(await price(45, 'truck'), ['45.00', '0.01']);
   await refused(price('50.000', 'truck'), 'number_unclear', { field: 'amount' });
   await refused(price('50000', 'kg'), 'amount_too_large', { field: 'amount' });
+});
+
+test('a rate per tonne is kept as typed, in the ranking, the history and the statement', async () => {
+  const world = await createWorld(server);
+  const [me, rival] = world.transporters;
+  const request = await world.publish({ weightKg: 9250 });
+  const figuresOf = ({ basis, amountTotal, ratePerTonne }) => [basis, amountTotal, ratePerTonne];
+  const asTyped = ['tonne', '14476.25', '1565.00'];
+  await refused(quote(me, request, '1565/ton'), 'amount_is_per_weight');
+  const mine = await quote(me, request, '156.5/qtl', { basis: 'tonne' });
+  await quote(rival, request, '18500');
+  await world.close(request);
+  const { ranking } = await world.detail(request);
+  assert.deepEqual(ranking.map(figuresOf), [asTyped, ['truck', '18500.00', '2000.00']]);
+
+  await world.director.post(`/requests/${request.id}/award`, { quoteId: mine.id });
+  assert.deepEqual((await me.all('/bids')).map(figuresOf), [asTyped]);
+  assert.match((await statementLines(me, world.director))[1], /9\.25 t at ₹1,565 a tonne/);
 });
 
 test('of equal totals, whoever reached it first ranks first, even after sending it again', async () => {

@@ -64,6 +64,8 @@ export default {
     minutes: '{{count}} min',
     seconds: '{{count}} s',
     kg: '{{value}} kg',
+    tonnes: '{{value}} t',
+    perTonne: '₹{{value}}/tonne',
     km: '{{value}} km',
     thousand: '₹{{value}}k',
     lakh: '₹{{value}}L',

@@ -7,9 +7,13 @@ export default {
   paysIn_other: 'Has paid you in {{count}} days',
   lastTime: 'Last time here: {{total}}',
   basis: 'Quote for',
-  bases: { truck: 'Whole truck', kg: 'Per kg' },
+  bases: { truck: 'Whole truck', tonne: 'Per tonne', kg: 'Per kg' },
   amount: 'Your price',
-  hints: { truck: 'Your price for the whole truck, all included', kg: 'Your rate for one kg' },
+  hints: {
+    truck: 'Your price for the whole truck, all included',
+    tonne: 'Your rate for one tonne',
+    kg: 'Your rate for one kg',
+  },
   advance: 'advance {{advance}}',
   sendQuote: 'Send quote',
   sendBid: 'Send bid',
@@ -41,9 +45,12 @@ export default {
   slip: {
     title: {
       truck: 'Did you mean {{amount}} for the whole truck?',
-      kg: 'Did you mean {{amount}}?',
+      rate: 'Did you mean {{amount}} ({{total}})?',
     },
-    typed: { truck: 'You typed {{amount}} for the whole truck.', kg: 'You typed {{amount}}.' },
+    typed: {
+      truck: 'You typed {{amount}} for the whole truck.',
+      rate: 'You typed {{amount}}, which makes {{total}}.',
+    },
     change: 'Change to {{amount}}',
     keep: 'Send {{amount}} anyway',
   },

@@ -64,6 +64,8 @@ export default {
     minutes: '{{count}} मिनट',
     seconds: '{{count}} सेकंड',
     kg: '{{value}} किलो',
+    tonnes: '{{value}} टन',
+    perTonne: '₹{{value}}/टन',
     km: '{{value}} किमी',
     thousand: '₹{{value}} हज़ार',
     lakh: '₹{{value}} लाख',

@@ -7,9 +7,13 @@ export default {
   paysIn_other: 'अब तक पेमेंट {{count}} दिन में मिला है',
   lastTime: 'इस रूट पर पिछली बार: {{total}}',
   basis: 'भाड़ा किस हिसाब से',
-  bases: { truck: 'पूरी गाड़ी', kg: 'प्रति किलो' },
+  bases: { truck: 'पूरी गाड़ी', tonne: 'प्रति टन', kg: 'प्रति किलो' },
   amount: 'आपका भाड़ा',
-  hints: { truck: 'पूरी गाड़ी का भाड़ा लिखें, सब खर्च मिलाकर', kg: 'एक किलो का भाड़ा लिखें' },
+  hints: {
+    truck: 'पूरी गाड़ी का भाड़ा लिखें, सब खर्च मिलाकर',
+    tonne: 'एक टन का भाड़ा लिखें',
+    kg: 'एक किलो का भाड़ा लिखें',
+  },
   advance: 'एडवांस {{advance}}',
   sendQuote: 'भाड़ा भेजें',
   sendBid: 'बोली भेजें',
@@ -39,8 +43,14 @@ export default {
   },
   check: { title: 'यह रकम पक्की करें', message: '{{total}} यानी {{rate}}।' },
   slip: {
-    title: { truck: 'क्या पूरी गाड़ी के {{amount}} लिखने थे?', kg: 'क्या {{amount}} लिखना था?' },
-    typed: { truck: 'आपने पूरी गाड़ी के {{amount}} लिखे हैं।', kg: 'आपने {{amount}} लिखा है।' },
+    title: {
+      truck: 'क्या पूरी गाड़ी के {{amount}} लिखने थे?',
+      rate: 'क्या {{amount}} लिखना था (कुल {{total}})?',
+    },
+    typed: {
+      truck: 'आपने पूरी गाड़ी के {{amount}} लिखे हैं।',
+      rate: 'आपने {{amount}} लिखा है, यानी कुल {{total}}।',
+    },
     change: '{{amount}} कर दें',
     keep: '{{amount}} ही भेजें',
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '#domain/money.js';
 import { canSetAside } from '#domain/quoting.js';
 import { Button, Divider, IconLine, Inline, Stack, StatusPill, Text } from '../../../components';
-import { dotted, formatInstant, formatPerKg } from '../../../format';
+import { dotted, formatInstant, formatRateOf } from '../../../format';
 import { useCan } from '../../../hooks';
 import { AwardSheet, SetAsideSheet } from './QuoteSheets';
 
@@ -44,7 +44,7 @@ function QuoteRow({ row, lowest, ruled, children }) {
           <Stack gap="none" align="flex-end">
             <Text variant="heading">{formatRupees(row.amountTotal)}</Text>
             <Text variant="meta" tone="muted">
-              {formatPerKg(row.ratePerKg)}
+              {formatRateOf(row)}
             </Text>
           </Stack>
         )}

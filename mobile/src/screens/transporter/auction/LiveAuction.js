@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { Card, Icon, IconLine, Inline, Notice, Screen, Stack, Text } from '../../../components';
-import { dotted, formatPerKg, formatRoute, formatWeight } from '../../../format';
+import { dotted, formatRateOf, formatRoute, formatWeight } from '../../../format';
 import { AuctionClock } from '../../common/auction/AuctionClock';
 import { KeepAwake } from '../../common/auction/KeepAwake';
 import { Extension, LivePill, useIsStale } from '../../common/auction/LiveState';
@@ -51,7 +51,7 @@ function OwnBid({ request, onPress }) {
           </Text>
           <Inline wrap align="baseline" style={{ rowGap: 0 }}>
             <Text variant="figure">{formatRupees(myQuote.amountTotal)}</Text>
-            <Text tone="muted">{formatPerKg(myQuote.ratePerKg)}</Text>
+            <Text tone="muted">{formatRateOf(myQuote)}</Text>
           </Inline>
           <IconLine icon="check-circle" tone="good">
             {receivedText(myQuote, t, { seconds: true })}

@@ -13,7 +13,7 @@ import {
   Text,
   TimeLeft,
 } from '../../../components';
-import { formatChanges, formatInstant, formatPerKg } from '../../../format';
+import { formatChanges, formatInstant, formatRateOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { receivedText } from '../quoting/receivedText';
 import { totalInWords } from '../quoting/totalInWords';
@@ -86,7 +86,7 @@ export function QuoteReceived({ query, request, onChange }) {
         </IconLine>
         <Inline wrap align="baseline" style={{ rowGap: 0 }}>
           <Text variant="hero">{total}</Text>
-          <Text>{formatPerKg(myQuote.ratePerKg)}</Text>
+          <Text>{formatRateOf(myQuote)}</Text>
         </Inline>
         <Text variant="meta">{totalInWords(myQuote.amountTotal, terms)}</Text>
       </Card>

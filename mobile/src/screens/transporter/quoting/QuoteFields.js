@@ -2,31 +2,34 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '#domain/money.js';
 import { BASES } from '#domain/quoting.js';
+import { basisTypedIn } from '#domain/typed/amount.js';
 import { Button, failureOf, Inline, Segmented, Stack, TextField } from '../../../components';
-import { formatPerKg, optionsOf } from '../../../format';
+import { formatPerKg, formatPerTonne, optionsOf } from '../../../format';
 import { totalInWords } from './totalInWords';
 
-/** Whole truck or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm. */
+/** Whole truck, per tonne or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm. */
 export function QuoteFields({ request, quoteForm, autoFocus }) {
   const { t } = useTranslation();
   const { form, basis, typed, fill, onSubmit } = quoteForm;
   const { errors, isSubmitted } = useFormState({ control: form.control });
   const price = typed && priceOf(typed, request.weightKg);
   const otherFigure =
-    price && (basis === 'kg' ? formatRupees(price.amountTotal) : formatPerKg(price.ratePerKg));
+    price && (basis === 'truck' ? formatPerKg(price.ratePerKg) : formatRupees(price.amountTotal));
 
-  const wholeTruck = failureOf(errors.amount)?.params?.wholeTruck;
-  const remedy = wholeTruck && (
+  const perTonne = failureOf(errors.amount)?.params?.perTonne;
+  const remedy = perTonne && (
     <Inline>
       <Button
         variant="tonal"
-        label={t('common.useSuggestion', { suggestion: formatRupees(wholeTruck) })}
-        onPress={() => fill({ basis: 'truck', amount: wholeTruck })}
+        label={t('common.useSuggestion', { suggestion: formatPerTonne(perTonne) })}
+        onPress={() => fill({ basis: 'tonne', amount: perTonne })}
       />
     </Inline>
   );
 
   function changeBasis(next) {
+    // A typed unit would hold the form to its own basis.
+    if (next !== basis && basisTypedIn(form.getValues('amount'))) form.setValue('amount', '');
     form.setValue('basis', next);
     if (isSubmitted) form.trigger('amount');
   }

@@ -2,22 +2,32 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { formatAmount, formatRate, formatRupees } from '#domain/money.js';
-import { quoteSchemaFor } from '#domain/schemas/quote.js';
-import { likelySlip } from '#domain/typed/amount.js';
+import { formatAmount, formatRate, formatRupees, priceOf } from '#domain/money.js';
+import { quoteFormSchemaFor } from '#domain/schemas/quote.js';
+import { likelySlip } from '#domain/slips.js';
+import { basisTypedIn } from '#domain/typed/amount.js';
 import { confirm, useSchemaForm } from '../../../components';
-import { formatPerKg } from '../../../format';
+import { formatPerKg, formatPerTonne } from '../../../format';
 
 const asTyped = ({ basis, amount }) => (basis === 'kg' ? formatRate(amount) : formatAmount(amount));
-const inShort = ({ basis, amount }) =>
-  basis === 'kg' ? formatPerKg(amount) : formatRupees(amount);
+const FORMATS = { truck: formatRupees, tonne: formatPerTonne, kg: formatPerKg };
 
-const slipQuestion = (typed, meant, t) => ({
-  title: t(`invitation.slip.title.${meant.basis}`, { amount: inShort(meant) }),
-  message: t(`invitation.slip.typed.${typed.basis}`, { amount: inShort(typed) }),
-  confirmLabel: t('invitation.slip.change', { amount: inShort(meant) }),
-  cancelLabel: t('invitation.slip.keep', { amount: inShort(typed) }),
-});
+/** '₹47,700', '₹2,650/tonne' or '₹2.65/kg' */
+export const inShort = ({ basis, amount }) => FORMATS[basis](amount);
+
+function slipQuestion(typed, meant, weightKg, t) {
+  const kindOf = ({ basis }) => (basis === 'truck' ? 'truck' : 'rate');
+  const figuresOf = (quote) => ({
+    amount: inShort(quote),
+    total: formatRupees(priceOf(quote, weightKg).amountTotal),
+  });
+  return {
+    title: t(`invitation.slip.title.${kindOf(meant)}`, figuresOf(meant)),
+    message: t(`invitation.slip.typed.${kindOf(typed)}`, figuresOf(typed)),
+    confirmLabel: t('invitation.slip.change', figuresOf(meant)),
+    cancelLabel: t('invitation.slip.keep', figuresOf(typed)),
+  };
+}
 
 /**
  * The form of a quote or a bid. `typed` is what the field means at present, if it can be read.
@@ -26,7 +36,7 @@ const slipQuestion = (typed, meant, t) => ({
 export function useQuoteForm({ request, sender, onDone }) {
   const { t } = useTranslation();
   const { weightKg, myQuote } = request;
-  const schema = useMemo(() => quoteSchemaFor(weightKg), [weightKg]);
+  const schema = useMemo(() => quoteFormSchemaFor(weightKg), [weightKg]);
   const form = useSchemaForm(schema, { basis: myQuote?.basis ?? 'truck', amount: '' });
   const values = useWatch({ control: form.control });
 
@@ -37,11 +47,12 @@ export function useQuoteForm({ request, sender, onDone }) {
 
   async function onSubmit(quote) {
     Keyboard.dismiss();
-    const meant = !sender.isRetry(quote) && likelySlip(quote, weightKg);
-    const wantsChange = meant ? await confirm(slipQuestion(quote, meant, t)) : false;
+    const meant = !sender.isRetry(quote) && likelySlip(quote, request);
+    const wantsChange = meant ? await confirm(slipQuestion(quote, meant, weightKg, t)) : false;
     if (wantsChange) fill(meant);
     if (wantsChange === false && (await sender.send(quote))) onDone?.();
   }
 
-  return { form, basis: values.basis, typed: schema.safeParse(values).data, fill, onSubmit };
+  const basis = basisTypedIn(values.amount) ?? values.basis;
+  return { form, basis, typed: schema.safeParse(values).data, fill, onSubmit };
 }

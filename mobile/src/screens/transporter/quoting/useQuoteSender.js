@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '#domain/money.js';
 import { pricedOnOf } from '#domain/requests.js';
 import { confirm } from '../../../components';
-import { formatPerKg } from '../../../format';
+import { formatRateOf } from '../../../format';
 import { useIsLive, useWrite } from '../../../hooks';
 import { vibrate } from '../../../platform/haptics';
 import { queryClient } from '../../../services/queryClient';
@@ -14,8 +14,8 @@ function showAsReceived(myQuote) {
   });
 }
 
-function lowQuoteQuestion({ compared }, { amountTotal, ratePerKg }, t) {
-  const figures = { total: formatRupees(amountTotal), rate: formatPerKg(ratePerKg) };
+function lowQuoteQuestion({ compared }, price, t) {
+  const figures = { total: formatRupees(price.amountTotal), rate: formatRateOf(price) };
   const words = compared ? 'invitation.low' : 'invitation.check';
   return {
     title: t(`${words}.title`),
@@ -70,7 +70,7 @@ export function useQuoteSender(id, request) {
   function send(quote) {
     if (isRetry(quote)) return settle(write.retry(), write.input);
     if (write.error) write.reset();
-    const price = priceOf(quote, request.weightKg);
+    const price = { basis: quote.basis, ...priceOf(quote, request.weightKg) };
     const attempt = {
       quote,
       price,

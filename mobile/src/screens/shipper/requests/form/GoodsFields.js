@@ -12,7 +12,7 @@ import {
   Text,
   TextField,
 } from '../../../../components';
-import { formatTruckType, formatWeight } from '../../../../format';
+import { formatTruckType, formatKg } from '../../../../format';
 import { truckTypesAfter } from '../../../common/request/truckTypes';
 import { ProductSheet } from '../../masters/ProductSheet';
 
@@ -65,7 +65,7 @@ function WeightField({ form }) {
       name="weightKg"
       label={t('requestForm.weight')}
       placeholder={t('requestForm.weightExample')}
-      suffix={kg && !isUnclear && typed !== formatWeight(kg) ? `= ${formatWeight(kg)}` : null}
+      suffix={kg && !isUnclear && typed !== formatKg(kg) ? `= ${formatKg(kg)}` : null}
       remedy={isUnclear ? question : undefined}
     />
   );

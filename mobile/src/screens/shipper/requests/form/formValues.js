@@ -1,6 +1,6 @@
 import { DEFAULT_AUCTION_MINUTES } from '#domain/requests.js';
 import { REQUEST_FIELDS } from '#domain/schemas/request.js';
-import { formatWeight } from '../../../../format';
+import { formatKg } from '../../../../format';
 
 /** What the form holds where the request has nothing. Any other field starts as empty text. */
 const STARTS_AS = {
@@ -26,7 +26,7 @@ export function valuesOf(request, choices) {
   const terms = source.terms ?? STARTS_AS.terms;
   return {
     ...Object.fromEntries(REQUEST_FIELDS.map((name) => [name, source[name] ?? blankOf(name)])),
-    weightKg: source.weightKg ? formatWeight(source.weightKg) : '',
+    weightKg: source.weightKg ? formatKg(source.weightKg) : '',
     terms: {
       ...terms,
       advancePct: `${terms.advancePct ?? ''}`,
