@@ -71,7 +71,7 @@ const CODES_BY_STATUS = {
   413: ['body_too_large', 'file_too_large'],
   429: ['rate_limited', 'code_too_soon', 'too_many_tries'],
   500: ['internal'],
-  503: ['database_unavailable', 'code_not_sent'],
+  503: ['database_unavailable', 'disk_full', 'code_not_sent'],
 };
 
 export const STATUS_OF_CODE = new Map(

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { SECOND } from '#domain/time.js';
 import { codeSenderFor, createTokens } from './accounts/index.js';
+import { createAlerts } from './alerts.js';
 import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
@@ -18,6 +19,7 @@ export async function startServer(config, options = {}) {
   const { clock = systemClock, logger = pino(), sendCode = codeSenderFor(config) } = options;
   const db = options.db ?? (await openDatabase(config));
   const app = { config, db, clock, logger, sendCode, tokens: createTokens(config.jwtSecret) };
+  app.alerts = createAlerts(logger);
   app.write = createWriter(app);
   app.admission = createAdmission(app);
 

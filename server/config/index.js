@@ -2,6 +2,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { storedSecret } from './dataFolder.js';
+import { MEGABYTE } from './freeSpace.js';
 import { readSettings } from './settings.js';
 
 const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
@@ -21,6 +22,7 @@ export function readConfig(env, { demo = false } = {}) {
     host: settings.HOST,
     dataDir,
     databaseUrl,
+    freeSpaceFloor: settings.FREE_SPACE_FLOOR_MB && settings.FREE_SPACE_FLOOR_MB * MEGABYTE,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
     jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),

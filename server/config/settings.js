@@ -30,6 +30,9 @@ const SETTINGS = z.object({
   PORT: wholeNumber(0, 65535).default(4000).describe('a whole number from 0 to 65535'),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
+  FREE_SPACE_FLOOR_MB: wholeNumber(0, 2 ** 32)
+    .optional()
+    .describe('a whole number of megabytes'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)

@@ -74,6 +74,7 @@ export default {
   code_too_soon: 'A code was just sent. Ask again in {{seconds}} s.',
   too_many_tries: 'Too many wrong tries. Ask for a new code.',
   internal: 'Something went wrong on the server. Try again.',
+  disk_full: 'The server has no room for files now. Quotes still work. Send the file later.',
   database_unavailable: 'The server is busy for a moment. Try again shortly.',
   code_not_sent: 'The SMS could not be sent. Try again shortly.',
 };
