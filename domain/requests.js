@@ -1,4 +1,15 @@
-import { addDays, dayOf, earliest, HOUR, instantOn, later, MINUTE, msBetween } from './time.js';
+import {
+  addDays,
+  DAY,
+  dayOf,
+  daysBetween,
+  earliest,
+  HOUR,
+  instantOn,
+  later,
+  MINUTE,
+  msBetween,
+} from './time.js';
 
 export const REQUEST_STATES = [
   'draft',
@@ -10,6 +21,7 @@ export const REQUEST_STATES = [
   'cancelled',
 ];
 export const MODES = ['sealed', 'auction'];
+export const CANCEL_CAUSES = ['order', 'notReady', 'mistake'];
 export const DEFAULT_AUCTION_MINUTES = 30;
 export const REMINDER_LEAD = 30 * MINUTE;
 
@@ -81,6 +93,12 @@ export function expectedDeliveryFor({ pickup, drop, loadDate }) {
   const days = Math.max(1, Math.ceil(roadKm(pickup, drop) / TRUCK_KM_PER_DAY));
   return instantOn(addDays(loadDate, days), '18:00');
 }
+
+/** The same trip, loading on another day. */
+export const datesMovedTo = (loadDate, request) => ({
+  loadDate,
+  expectedDelivery: later(request.expectedDelivery, daysBetween(request.loadDate, loadDate) * DAY),
+});
 
 /** Whole hours, rounded up, so that a late load never reads as on time. */
 export function latenessHours({ expectedDelivery, deliveredAt }, now) {

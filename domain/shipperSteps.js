@@ -21,6 +21,7 @@ const STEPS = [
   ['watch', 'watchShipments', ({ live }) => live],
   ['share', 'watchShipments', isIn('open')],
   ['award', 'award', (request) => request.state === 'closed' && hasQuotes(request)],
+  ['awardAgain', 'award', (request) => !hasQuotes(request) && request.takenBack?.length > 0],
   ['reopen', 'manageRequests', ({ canReopen }) => canReopen],
   ['call', 'watchShipments', isIn('awarded')],
   ['pay', 'managePayments', hasPaymentToMake],

@@ -1,3 +1,5 @@
+import { owedOn } from './ledger.js';
+import { isPositive } from './money.js';
 import { hasActiveQuote, quoteOpenUntil } from './quoting.js';
 import { isAuction } from './requests.js';
 import { DAY, dayOf, endOfDay, HOUR, later } from './time.js';
@@ -17,7 +19,8 @@ function jobTasks(request, award) {
       ? [{ type: 'dispatch', dueAt: endOfDay(request.loadDate) }]
       : [{ type: 'confirm', dueAt: later(award.awardedAt, CONFIRM_WITHIN) }];
   }
-  return paperTasks(award);
+  // The papers are chased for the balance, so nothing waits on them once it is paid.
+  return award.deliveredAt && !isPositive(owedOn(award)) ? [] : paperTasks(award);
 }
 
 export function paperTasks(award) {

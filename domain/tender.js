@@ -29,6 +29,17 @@ export const rankingOf = (tender) =>
     createdAt: quote.createdAt,
   }));
 
+/** The quotes whose award was taken back, each with the rank that it has if it is awarded again. */
+export function takenBackOf(tender) {
+  if (tender.request.state !== 'closed') return [];
+  return [...tender.seats].flatMap(([companyId, seat]) => {
+    if (awardsOf(tender, companyId).at(-1)?.endKind !== 'taken_back') return [];
+    const restored = { ...seat, quote: { ...seat.quote, status: 'active' } };
+    const ranking = rankingOf({ seats: new Map(tender.seats).set(companyId, restored) });
+    return { ...ranking.find(({ quoteId }) => quoteId === seat.quote.id), status: 'withdrawn' };
+  });
+}
+
 /** A request whose quotes the shipper has seen never takes quotes again. */
 export const canReopen = ({ request, seats }) =>
   request.state === 'closed' && ![...seats.values()].some(({ quote }) => quote && !quote.sealed);

@@ -30,4 +30,9 @@ export const quoteFormSchemaFor = (weightKg) =>
   );
 
 export const declineSchema = z.object({ reason: z.enum(DECLINE_REASONS), note: field.note });
-export const awardSchema = z.object({ quoteId: field.id, reason: field.note });
+export const awardSchema = z.object({
+  quoteId: field.id,
+  reason: field.note,
+  /** Taken only if the request's own has passed. It is then today unless given. */
+  loadDate: field.optional(field.day),
+});

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { LIMITS } from '../limits.js';
-import { MODES, REQUEST_STATES } from '../requests.js';
+import { CANCEL_CAUSES, MODES, REQUEST_STATES } from '../requests.js';
 import { parseWeight, weightMayBeTonnes } from '../typed/weight.js';
 import * as field from './fields.js';
 
@@ -104,7 +104,11 @@ export const inviteesSchema = requestSchema
   .pick({ invitedIds: true, groupIds: true })
   .refine(hasInvitees, NO_INVITEES);
 
-export const cancelSchema = z.object({ reason: field.note });
+/** Everyone invited sees the `cause`. The `reason` stays with the shipper. */
+export const cancelSchema = z.object({
+  reason: field.note,
+  cause: field.optional(z.enum(CANCEL_CAUSES)),
+});
 
 export const requestFilterSchema = field.page.extend({
   state: field.optional(z.enum(REQUEST_STATES)),

@@ -1,11 +1,24 @@
 import { ensure, found } from '#domain/errors.js';
 import { isPositive, negate, ZERO } from '#domain/money.js';
 import { awardNeedsReason } from '#domain/ranking.js';
-import { rankingOf, runningAward } from '#domain/tender.js';
+import { datesMovedTo } from '#domain/requests.js';
+import { rankingOf, runningAward, takenBackOf } from '#domain/tender.js';
+import { dayOf } from '#domain/time.js';
 import { canEndAward } from '#domain/trip.js';
 import { addAdjustment } from '../money/index.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownTender } from '../writes/ownership.js';
+
+/** A job must not start out overdue and late. Gives the names of the details that it changed. */
+function replacePastDates({ input, now }, tender) {
+  const today = dayOf(now);
+  if (tender.request.loadDate >= today) return undefined;
+  const { loadDate = today } = input;
+  ensure(loadDate >= today, 'load_date_passed', { field: 'loadDate' });
+  const dates = datesMovedTo(loadDate, tender.request);
+  tender.changeRequest(dates, 'request.edited');
+  return Object.keys(dates);
+}
 
 export function award(context) {
   const { input, now } = context;
@@ -13,10 +26,13 @@ export function award(context) {
   const { request } = tender;
   ensure(!runningAward(tender), 'already_awarded');
   ensure(request.state === 'closed', 'not_closed');
+  const takenBack = takenBackOf(tender).find(({ quoteId }) => quoteId === input.quoteId);
+  if (takenBack) tender.changeQuote(tender.seatOf(takenBack), { status: 'active' });
   const ranking = rankingOf(tender);
   const winner = ranking.find(({ quoteId }) => quoteId === input.quoteId);
   ensure(winner, 'quote_not_active', { field: 'quoteId' });
   ensure(input.reason || !awardNeedsReason(winner), 'reason_required', { field: 'reason' });
+  const changed = replacePastDates(context, tender);
 
   const values = {
     quoteId: winner.quoteId,
@@ -37,14 +53,17 @@ export function award(context) {
   tender.changeRequest({ state: 'awarded' });
 
   for (const seat of tender.seats.values()) {
-    if (seat.invitation.requoteUntil) tender.changeInvitation(seat, { requoteUntil: null });
+    const { requoteUntil } = seat.invitation;
+    if (!requoteUntil) continue;
+    tender.changeInvitation(seat, { requoteUntil: null });
+    tender.tell(seat, 'requote_ended');
   }
   for (const row of ranking) {
     const seat = tender.seatOf(row);
     const status = row === winner ? 'won' : 'lost';
     tender.changeQuote(seat, { status });
     tender.changeInvitation(seat, { finalRank: row.rank });
-    tender.tell(seat, status, { rank: row.rank });
+    tender.tell(seat, status, { rank: row.rank, ...(row === winner && { changed }) });
   }
   return shipperRecordOf(tender, now);
 }

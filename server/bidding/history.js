@@ -1,3 +1,4 @@
+import { isVoid } from '#domain/outcome.js';
 import { stateSeenByTransporter } from '#domain/requests.js';
 import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
@@ -12,15 +13,12 @@ import {
 
 function bidOf(row, allQuotes) {
   const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);
-  const {
-    basis,
-    amountTotal = null,
-    ratePerTonne,
-    ratePerKg = null,
-    total = 0,
-  } = quotes.at(-1) ?? {};
+  const latest = quotes.at(-1);
+  const offer = latest && !isVoid(latest, row.outcome) ? latest : {};
+  const { basis, amountTotal = null, ratePerTonne, ratePerKg = null } = offer;
+  const quotesSent = latest?.total ?? 0;
   const state = stateSeenByTransporter(row.state, { isWinner: row.outcome === 'won' });
-  return { ...row, state, basis, amountTotal, ratePerTonne, ratePerKg, quotes, quotesSent: total };
+  return { ...row, state, basis, amountTotal, ratePerTonne, ratePerKg, quotes, quotesSent };
 }
 
 /** What comes with the first page is bounded, so that it costs the same after years of bids. */

@@ -30,10 +30,11 @@ export const findBids = (tx, companyId, filter) =>
     tx,
     sql`select i.seq, i.request_id, i.shipper_company_id, i.outcome, i.final_rank, i.decline_reason,
         i.decline_note, i.created_at as invited_at, r.number, r.pickup, r.drop, r.weight_kg,
-        r.truck_type, r.load_date, r.mode, r.state, ${NAMES_OF_REQUEST},
+        r.truck_type, r.load_date, r.mode, r.state, r.cancel_cause, ${NAMES_OF_REQUEST},
         (select end_reason from awards
           where request_id = r.id and transporter_company_id = i.transporter_company_id
-            and end_kind = i.outcome order by seq desc limit 1) as end_reason
+            and end_kind = i.outcome and end_kind <> 'cancelled'
+          order by seq desc limit 1) as end_reason
       from invitations i join requests r on r.id = i.request_id
       where ${invitationsOf(companyId, filter)} and i.seq < ${below(filter.cursor)}
         ${when(filter.q, filter.q && sql`and ${searchFor(filter)}`)}

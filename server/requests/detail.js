@@ -2,7 +2,7 @@ import { can, isShipper } from '#domain/access.js';
 import { ledgerOf } from '#domain/ledger.js';
 import { quoteOpenUntil } from '#domain/quoting.js';
 import { isLive } from '#domain/requests.js';
-import { canReopen, rankedQuotes, rankingOf } from '#domain/tender.js';
+import { canReopen, rankedQuotes, rankingOf, takenBackOf } from '#domain/tender.js';
 import { dayOf } from '#domain/time.js';
 import { isRunning } from '#domain/trip.js';
 import { findContact } from '../accounts/index.js';
@@ -79,6 +79,7 @@ async function forShipper({ app, tx, viewer, tender, now }, award) {
   return {
     ...shipperRecordOf(tender, now),
     ranking: request.openedAt ? rankingOf(tender) : undefined,
+    takenBack: takenBackOf(tender),
     invitees,
     canReopen: canReopen(tender),
     link: `${app.publicUrl}/requests/${request.id}`,

@@ -73,6 +73,8 @@ export async function createRequest(context) {
 function askAgain(tender, seat, changed) {
   if (hasActiveQuote(seat)) {
     tender.changeQuote(seat, { status: 'withdrawn', outdated: true }, 'quote.outdated');
+  } else if (seat.quote) {
+    tender.changeQuote(seat, { outdated: true });
   }
   tender.changeInvitation(seat, {
     changed: [...new Set([...seat.invitation.changed, ...changed])],
@@ -105,6 +107,9 @@ function moveDeadline({ input: { deadline }, now }, tender) {
   const ofMode = isAuction(request)
     ? { auctionEndsAt: latest(request.auctionEndsAt, deadline) }
     : { openedAt: null };
+  if (request.state === 'closed') {
+    for (const seat of tender.seats.values()) tender.changeInvitation(seat, NOT_DECLINED);
+  }
   tender.changeRequest({ ...patch, ...ofMode }, 'request.extended');
   for (const seat of tender.seats.values()) tender.tell(seat, 'deadline_extended');
 }
@@ -147,11 +152,12 @@ export function cancelRequest(context) {
   ensure(canCancel(tender.request), 'cannot_cancel');
   const award = runningAward(tender);
   if (award) endAward(context, award, 'cancelled');
-  const patch = { state: 'cancelled', cancelledAt: now, cancelReason: input.reason ?? null };
+  const { reason: cancelReason = null, cause: cancelCause = null } = input;
+  const patch = { state: 'cancelled', cancelledAt: now, cancelReason, cancelCause };
   tender.changeRequest(patch, 'request.cancelled');
   for (const seat of tender.seats.values()) {
     const isOut = seat.quote?.status === 'lost' || seat.invitation.declineReason;
-    if (!isOut) tender.tell(seat, 'request_cancelled');
+    if (!isOut) tender.tell(seat, 'request_cancelled', { cancelCause });
   }
   return shipperRecordOf(tender, now);
 }

@@ -1,4 +1,5 @@
 import { isShipper } from '#domain/access.js';
+import { whyNoQuote } from '#domain/outcome.js';
 import { isRunning } from '#domain/trip.js';
 import { findLinks } from '../accounts/index.js';
 import { pageOf, wholeList } from '../db/sql.js';
@@ -28,7 +29,11 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
     const transporterName = isRunning(award) ? award.transporterName : undefined;
     // A shipper's card shows no amount once the award has ended, so it must not count as a look.
     const shownAward = isRunning(award) || !isShipper(viewer) ? award : undefined;
-    return { ...recordOf(request, shownAward, now), transporterName };
+    return {
+      ...recordOf(request, shownAward, now),
+      transporterName,
+      whyNoQuote: whyNoQuote(request, award),
+    };
   });
   return { ...page, items };
 }

@@ -63,6 +63,10 @@ export const ledger = allow([
   '₹owed ₹toReturn ₹advance ₹due ₹overdue advanceDueOn balanceDueOn unpaidSince ageDays',
 ]);
 
+// What was typed to cancel a load is for the shipper's own records, and may hold a rival's price.
+const mayReadEndReason = (viewer, { endKind }) =>
+  (endKind === 'cancelled' ? pricedShipperSide : priceAccess)(viewer);
+
 export const award = allow(
   [
     everyone,
@@ -73,9 +77,10 @@ export const award = allow(
   ],
   [
     priceAccess,
-    '₹amount ₹ratePerKg ₹cost ₹paid endReason',
+    '₹amount ₹ratePerKg ₹cost ₹paid',
     { ledger, payments: payment, adjustments: adjustment },
   ],
+  [mayReadEndReason, 'endReason'],
   // Why this quote was preferred may name a rival or its price.
   [pricedShipperSide, 'reason'],
 );

@@ -1,4 +1,5 @@
 import { owedOn } from '#domain/ledger.js';
+import { whyNoQuote } from '#domain/outcome.js';
 import {
   closesAt,
   hasRoute,
@@ -7,7 +8,7 @@ import {
   roadKm,
   stateSeenByTransporter,
 } from '#domain/requests.js';
-import { rankedQuotes } from '#domain/tender.js';
+import { rankedQuotes, runningAward } from '#domain/tender.js';
 import { isRunning } from '#domain/trip.js';
 
 /** The request as the API gives it, with the figures of one award: the latest that the viewer knows. */
@@ -35,6 +36,8 @@ export function shipperRecordOf(tender, now) {
   return {
     ...requestRecordOf(request, awards.at(-1), now),
     quoteCount: rankedQuotes(tender).length,
+    whyNoQuote: whyNoQuote(request, awards.at(-1)),
+    transporterName: seats.get(runningAward(tender)?.transporterCompanyId)?.transporterName,
     invitedIds: request.publishedAt ? [...seats.keys()] : request.draftInvitedIds,
     groupIds: request.draftGroupIds,
   };

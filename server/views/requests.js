@@ -22,7 +22,7 @@ export const request = allow(
     `id companyId shipperName number state mode live version
      productId productName consigneeId consigneeName distanceKm weightKg truckType loadDate
      expectedDelivery instructions deadline auctionMinutes auctionStartsAt auctionEndsAt closesAt
-     createdAt publishedAt closedAt cancelledAt
+     createdAt publishedAt closedAt cancelledAt cancelCause
      awardedQuoteId tripStatus deliveredAt latenessHours`,
     {
       pickup: place,
@@ -38,8 +38,8 @@ export const request = allow(
   [priceAccess, '₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
-    'revision createdBy invitedIds groupIds quoteCount openedAt transporterName canReopen link',
-    { ranking: rankingRow, invitees: invitee },
+    'revision createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
+    { ranking: rankingRow, takenBack: rankingRow, invitees: invitee },
   ],
   [pricedShipperSide, 'cancelReason'],
   [

@@ -27,3 +27,6 @@ const KEY_OF_SENTENCE = new Map(
 /** A reason is free text. The one-tap ones are shown in the reader's language, whoever tapped them. */
 export const formatReason = (text) =>
   KEY_OF_SENTENCE.has(text) ? i18n.t(KEY_OF_SENTENCE.get(text)) : text;
+
+export const formatCancelCause = (cause) =>
+  cause && i18n.t(`requests.cancelSheet.reasons.${cause}`);

@@ -24,6 +24,7 @@ export function ReasonSheet({
   destructive,
   onSubmit,
   onClose,
+  children,
 }) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(reasons.length === 0 ? IN_OWN_WORDS : null);
@@ -67,6 +68,7 @@ export function ReasonSheet({
   return (
     <Sheet title={title} dirty={note.trim() !== ''} footer={footer} onClose={onClose}>
       {message ? <Text tone="muted">{message}</Text> : null}
+      {children}
       {reasons.length > 0 && (
         <Stack gap="sm">
           {reasons.map((reason) => {

@@ -11,6 +11,7 @@ export default {
   noQuote: 'No quote',
   notQuotedYet: 'Not quoted yet',
   setAside: '{{amount}} set aside: {{reason}}',
+  outdated: '{{amount}} was quoted before the load changed',
   emptyTitle: 'No bids yet',
   emptyHint: 'Every invitation stays here, with your quotes and how it ended.',
   winRate: 'Win rate',

@@ -17,6 +17,7 @@ export default {
     set_aside: 'Your quote was set aside',
     won: 'You won: confirm the job',
     lost: 'Not won',
+    requote_ended: 'The load went to another: no new quote is needed',
     quote_active_again: 'Your quote is back in the running',
     award_taken_back: 'The award was taken back',
     request_cancelled: 'The load was cancelled',

@@ -29,6 +29,6 @@ export default {
   quoteStatus: {
     active: 'In the running',
     replaced: 'Replaced',
-    outdated: 'Withdrawn because the load changed',
+    outdated: 'Void, because the load changed',
   },
 };

@@ -27,7 +27,7 @@ export default {
       'They are asked to confirm the job. The others learn only that they did not win, and their own rank.',
     revised: 'This quote was changed from {{was}} to {{amount}} after the opening.',
     notLowest: '{{amount}} is not the lowest: {{name}} quoted {{lowest}}.',
-    pastLoadDate: 'The load date, {{day}}, has passed.',
+    pastLoadDate: 'The load date, {{day}}, has passed. Choose the new one; delivery moves with it.',
     endsRequote: '{{name}} has until {{time}} to send a new quote. Awarding now ends that.',
     tapAwards: 'Tap a reason to award it. No transporter sees the reason.',
     reasons: {

@@ -17,7 +17,12 @@ export default {
   quotesIn_one: '{{count}} quote in',
   quotesIn_other: '{{count}} quotes in',
   awaitsAward: 'Waiting for the award',
-  closedEmpty: 'Closed with no quotes',
+  noQuote: {
+    none_sent: 'Closed with no quotes',
+    none_left: 'No quote is left in the ranking',
+    taken_back: 'The award was taken back',
+    backed_out: 'The winner backed out',
+  },
   cancelledAt: 'Cancelled {{time}}',
   due: 'Due {{time}}',
   late_one: '{{count}} h late',
@@ -33,6 +38,7 @@ export default {
     watch: 'Watch the live auction',
     share: 'Share on WhatsApp',
     award: 'Award the lowest',
+    awardAgain: 'Award again',
     reopen: 'Set a new deadline',
     call: 'Call the transporter',
     pay: 'Record payment',
@@ -90,8 +96,10 @@ export default {
   },
   cancelSheet: {
     ofDraft: "Nobody was invited yet. Tap a reason to cancel it; this can't be undone.",
-    ofQuoting: "Those invited are told. Tap a reason to cancel it; this can't be undone.",
-    ofAward: "{{name}} loses the job and is told. Tap a reason to cancel it; this can't be undone.",
+    ofQuoting:
+      "Those invited see the reason that you tap, but not one that you type. This can't be undone.",
+    ofAward:
+      "{{name}} loses the job, and sees the reason that you tap, but not one that you type. This can't be undone.",
     reasons: {
       order: 'The order was cancelled',
       notReady: 'The goods are not ready',

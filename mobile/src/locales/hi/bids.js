@@ -11,6 +11,7 @@ export default {
   noQuote: 'बोली नहीं लगाई',
   notQuotedYet: 'अभी बोली नहीं लगाई',
   setAside: '{{amount}} की बोली अलग रखी: {{reason}}',
+  outdated: '{{amount}} की बोली लोड बदलने से पहले की थी',
   emptyTitle: 'अभी कोई बोली नहीं',
   emptyHint: 'हर लोड, आपकी बोली और उसका नतीजा यहाँ दिखेगा।',
   winRate: 'जीत की दर',

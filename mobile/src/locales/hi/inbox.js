@@ -17,6 +17,7 @@ export default {
     set_aside: 'आपकी बोली अलग रखी गई',
     won: 'काम आपको मिला: पक्का करें',
     lost: 'यह काम नहीं मिला',
+    requote_ended: 'लोड दूसरे को मिल गया: अब भाड़ा न भेजें',
     quote_active_again: 'आपकी बोली फिर से मुकाबले में है',
     award_taken_back: 'दिया हुआ काम वापस लिया गया',
     request_cancelled: 'लोड रद्द हो गया',

@@ -2,7 +2,14 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { Row } from '../../../components';
-import { dotted, formatChanges, formatDecline, formatInstant, formatReason } from '../../../format';
+import {
+  dotted,
+  formatCancelCause,
+  formatChanges,
+  formatDecline,
+  formatInstant,
+  formatReason,
+} from '../../../format';
 import { messageOf } from '../../../services/notificationText';
 
 const LOOKS = {
@@ -16,6 +23,7 @@ const LOOKS = {
   set_aside: ['alert-outline', 'amber'],
   won: ['trophy-outline', 'good'],
   lost: ['close', 'neutral'],
+  requote_ended: ['close', 'neutral'],
   quote_active_again: ['restore', 'info'],
   award_taken_back: ['undo', 'red'],
   request_cancelled: ['cancel', 'red'],
@@ -38,12 +46,13 @@ const LOOKS = {
 };
 
 /** What the inbox adds to a message, since only its owner reads it. */
-function detailOf({ amount, reason, changed, declineReason, rank }, t) {
+function detailOf({ amount, reason, changed, declineReason, cancelCause, rank }, t) {
   return dotted(
     amount && formatRupees(amount),
     rank && t('inbox.finalRank', { rank }),
     changed?.length > 0 && formatChanges(changed),
     declineReason && formatDecline({ reason: declineReason }),
+    formatCancelCause(cancelCause),
     reason && t('inbox.reason', { reason: formatReason(reason) }),
   );
 }

@@ -1,11 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { chanceAfterSetAside, REQUOTE_WINDOW } from '#domain/quoting.js';
 import { awardNeedsReason } from '#domain/ranking.js';
 import { awardSchema } from '#domain/schemas/quote.js';
-import { dayOf } from '#domain/time.js';
-import { FormSheet, Notice, ReasonSheet, Text, toast } from '../../../components';
-import { formatDay, formatDuration, formatInstant, formatPrice, reasonsOf } from '../../../format';
+import { addDays, dayOf } from '#domain/time.js';
+import { Chips, FormSheet, Notice, ReasonSheet, Text, toast } from '../../../components';
+import {
+  formatDay,
+  formatDuration,
+  formatInstant,
+  formatNearDay,
+  formatPrice,
+  reasonsOf,
+} from '../../../format';
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
 
@@ -48,23 +56,39 @@ function whyAReasonIsAsked(row, lowest, t) {
 }
 
 /** What the Director might regret not having noticed. */
-function cautionsOn({ loadDate, invitees }, t) {
+function cautionsOn({ invitees }, t) {
   const now = serverNow();
-  const requotes = invitees
+  return invitees
     .filter(({ quote, requoteUntil }) => quote?.status === 'set_aside' && requoteUntil > now)
     .map(({ transporterName: name, requoteUntil }) =>
       t('ranking.award.endsRequote', { name, time: formatInstant(requoteUntil) }),
     );
-  const isPast = loadDate < dayOf(now);
-  return isPast
-    ? [t('ranking.award.pastLoadDate', { day: formatDay(loadDate) }), ...requotes]
-    : requotes;
+}
+
+function NewLoadDate({ request, value, onChange }) {
+  const { t } = useTranslation();
+  const days = [0, 1, 2].map((ahead) => addDays(dayOf(serverNow()), ahead));
+  const label = t('ranking.award.pastLoadDate', { day: formatDay(request.loadDate) });
+  const options = days.map((day) => ({ value: day, label: formatNearDay(day) }));
+  return (
+    <>
+      <Notice tone="amber" text={label} />
+      <Chips label={t('load.loadDate')} options={options} value={value} onChange={onChange} />
+    </>
+  );
 }
 
 export function AwardSheet({ request, row, onClose }) {
   const { t } = useTranslation();
   const { quoteId, transporterName: name } = row;
+  const today = dayOf(serverNow());
+  const [loadDate, setLoadDate] = useState(today);
+  const hasPassed = request.loadDate < today;
+  const newDate = hasPassed && (
+    <NewLoadDate request={request} value={loadDate} onChange={setLoadDate} />
+  );
   const award = useWrite('POST', `/requests/${request.id}/award`, {
+    body: (values) => (hasPassed ? { ...values, loadDate } : values),
     onSuccess: () => toast(t('ranking.award.done', { name })),
   });
   const sheet = {
@@ -87,7 +111,9 @@ export function AwardSheet({ request, row, onClose }) {
           row.revised ? REVISED_REASONS : AWARD_REASONS,
         )}
         onSubmit={({ text }) => award.send({ quoteId, reason: text })}
-      />
+      >
+        {newDate}
+      </ReasonSheet>
     );
   }
   return (
@@ -97,6 +123,7 @@ export function AwardSheet({ request, row, onClose }) {
           <Text variant="figure">{formatPrice(row)}</Text>
           <Text tone="muted">{t('ranking.award.effect')}</Text>
           {cautions.length > 0 && <Notice tone="amber" text={cautions.join(' ')} />}
+          {newDate}
         </>
       )}
     </FormSheet>

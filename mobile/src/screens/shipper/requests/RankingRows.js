@@ -7,8 +7,8 @@ import { dotted, formatInstant, formatRateOf } from '../../../format';
 import { useCan } from '../../../hooks';
 import { AwardSheet, SetAsideSheet } from './QuoteSheets';
 
-function standingOf(row, lowest, t) {
-  if (row.status === 'won') return { text: t('ranking.winner'), tone: 'good' };
+function standingOf(row, { awardedQuoteId, ranking: [lowest] }, t) {
+  if (row.quoteId === awardedQuoteId) return { text: t('ranking.winner'), tone: 'good' };
   if (row.rank === 1) return { text: t('ranking.lowest'), tone: 'primary' };
   if (!row.amountTotal) {
     return {
@@ -21,9 +21,9 @@ function standingOf(row, lowest, t) {
   return { text, tone: 'muted' };
 }
 
-function QuoteRow({ row, lowest, ruled, children }) {
+function QuoteRow({ row, request, ruled, children }) {
   const { t } = useTranslation();
-  const { text, tone } = standingOf(row, lowest, t);
+  const { text, tone } = standingOf(row, request, t);
   const was = row.revisedFrom && t('ranking.was', { amount: formatRupees(row.revisedFrom) });
   return (
     <Stack gap="xs" role="listitem">
@@ -73,12 +73,7 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
     <>
       <Stack gap="sm" role="list" aria-label={t('ranking.title')}>
         {rows.map((row, index) => (
-          <QuoteRow
-            key={row.transporterCompanyId}
-            row={row}
-            lowest={request.ranking[0]}
-            ruled={index > 0}
-          >
+          <QuoteRow key={row.transporterCompanyId} row={row} request={request} ruled={index > 0}>
             {mayAct && (
               <Inline justify="flex-end">
                 <Button

@@ -33,7 +33,10 @@ export function keyFigureOf(request, t) {
     case 'closed':
       return count > 0
         ? { figure: quotesIn, note: t('requests.awaitsAward'), noteTone: 'amber' }
-        : { figure: t('requests.closedEmpty'), figureTone: 'amber' };
+        : {
+            figure: t(`requests.noQuote.${request.whyNoQuote ?? 'none_sent'}`),
+            figureTone: 'amber',
+          };
     case 'cancelled':
       return { figure: t('requests.cancelledAt', { time: formatInstant(request.cancelledAt) }) };
     default:

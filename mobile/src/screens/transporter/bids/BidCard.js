@@ -4,6 +4,7 @@ import { formatRupees } from '#domain/money.js';
 import { RecordCard } from '../../../components';
 import {
   dotted,
+  formatCancelCause,
   formatDay,
   formatDecline,
   formatLoad,
@@ -19,11 +20,16 @@ function quoteTrail({ quotes, quotesSent }) {
   return [...(quotesSent > quotes.length ? ['…'] : []), ...amounts].join(' → ');
 }
 
-function reasonRows({ quotes, declineReason, declineNote, endReason }, t) {
+function reasonRows({ quotes, declineReason, declineNote, endReason, cancelCause }, t) {
   const setAside = quotes.filter(({ setAsideReason }) => setAsideReason).at(-1);
   const declined = declineReason && formatDecline({ reason: declineReason, note: declineNote });
-  const reason = formatReason(endReason) || declined;
+  const reason = formatReason(endReason) || declined || formatCancelCause(cancelCause);
+  const latest = quotes.at(-1);
   return [
+    latest?.outdated && {
+      icon: 'swap-vertical',
+      text: t('bids.outdated', { amount: formatRupees(latest.amountTotal) }),
+    },
     setAside && {
       icon: 'alert-outline',
       tone: 'amber',

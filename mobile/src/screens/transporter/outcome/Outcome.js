@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, Inline, Screen, Stack, StaleNotice, Text } from '../../../components';
-import { dotted, formatDecline, formatReason, formatRoute } from '../../../format';
+import {
+  dotted,
+  formatCancelCause,
+  formatDecline,
+  formatReason,
+  formatRoute,
+} from '../../../format';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
 import { LoadCard } from '../../common/request/LoadCard';
@@ -9,7 +15,8 @@ import { CallShipper } from '../quoting/CallShipper';
 import { NotSent } from '../quoting/NotSent';
 import { OwnQuotes } from '../quoting/OwnQuotes';
 
-function reasonOf({ outcome, myDecline, myQuote, award }) {
+function reasonOf({ outcome, myDecline, myQuote, award, cancelCause }) {
+  if (outcome === 'cancelled') return formatCancelCause(cancelCause);
   if (outcome === 'declined') return formatDecline(myDecline);
   return outcome === 'set_aside' ? myQuote.setAsideReason : award?.endReason;
 }
@@ -35,6 +42,9 @@ function Verdict({ request }) {
             {outcome === 'open' ? t('outcome.waiting') : label}
           </Text>
           <Text>{t(`outcome.hints.${outcome}`)}</Text>
+          {outcome === 'set_aside' && request.state === 'awarded' && (
+            <Text>{t('outcome.hints.lost')}</Text>
+          )}
           {detail ? <Text variant="heading">{detail}</Text> : null}
         </Stack>
       </Inline>

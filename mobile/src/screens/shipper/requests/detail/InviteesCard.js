@@ -35,7 +35,7 @@ function answerOf(invitee, awards, t) {
     return { icon: 'check', tone: 'good', hint: said('quoted', quote.createdAt) };
   if (quote?.status === 'set_aside') return setAsideAnswer(invitee, t);
   if (quote) {
-    const { endKind } = awards.find((award) => award?.quoteId === quote.id) ?? {};
+    const { endKind } = awards.findLast((award) => award?.quoteId === quote.id) ?? {};
     if (endKind) return { icon: 'undo-variant', tone: 'red', hint: t(`outcome.labels.${endKind}`) };
     const hint = said(quote.outdated ? 'askedAgain' : 'withdrawn');
     return { icon: 'undo-variant', tone: 'amber', hint };
@@ -49,7 +49,8 @@ function answerOf(invitee, awards, t) {
 export function InviteesCard({ request }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const rankedIds = (request.ranking ?? []).map((row) => row.transporterCompanyId);
+  const { ranking = [], takenBack = [] } = request;
+  const rankedIds = [...ranking, ...takenBack].map((row) => row.transporterCompanyId);
   const invitees = request.invitees.filter((one) => !rankedIds.includes(one.transporterCompanyId));
   if (invitees.length === 0) return null;
 

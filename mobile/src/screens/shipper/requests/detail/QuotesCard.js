@@ -4,6 +4,7 @@ import { isAuction, opensAt } from '#domain/requests.js';
 import { Button, Card, IconLine } from '../../../../components';
 import { formatInstant, formatReason } from '../../../../format';
 import { RankingRows } from '../RankingRows';
+import { TakenBackRows } from './TakenBackRows';
 
 const RUNNERS_UP = 2;
 
@@ -28,7 +29,8 @@ function Ranking({ request }) {
   const rows = winner ? [winner, ...others.slice(0, showsAll ? undefined : RUNNERS_UP)] : ranking;
   return (
     <>
-      <RankingRows request={request} rows={rows} actions />
+      {rows.length > 0 && <RankingRows request={request} rows={rows} actions />}
+      <TakenBackRows request={request} />
       {winner && award.reason ? (
         <IconLine icon="message-text-outline" tone="muted">
           {t('requests.quotes.awardReason', { reason: formatReason(award.reason) })}
@@ -49,7 +51,7 @@ export function QuotesCard({ request }) {
   const { t } = useTranslation();
   const { ranking, state, quoteCount } = request;
   const isEmpty = ranking ? ranking.length === 0 : state !== 'open' && quoteCount === 0;
-  if (isEmpty) return null;
+  if (isEmpty && !request.takenBack?.length) return null;
   return (
     <Card title={t('requests.quotes.title')} icon="podium">
       {ranking ? <Ranking request={request} /> : <Sealed request={request} />}

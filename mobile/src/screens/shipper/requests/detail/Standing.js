@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Inline, Notice, Stack, StatusPill, Text } from '../../../../components';
-import { formatReason } from '../../../../format';
+import { formatCancelCause, formatReason } from '../../../../format';
 import { useCan } from '../../../../hooks';
 import { requestStatus } from '../../../common/request/requestStatus';
 import { keyFigureOf } from '../requestWords';
@@ -9,7 +9,8 @@ import { keyFigureOf } from '../requestWords';
 function Holdup({ request }) {
   const { t } = useTranslation();
   const decides = useCan('manageRequests');
-  const { state, award, cancelReason, quoteCount, canReopen } = request;
+  const { state, award, cancelCause, quoteCount, canReopen } = request;
+  const cancelReason = request.cancelReason ?? formatCancelCause(cancelCause);
   const because = (reason) => reason && t('inbox.reason', { reason: formatReason(reason) });
 
   if (cancelReason) return <Notice tone="neutral" text={because(cancelReason)} />;

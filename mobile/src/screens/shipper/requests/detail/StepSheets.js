@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CANCEL_CAUSES } from '#domain/requests.js';
 import { deadlineSchema, inviteesSchema } from '#domain/schemas/request.js';
 import { FormSheet, Loaded, ReasonSheet, Text, toast } from '../../../../components';
 import { formatInstant, reasonsOf } from '../../../../format';
@@ -63,7 +64,7 @@ export function MoreInviteesSheet({ request, title, onClose }) {
   );
 }
 
-function EndingSheet({ request, route, words, message, reasons, ...sheet }) {
+function EndingSheet({ request, route, words, message, reasons, bodyOf, ...sheet }) {
   const { t } = useTranslation();
   const send = useRequestWrite('POST', `${request.id}/${route}`, t(`${words}.done`));
   return (
@@ -72,7 +73,7 @@ function EndingSheet({ request, route, words, message, reasons, ...sheet }) {
       message={t(`${words}.${message}`, { name: request.transporterName })}
       reasons={reasonsOf(t, `${words}.reasons`, reasons)}
       submitLabel={sheet.title}
-      onSubmit={({ text }) => send({ reason: text })}
+      onSubmit={({ text, reason }) => send({ reason: text, ...bodyOf?.(reason) })}
       {...sheet}
     />
   );
@@ -82,7 +83,8 @@ export const CancelSheet = (sheet) => (
   <EndingSheet
     route="cancel"
     words="requests.cancelSheet"
-    reasons={['order', 'notReady', 'mistake']}
+    reasons={CANCEL_CAUSES}
+    bodyOf={(cause) => CANCEL_CAUSES.includes(cause) && { cause }}
     message={{ draft: 'ofDraft', awarded: 'ofAward' }[sheet.request.state] ?? 'ofQuoting'}
     {...sheet}
   />
@@ -100,6 +102,13 @@ export const TakeBackSheet = (sheet) => (
 
 export const AwardLowestSheet = ({ request, opened, onClose }) => (
   <AwardSheet request={request} row={opened.ranking[0]} onClose={onClose} />
+);
+
+export const lastTakenBack = ({ takenBack, award }) =>
+  takenBack.find(({ quoteId }) => quoteId === award.quoteId) ?? takenBack[0];
+
+export const AwardAgainSheet = ({ request, opened, onClose }) => (
+  <AwardSheet request={request} row={lastTakenBack(opened)} onClose={onClose} />
 );
 
 export const PaySheet = ({ request: { id, award }, onClose }) => (

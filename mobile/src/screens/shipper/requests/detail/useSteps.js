@@ -8,9 +8,11 @@ import { useUser } from '../../../../hooks';
 import { callPhone, shareOnWhatsApp } from '../../../common/contact';
 import { invitationText } from './invitationText';
 import {
+  AwardAgainSheet,
   AwardLowestSheet,
   CancelSheet,
   DeadlineSheet,
+  lastTakenBack,
   MoreInviteesSheet,
   PaySheet,
   TakeBackSheet,
@@ -30,6 +32,11 @@ const STEPS = {
   watch: { icon: 'gavel', run: goTo('Console') },
   share: { icon: 'whatsapp', run: ({ request, t }) => shareOnWhatsApp(invitationText(request, t)) },
   award: { icon: 'trophy-outline', Sheet: AwardLowestSheet, hintOf: lowestOf },
+  awardAgain: {
+    icon: 'trophy-outline',
+    Sheet: AwardAgainSheet,
+    hintOf: (request) => lastTakenBack(request).transporterName,
+  },
   reopen: { icon: 'clock-plus-outline', Sheet: DeadlineSheet },
   call: { icon: 'phone-outline', run: ({ request }) => callPhone(request.contact.phone) },
   pay: { icon: 'currency-inr', Sheet: PaySheet },
