@@ -32,3 +32,6 @@ with voided as (
 update invitations i set outcome = case r.state when 'open' then 'open' else 'missed' end
 from voided, requests r
 where i.id = voided.id and r.id = i.request_id and i.outcome in ('set_aside', 'withdrawn');
+
+-- A restore loads its tables next, in any order.
+set constraints all deferred;
