@@ -33,8 +33,17 @@ describe('a phone', () => {
 
 describe('a truck number', () => {
   reads(parseTruckNumber, [
-    ['MH12AB1234', 'mh-12 ab 1234', 'MH 12 AB 1234', 'M.H.12/AB/१२३४'],
-    ['DL1LAB123', 'DL 1L AB 123'],
+    ['MH12AB1234', 'mh-12 ab 1234', 'MH 12 AB 1234', 'M.H.12/AB/१२३४', 'एमएच 12 एबी 1234'],
+    ['UP32AC0045', 'यू.पी. ३२ एसी ४५'],
+    ['DL1LAB0123', 'DL 1L AB 123', 'DL01LAB0123'],
+    ['HR55AN0007', 'HR55AN7', 'HR55AN0007'],
+    ['GJ05BT0123', 'GJ5BT123', 'GJ05BT0123'],
+    ['RJ142G1234', 'RJ14 2G 1234'],
+    ['RJ021G0123', 'RJ 2 1G 123'],
+    ['MHW1234', 'MHW 1234'],
+    ['T0124MH1234A', 'T0124MH1234A'],
+    ['HR550123', 'HR 55 123'],
+    ['HR055123', 'HR 5 5123'],
     ['22BH1234AA', '22 BH 1234 AA'],
     ['TG09T1234', 'TG09T1234'],
     ['HR551234', 'HR 55 1234'],
@@ -46,14 +55,18 @@ describe('a truck number', () => {
     ['22BH12O4AA', '22 BH 1204 AA'],
   ]);
   refuses(parseTruckNumber, [
-    ['truck_number_not_understood', '1234', 'MH12AB', 'MH12AB12345', 'MH1234'],
-    ['truck_state_unknown', 'HM12AB1234'],
+    ['truck_number_not_understood', '1234', 'MH12AB', 'MH12AB12345', 'MH1234', 'HR55123'],
+    ['truck_state_unknown', 'HM12AB1234', 'T0124HM1234A'],
     ['required', ''],
   ]);
   always(
     'printed with spaces reads back the same',
     fc.stringMatching(/^(MH|GJ|DL)\d{1,2}[A-H]{1,3}\d{1,4}$/),
-    (number) => assert.equal(parseTruckNumber(formatTruckNumber(number)), number),
+    (typed) => {
+      const number = parseTruckNumber(typed);
+      assert.match(number, /[A-Z]\d{4}$/);
+      assert.equal(parseTruckNumber(formatTruckNumber(number)), number);
+    },
   );
 });
 
