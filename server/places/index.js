@@ -8,11 +8,17 @@ let towns;
 let search;
 let placeOfId;
 
-/** Towns for a name, a PIN or a whole address, in English or Hindi, best first. */
-export function searchPlaces(query, limit = USUAL_LIMIT) {
+/** What a name, a PIN or a whole address says of its town, in English or Hindi. See search.js. */
+export function readTownOf(query) {
   towns ??= readTowns();
   search ??= createSearch(towns);
-  return search(query ?? '').slice(0, limit);
+  return search(query ?? '');
+}
+
+/** The towns that it may mean, best first. One that can be taken without asking `isCertain`. */
+export function searchPlaces(query, limit = USUAL_LIMIT) {
+  const { places, certain } = readTownOf(query);
+  return places.slice(0, limit).map((one) => (one === certain ? { ...one, isCertain: true } : one));
 }
 
 /** The place, or undefined when no town has that id. */

@@ -19,7 +19,14 @@ function editsBetween(a, b) {
 
 function nameOf(town, spelling, cost) {
   const latin = inLatin(spelling);
-  return { town, spelling, latin, sound: soundOf(latin), base: town.weight - cost };
+  return {
+    town,
+    spelling,
+    latin,
+    sound: soundOf(latin),
+    isUsual: cost === 0,
+    base: town.weight - cost,
+  };
 }
 
 function scoreWhole(typed, name) {
@@ -59,7 +66,8 @@ export function createNameMatcher(towns) {
     for (const name of candidatesFor(typed) ?? []) {
       const score = scoreOf(typed, name);
       if (score) {
-        found.push({ town: name.town, score: score + name.base, isExact: score === SCORE.exact });
+        const { town, base, isUsual } = name;
+        found.push({ town, score: score + base, isExact: score === SCORE.exact, isUsual });
       }
     }
     return found;

@@ -1,7 +1,7 @@
 import { open } from './allow.js';
 
 export const place = open('text placeId town townHi state stateHi lat lon');
-export const town = open('id name nameHi state stateHi lat lon');
+export const town = open('id name nameHi state stateHi lat lon isCertain');
 export const contact = open('name phone');
 
 export const user = open(
