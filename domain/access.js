@@ -1,3 +1,5 @@
+import { travelsWithTruck } from './papers.js';
+
 // Who may do what. The server enforces this policy; the app asks it what to show.
 
 const isDirector = (user) => user.role === 'director';
@@ -68,19 +70,18 @@ export const needsPriceGrant = (member) => !isDirector(member) && !isFounder(mem
 export const isLastDirector = (member, team) =>
   isDirector(member) && team.filter(isDirector).length === 1;
 
-// These show the goods' value and not the freight, and the truck is stopped without them.
-const FOR_THE_ROAD = ['invoice', 'eway_bill'];
-
-const opensWithoutPrices = (user, paper) =>
-  !paper.showsPrice ||
-  (isTransporter(user) && (FOR_THE_ROAD.includes(paper.kind) || paper.uploadedBy === user.id));
-
-export const canOpenPaper = (user, paper) =>
-  (can(user, 'seePrices') || opensWithoutPrices(user, paper)) &&
-  !(paper.removed && isTransporter(user));
+/** Without price access, people still open what they uploaded, and a transporter the goods' papers. */
+export function canOpenPaper(user, paper) {
+  if (isTransporter(user) && paper.removed) return false;
+  const isNeededOnTheRoad = isTransporter(user) && travelsWithTruck(paper.kind);
+  const isOwn = paper.uploadedBy === user.id;
+  return !paper.showsPrice || can(user, 'seePrices') || isOwn || isNeededOnTheRoad;
+}
 
 export const canRemovePaper = (user, paper) =>
-  !paper.removed && (isShipper(user) || paper.uploaderCompanyId === user.companyId);
+  !paper.removed &&
+  canOpenPaper(user, paper) &&
+  (isShipper(user) || paper.uploaderCompanyId === user.companyId);
 
 /** The mark keeps a paper from a shipper's Staff, so a transporter changes only its own papers'. */
 export const canMarkPaper = (user, paper) =>

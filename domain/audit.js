@@ -19,7 +19,7 @@ const VERBS_IN_A_SHIPPERS_LOG = {
   quote: 'sent bid withdrawn outdated set_aside',
   award: 'made confirmed assigned backed_out taken_back cancelled',
   trip: 'reported marked_delivered undone',
-  document: 'added marked removed',
+  document: 'added marked numbered removed',
   payment: 'recorded voided corrected',
   adjustment: 'made',
   monthSheet: 'chosen',

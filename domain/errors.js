@@ -25,6 +25,7 @@ const CODES_BY_STATUS = {
     'cost_below_zero',
     'merge_with_itself',
     'unsupported_file',
+    'too_many_pages',
     ...TYPED_INPUT_CODES,
   ],
   401: ['unauthenticated'],
@@ -68,8 +69,8 @@ const CODES_BY_STATUS = {
     'overpayment',
     'already_voided',
   ],
-  413: ['body_too_large', 'file_too_large'],
-  429: ['rate_limited', 'code_too_soon', 'too_many_tries'],
+  413: ['body_too_large', 'file_too_large', 'paper_quota'],
+  429: ['rate_limited', 'daily_paper_quota', 'code_too_soon', 'too_many_tries'],
   500: ['internal'],
   503: ['database_unavailable', 'disk_full', 'code_not_sent'],
 };

@@ -1,7 +1,16 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** The product's stated limits, each well above real use. docs/limits.md lists them for users. */
 export const LIMITS = {
   bodyBytes: 100 * 1024,
-  paperBytes: 15 * 1024 * 1024,
+  paperBytes: 15 * MEGABYTE,
+  /** Of a HEIC or TIFF, which the server has to draw. */
+  paperPages: 30,
+  paperPixels: 64_000_000,
+  paperBytesBeforeAward: 100 * MEGABYTE,
+  paperBytesPerDay: 2048 * MEGABYTE,
+  uploadsUnderWay: 128,
+  lrNumberLength: 30,
   papersPerRequest: 100,
   socketMessageBytes: 4 * 1024,
   socketMessagesPerMinute: 120,

@@ -19,7 +19,6 @@ export const NOTIFICATION_PARAMS = {
   award_taken_back: ['reason'],
   request_cancelled: ['cancelCause'],
   trip_corrected: ['reason'],
-  paper_removed: ['kind', 'reason'],
   payment_recorded: ['amount'],
   payment_corrected: ['amount', 'reason'],
   payment_removed: ['amount', 'reason'],
@@ -32,10 +31,13 @@ export const NOTIFICATION_PARAMS = {
   job_confirmed: [],
   backed_out: ['reason'],
   trip_status: ['status'],
+  trip_undone: ['status'],
+  truck_changed: [],
   transporter_joined: ['companyName'],
 
   // To either side
   paper_added: ['kind'],
+  paper_removed: ['kind', 'reason'],
 
   // To Directors only
   staff_invited_transporter: ['actorName', 'phone'],

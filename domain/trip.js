@@ -1,6 +1,7 @@
 import { earliest, latest, MINUTE, msBetween } from './time.js';
 
 export const TRIP_STATUSES = ['loaded', 'on_way', 'reached', 'delayed'];
+export const DELAY_REASONS = ['traffic', 'breakdown', 'checkpost', 'queue', 'other'];
 export const TRIP_STEPS = ['confirm', 'assign', 'load', 'travel', 'delivered'];
 const UNDO_WINDOW = 10 * MINUTE;
 
@@ -35,14 +36,16 @@ export const standingOf = (events) => events.filter((event) => !event.undoneAt);
 
 export const isTooSmall = (truck, request) => truck.capacityKg < request.weightKg;
 
-/** What the statuses that stand, oldest first, say of the trip. */
+/** Statuses arrive late from a phone with no signal, so their order is that of their times. */
+export const inTimeOrder = (events) =>
+  [...events].sort((one, other) => msBetween(other.at, one.at));
+
+/** What the statuses that stand say of the trip. */
 export function progressOf(events) {
   const timeOf = (status) => events.find((event) => event.status === status)?.at ?? null;
-  return {
-    tripStatus: events[events.length - 1]?.status ?? null,
-    loadedAt: timeOf('loaded'),
-    deliveredAt: timeOf('reached'),
-  };
+  const deliveredAt = timeOf('reached');
+  const tripStatus = deliveredAt ? 'reached' : (inTimeOrder(events).pop()?.status ?? null);
+  return { tripStatus, loadedAt: timeOf('loaded'), deliveredAt };
 }
 
 export function requestStateOf({ loadedAt, deliveredAt }) {
@@ -53,6 +56,15 @@ export function requestStateOf({ loadedAt, deliveredAt }) {
 /** A phone's clock may be wrong, so its time is kept between the previous step and now. */
 export const clampTripTime = (tappedAt, previousAt, now) =>
   latest(previousAt, earliest(tappedAt, now));
+
+/**
+ * When a status happened: when it was tapped, whatever others have reported since, but on the road
+ * only after the loading. A time before the award is a wrong clock's, and counts as the last status's.
+ */
+export function timeOfStatus({ status, at }, { awardedAt, loadedAt }, events, now) {
+  if (at < awardedAt) return latest(awardedAt, ...events.map((event) => event.at));
+  return clampTripTime(at, (status !== 'delayed' && loadedAt) || awardedAt, now);
+}
 
 export const canUndoOwnStatus = (event, now) =>
   !event.byShipper && msBetween(event.receivedAt, now) <= UNDO_WINDOW;

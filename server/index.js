@@ -7,6 +7,7 @@ import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createAdmission } from './middleware/admission.js';
+import { createUploads } from './middleware/upload.js';
 import { serveSockets } from './realtime/sockets.js';
 import { startScheduler } from './requests/index.js';
 import { createWriter } from './writes/writer.js';
@@ -26,6 +27,7 @@ export async function startServer(config, options = {}) {
   const http = createHttpServer(app);
   let sockets;
   try {
+    app.withUpload = await createUploads(app);
     sockets = await serveSockets(app, http);
     await once(http.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
   } catch (error) {

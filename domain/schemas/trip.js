@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { PAPER_KINDS } from '../papers.js';
-import { TRIP_STATUSES } from '../trip.js';
+import { DELAY_REASONS, TRIP_STATUSES } from '../trip.js';
+import { plainText } from '../typed/plain.js';
+import { cleanText } from '../typed/text.js';
 import * as field from './fields.js';
 
 const at = field.optional(field.instant);
@@ -14,13 +16,14 @@ export const assignmentSchema = z.object({ truckId: field.id, driverId: field.id
 export const tripEventSchema = z
   .object({
     status: z.enum(TRIP_STATUSES),
+    reason: field.optional(z.enum(DELAY_REASONS)),
     note: field.note,
     at,
     senderRef,
     lat: field.optional(field.lat),
     lon: field.optional(field.lon),
   })
-  .refine(({ status, note }) => status !== 'delayed' || note, {
+  .refine(({ status, reason, note }) => status !== 'delayed' || reason || note, {
     path: ['note'],
     message: 'required',
   });
@@ -29,12 +32,27 @@ export const positionSchema = z.object({ lat: field.lat, lon: field.lon, at });
 export const undoStatusSchema = z.object({ reason: field.note });
 export const markDeliveredSchema = z.object({ reason: field.reason, at });
 
+/** Transporters number their LRs as they please, so only the case and the digits are made alike. */
+const lrNumber = field.typed((typed) =>
+  plainText(cleanText(typed), LIMITS.lrNumberLength).toUpperCase(),
+);
+
+export const lrNumberSchema = z.object({ lrNumber });
+
 /** The text fields of the multipart form whose `file` field holds the paper. */
 export const paperSchema = z.object({
   kind: z.enum(PAPER_KINDS),
   showsPrice: field.optional(z.stringbool()),
+  lrNumber: field.optional(lrNumber),
+  /** In place of the name of the form's file. */
+  fileName: field.optional(field.textUpTo(LIMITS.noteLength)),
   at,
   senderRef,
 });
 
-export const paperMarkSchema = z.object({ showsPrice: field.flag });
+export const paperEditSchema = z
+  .object({ showsPrice: field.flag.optional(), lrNumber: field.optional(lrNumber) })
+  .refine((edit) => edit.showsPrice !== undefined || edit.lrNumber, {
+    path: ['showsPrice'],
+    message: 'required',
+  });

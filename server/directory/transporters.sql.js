@@ -22,8 +22,8 @@ export const findTransporterRecord = (tx, shipperId, transporterId) =>
          where i.transporter_company_id = $2 and i.shipper_company_id = $1
        ) bids, (
          select count(*) as win_count, count(a.delivered_at) as delivered_count,
-           count(*) filter (where a.delivered_at <= r.expected_delivery) as on_time_count
-         from awards a join requests r on r.id = a.request_id
+           count(*) filter (where a.on_time) as on_time_count
+         from awards a
          where a.transporter_company_id = $2 and a.shipper_company_id = $1 and a.ended_at is null
        ) jobs`,
       [shipperId, transporterId],

@@ -8,7 +8,9 @@ import { nothing } from '#domain/schemas/fields.js';
  * - `input`: the zod schema of the query (reads) or the body (writes).
  * - `run(context)`: gives the record. See writes/writer.js for a write's options.
  * - `view(viewer, record)`: the allow-list that the record passes through. A read that gives a
- *   file has `download: true`, and its view gives `{ type, name, content }`.
+ *   file has `download: true`, and its view gives `{ type, name, content }`, or a `path`
+ *   for the content.
+ * - `upload`: for a write that takes a file; see middleware/upload.js.
  * - `about`: for a write on a request, the table that the path's `:id` is in. That request is
  *   locked, and is `context.tender`.
  */

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import compression from 'compression';
 import express from 'express';
@@ -8,10 +7,10 @@ import { LIMITS } from '#domain/limits.js';
 import { id as idSchema } from '#domain/schemas/fields.js';
 import { validate } from '#domain/schemas/validate.js';
 import { stampTime } from '../middleware/serverTime.js';
-import { readUpload } from '../middleware/upload.js';
 import { findRecord } from '../db/records.js';
 import { show } from '../views/priceViews.js';
 import { idempotencyOf } from '../writes/idempotency.js';
+import { sendFile } from './sendFile.js';
 
 const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => true }));
 
@@ -25,7 +24,7 @@ async function identify({ admission }, route, req) {
 
 async function readInput(route, req, res) {
   if (route.method === 'GET') return validate(route.input, req.query);
-  await (route.upload ? readUpload : readJson)(req, res);
+  await readJson(req, res);
   return validate(route.input, req.body ?? {});
 }
 
@@ -50,22 +49,21 @@ const RUN = {
 
   async write(app, route, call, req) {
     const { viewer, id, input } = call;
-    const { file } = req;
     const requestId = route.about && (await requestIdOf(app, route.about, id));
-    const sameCall = [route.method, route.path, id, input, file && hash('sha256', file.buffer)];
+    const sameCall = [route.method, route.path, id, input, call.fileDigest];
     const idempotency = viewer && idempotencyOf(req.headers['idempotency-key'], sameCall);
-    return app.write({ ...call, action: route, requestId, idempotency, file });
+    return app.write({ ...call, action: route, requestId, idempotency });
   },
 };
-
-const sendFile = (res, { type, name, content }) => res.attachment(name).type(type).send(content);
 
 /** Every call takes the same steps, in this order: who, may they, what, do it, what may they see. */
 const handlerOf = (app, route) => async (req, res) => {
   const viewer = await identify(app, route, req);
-  const input = await readInput(route, req, res);
+  const input = route.upload ? undefined : await readInput(route, req, res);
   const id = req.params.id && found(idSchema.safeParse(req.params.id).data);
-  const record = await RUN[route.kind](app, route, { app, viewer, id, input }, req);
+  const call = { app, viewer, id, input };
+  const run = (whole) => RUN[route.kind](app, route, whole, req);
+  const record = await (route.upload ? app.withUpload(route, call, { req, res }, run) : run(call));
   const shown = await show(app, route.view, viewer, record);
   stampTime(app, res);
   return route.download ? sendFile(res, shown) : res.json(shown);

@@ -1,19 +1,11 @@
-import { MulterError } from 'multer';
 import { Refusal } from '#domain/errors.js';
-import { LIMITS } from '#domain/limits.js';
 import { isUnavailable } from '../db/index.js';
 import { loggable } from '../logging.js';
 import { stampTime } from './serverTime.js';
 
-const MEGABYTE = 1024 * 1024;
-
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
   if (isUnavailable(error)) return new Refusal('database_unavailable');
-  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    const params = { limit: LIMITS.paperBytes / MEGABYTE };
-    return new Refusal('file_too_large', { field: 'file', params });
-  }
   if (error.status === 413) return new Refusal('body_too_large');
   if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
   return new Refusal('internal');

@@ -23,8 +23,8 @@ export const findDeliveries = (tx, companyId, starts) =>
   tx.query(
     `select width_bucket(a.delivered_at, $2::timestamptz[]) as month,
        a.transporter_company_id, count(*) as delivered_count,
-       count(*) filter (where a.delivered_at <= r.expected_delivery) as on_time_count
-     from awards a join requests r on r.id = a.request_id
+       count(*) filter (where a.on_time) as on_time_count
+     from awards a
      where a.shipper_company_id = $1 and a.delivered_at >= $3 group by 1, 2`,
     [companyId, starts, starts[0]],
   );

@@ -26,7 +26,18 @@ export const findAdjustments = (tx, requestId) =>
 
 export const findDocuments = (tx, requestId) =>
   tx.query(
-    `select d.*, ${nameOf('d.uploaded_by')} as uploaded_by_name
+    `select d.*, ${nameOf('d.uploaded_by')} as uploaded_by_name,
+       ${nameOf('d.removed_by')} as removed_by_name
      from documents d where request_id = $1 order by created_at, id`,
     [requestId],
   );
+
+/** Whether the company is the request's shipper, or has ever won it. */
+export async function takesPapersFrom(tx, requestId, companyId) {
+  const rows = await tx.query(
+    `select 1 from requests where id = $1 and company_id = $2
+     union all select 1 from awards where request_id = $1 and transporter_company_id = $2`,
+    [requestId, companyId],
+  );
+  return rows.length > 0;
+}

@@ -1,109 +1,122 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { fileTypeFromBuffer } from 'file-type';
 import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '#domain/access.js';
 import { ensure, found } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
-import { PAPER_TYPES, paperKindsOf, showsPriceByDefault } from '#domain/papers.js';
+import {
+  isTransportersPaper,
+  lrNumberOf,
+  paperKindsOf,
+  showsPriceByDefault,
+  travelsWithTruck,
+} from '#domain/papers.js';
 import { runningAward } from '#domain/tender.js';
-import { clampTripTime, isRunning } from '#domain/trip.js';
+import { clampTripTime } from '#domain/trip.js';
 import { runningJob } from '../bidding/index.js';
-import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
+import { paperFile } from '../config/dataFolder.js';
 import { findRecord } from '../db/records.js';
 import { ownAwards, ownTender } from '../writes/ownership.js';
 import { findTender } from '../writes/tenders.sql.js';
-import { findDocuments } from './jobRecords.sql.js';
+import { findDocuments, takesPapersFrom } from './jobRecords.sql.js';
+import { extensionOf, keepPaper, preparePaper } from './paperFiles.js';
+import { ensureWithinQuota } from './paperQuota.js';
 
-/** The file and its name are on disk before the row commits, so no row ever lacks its file. */
-async function store({ config: { dataDir } }, id, bytes) {
-  await mkdir(papersFolder(dataDir), { recursive: true });
-  await writeFile(paperFile(dataDir, id), bytes, { flush: true, mode: 0o600 });
-  await syncToDisk(papersFolder(dataDir));
-}
+export const isPaperFor = (viewer, awards, paper) =>
+  isShipper(viewer) || isTransportersPaper(awards, paper);
 
-/**
- * A transporter has the papers of its own jobs. One that the shipper added before any award may be
- * about a rival, so the winner gets it only if it shows no price.
- */
-export function isPaperFor(viewer, awards, paper) {
-  if (isShipper(viewer)) return true;
-  if (paper.awardId) return awards.some(({ id }) => id === paper.awardId);
-  return !paper.showsPrice && awards.some(isRunning);
-}
+export const paperUpload = {
+  bytes: LIMITS.paperBytes,
+  admit: async ({ app, viewer, id }) => found(await takesPapersFrom(app.db, id, viewer.companyId)),
+  prepare: preparePaper,
+};
 
 async function ownPaper(context) {
   const paper = await findRecord(context.tx, 'documents', context.id);
   const awards = ownAwards(context);
   found(isPaperFor(context.viewer, awards, paper));
+  ensure(!paper.removed, 'paper_removed');
   const award = awards.find(({ id }) => id === paper.awardId);
   return { paper, award, seat: award && context.tender.seatOf(award) };
 }
 
-/** Upload tasks follow from the kinds of paper that a job has. */
-function noteKinds(tender, award, papers) {
-  const own = papers.filter((paper) => paper.awardId === award.id);
-  tender.changeAward(award, { paperKinds: paperKindsOf(own) });
+/** A job's upload tasks and LR number follow from its papers, of which `paper` has just changed. */
+async function updateJob({ tx, tender }, award, paper) {
+  const stored = await findDocuments(tx, paper.requestId);
+  const papers = new Map([...stored, paper].map((one) => [one.id, one]));
+  const own = [...papers.values()].filter(({ awardId }) => awardId === award.id);
+  tender.changeAward(award, { paperKinds: paperKindsOf(own), lrNumber: lrNumberOf(own) });
+}
+
+function tellOtherSide({ tender, viewer }, seat, type, params) {
+  if (isShipper(viewer)) tender.tell(seat, type, params);
+  else tender.tellShipper(type, seat, params);
 }
 
 export async function addPaper(context) {
   const { app, tender, tx, viewer, input, file, now } = context;
+  const { kind } = input;
   const award = isShipper(viewer) ? runningAward(ownTender(context)) : runningJob(context);
-  ensure(file, 'required', { field: 'file' });
-  const type = await fileTypeFromBuffer(file.buffer).catch(() => undefined);
-  ensure(PAPER_TYPES.includes(type?.mime), 'unsupported_file', { field: 'file' });
   const papers = await findDocuments(tx, tender.request.id);
   const limit = LIMITS.papersPerRequest;
   ensure(papers.length < limit, 'too_many', { field: 'file', params: { limit } });
+  await ensureWithinQuota(context);
 
-  const id = randomUUID();
-  await store(app, id, file.buffer);
+  await keepPaper(app, file);
   const seat = award && tender.seatOf(award);
   const values = {
-    id,
+    id: file.id,
     awardId: award?.id ?? null,
-    kind: input.kind,
-    contentType: type.mime,
+    kind,
+    contentType: file.contentType,
     size: file.size,
-    showsPrice: input.showsPrice ?? showsPriceByDefault(input.kind),
+    fileName: file.fileName,
+    lrNumber: (kind === 'lr' && input.lrNumber) || null,
+    showsPrice: travelsWithTruck(kind) || (input.showsPrice ?? showsPriceByDefault(kind)),
     uploadedBy: viewer.id,
     uploaderCompanyId: viewer.companyId,
     senderRef: input.senderRef ?? null,
     createdAt: clampTripTime(input.at, award?.awardedAt ?? tender.request.createdAt, now),
+    receivedAt: now,
     removed: false,
   };
   const paper = tender.create('documents', seat, values, 'document.added');
   if (!award) return paper;
-  noteKinds(tender, award, [...papers, paper]);
-  if (isShipper(viewer)) tender.tell(seat, 'paper_added', { kind: paper.kind });
-  else tender.tellShipper('paper_added', seat, { kind: paper.kind });
+  await updateJob(context, award, paper);
+  tellOtherSide(context, seat, 'paper_added', { kind });
   return paper;
 }
 
-export async function markPaper(context) {
+/** Changes whether the paper shows a price, its LR number, or both. */
+export async function editPaper(context) {
   const { tender, viewer, input } = context;
-  const { paper, seat } = await ownPaper(context);
-  ensure(!paper.removed, 'paper_removed');
-  ensure(canMarkPaper(viewer, paper), 'forbidden');
-  return tender.change('documents', seat, paper, { kind: paper.kind, ...input }, 'document.marked');
+  const { showsPrice, lrNumber } = input;
+  const { paper, award, seat } = await ownPaper(context);
+  const change = (patch, action) =>
+    tender.change('documents', seat, paper, { kind: paper.kind, ...patch }, action);
+
+  if (showsPrice !== undefined) {
+    ensure(canMarkPaper(viewer, paper), 'forbidden');
+    change({ showsPrice }, 'document.marked');
+  }
+  if (lrNumber !== undefined) {
+    ensure(canRemovePaper(viewer, paper), 'forbidden');
+    ensure(paper.kind === 'lr', 'invalid', { field: 'lrNumber' });
+    change({ lrNumber }, 'document.numbered');
+    if (award) await updateJob(context, award, paper);
+  }
+  return paper;
 }
 
 export async function removePaper(context) {
-  const { tender, tx, viewer, input } = context;
+  const { tender, viewer, input, now } = context;
   const { paper, award, seat } = await ownPaper(context);
-  ensure(!paper.removed, 'paper_removed');
   ensure(canRemovePaper(viewer, paper), 'forbidden');
-  const patch = { kind: paper.kind, removed: true, removedReason: input.reason };
-  tender.change('documents', seat, paper, patch, 'document.removed');
-  if (!award) return paper;
-  const papers = await findDocuments(tx, paper.requestId);
-  noteKinds(
-    tender,
-    award,
-    papers.filter(({ id }) => id !== paper.id),
-  );
-  if (isShipper(viewer))
-    tender.tell(seat, 'paper_removed', { kind: paper.kind, reason: input.reason });
-  return paper;
+  const { kind } = paper;
+  const removal = { removedReason: input.reason, removedBy: viewer.id, removedAt: now };
+  tender.change('documents', seat, paper, { kind, removed: true, ...removal }, 'document.removed');
+  if (award) {
+    await updateJob(context, award, paper);
+    tellOtherSide(context, seat, 'paper_removed', { kind, reason: input.reason });
+  }
+  return { ...paper, removedByName: viewer.name };
 }
 
 export async function openPaper(context) {
@@ -111,8 +124,10 @@ export async function openPaper(context) {
   const paper = found(await findRecord(tx, 'documents', id));
   const tender = await findTender(tx, paper.requestId);
   found(isPaperFor(viewer, ownAwards({ viewer, tender }), paper));
-  ensure(canOpenPaper(viewer, paper), isShipper(viewer) ? 'forbidden' : 'not_found');
-  const extension = paper.contentType.split('/')[1];
-  const name = `${tender.request.number}-${paper.kind}.${extension}`;
-  return { paper, name, content: await readFile(paperFile(app.config.dataDir, paper.id)) };
+  ensure(
+    canOpenPaper(viewer, paper),
+    paper.removed && !isShipper(viewer) ? 'not_found' : 'forbidden',
+  );
+  const name = `${tender.request.number}-${paper.kind}.${extensionOf(paper.contentType)}`;
+  return { paper, name, path: paperFile(app.config.dataDir, paper.id) };
 }

@@ -6,7 +6,7 @@ import { everyone, listOf, open } from '../views/allow.js';
 import { ongoing, task } from '../views/jobs.js';
 import * as views from '../views/jobs.js';
 import { listJobs } from './jobs.js';
-import { addPaper, markPaper, openPaper, removePaper } from './papers.js';
+import { addPaper, editPaper, openPaper, paperUpload, removePaper } from './papers.js';
 import { assignTruck, markDelivered, reportPosition, reportStatus, undoStatus } from './trips.js';
 
 export const tripRoutes = [
@@ -47,6 +47,7 @@ export const tripRoutes = [
     about: 'requests',
     input: schemas.positionSchema,
     run: reportPosition,
+    audited: false,
     view: views.position,
   }),
   write('POST /trip-events/:id/undo', {
@@ -66,10 +67,10 @@ export const tripRoutes = [
     view: views.tripEvent,
   }),
   write('POST /requests/:id/documents', {
-    summary: 'Add a paper: a JPEG, PNG, WebP or PDF',
+    summary: 'Add a paper: a JPEG, PNG, WebP, HEIC, TIFF or PDF',
     permission: 'handlePapers',
     about: 'requests',
-    upload: true,
+    upload: paperUpload,
     input: schemas.paperSchema,
     run: addPaper,
     view: views.paper,
@@ -82,11 +83,11 @@ export const tripRoutes = [
     view: views.paperFile,
   }),
   write('PATCH /documents/:id', {
-    summary: 'Say whether a paper shows a price',
+    summary: "Say whether a paper shows a price, or correct an LR's number",
     permission: 'handlePapers',
     about: 'documents',
-    input: schemas.paperMarkSchema,
-    run: markPaper,
+    input: schemas.paperEditSchema,
+    run: editPaper,
     view: views.paper,
   }),
   write('POST /documents/:id/remove', {

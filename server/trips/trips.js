@@ -1,6 +1,8 @@
 import { isShipper } from '#domain/access.js';
 import { ensure, Refusal } from '#domain/errors.js';
 import { earnedOn } from '#domain/ledger.js';
+import { latenessHours } from '#domain/requests.js';
+import { MINUTE, msBetween } from '#domain/time.js';
 import {
   canUndoOwnStatus,
   clampTripTime,
@@ -8,11 +10,16 @@ import {
   progressOf,
   requestStateOf,
   statusesAllowed,
+  timeOfStatus,
   tripStep,
 } from '#domain/trip.js';
 import { runningJob } from '../bidding/index.js';
+import { findRecord } from '../db/records.js';
 import { findOwn, ownAwardRecord } from '../writes/ownership.js';
 import { findTripEvents } from './jobRecords.sql.js';
+
+/** Positions come two minutes apart. One after this long a silence starts the sharing anew. */
+const SHARING_ENDS_AFTER = 30 * MINUTE;
 
 /** Why something cannot be done at each step of a trip. */
 const REFUSAL_AT_STEP = {
@@ -34,7 +41,9 @@ async function standingEvents(tx, job) {
 
 function applyProgress(tender, job, events) {
   const progress = progressOf(events);
-  tender.changeAward(job, { ...progress, earnedOn: earnedOn({ ...job, ...progress }) });
+  const { deliveredAt } = progress;
+  const onTime = deliveredAt && latenessHours({ ...tender.request, deliveredAt }) === 0;
+  tender.changeAward(job, { ...progress, onTime, earnedOn: earnedOn({ ...job, ...progress }) });
   // Quietly, because the other invitees are told nothing of the winner's trip.
   tender.changeRequest({ state: requestStateOf(progress) }, undefined, { quietly: true });
   tender.emit({ type: 'trip.event', status: progress.tripStatus }, [tender.seatOf(job)]);
@@ -47,16 +56,18 @@ function movePosition({ unit, tender }, job, position) {
   tender.emit({ type: 'position.updated', position });
 }
 
-async function addTripEvent(context, job, { status, note, at, lat, lon, senderRef }, action) {
+async function addTripEvent(context, job, report, action) {
   const { tender, tx, viewer, now } = context;
+  const { status, reason, note, lat, lon, senderRef } = report;
   const earlier = await standingEvents(tx, job);
   const values = {
     awardId: job.id,
     status,
+    reason: (status === 'delayed' && reason) || null,
     note: note ?? null,
     lat: lat ?? null,
     lon: lon ?? null,
-    at: clampTripTime(at, earlier.at(-1)?.at ?? job.awardedAt, now),
+    at: timeOfStatus(report, job, earlier, now),
     receivedAt: now,
     senderRef: senderRef ?? null,
     byShipper: isShipper(viewer),
@@ -69,12 +80,18 @@ async function addTripEvent(context, job, { status, note, at, lat, lon, senderRe
   return event;
 }
 
+/** A truck or driver that is on the job stays on it, though deleted from the fleet since. */
+function findForJob(context, job, table, field) {
+  const id = context.input[field];
+  return id === job[field] ? findRecord(context.tx, table, id) : findOwn(context, table, id, field);
+}
+
 export async function assignTruck(context) {
-  const { tender, input } = context;
+  const { tender } = context;
   const job = runningJob(context);
   ensureAtStep(isUnderWay(job), job);
-  const truck = await findOwn(context, 'trucks', input.truckId, 'truckId');
-  const driver = await findOwn(context, 'drivers', input.driverId, 'driverId');
+  const truck = await findForJob(context, job, 'trucks', 'truckId');
+  const driver = await findForJob(context, job, 'drivers', 'driverId');
   const patch = {
     truckId: truck.id,
     truckNumber: truck.number,
@@ -82,6 +99,10 @@ export async function assignTruck(context) {
     driverName: driver.name,
     driverPhone: driver.phone,
   };
+  const differs = (field) => patch[field] !== job[field];
+  if (job.truckId && ['truckNumber', 'driverId', 'driverPhone'].some(differs)) {
+    tender.tellShipper('truck_changed', tender.seatOf(job));
+  }
   return tender.changeAward(job, patch, 'award.assigned');
 }
 
@@ -93,7 +114,7 @@ export function reportStatus(context) {
   return addTripEvent(context, job, input, 'trip.reported');
 }
 
-/** Positions go to the transporter's own log, where they do not bury the shipper's entries. */
+/** Only the start of sharing is audited, in the transporter's own log. */
 export function reportPosition(context) {
   const { unit, input, now } = context;
   const job = runningJob(context);
@@ -103,7 +124,10 @@ export function reportPosition(context) {
     lon: input.lon,
     at: clampTripTime(input.at, job.awardedAt, now),
   };
-  unit.audit('awards', job.id, { action: 'award.position_reported' });
+  if (!job.positionHeardAt || msBetween(job.positionHeardAt, now) > SHARING_ENDS_AFTER) {
+    unit.audit('awards', job.id, { action: 'award.position_shared' });
+  }
+  unit.change('awards', job, { positionHeardAt: now });
   movePosition(context, job, position);
   return position;
 }
@@ -130,6 +154,7 @@ export async function undoStatus(context) {
     tender.tell(seat, 'trip_corrected', { reason: input.reason });
   } else {
     ensure(canUndoOwnStatus(event, now), 'undo_too_late');
+    tender.tellShipper('trip_undone', seat, { status: event.status });
   }
   const patch = {
     status: event.status,

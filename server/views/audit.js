@@ -1,7 +1,7 @@
 import { after, done, open } from './allow.js';
 import { monthSheet } from './payables.js';
 import { consignee, group, inviteWithoutCode, product, user } from './company.js';
-import { adjustment, award, paper, payment, tripEvent } from './jobs.js';
+import { adjustment, auditedPaper, award, payment, tripEvent } from './jobs.js';
 import { invitation, quote } from './quotes.js';
 import { request } from './requests.js';
 
@@ -9,7 +9,7 @@ const VIEW_OF_ENTITY = {
   adjustment,
   award,
   consignee,
-  document: paper,
+  document: auditedPaper,
   group,
   invitation,
   invite: inviteWithoutCode,

@@ -1,31 +1,32 @@
 import { canOpenPaper } from '#domain/access.js';
-import { after, allow, everyone, open, priceAccess, pricedShipperSide } from './allow.js';
+import { after, allow, everyone, open, orAuthor, priceAccess, pricedShipperSide } from './allow.js';
 import { place } from './company.js';
 
 export const position = open('lat lon at');
 
-const byTransporter = (viewer, event) => event.byShipper === false || priceAccess(viewer);
+/** Typed text may hold a price, so it is for those with price access and for whoever typed it. */
+const typedBy = (field) => orAuthor(priceAccess, field);
 
 export const tripEvent = allow(
   [
     everyone,
-    `id requestId awardId status lat lon at receivedAt byShipper createdByName
+    `id requestId awardId status reason lat lon at receivedAt byShipper createdByName
      undoneAt undoneByName`,
   ],
   // On a status that the Director set, the note is the Director's reason.
-  [byTransporter, 'note'],
-  [priceAccess, 'undoReason'],
+  [typedBy('createdBy'), 'note'],
+  [typedBy('undoneBy'), 'undoReason'],
   [(viewer, event) => event.createdBy === viewer.id, 'senderRef'],
 );
 
 const paperFields = allow(
   [
     everyone,
-    `id requestId awardId kind contentType size showsPrice uploadedBy uploadedByName
-     uploaderCompanyId createdAt removed`,
+    `id requestId awardId kind contentType size showsPrice lrNumber uploadedBy uploadedByName
+     uploaderCompanyId createdAt removed removedByName removedAt`,
   ],
-  [priceAccess, 'removedReason'],
-  [canOpenPaper, 'fileUrl'],
+  [typedBy('removedBy'), 'removedReason'],
+  [canOpenPaper, 'fileUrl fileName'],
   [(viewer, record) => record.uploadedBy === viewer.id, 'senderRef'],
 );
 
@@ -34,12 +35,12 @@ const withUrl = (record) =>
 
 export const paper = after(withUrl, paperFields);
 
-export function paperFile(
-  viewer,
-  { paper: { requestId, contentType, showsPrice }, name, content },
-) {
+/** An audit entry has the mark of its time. The paper may be priced by now, and so may its name. */
+export const auditedPaper = after(({ fileName: _name, ...record }) => record, paper);
+
+export function paperFile(viewer, { paper: { requestId, contentType, showsPrice }, name, path }) {
   if (showsPrice) viewer.looks?.add(requestId);
-  return { type: contentType, name, content };
+  return { type: contentType, name, path };
 }
 
 const PAYMENT = `id requestId awardId payeeCompanyId ₹amount paidOn method reference state replacesId
@@ -71,7 +72,7 @@ export const award = allow(
   [
     everyone,
     `id requestId quoteId transporterCompanyId transporterName awardedAt confirmedAt
-     truckId truckNumber driverId driverName driverPhone tripStatus loadedAt deliveredAt
+     truckId truckNumber driverId driverName driverPhone lrNumber tripStatus loadedAt deliveredAt
      endedAt endKind`,
     { position, tripEvents: tripEvent },
   ],

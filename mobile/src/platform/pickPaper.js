@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { ensure, Refusal } from '#domain/errors.js';
-import { LIMITS } from '#domain/limits.js';
+import { LIMITS, MEGABYTE } from '#domain/limits.js';
 import { PAPER_TYPES } from '#domain/papers.js';
 
 // Enough to read the small print of an A4 page.
@@ -30,7 +30,9 @@ async function prepare({ uri, mimeType, size, name }) {
     return { uri: shrunk, isPhoto, name };
   }
   ensure(isAccepted, 'unsupported_file');
-  ensure((size ?? 0) <= LIMITS.paperBytes, 'file_too_large');
+  ensure((size ?? 0) <= LIMITS.paperBytes, 'file_too_large', {
+    params: { limit: LIMITS.paperBytes / MEGABYTE },
+  });
   return { uri, isPhoto, name };
 }
 

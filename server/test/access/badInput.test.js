@@ -147,8 +147,10 @@ const BROKEN_FORMS = [
 
 test('a broken body is refused by every route that takes one', async () => {
   for (const route of routes.filter(({ method }) => method !== 'GET')) {
+    // An upload is refused unread unless its record exists.
+    const { id } = route.upload ? await exampleFor(route, cast, cast[ownersOn(route)[0]]) : {};
     for (const broken of route.upload ? [...BROKEN_JSON, ...BROKEN_FORMS] : BROKEN_JSON) {
-      const { status } = await sendRaw(route, broken);
+      const { status } = await sendRaw(route, { id, ...broken });
       assert.equal(status, 400, `${nameOf(route)} with ${JSON.stringify(broken)}`);
     }
   }

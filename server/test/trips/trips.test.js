@@ -2,15 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
 import { refused } from '../support/client.js';
-import { addStaff } from '../support/people.js';
-import { serverForFile, tasksOf } from '../support/suite.js';
-import { createWorld, dispatch, paperForm, report, SAMPLE_PNG } from '../support/world.js';
+import { addDispatcher, addStaff, newPhone } from '../support/people.js';
+import { inboxOf, serverForFile, tasksOf } from '../support/suite.js';
+import { createWorld, dispatch, report } from '../support/world.js';
 
 const server = serverForFile();
 
 const undo = (who, event, reason) => who.post(`/trip-events/${event.id}/undo`, { reason });
-const upload = (who, request, ...form) =>
-  who.post(`/requests/${request.id}/documents`, paperForm(...form));
 
 test('a trip keeps its order, and a delay takes a note and changes no state', async () => {
   const world = await createWorld(server);
@@ -89,42 +87,75 @@ test('editing or deleting a truck leaves past jobs alone, and a number is one tr
   assert.equal((await winner.post('/trucks', retyped)).number, truck.number);
 });
 
-test('papers are taken by content, and a removed one brings its task back', async () => {
-  const world = await createWorld(server);
-  const {
-    director,
-    transporters: [winner],
-  } = world;
+test('a delay has a reason that all see, and a note for its writer and those with prices', async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [winner] = world.transporters;
+  const staff = await addStaff(server, world.director);
+  const dispatcher = await addDispatcher(server, winner);
   const request = await world.inTransit();
-  await refused(upload(winner, request, { kind: 'lr' }, Buffer.from('<html>')), 'unsupported_file');
-  const paper = await upload(winner, request, { kind: 'lr' });
-  assert.deepEqual(await tasksOf(winner, request), []);
+  await report(winner, request, 'delayed', { reason: 'breakdown' });
+  await report(winner, request, 'delayed', { note: 'Waiting for the 35,000 advance' });
+  await report(dispatcher, request, 'delayed', { reason: 'other', note: 'Driver is ill' });
+  const delaysSeenBy = async (viewer) =>
+    (await world.detail(request, viewer)).tripEvents.slice(1).map((one) => one.note ?? one.reason);
 
-  await director.post(`/documents/${paper.id}/remove`, { reason: 'Wrong load' });
-  assert.equal((await tasksOf(winner, request))[0].paperKind, 'lr');
-  await refused(winner.get(`/documents/${paper.id}/file`), 'not_found');
-  assert.deepEqual(await director.get(`/documents/${paper.id}/file`), SAMPLE_PNG);
-  assert.equal((await world.detail(request, winner)).documents[0].removedReason, 'Wrong load');
+  assert.deepEqual(await delaysSeenBy(staff), ['breakdown', null, 'other']);
+  assert.deepEqual(await delaysSeenBy(dispatcher), ['breakdown', null, 'Driver is ill']);
+  assert.match((await delaysSeenBy(world.director))[1], /35,000/);
+  assert.doesNotMatch(JSON.stringify(await staff.all('/audit')), /35,000|is ill/);
 });
 
-test('a paper that shows a price is kept from Staff without prices and from the next winner', async () => {
-  const world = await createWorld(server);
-  const {
-    director,
-    transporters: [first, second],
-  } = world;
-  const staff = await addStaff(server, director);
-  const request = await world.awarded(['50000', '52000']);
-  const bill = await upload(first, request, { kind: 'freight_bill' });
-  const file = `/documents/${bill.id}/file`;
-  await refused(staff.get(file), 'forbidden');
-  await refused(staff.patch(`/documents/${bill.id}`, { showsPrice: false }), 'forbidden');
-  await first.patch(`/documents/${bill.id}`, { showsPrice: false });
-  assert.deepEqual(await staff.get(file), SAMPLE_PNG);
+test("a Reached that waited for a signal keeps its time, though a colleague's Delayed came first", async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [winner] = world.transporters;
+  const request = await world.inTransit();
+  const reachedAt = later(request.expectedDelivery, -2 * HOUR);
+  server.clock.set(later(reachedAt, 5.5 * HOUR));
+  await report(winner, request, 'delayed', { reason: 'traffic' });
+  await report(winner, request, 'reached', { at: reachedAt });
 
-  await director.post(`/requests/${request.id}/take-back`, { reason: 'No truck came' });
-  await upload(director, request, { kind: 'other' });
-  await director.post(`/requests/${request.id}/award`, { quoteId: request.quotes[1].id });
-  await refused(second.get(file), 'not_found');
-  assert.deepEqual((await world.detail(request, second)).documents, []);
+  const { deliveredAt, latenessHours, tripStatus } = await world.detail(request);
+  assert.deepEqual([deliveredAt, latenessHours, tripStatus], [reachedAt, 0, 'reached']);
+  assert.equal((await world.director.get(`/transporters/${winner.companyId}`)).onTimeCount, 1);
+});
+
+test('changing the driver keeps a truck that was deleted, and the shipper hears of each change', async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [winner] = world.transporters;
+  const request = await world.inTransit();
+  const { truckId, truckNumber, driverId } = (await world.detail(request)).award;
+  const assign = (id) =>
+    winner.put(`/requests/${request.id}/assignment`, { truckId, driverId: id });
+  await winner.delete(`/trucks/${truckId}`);
+  await assign(driverId);
+  const relief = await winner.post('/drivers', { name: 'Sample Relief', phone: newPhone() });
+  assert.equal((await assign(relief.id)).truckNumber, truckNumber);
+  await undo(winner, await report(winner, request, 'reached'));
+
+  const news = (await inboxOf(world.director, request)).slice(-4);
+  assert.deepEqual(
+    news.map(({ type, params }) => [type, params.status]),
+    [
+      ['trip_status', 'loaded'],
+      ['truck_changed', undefined],
+      ['trip_status', 'reached'],
+      ['trip_undone', 'reached'],
+    ],
+  );
+});
+
+test('the start of position sharing is audited, and not each position', async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [winner] = world.transporters;
+  const request = await world.inTransit();
+  for (const minutes of [0, 2, 2, 25, 31, 2]) {
+    server.clock.advance(minutes * MINUTE);
+    await winner.put(`/requests/${request.id}/position`, { lat: 21 + minutes / 100, lon: 73 });
+  }
+  const entries = await server.db.query(
+    `select 1 from audit_entries where company_id = $1 and action like 'award.position%'`,
+    [winner.companyId],
+  );
+  assert.equal(entries.length, 2);
+  assert.equal((await world.detail(request)).award.position.lat, 21.02);
 });

@@ -71,6 +71,7 @@ export default {
     document: {
       added: '{{actor}} added a paper: {{paper}}',
       marked: '{{actor}} changed who may open a paper: {{paper}}',
+      numbered: '{{actor}} changed the LR number',
       removed: '{{actor}} removed a paper: {{paper}}',
     },
     payment: {

@@ -71,6 +71,7 @@ export default {
     document: {
       added: '{{actor}} ने कागज़ जोड़ा: {{paper}}',
       marked: '{{actor}} ने बदला कि यह कागज़ कौन खोल सकता है: {{paper}}',
+      numbered: '{{actor}} ने बिल्टी नंबर बदला',
       removed: '{{actor}} ने कागज़ हटाया: {{paper}}',
     },
     payment: {

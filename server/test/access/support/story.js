@@ -1,4 +1,5 @@
 import { percentOf, priceOf, subtract, sum } from '#domain/money.js';
+import { PAPER_KINDS } from '#domain/papers.js';
 import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
 import { adjust, voidPayment } from '../../support/accounts.js';
 import { refused } from '../../support/client.js';
@@ -13,6 +14,7 @@ export const WATCHED = [...SHIPPER, ...BIDDERS, 'dispatcher', 'uninvited', 'othe
 // Light enough that a rate per kg has five digits, and can be searched for.
 const WEIGHT = 1370;
 const ADVANCE_PCT = 70;
+const FOR_THE_ROAD = ['invoice', 'eway_bill'];
 const MAYBE_SHOWN = { isShown: false };
 
 /**
@@ -49,6 +51,26 @@ export async function* playStory(cast, secrets) {
   function money(what, amount, name = 'winner') {
     secrets.amount(what, amount, [...PRICED, name]);
     return amount;
+  }
+
+  /** A paper of each kind. A photo or a proof of delivery with a price has to be marked so. */
+  async function addEveryPaper(uploader, request, animal, othersWhoMayOpen) {
+    for (const [index, kind] of PAPER_KINDS.entries()) {
+      const knownTo = [...PRICED, ...othersWhoMayOpen(kind)];
+      const amount = `${animal.length}${index}6429.58`;
+      secrets.amount(`an amount in a paper (${kind})`, amount, knownTo);
+      const text = ` ${secrets.words(`${animal}-${kind}`, knownTo)} ${amount}`;
+      const fields = {
+        kind,
+        ...(['pod', 'photo'].includes(kind) && { showsPrice: true }),
+        ...(uploader === winner &&
+          kind === 'lr' && {
+            lrNumber: secrets.words('LR-YAK', [...SHIPPER, 'winner', 'dispatcher']),
+          }),
+      };
+      const form = paperForm(fields, Buffer.concat([SAMPLE_PNG, Buffer.from(text)]));
+      await act(uploader, request, 'documents', form);
+    }
   }
 
   const setAside = ({ id, name }, reason) =>
@@ -105,6 +127,10 @@ export async function* playStory(cast, secrets) {
     await bid('loser', auction, '935481.19'),
     await bid('winner', auction, '927314.43'),
   ];
+  await addEveryPaper(director, sealed, 'Manatee', (kind) =>
+    // The blocked transporter holds the award for a while, and the winner after it.
+    FOR_THE_ROAD.includes(kind) ? ['blocked', 'winner', 'dispatcher'] : [],
+  );
   yield 'sealed';
 
   server.clock.set(auction.auctionStartsAt);
@@ -142,10 +168,13 @@ export async function* playStory(cast, secrets) {
   ]);
   await report(winner, sealed, 'loaded', { lat: 20.5, lon: 73.1 });
   await report(winner, sealed, 'delayed', {
-    note: secrets.words('Walrus', [...SHIPPER, 'winner', 'dispatcher']),
+    reason: 'checkpost',
+    note: `${toPriced('Walrus', 'winner')} ${money('an advance in a note', '357182.44')}`,
   });
-  const bill = Buffer.concat([SAMPLE_PNG, Buffer.from(toPriced('Dugong', 'winner'))]);
-  await act(winner, sealed, 'documents', paperForm({ kind: 'freight_bill' }, bill));
+  await addEveryPaper(winner, sealed, 'Dugong', (kind) => [
+    'winner',
+    ...(FOR_THE_ROAD.includes(kind) ? ['dispatcher'] : []),
+  ]);
   const reference = toPriced('Numbat', 'winner');
   const typo = await world.pay(sealed, money('a payment', '318764.23'), { reference });
   derived('what is owed', subtract(lowest.amountTotal, typo.amount), 'winner');

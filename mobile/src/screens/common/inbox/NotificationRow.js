@@ -39,6 +39,8 @@ const LOOKS = {
   job_confirmed: ['check', 'good'],
   backed_out: ['undo', 'red'],
   trip_status: ['truck-outline', 'info'],
+  trip_undone: ['undo', 'amber'],
+  truck_changed: ['truck-alert-outline', 'amber'],
   transporter_joined: ['handshake-outline', 'good'],
   paper_added: ['file-document-outline', 'info'],
   staff_invited_transporter: ['account-plus-outline', 'info'],
