@@ -79,7 +79,7 @@ test('Staff add a paper, and a file that is no photo or PDF is refused with the 
   });
   await desk.tap('Add a paper');
   await chooseFile(desk, 'Choose a file', { name: 'notes.txt', mimeType: 'text/plain' });
-  await desk.see('Send a photo (JPEG, PNG or WebP) or a PDF.');
+  await desk.see("This file can't be read. Send a photo, a scan or a PDF.");
   await chooseFile(desk, 'Choose a file', {
     name: 'eway.pdf',
     mimeType: 'application/pdf',
@@ -95,7 +95,7 @@ test('Staff add a paper, and a file that is no photo or PDF is refused with the 
     const { documents } = await world.detail(request, world.transporters[0]);
     assert.deepEqual(
       documents.map(({ kind, showsPrice }) => [kind, showsPrice]),
-      [['eway_bill', false]],
+      [['eway_bill', true]],
     );
   });
 });

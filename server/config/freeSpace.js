@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 
 import { ensure } from '#domain/errors.js';
-
-export const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '#domain/limits.js';
 
 // A tenth of the disk, within these bounds. The least is four of the database's log files.
 const FLOOR = { share: 0.1, least: 64 * MEGABYTE, most: 512 * MEGABYTE };

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { MEGABYTE } from '#domain/limits.js';
 import { storedSecret } from './dataFolder.js';
-import { MEGABYTE } from './freeSpace.js';
 import { readSettings } from './settings.js';
 
 const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));

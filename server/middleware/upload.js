@@ -9,6 +9,7 @@ import { ensure, Refusal } from '#domain/errors.js';
 import { LIMITS, MEGABYTE } from '#domain/limits.js';
 import { validate } from '#domain/schemas/validate.js';
 import { HOUR, MINUTE } from '#domain/time.js';
+import { ensureRoom } from '../config/freeSpace.js';
 
 const AT_ONCE = { inAll: 64, perCompany: 4 };
 const LONGEST_SILENCE = MINUTE;
@@ -82,6 +83,8 @@ function takeTurns() {
 export async function createUploads({ config, db }) {
   const incoming = incomingFolder(config.dataDir);
   const inTurn = takeTurns();
+  // What the uploads under way may yet write, so that together they cannot pass the floor.
+  let promised = 0;
   await sweep(incoming, db.engine === 'embedded' ? -Infinity : HOUR);
 
   async function receive({ input: schema, upload: { bytes, prepare } }, call, folder, req, res) {
@@ -96,14 +99,20 @@ export async function createUploads({ config, db }) {
   return async function withUpload(route, call, { req, res }, write) {
     const { bytes, admit } = route.upload;
     await admit?.(call);
-    if (req.headers['content-length'] > bytes + FORM_BYTES) throw tooLarge(bytes);
+    const size = Number(req.headers['content-length'] ?? bytes);
+    if (size > bytes + FORM_BYTES) throw tooLarge(bytes);
     return inTurn(call.viewer.companyId, async () => {
-      await sweep(incoming, HOUR);
       const folder = path.join(incoming, randomUUID());
+      promised += size;
       try {
+        await sweep(incoming, HOUR);
+        await ensureRoom(config, promised);
         await fs.promises.mkdir(folder, { mode: 0o700 });
         return await write({ ...call, ...(await receive(route, call, folder, req, res)) });
+      } catch (error) {
+        throw error.code === 'ENOSPC' ? new Refusal('disk_full') : error;
       } finally {
+        promised -= size;
         await fs.promises.rm(folder, { recursive: true, force: true });
       }
     });

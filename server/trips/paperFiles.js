@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chmod, link, mkdir, stat } from 'node:fs/promises';
 import { parse } from 'node:path';
-import { fileTypeFromFile } from 'file-type';
+import { fileTypeFromFile } from 'file-type/node';
 import { ensure } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
 import { PAPER_TYPES, SHOWN_TYPES } from '#domain/papers.js';

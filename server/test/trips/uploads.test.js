@@ -14,7 +14,7 @@ import { createUploads, incomingFolder } from '../../middleware/upload.js';
 import { refused } from '../support/client.js';
 import { eventually, temporaryFolder } from '../support/processes.js';
 import { serverForFile } from '../support/suite.js';
-import { createWorld, paperForm, SAMPLE_PNG } from '../support/world.js';
+import { createWorld, paperForm, quote, SAMPLE_PNG } from '../support/world.js';
 
 const server = serverForFile();
 
@@ -102,6 +102,19 @@ test('a refused or repeated upload leaves no file behind', async () => {
   late.finish();
   assert.equal((await late.answer).error.code, 'job_ended');
   assert.deepEqual([incoming(), stored()], [[], before]);
+});
+
+test('below the floor of free space a paper is refused and leaves nothing, and quotes go on', async (t) => {
+  const world = await createWorld(server, { transporters: 1 });
+  const request = await world.publish();
+  const { statfs } = fs.promises;
+  t.mock.method(fs.promises, 'statfs', async (folder) => ({
+    ...(await statfs(folder)),
+    bavail: 9,
+  }));
+  await refused(upload(world.director, request), 'disk_full', { status: 503 });
+  assert.deepEqual(incoming(), []);
+  await quote(world.transporters[0], request, '50000');
 });
 
 test("a start removes a killed process's part-files, but not those another may be writing", async (t) => {
