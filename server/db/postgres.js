@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 import { StartupError } from '../config/startupError.js';
-import { ConnectionError } from './errors.js';
+import { CLIENT_OPTIONS, connectionOf, throwAsConnectionError } from './connection.js';
 import { keepListening } from './listener.js';
 import { SESSION_SETTINGS } from './session.js';
 import { createStatements } from './statements.js';
@@ -9,21 +9,11 @@ import { runTransaction } from './transaction.js';
 
 const OLDEST_VERSION = 15;
 const POOL_SIZE = 10;
-const RAW_TEXT = { getTypeParser: () => (text) => text };
 
 // The timeout frees the row locks of a process that froze or was cut off in mid-transaction.
 const SETTINGS = `${SESSION_SETTINGS}; SET idle_in_transaction_session_timeout = '60s'`;
 
 const ignore = () => {};
-
-function throwAsConnectionError(error) {
-  throw new ConnectionError(error.message || error.code, { cause: error });
-}
-
-function throwQueryError(error) {
-  if (error instanceof pg.DatabaseError) throw error;
-  throwAsConnectionError(error);
-}
 
 export async function openPostgres(databaseUrl) {
   const options = {
@@ -37,10 +27,9 @@ export async function openPostgres(databaseUrl) {
 
   const pool = new pg.Pool({
     ...options,
+    ...CLIENT_OPTIONS,
     max: POOL_SIZE,
     idleTimeoutMillis: 10 * 60_000,
-    pipeline: true,
-    types: RAW_TEXT,
   });
   // A lost connection fails its own queries and leaves the pool; unheard, it would end the process.
   pool.on('error', ignore);
@@ -73,26 +62,6 @@ export async function openPostgres(databaseUrl) {
       await Promise.all(listeners.splice(0).map((listener) => listener.stop()));
       if (!pool.ending) await pool.end();
     },
-  };
-}
-
-function connectionOf(client, statementFor) {
-  // Queries issued in one turn of the event loop leave in one packet.
-  function send(query) {
-    const { stream } = client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return client.query(query);
-  }
-  return {
-    query(text, values = []) {
-      const { name, toRows } = statementFor(text);
-      return send({ name, text, values, rowMode: 'array' }).then(
-        ({ fields, rows }) => toRows(fields, rows),
-        throwQueryError,
-      );
-    },
-    script: (text) => send(text).then(({ command }) => command, throwQueryError),
   };
 }
 

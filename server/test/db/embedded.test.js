@@ -13,6 +13,7 @@ import {
   afterTest,
   createStorage,
   eventually,
+  preloading,
   runCommand,
   startProcess,
 } from '../support/processes.js';
@@ -27,13 +28,24 @@ async function openOnDisk(t) {
 
 describe('the embedded database', { skip: Boolean(TEST_DATABASE_URL) }, () => {
   test('syncs each commit to disk before it answers', async (t) => {
-    const { db } = await openOnDisk(t);
-    const { mock } = t.mock.method(fs, 'fsyncSync');
-    for (let id = 0; id < 10; id += 1) {
-      mock.resetCalls();
-      await db.transaction((tx) => tx.query('insert into notes values ($1)', [id]));
-      assert.ok(mock.callCount() >= 1);
+    const storage = await createStorage(t);
+    const server = await startProcess(t, { ...storage, env: preloading('countSyncs.js') });
+    const director = await signUpDirector(server);
+    const syncs = () => fs.statSync(path.join(storage.dataDir, 'syncs')).size;
+    for (let count = 0; count < 10; count += 1) {
+      const before = syncs();
+      await director.post('/products', { name: `Jute ${count}` });
+      assert.ok(syncs() > before);
     }
+  });
+
+  test('leaves the calling thread free during a query', async (t) => {
+    const { db } = await openOnDisk(t);
+    let turns = 0;
+    const timer = setInterval(() => (turns += 1), 1);
+    await db.query('select count(*) from generate_series(1, 3000000)');
+    clearInterval(timer);
+    assert.ok(turns > 2);
   });
 
   test('keeps a second process out, also during a long query, and only while open', async (t) => {
@@ -49,8 +61,7 @@ describe('the embedded database', { skip: Boolean(TEST_DATABASE_URL) }, () => {
 
   test('stops with one line when the disk fails, and answers no write that it lost', async (t) => {
     const storage = await createStorage(t);
-    const env = { NODE_OPTIONS: `--import=${new URL('../support/fullDisk.js', import.meta.url)}` };
-    const server = await startProcess(t, { ...storage, env });
+    const server = await startProcess(t, { ...storage, env: preloading('fullDisk.js') });
     const director = await signUpDirector(server);
     await eventually(() => assert.ok(latestDailyBackup(storage.dataDir)));
     fs.writeFileSync(path.join(storage.dataDir, 'disk-is-full'), '');

@@ -52,6 +52,11 @@ export async function createStorage(t, options) {
   return storage;
 }
 
+/** The setting that loads a file of this folder into each thread of a command's process. */
+export const preloading = (name) => ({
+  NODE_OPTIONS: `--import=${new URL(name, import.meta.url)}`,
+});
+
 function launch(args, { dataDir, databaseUrl, env, command = COMMAND }) {
   const settings = { PORT: '0', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...GENEROUS_LIMITS };
   const child = spawn(process.execPath, [...process.execArgv, command, ...args], {

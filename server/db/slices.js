@@ -1,0 +1,77 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import pLimit from 'p-limit';
+
+import { first, run, sql, when } from './sql.js';
+
+const ROWS_PER_SLICE = 1000;
+const LONGEST_REST_MS = 50;
+
+// Fewer than PostgreSQL's pool holds, so that reports never take a quote's connection.
+const LANES = { embedded: 1, postgres: 4 };
+
+/**
+ * Gives the `tx` of a read whose work grows with history. It is no snapshot: each query goes by
+ * itself, and companies take turns, so another call waits for one query at most.
+ */
+export function createHeavyReads({ db, config: { rowsPerSlice } }) {
+  const lane = pLimit(LANES[db.engine] ?? 1);
+  const queues = new Map();
+
+  /** A call needs the embedded engine several times, so one that had to wait gets time to finish. */
+  async function queryAndRest(text, params, answer) {
+    const startedAt = performance.now();
+    const rows = db.query(text, params);
+    const { turnsAsked } = db;
+    answer(rows);
+    await Promise.allSettled([rows]);
+    if (db.turnsAsked === turnsAsked) return;
+    await sleep(Math.min(performance.now() - startedAt, LONGEST_REST_MS));
+  }
+
+  async function enqueue(companyId, task) {
+    if (!queues.has(companyId)) queues.set(companyId, pLimit(1));
+    const queue = queues.get(companyId);
+    await queue(lane, task);
+    if (queue.activeCount + queue.pendingCount === 0) queues.delete(companyId);
+  }
+
+  return (companyId) => ({
+    rowsPerSlice,
+    query: (text, params) =>
+      new Promise((answer) => enqueue(companyId, () => queryAndRest(text, params, answer))),
+  });
+}
+
+/**
+ * Runs `read(slice)` over `rows` (`from … where …`) a stretch of the column `by` at a time, where
+ * `slice` is the condition for that stretch. Gives all the rows read. An index must serve `rows` in
+ * the order of `by`, which is never null. `size` is how many of them make a slice.
+ */
+export async function inSlices(tx, { rows, by, size = ROWS_PER_SLICE }, read) {
+  const slices = [];
+  let start;
+  do {
+    const fromStart = start ? sql`${by} > ${start.key}` : sql`true`;
+    const last = (tx.rowsPerSlice ?? size) - 1;
+    const next = sql`select ${by}::text as key ${rows} and ${fromStart}
+      order by ${by} offset ${last} limit 1`;
+    const end = await first(run(tx, next));
+    slices.push(await read(sql`${fromStart} ${when(end, sql`and ${by} <= ${end?.key}`)}`));
+    start = end;
+  } while (start);
+  return slices.flat();
+}
+
+/** Joins the rows of slices that share a key. `joiners` gives each figure's `(a, b) => total`. */
+export function joinSlices(rows, keyOf, joiners) {
+  const joined = new Map();
+  for (const row of rows) {
+    const earlier = joined.get(keyOf(row));
+    if (!earlier) joined.set(keyOf(row), { ...row });
+    else for (const name in joiners) earlier[name] = joiners[name](earlier[name], row[name]);
+  }
+  return [...joined.values()];
+}
+
+export const plus = (a, b) => a + b;
