@@ -6,6 +6,7 @@ import { createAlerts } from './alerts.js';
 import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
+import { createHeavyReads } from './db/slices.js';
 import { createAdmission } from './middleware/admission.js';
 import { createUploads } from './middleware/upload.js';
 import { serveSockets } from './realtime/sockets.js';
@@ -21,6 +22,7 @@ export async function startServer(config, options = {}) {
   const db = options.db ?? (await openDatabase(config));
   const app = { config, db, clock, logger, sendCode, tokens: createTokens(config.jwtSecret) };
   app.alerts = createAlerts(logger);
+  app.heavyRead = createHeavyReads(app);
   app.write = createWriter(app);
   app.admission = createAdmission(app);
 

@@ -1,6 +1,7 @@
 import { addDays, instantOn } from '#domain/time.js';
 import { simplify } from '#domain/typed/plain.js';
 import { matching, NAMES_OF_REQUEST } from '../db/requestParts.js';
+import { inSlices, joinSlices, plus } from '../db/slices.js';
 import { below, containing, countUpToCap, first, run, sql, when } from '../db/sql.js';
 
 // Everything here is read from one transporter's own invitations, quotes and awards.
@@ -69,15 +70,22 @@ export const findRecentWinRate = (tx, companyId) =>
     ),
   );
 
-export const findWinsByRoute = (tx, companyId, filter) =>
-  run(
-    tx,
-    sql`select route.*, r.pickup, r.drop from (
-        select r.route_key, min(r.id::text)::uuid as example_id,
-          count(*) filter (where i.outcome = 'won') as won, count(*) as decided
-        from invitations i join requests r on r.id = i.request_id
-        where ${invitationsOf(companyId, filter)} and i.outcome in ('won', 'lost')
-        group by r.route_key
-      ) route join requests r on r.id = route.example_id
-      order by decided desc, won desc, route.route_key`,
+export async function findWinsByRoute(tx, companyId, filter) {
+  const own = invitationsOf(companyId, filter);
+  const slicing = { rows: sql`from invitations i where ${own}`, by: sql`i.seq`, size: 2000 };
+  const rows = await inSlices(tx, slicing, (slice) =>
+    run(
+      tx,
+      sql`select route.*, r.pickup, r.drop from (
+          select r.route_key, min(r.id::text)::uuid as example_id,
+            count(*) filter (where i.outcome = 'won') as won, count(*) as decided
+          from invitations i join requests r on r.id = i.request_id
+          where ${own} and ${slice} and i.outcome in ('won', 'lost')
+          group by r.route_key
+        ) route join requests r on r.id = route.example_id`,
+    ),
   );
+  return joinSlices(rows, ({ routeKey }) => routeKey, { won: plus, decided: plus }).sort(
+    (a, b) => b.decided - a.decided || b.won - a.won || a.routeKey.localeCompare(b.routeKey),
+  );
+}

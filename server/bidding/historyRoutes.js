@@ -15,6 +15,7 @@ export const historyRoutes = [
     summary: 'How many of its decided bids a transporter won, overall and by route',
     permission: 'quote',
     input: winRateFilterSchema,
+    heavy: true,
     run: winRates,
     view: views.winRates,
   }),

@@ -75,3 +75,10 @@ export function joinSlices(rows, keyOf, joiners) {
 }
 
 export const plus = (a, b) => a + b;
+
+/** For a query that gives one row of counts. */
+export async function countInSlices(tx, slicing, query) {
+  const rows = await inSlices(tx, slicing, (slice) => run(tx, query(slice)));
+  const totalOf = (name) => rows.reduce((total, row) => total + row[name], 0);
+  return Object.fromEntries(Object.keys(rows[0]).map((name) => [name, totalOf(name)]));
+}

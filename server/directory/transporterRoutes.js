@@ -14,6 +14,7 @@ export const transporterRoutes = [
   read('GET /transporters/:id', {
     summary: "A transporter's quotes, wins and deliveries with you",
     permission: 'manageTransporters',
+    heavy: true,
     run: transporters.describeTransporter,
     view: views.transporter,
   }),

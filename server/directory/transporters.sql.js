@@ -1,4 +1,5 @@
-import { first } from '../db/sql.js';
+import { countInSlices } from '../db/slices.js';
+import { sql } from '../db/sql.js';
 
 export const findGroups = (tx, shipperId) =>
   tx.query(
@@ -12,20 +13,25 @@ export const findGroups = (tx, shipperId) =>
   );
 
 /** A transporter's record with one shipper. Nothing of its work for others is read. */
-export const findTransporterRecord = (tx, shipperId, transporterId) =>
-  first(
-    tx.query(
-      `select * from (
-         select count(*) as invited_count, count(q.id) as quote_count
-         from invitations i left join quotes q
-           on q.request_id = i.request_id and q.transporter_company_id = $2 and q.is_latest
-         where i.transporter_company_id = $2 and i.shipper_company_id = $1
-       ) bids, (
-         select count(*) as win_count, count(a.delivered_at) as delivered_count,
-           count(*) filter (where a.on_time) as on_time_count
-         from awards a
-         where a.transporter_company_id = $2 and a.shipper_company_id = $1 and a.ended_at is null
-       ) jobs`,
-      [shipperId, transporterId],
+export async function findTransporterRecord(tx, shipperId, transporterId) {
+  const pair = sql`x.transporter_company_id = ${transporterId} and x.shipper_company_id = ${shipperId}`;
+  const [bids, jobs] = await Promise.all([
+    countInSlices(
+      tx,
+      { rows: sql`from invitations x where ${pair}`, by: sql`x.seq`, size: 2000 },
+      (slice) => sql`select count(*) as invited_count, count(q.id) as quote_count
+        from invitations x left join quotes q on q.request_id = x.request_id
+          and q.transporter_company_id = x.transporter_company_id and q.is_latest
+        where ${pair} and ${slice}`,
     ),
-  );
+    countInSlices(
+      tx,
+      { rows: sql`from awards x where ${pair}`, by: sql`x.seq`, size: 2000 },
+      (slice) => sql`select count(*) as win_count, count(x.delivered_at) as delivered_count,
+          count(*) filter (where x.on_time) as on_time_count
+        from awards x
+        where ${pair} and ${slice} and x.ended_at is null`,
+    ),
+  ]);
+  return { ...bids, ...jobs };
+}

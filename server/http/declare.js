@@ -11,6 +11,8 @@ import { nothing } from '#domain/schemas/fields.js';
  *   file has `download: true`, and its view gives `{ type, name, content }`, or a `path`
  *   for the content.
  * - `upload`: for a write that takes a file; see middleware/upload.js.
+ * - `heavy`: `true`, or a test of the input, for a read that grows with history. It gives way to
+ *   other calls between its queries, so it is no snapshot. See db/slices.js.
  * - `about`: for a write on a request, the table that the path's `:id` is in. That request is
  *   locked, and is `context.tender`.
  */

@@ -42,7 +42,10 @@ const RUN = {
   async read(app, route, call) {
     await app.scheduler.catchUp();
     const run = (tx) => route.run({ ...call, tx, now: app.clock.now() });
-    const record = await app.db.transaction(run, { readOnlySnapshot: true });
+    const isHeavy = route.heavy === true || route.heavy?.(call.input);
+    const record = await (isHeavy
+      ? run(app.heavyRead(call.viewer.companyId))
+      : app.db.transaction(run, { readOnlySnapshot: true }));
     await route.afterwards?.(call, record);
     return record;
   },

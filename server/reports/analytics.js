@@ -1,4 +1,5 @@
-import { sum } from '#domain/money.js';
+import Big from 'big.js';
+import { sum, toMoney } from '#domain/money.js';
 import { addMonths, instantOn, monthOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
 import * as queries from './analytics.sql.js';
@@ -47,7 +48,9 @@ export async function describeAnalytics({ tx, viewer: { companyId }, input, now 
       month,
       ...figuresOf(rows.filter((row) => row.month === index + 1)),
     })),
-    routes,
+    routes: routes
+      .map((route) => ({ ...route, ratePerKg: toMoney(Big(route.rateSum).div(route.loadCount)) }))
+      .sort((a, b) => b.loadCount - a.loadCount || a.routeKey.localeCompare(b.routeKey)),
     transporters: transporters
       .filter(({ deliveredCount }) => deliveredCount > 0)
       .sort((a, b) => b.deliveredCount - a.deliveredCount),

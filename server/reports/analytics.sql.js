@@ -1,38 +1,64 @@
+import { add } from '#domain/money.js';
+import { inSlices, joinSlices, plus } from '../db/slices.js';
+import { run, sql } from '../db/sql.js';
+
 // `starts` holds the instant at which each month began in India. A row's `month` counts from 1.
+// A month may come in several rows, one for each slice.
+
+const ROWS_PER_SLICE = 3000;
+
+/** Reads the rows of `table` that are `owned`, and whose time `at` falls in the months. */
+function inMonths(tx, { table, owned, at, starts }, query) {
+  const where = sql`${owned} and ${at} >= ${starts[0]}`;
+  const month = sql`width_bucket(${at}, ${starts}::timestamptz[]) as month`;
+  const slicing = { rows: sql`from ${table} where ${where}`, by: at, size: ROWS_PER_SLICE };
+  return inSlices(tx, slicing, (slice) => run(tx, query(sql`${where} and ${slice}`, month)));
+}
+
+const awardsBy = (at, companyId, starts) => ({
+  table: sql`awards a`,
+  owned: sql`a.shipper_company_id = ${companyId}`,
+  at,
+  starts,
+});
 
 export const findSpendByMonth = (tx, companyId, starts) =>
-  tx.query(
-    `select width_bucket(awarded_at, $2::timestamptz[]) as month, sum(cost) as spend,
-       count(*) filter (where ended_at is null) as load_count
-     from awards where shipper_company_id = $1 and awarded_at >= $3 group by 1`,
-    [companyId, starts, starts[0]],
+  inMonths(
+    tx,
+    awardsBy(sql`a.awarded_at`, companyId, starts),
+    (where, month) => sql`select ${month}, sum(cost) as spend,
+        count(*) filter (where ended_at is null) as load_count
+      from awards a where ${where} group by 1`,
   );
 
-export const findRatesByRoute = (tx, companyId, starts) =>
-  tx.query(
-    `select route.*, r.pickup, r.drop from (
-       select route_key, count(*) as load_count, round(avg(rate_per_kg), 2) as rate_per_kg,
-         min(request_id::text)::uuid as example_id
-       from awards where shipper_company_id = $1 and awarded_at >= $2 and ended_at is null
-       group by 1
-     ) route join requests r on r.id = route.example_id order by load_count desc, route.route_key`,
-    [companyId, starts[0]],
+/** Each route's loads, and the sum of their rates. */
+export async function findRatesByRoute(tx, companyId, starts) {
+  const rows = await inMonths(
+    tx,
+    awardsBy(sql`a.awarded_at`, companyId, starts),
+    (where) => sql`select route.*, r.pickup, r.drop from (
+        select route_key, count(*) as load_count, sum(rate_per_kg) as rate_sum,
+          min(request_id::text)::uuid as example_id
+        from awards a where ${where} and ended_at is null group by 1
+      ) route join requests r on r.id = route.example_id`,
   );
+  return joinSlices(rows, ({ routeKey }) => routeKey, { loadCount: plus, rateSum: add });
+}
 
 export const findDeliveries = (tx, companyId, starts) =>
-  tx.query(
-    `select width_bucket(a.delivered_at, $2::timestamptz[]) as month,
-       a.transporter_company_id, count(*) as delivered_count,
-       count(*) filter (where a.on_time) as on_time_count
-     from awards a
-     where a.shipper_company_id = $1 and a.delivered_at >= $3 group by 1, 2`,
-    [companyId, starts, starts[0]],
+  inMonths(
+    tx,
+    awardsBy(sql`a.delivered_at`, companyId, starts),
+    (where, month) => sql`select ${month}, a.transporter_company_id, count(*) as delivered_count,
+        count(*) filter (where a.on_time) as on_time_count
+      from awards a where ${where} group by 1, 2`,
   );
 
 export const findQuoteCountsByMonth = (tx, companyId, starts) =>
-  tx.query(
-    `select width_bucket(closed_at, $2::timestamptz[]) as month, count(*) as closed_count,
-       sum(quote_count) as quote_count, count(*) filter (where quote_count = 0) as unquoted_count
-     from requests where company_id = $1 and closed_at >= $3 group by 1`,
-    [companyId, starts, starts[0]],
+  inMonths(
+    tx,
+    { table: sql`requests`, owned: sql`company_id = ${companyId}`, at: sql`closed_at`, starts },
+    (where, month) => sql`select ${month}, count(*) as closed_count,
+        sum(quote_count) as quote_count, count(*) filter (where quote_count = 0) as unquoted_count
+      from requests where ${where} group by 1`,
   );

@@ -8,6 +8,7 @@ export const analyticsRoutes = [
     summary: 'On-time share and quotes per request; with price access, spend and rates too',
     permission: 'readAnalytics',
     input: analyticsFilterSchema,
+    heavy: true,
     run: describeAnalytics,
     view: analytics,
   }),

@@ -17,7 +17,8 @@ export const GENEROUS_LIMITS = {
 export async function startTestServer({ env = {}, demo = false } = {}) {
   const { storage, remove } = await makeStorage();
   const settings = { PORT: '0', DATA_DIR: storage.dataDir, ...GENEROUS_LIMITS, ...env };
-  const config = readConfig(settings, { demo });
+  // Tiny slices, so that every test of a report also tests how its slices are joined.
+  const config = { ...readConfig(settings, { demo }), rowsPerSlice: 2 };
   const db = await openDatabase(storage);
   // It never crashes, so it need not wait for the disk. The fault tests run servers that do.
   if (db.engine === 'embedded') await db.query('set synchronous_commit = off');
