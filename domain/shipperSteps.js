@@ -11,6 +11,7 @@ const isIn =
 const hasQuotes = ({ quoteCount }) => quoteCount > 0;
 
 function hasPaymentToMake({ state, award }) {
+  if (!award?.ledger) return false;
   if (state === 'in_transit') return isPositive(award.ledger.due);
   return state === 'delivered' && isPositive(award.ledger.owed);
 }
@@ -33,6 +34,8 @@ const STEPS = [
   ['takeBack', 'award', isIn('awarded')],
   ['cancel', 'manageRequests', canCancel],
 ];
+
+export const mayTakeStep = (user, step) => can(user, STEPS.find(([name]) => name === step)[1]);
 
 /** What this user can do with the request now. The first is its next step. */
 export const stepsOn = (request, user) =>

@@ -7,10 +7,17 @@ import {
   noteRowsInView,
   readPage,
 } from '../services/listPages';
+import { useHeldKey } from '../state/typing';
 import { useIsOnScreen } from './useIsOnScreen';
 
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
+
+/** A screen behind others is drawn again when access changes, so that it lets go of its data. */
+function useIsInUse() {
+  useHeldKey();
+  return useIsOnScreen();
+}
 
 /**
  * Reads `GET path`. Cached data shows at once, and is fetched again each time the screen is
@@ -21,14 +28,14 @@ export function useServerData(path, params, options) {
   return useQuery({
     queryKey: [path, sent],
     queryFn: ({ signal }) => call(path, { params: sent, signal }),
-    subscribed: useIsOnScreen(),
+    subscribed: useIsInUse(),
     ...options,
   });
 }
 
 /** As `useServerData`, for a list in pages. Adds `items`, `summary` (page one) and `loadMore`. */
 export function useServerList(path, params, options) {
-  const isOnScreen = useIsOnScreen();
+  const isOnScreen = useIsInUse();
   // The third part keeps pages apart from a plain read of the same path.
   const queryKey = [path, withoutBlanks(params), 'pages'];
   const query = useInfiniteQuery({

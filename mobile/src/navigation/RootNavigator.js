@@ -2,16 +2,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LanguageScreen } from '../screens/auth/LanguageScreen';
 import { accessKeyOf, useUser } from '../state/session';
 import { useSettings } from '../state/settings';
+import { useHeldKey } from '../state/typing';
 import { column, useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 function Stage() {
   const user = useUser();
+  const heldKey = useHeldKey();
   const language = useSettings((settings) => settings.language);
   if (!language) return <LanguageScreen />;
   if (!user) return <SignedOutNavigator />;
-  return <SignedInNavigator key={accessKeyOf(user)} user={user} />;
+  return <SignedInNavigator key={heldKey ?? accessKeyOf(user)} user={user} />;
 }
 
 export function RootNavigator() {

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { DAY } from '#domain/time.js';
 import { accessKeyOf, useSession } from '../state/session';
+import { holdScreens, releaseScreens } from '../state/typing';
 import { useUnread } from '../state/unread';
 import { forgetLiveEvents } from './liveRequests';
 import { queryClient } from './queryClient';
@@ -65,11 +66,31 @@ export function restoreCache() {
   return accessKey ? startStoring(accessKey) : AsyncStorage.removeItem(STORAGE_KEY);
 }
 
-useSession.subscribe(({ user }, before) => {
-  if (accessKeyOf(user) === accessKeyOf(before.user)) return;
-  stopStoring?.();
+function wipeCache() {
+  releaseScreens();
   queryClient.clear();
-  forgetLiveEvents();
   useUnread.setState({ count: 0 });
   restoreCache();
+}
+
+/** Under a form that is being typed in: what is on screen is replaced in place, and the rest goes. */
+async function renewCache(accessKey) {
+  AsyncStorage.removeItem(STORAGE_KEY);
+  queryClient.removeQueries({ type: 'inactive' });
+  await queryClient.cancelQueries();
+  const renewal = queryClient.refetchQueries({ type: 'active' }, { throwOnError: true });
+  const next = await renewal.then(
+    () => restoreCache,
+    () => wipeCache,
+  );
+  if (accessKey === currentAccessKey()) next();
+}
+
+useSession.subscribe(({ user }, { user: before }) => {
+  if (accessKeyOf(user) === accessKeyOf(before)) return;
+  stopStoring?.();
+  forgetLiveEvents();
+  const isSamePerson = user?.id === before?.id;
+  if (isSamePerson && holdScreens(accessKeyOf(before))) renewCache(accessKeyOf(user));
+  else wipeCache();
 });

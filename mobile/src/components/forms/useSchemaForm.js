@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import * as z from 'zod';
 import { refusalOfIssue } from '#domain/schemas/validate.js';
+import { useSurvivesAccessChange } from '../../state/typing';
 import { changesOf, differencesIn, typedOver } from './edits';
 
 /** Where a failure goes when no field on the screen is its cause. */
@@ -46,6 +47,7 @@ export function useSchemaForm(schema, defaults, edits) {
   const [record, setRecord] = useState(edits?.record);
   const resolver = zodResolver(forShownFields(schema, shownFields));
   const form = useForm({ defaultValues: record ? edits.valuesOf(record) : defaults, resolver });
+  useSurvivesAccessChange(useFormState({ control: form.control }).isDirty);
 
   async function saveChanges(save, clean, edit) {
     try {

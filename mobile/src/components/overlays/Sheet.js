@@ -5,6 +5,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalWindow } from '../../platform/ModalWindow';
+import { useSurvivesAccessChange } from '../../state/typing';
 import { column, radius, space, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { InkContext, Text } from '../basics/Text';
@@ -46,6 +47,7 @@ function SheetWindow({ title, onClose, dirty = false, tall = false, footer, chil
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  useSurvivesAccessChange(dirty);
   const isTop = useIsTopWindow();
   const isInSheet = useContext(InSheetContext);
   const isAsking = useIsAsking();

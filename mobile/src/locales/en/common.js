@@ -5,7 +5,7 @@ export default {
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
-  changedMeanwhile: 'Someone changed this meanwhile. What you typed is kept: check and save again.',
+  changedMeanwhile: 'Someone changed this. Your text is kept: check and save again.',
   checkFields: 'Some fields need a look. They are marked in red.',
   choose: 'Choose',
   clearFilter: 'Clear filter',

@@ -49,6 +49,7 @@ export default {
     'No transporter has joined yet. Invite one: they appear here as soon as they join. Save a draft meanwhile.',
   saveDraft: 'Save draft',
   publish: 'Publish',
+  isPublished: 'Published',
   saveChanges: 'Save changes',
   saved: {
     draft: 'Draft saved',

@@ -62,7 +62,8 @@ function QuoteRow({ row, request, ruled, children }) {
 /** The quotes, lowest first. With `actions` the Director can set one aside or, once closed, award it. */
 export function RankingRows({ request, rows = request.ranking, actions = false }) {
   const { t } = useTranslation();
-  const mayAct = useCan('award') && actions && canSetAside(request);
+  const decides = useCan('award');
+  const mayAct = decides && actions && canSetAside(request);
   const [chosen, setChosen] = useState(null);
   const buttonFor = (Sheet, name, row) => ({
     label: t(`ranking.${name}.button`),
@@ -89,7 +90,7 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
           </QuoteRow>
         ))}
       </Stack>
-      {chosen && (
+      {decides && chosen && (
         <chosen.Sheet request={request} row={chosen.row} onClose={() => setChosen(null)} />
       )}
     </>

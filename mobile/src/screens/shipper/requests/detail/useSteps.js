@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
-import { stepsOn } from '#domain/shipperSteps.js';
+import { mayTakeStep, stepsOn } from '#domain/shipperSteps.js';
 import { dotted } from '../../../../format';
 import { useUser } from '../../../../hooks';
 import { callPhone, shareOnWhatsApp } from '../../../common/contact';
@@ -63,10 +63,11 @@ export function useSteps(request) {
     const { icon, tone, run, Sheet, hintOf } = STEPS[name];
     const label = t(`requests.steps.${name}`);
     // A sheet acts on what was in view at the tap, even if a quote arrives while it is open.
-    const onPress = () => (run ? run(context) : setOpen({ Sheet, label, request }));
+    const onPress = () => (run ? run(context) : setOpen({ name, Sheet, label, request }));
     return { icon, tone, label, hint: hintOf?.(request), onPress };
   });
-  const sheet = open && request && (
+  // A sheet may show amounts, so it goes with the right to take its step.
+  const sheet = open && request && mayTakeStep(user, open.name) && (
     <open.Sheet
       request={request}
       opened={open.request}

@@ -18,9 +18,7 @@ function addressOf(place) {
 export function describeRequest(request, t) {
   const { weightKg, loadDate, expectedDelivery, mode, deadline, terms } = request;
   return {
-    [t('requests.one')]: t(
-      request.publishedAt ? 'requestForm.saved.published' : 'requests.notSent',
-    ),
+    [t('requests.one')]: t(request.publishedAt ? 'requestForm.isPublished' : 'requests.notSent'),
     [t('requestForm.pickup')]: addressOf(request.pickup),
     [t('requestForm.consignee')]: request.consigneeName,
     [t('requestForm.drop')]: addressOf(request.drop),
