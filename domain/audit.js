@@ -14,9 +14,10 @@ export const auditKindOf = (entity) =>
   Object.keys(AUDIT_KINDS).find((kind) => AUDIT_KINDS[kind].includes(entity));
 
 const VERBS_IN_A_SHIPPERS_LOG = {
-  request: 'created edited published extended auction_extended reminded opened closed cancelled',
+  request:
+    'created split edited published extended auction_extended reminded opened closed cancelled',
   invitation: 'sent seen declined decline_taken_back',
-  quote: 'sent bid withdrawn outdated set_aside',
+  quote: 'sent bid carried withdrawn outdated set_aside',
   award: 'made confirmed assigned backed_out taken_back cancelled',
   trip: 'reported marked_delivered undone',
   document: 'added marked numbered removed',

@@ -21,6 +21,7 @@ export const LIMITS = {
   idempotencyKeyLength: 200,
   maxAmount: '100000000.00',
   maxWeightKg: 1_000_000,
+  trucksPerRequest: 20,
   invitees: 500,
   groups: 100,
   balanceDays: 365,

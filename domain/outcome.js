@@ -14,7 +14,7 @@ export const OUTCOMES = [
 /** How an invitation stands or ended. `award` is this transporter's latest, if it has had one. */
 export function outcomeOf(request, { invitation, quote }, award) {
   if (award && award.quoteId === quote.id) return award.endKind ?? 'won';
-  if (quote?.status === 'lost') return 'lost';
+  if (['lost', 'allotted'].includes(quote?.status)) return quote.status;
   if (invitation.declineReason) return 'declined';
   if (request.state === 'cancelled') return 'cancelled';
   if (!quote || quote.outdated) return request.state === 'open' ? 'open' : 'missed';

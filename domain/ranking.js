@@ -3,7 +3,7 @@ const RANKED_STATUSES = new Set(['active', 'won', 'lost']);
 export const isRanked = (quote) => RANKED_STATUSES.has(quote?.status);
 
 // Totals are positive with two places, so the shorter is the lower and equal lengths compare as text.
-function lowestFirst(a, b) {
+export function lowestFirst(a, b) {
   if (a.amountTotal === b.amountTotal) return a.reachedTurn - b.reachedTurn;
   return a.amountTotal.length - b.amountTotal.length || (a.amountTotal < b.amountTotal ? -1 : 1);
 }

@@ -1,4 +1,4 @@
-import { rankQuotes } from './ranking.js';
+import { lowestFirst, rankQuotes } from './ranking.js';
 import { isRunning } from './trip.js';
 
 // A tender is a request with all that decides its fate: `{ request, seats, awards }`.
@@ -24,10 +24,18 @@ export const rankingOf = (tender) =>
     amountTotal: quote.amountTotal,
     ratePerTonne: quote.ratePerTonne,
     ratePerKg: quote.ratePerKg,
+    truckCount: Math.min(quote.truckCount, tender.request.truckCount),
     revised: quote.revisedFrom !== null,
     revisedFrom: quote.revisedFrom,
     createdAt: quote.createdAt,
   }));
+
+/** On a lot, those whose trucks went to linked requests still count as ahead. */
+export function finalRankOf({ seats }, row) {
+  const { quote } = seats.get(row.transporterCompanyId);
+  const isAhead = (other) => other?.status === 'allotted' && lowestFirst(other, quote) < 0;
+  return row.rank + [...seats.values()].filter((seat) => isAhead(seat.quote)).length;
+}
 
 /** The quotes whose award was taken back, each with the rank that it has if it is awarded again. */
 export function takenBackOf(tender) {
@@ -35,7 +43,7 @@ export function takenBackOf(tender) {
   return [...tender.seats].flatMap(([companyId, seat]) => {
     if (awardsOf(tender, companyId).at(-1)?.endKind !== 'taken_back') return [];
     const restored = { ...seat, quote: { ...seat.quote, status: 'active' } };
-    const ranking = rankingOf({ seats: new Map(tender.seats).set(companyId, restored) });
+    const ranking = rankingOf({ ...tender, seats: new Map(tender.seats).set(companyId, restored) });
     return { ...ranking.find(({ quoteId }) => quoteId === seat.quote.id), status: 'withdrawn' };
   });
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits.js';
 import { BASES, DECLINE_REASONS } from '../quoting.js';
 import { basisTypedIn, parseQuoteAmount } from '../typed/amount.js';
 import * as field from './fields.js';
@@ -9,6 +10,7 @@ export const quoteSchemaFor = (weightKg) =>
     .object({
       basis: z.enum(BASES),
       amount: field.typedValue,
+      truckCount: field.optional(field.wholeNumber(1, LIMITS.trucksPerRequest)),
       confirmLow: field.flag.optional(),
       pricedOn: z.string().optional(),
     })
@@ -35,4 +37,15 @@ export const awardSchema = z.object({
   reason: field.note,
   /** Taken only if the request's own has passed. It is then today unless given. */
   loadDate: field.optional(field.day),
+});
+
+const awardLine = z.object({
+  quoteId: field.id,
+  truckCount: field.wholeNumber(1, LIMITS.trucksPerRequest),
+});
+
+export const trucksAwardSchema = awardSchema.omit({ quoteId: true }).extend({
+  lines: z.array(awardLine).min(1).max(LIMITS.trucksPerRequest),
+  /** As the sender saw it, so that two Directors do not each award the same trucks. */
+  unawardedCount: field.optional(z.int()),
 });

@@ -29,6 +29,7 @@ const aboutLoad = {
   consigneeId: field.id,
   weightKg: field.typed(parseWeight),
   truckType: field.name,
+  truckCount: field.optional(field.wholeNumber(1, LIMITS.trucksPerRequest)),
   loadDate: field.day,
   expectedDelivery: field.optional(field.instantOrDay),
   terms,

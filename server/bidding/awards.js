@@ -2,12 +2,13 @@ import { ensure, found } from '#domain/errors.js';
 import { isPositive, negate, ZERO } from '#domain/money.js';
 import { awardNeedsReason } from '#domain/ranking.js';
 import { datesMovedTo } from '#domain/requests.js';
-import { rankingOf, runningAward, takenBackOf } from '#domain/tender.js';
+import { finalRankOf, rankingOf, runningAward, takenBackOf } from '#domain/tender.js';
 import { dayOf } from '#domain/time.js';
 import { canEndAward } from '#domain/trip.js';
 import { addAdjustment } from '../money/index.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownTender } from '../writes/ownership.js';
+import { recallLotQuotes } from './lotSeats.js';
 
 /** A job must not start out overdue and late. Gives the names of the details that it changed. */
 function replacePastDates({ input, now }, tender) {
@@ -20,12 +21,16 @@ function replacePastDates({ input, now }, tender) {
   return Object.keys(dates);
 }
 
+export function ensureAwardable(tender) {
+  ensure(!runningAward(tender), 'already_awarded');
+  ensure(tender.request.state === 'closed', 'not_closed');
+}
+
 export function award(context) {
   const { input, now } = context;
   const tender = ownTender(context);
   const { request } = tender;
-  ensure(!runningAward(tender), 'already_awarded');
-  ensure(request.state === 'closed', 'not_closed');
+  ensureAwardable(tender);
   const takenBack = takenBackOf(tender).find(({ quoteId }) => quoteId === input.quoteId);
   if (takenBack) tender.changeQuote(tender.seatOf(takenBack), { status: 'active' });
   const ranking = rankingOf(tender);
@@ -62,8 +67,9 @@ export function award(context) {
     const seat = tender.seatOf(row);
     const status = row === winner ? 'won' : 'lost';
     tender.changeQuote(seat, { status });
-    tender.changeInvitation(seat, { finalRank: row.rank });
-    tender.tell(seat, status, { rank: row.rank, ...(row === winner && { changed }) });
+    const rank = finalRankOf(tender, row);
+    tender.changeInvitation(seat, { finalRank: rank });
+    tender.tell(seat, status, { rank, ...(row === winner && { changed }) });
   }
   return shipperRecordOf(tender, now);
 }
@@ -87,7 +93,7 @@ export function runningJob(context) {
   return job;
 }
 
-function returnToRanking(context, endKind) {
+async function returnToRanking(context, endKind) {
   const { tender } = context;
   const job = runningJob(context);
   ensure(canEndAward(job), 'already_loaded');
@@ -102,19 +108,20 @@ function returnToRanking(context, endKind) {
       tender.tell(seat, 'quote_active_again');
     }
   }
+  await recallLotQuotes(context);
   return job;
 }
 
-export function takeBackAward(context) {
+export async function takeBackAward(context) {
   const { tender, input, now } = context;
-  const job = returnToRanking(context, 'taken_back');
+  const job = await returnToRanking(context, 'taken_back');
   tender.tell(tender.seatOf(job), 'award_taken_back', { reason: input.reason });
   return shipperRecordOf(tender, now);
 }
 
-export function backOut(context) {
+export async function backOut(context) {
   const { tender, input } = context;
-  const job = returnToRanking(context, 'backed_out');
+  const job = await returnToRanking(context, 'backed_out');
   tender.tellShipper('backed_out', tender.seatOf(job), { reason: input.reason });
   return job;
 }

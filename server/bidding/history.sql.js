@@ -10,7 +10,7 @@ const QUOTES_SHOWN = 4;
 const RECENTLY_DECIDED = 100;
 
 const invitationsOf = (companyId, { outcome, shipperId, from, to }) => sql`
-  i.transporter_company_id = ${companyId}
+  i.transporter_company_id = ${companyId} and i.outcome <> 'allotted'
   ${when(outcome, sql`and i.outcome = ${outcome}`)}
   ${when(shipperId, sql`and i.shipper_company_id = ${shipperId}`)}
   ${when(from, sql`and i.created_at >= ${from && instantOn(from)}`)}

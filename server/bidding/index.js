@@ -1,8 +1,10 @@
 import { quoteRoutes } from './routes.js';
 import { historyRoutes } from './historyRoutes.js';
 
-export { award, backOut, confirmJob, endAward, runningJob, takeBackAward } from './awards.js';
+export { backOut, confirmJob, endAward, runningJob, takeBackAward } from './awards.js';
 export { findDaysToPay, findLastQuoteOnRoute, findOwnQuotes } from './invitationFacts.sql.js';
+export { awardTruck, awardTrucks, withSpares } from './lots.js';
+export { findLotJobs } from './lots.sql.js';
 export { NOT_DECLINED, declineOf, markSeen } from './quotes.js';
 
 export const routes = [...quoteRoutes, ...historyRoutes];

@@ -35,6 +35,11 @@ export function placeQuote(context) {
   ensureWithinLimit(amountTotal, field);
   const isLower = !mustUndercut(request, seat) || compare(amountTotal, previous.amountTotal) < 0;
   ensure(isLower, 'not_lower', { field });
+  const limit = request.truckCount;
+  ensure(!(input.truckCount > limit), 'too_many_trucks', {
+    field: 'truckCount',
+    params: { limit },
+  });
   const question = lowQuoteQuestion(context, seat, amountTotal);
   if (question) return question;
 
@@ -43,6 +48,7 @@ export function placeQuote(context) {
   const values = {
     basis: input.basis,
     ...price,
+    truckCount: input.truckCount,
     status: 'active',
     setAsideReason: null,
     sealed: !request.openedAt,

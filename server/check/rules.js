@@ -20,9 +20,10 @@ const FALLING_BIDS = `select 'quote ' || id as fault from (
   ) bids
   where earlier_status = 'replaced' and amount_total >= earlier_total`;
 
+// A linked request holds copies of its lot's quotes, which are checked there.
 const NONE_AFTER_THE_CLOSE = `select 'quote ' || q.id as fault
   from quotes q join requests r on r.id = q.request_id
-  where q.created_at >= coalesce(r.auction_ends_at, r.deadline)
+  where q.created_at >= coalesce(r.auction_ends_at, r.deadline) and coalesce(r.lot_id, r.id) = r.id
     and (q.revised_from is null or not exists (
       select from quotes earlier
       where (earlier.request_id, earlier.transporter_company_id) = (q.request_id, q.transporter_company_id)
@@ -34,6 +35,11 @@ const QUOTE_COUNTS = `select 'request ' || r.id as fault
   left join quotes q on q.request_id = r.id and q.status in ('active', 'won', 'lost')
   group by r.id
   having r.quote_count <> count(q.id)`;
+
+const LOTS = `select 'request ' || lot.id as fault
+  from requests lot
+  where lot.lot_id = lot.id
+    and lot.trucks_elsewhere + 1 <> (select count(*) from requests where lot_id = lot.id)`;
 
 const LEDGERS = `select 'award ' || a.id as fault
   from awards a
@@ -86,6 +92,7 @@ export const RULES = {
   "Each auction bid is lower than its bidder's last": FALLING_BIDS,
   'No quote came after the close, but for a set-aside one revised': NONE_AFTER_THE_CLOSE,
   'Quote counts match the rankings': QUOTE_COUNTS,
+  'A request for several trucks accounts for each': LOTS,
   'Ledgers add up': LEDGERS,
   'Payments match their award, and a corrected one is voided': PAYMENTS,
   'Each change has its audit entry': AUDIT_TRAIL,

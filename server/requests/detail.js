@@ -11,6 +11,8 @@ import {
   findLastQuoteOnRoute,
   findOwnQuotes,
   declineOf,
+  findLotJobs,
+  withSpares,
   markSeen,
 } from '../bidding/index.js';
 import { fleetOf } from '../directory/index.js';
@@ -66,7 +68,22 @@ const inviteeOf = ({ invitation, quote, transporterName }) => ({
   quote,
 });
 
-async function forShipper({ app, tx, viewer, tender, now }, award) {
+/** The lot's other requests. A transporter gets only those whose truck is its own. */
+function linkedRequestsOf({ viewer, tender, lotJobs }) {
+  const latest = new Map(lotJobs.map((job) => [job.requestId, job]));
+  latest.delete(tender.request.id);
+  const linked = [...latest.values()].map(({ requestId, number, state, ...job }) => ({
+    requestId,
+    number,
+    state,
+    ...(!job.endKind && job),
+  }));
+  return isShipper(viewer)
+    ? linked
+    : linked.filter((job) => job.transporterCompanyId === viewer.companyId);
+}
+
+async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   const { request, seats } = tender;
   const winnerQuote = award && seats.get(award.transporterCompanyId).quote;
   const [contact, priceViewers] = await Promise.all([
@@ -78,7 +95,7 @@ async function forShipper({ app, tx, viewer, tender, now }, award) {
   invitees.sort((a, b) => a.transporterName.localeCompare(b.transporterName));
   return {
     ...shipperRecordOf(tender, now),
-    ranking: request.openedAt ? rankingOf(tender) : undefined,
+    ranking: request.openedAt ? withSpares(rankingOf(tender), lotJobs) : undefined,
     takenBack: takenBackOf(tender),
     invitees,
     canReopen: canReopen(tender),
@@ -127,12 +144,13 @@ export async function describeRequest(call) {
   const { tx, viewer, id } = call;
   const context = { ...call, tender: await findTender(tx, id) };
   const awards = ownAwards(context);
+  context.lotJobs = await findLotJobs(tx, context.tender.request.lotId);
   const [record, records, names] = await Promise.all([
     (isShipper(viewer) ? forShipper : forTransporter)(context, awards.at(-1)),
     jobRecords(context, awards),
     findRequestNames(tx, id),
   ]);
-  return { ...record, ...records, ...names };
+  return { ...record, ...records, ...names, linkedRequests: linkedRequestsOf(context) };
 }
 
 /** A phone that only fetches an invitation ahead of time has not shown it to anyone. */

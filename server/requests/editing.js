@@ -2,12 +2,7 @@ import { ensure } from '#domain/errors.js';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { changesBetween } from '#domain/requestChanges.js';
 import { canCancel, isAuction, remindAtFor } from '#domain/requests.js';
-import {
-  completeRequestSchema,
-  FIELDS_NEEDED_TO_PUBLISH,
-  QUOTING_FIELDS,
-} from '#domain/schemas/request.js';
-import { validate } from '#domain/schemas/validate.js';
+import { FIELDS_NEEDED_TO_PUBLISH, QUOTING_FIELDS } from '#domain/schemas/request.js';
 import { canReopen, runningAward } from '#domain/tender.js';
 import { latest } from '#domain/time.js';
 import { endAward, NOT_DECLINED } from '../bidding/index.js';
@@ -19,6 +14,7 @@ import { findRequestNames } from './lists.sql.js';
 import { detailsFrom, given } from './loadColumns.js';
 import {
   addInvitees,
+  ensureComplete,
   ensureDeadlineAhead,
   ensureLoadDateAhead,
   publish,
@@ -61,6 +57,8 @@ export async function createRequest(context) {
     lastTurn: 0,
     version: 0,
     revision: 1,
+    truckCount: 1,
+    trucksElsewhere: 0,
     createdBy: viewer.id,
     createdAt: now,
   });
@@ -87,7 +85,7 @@ async function changeDetails(context, tender) {
   const { request } = tender;
   const patch = await detailsFrom(context, request);
   const next = { ...request, ...patch };
-  validate(completeRequestSchema, next);
+  ensureComplete(next);
   const { changed, needsNewQuotes } = changesBetween(request, next);
   if (changed.length === 0) return;
   if (changed.includes('loadDate')) ensureLoadDateAhead(patch, context.now);
@@ -156,7 +154,8 @@ export function cancelRequest(context) {
   const patch = { state: 'cancelled', cancelledAt: now, cancelReason, cancelCause };
   tender.changeRequest(patch, 'request.cancelled');
   for (const seat of tender.seats.values()) {
-    const isOut = seat.quote?.status === 'lost' || seat.invitation.declineReason;
+    const isOut =
+      ['lost', 'allotted'].includes(seat.quote?.status) || seat.invitation.declineReason;
     if (!isOut) tender.tell(seat, 'request_cancelled', { cancelCause });
   }
   return shipperRecordOf(tender, now);

@@ -30,7 +30,7 @@ export const findInvitedRequests = (tx, companyId, filter) =>
     tx,
     sql`select r.*, ${NAMES_OF_REQUEST}, i.seq as position
       from invitations i join requests r on r.id = i.request_id
-      where i.transporter_company_id = ${companyId} and i.seq < ${below(filter.cursor)}
+      where i.transporter_company_id = ${companyId} and i.outcome <> 'allotted' and i.seq < ${below(filter.cursor)}
         ${when(filter.state, inStateSeenByTransporter(filter.state))} ${searched(filter)}
       order by i.seq desc limit ${filter.limit + 1}`,
   );

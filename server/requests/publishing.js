@@ -1,5 +1,6 @@
 import { ensure, found } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
+import { isLot } from '#domain/lots.js';
 import {
   auctionStartFor,
   DEFAULT_AUCTION_MINUTES,
@@ -41,18 +42,14 @@ export async function addInvitees(context, tender, choice) {
 
   for (const { transporterCompanyId, name, status } of added) {
     ensure(status === 'active', 'transporter_blocked', { field, params: { name } });
-    const seat = tender.addSeat(name, {
-      shipperCompanyId: tender.request.companyId,
-      transporterCompanyId,
-      createdAt: context.now,
-      changed: [],
-      comparisons: [],
-      outcome: 'open',
-      tasks: [],
-      ongoing: null,
-    });
+    const seat = tender.addSeat(name, { transporterCompanyId, createdAt: context.now });
     tender.tell(seat, 'invited');
   }
+}
+
+export function ensureComplete(request) {
+  validate(completeRequestSchema, request);
+  ensure(!isLot(request) || !isAuction(request), 'one_truck_per_auction', { field: 'truckCount' });
 }
 
 export const ensureLoadDateAhead = ({ loadDate }, now) =>
@@ -71,7 +68,7 @@ function auctionTimes({ deadline, auctionMinutes }, now) {
 export async function publish(context, tender) {
   const { request } = tender;
   const { now } = context;
-  validate(completeRequestSchema, request);
+  ensureComplete(request);
   ensureDeadlineAhead(request, now);
   ensureLoadDateAhead(request, now);
 

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { search, withReason } from '#domain/schemas/fields.js';
-import { awardSchema } from '#domain/schemas/quote.js';
+import { awardSchema, trucksAwardSchema } from '#domain/schemas/quote.js';
 import { cancelSchema, requestDraftSchema, requestFilterSchema } from '#domain/schemas/request.js';
-import { award, takeBackAward } from '../bidding/index.js';
+import { awardTruck, awardTrucks, takeBackAward } from '../bidding/index.js';
 import { wholeList } from '../db/sql.js';
 import { plain, read, write } from '../http/declare.js';
 import { searchPlaces } from '../places/index.js';
@@ -66,7 +66,15 @@ export const requestRoutes = [
     permission: 'award',
     about: 'requests',
     input: awardSchema,
-    run: award,
+    run: awardTruck,
+    view: views.request,
+  }),
+  write('POST /requests/:id/award-trucks', {
+    summary: 'Award several trucks of a closed request. Each but the last becomes a linked request',
+    permission: 'award',
+    about: 'requests',
+    input: trucksAwardSchema,
+    run: awardTrucks,
     view: views.request,
   }),
   write('POST /requests/:id/take-back', {

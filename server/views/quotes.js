@@ -10,12 +10,15 @@ const AMOUNTS = 'basis ₹amountTotal ₹ratePerTonne ₹ratePerKg ₹revisedFro
 
 export const quote = allow(
   [everyone, 'id requestId transporterCompanyId status outdated createdAt'],
-  [mayReadAmounts, AMOUNTS],
+  [mayReadAmounts, `${AMOUNTS} truckCount`],
   [priceAccess, 'setAsideReason'],
 );
 
 export const rankingRow = allow(
-  [shipperSide, 'quoteId transporterCompanyId transporterName rank status revised createdAt'],
+  [
+    shipperSide,
+    'quoteId transporterCompanyId transporterName rank status revised createdAt truckCount spareCount',
+  ],
   [mayReadAmounts, AMOUNTS],
 );
 

@@ -1,5 +1,6 @@
 import { owedOn } from '#domain/ledger.js';
 import { whyNoQuote } from '#domain/outcome.js';
+import { trucksOn } from '#domain/lots.js';
 import {
   closesAt,
   hasRoute,
@@ -19,6 +20,7 @@ export function requestRecordOf(request, award, now) {
   return {
     ...request,
     requestId: request.id,
+    unawardedCount: job ? 0 : trucksOn(request),
     closesAt: closesAt(request),
     live: isLive(request),
     distanceKm: hasRoute(request) ? roadKm(pickup, drop) : null,

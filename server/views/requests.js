@@ -20,7 +20,7 @@ export const request = allow(
   [
     everyone,
     `id companyId shipperName number state mode live version
-     productId productName consigneeId consigneeName distanceKm weightKg truckType loadDate
+     productId productName consigneeId consigneeName distanceKm weightKg truckType truckCount loadDate
      expectedDelivery instructions deadline auctionMinutes auctionStartsAt auctionEndsAt closesAt
      createdAt publishedAt closedAt cancelledAt cancelCause
      awardedQuoteId tripStatus deliveredAt latenessHours`,
@@ -33,12 +33,13 @@ export const request = allow(
       earlierAwards: award,
       tripEvents: tripEvent,
       documents: paper,
+      linkedRequests: open('requestId number state transporterName truckNumber'),
     },
   ],
   [priceAccess, '₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
-    'revision createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
+    'revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
     { ranking: rankingRow, takenBack: rankingRow, invitees: invitee },
   ],
   [pricedShipperSide, 'cancelReason'],

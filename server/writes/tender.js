@@ -54,7 +54,16 @@ export class EditableTender {
 
   addSeat(transporterName, values) {
     const seat = { transporterName, quote: null };
-    const row = { requestId: this.request.id, ...values };
+    const row = {
+      requestId: this.request.id,
+      shipperCompanyId: this.request.companyId,
+      changed: [],
+      comparisons: [],
+      outcome: 'open',
+      tasks: [],
+      ongoing: null,
+      ...values,
+    };
     seat.invitation = this.#unit.create('invitations', row, this.entry('invitation.sent', seat));
     this.seats.set(companyOf(seat), seat);
     this.#touch(seat);
@@ -87,6 +96,11 @@ export class EditableTender {
     this.#unit.change('invitations', seat.invitation, patch);
   }
 
+  /** Has the shipper and one transporter look again. */
+  refresh(seat) {
+    this.#touch(seat);
+  }
+
   changeAward(award, patch, action) {
     return this.change('awards', this.seatOf(award), award, patch, action);
   }
@@ -100,7 +114,13 @@ export class EditableTender {
       this.#unit.change('quotes', previous, { status, isLatest: false });
     }
     this.#unit.change('requests', request, { lastTurn: values.turn });
-    const row = { requestId: request.id, transporterCompanyId: companyOf(seat), ...values };
+    const truckCount = values.truckCount ?? previous?.truckCount ?? 1;
+    const row = {
+      requestId: request.id,
+      transporterCompanyId: companyOf(seat),
+      ...values,
+      truckCount,
+    };
     seat.quote = this.#unit.create('quotes', { ...row, isLatest: true }, this.entry(action, seat));
     this.#touch(seat, isLive(request) && previous?.status === 'replaced');
     return seat.quote;

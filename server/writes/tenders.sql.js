@@ -46,7 +46,10 @@ export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id], [null])
 export const findDueRequestIds = async (db, now) =>
   (await db.query('select id from requests where due_at <= $1', [now])).map(({ id }) => id);
 
-/** Per request: the median awarded rate on its route for its shipper, and how many loads that is. */
+/**
+ * Per request: the median awarded rate on its route for its shipper, and how many loads that is.
+ * The trucks of a lot count as one, at their mean.
+ */
 export const findRouteMedians = (tx, requestIds, since) =>
   tx.query(
     `select r.id as request_id, history.*
@@ -54,9 +57,12 @@ export const findRouteMedians = (tx, requestIds, since) =>
        select count(*) as samples,
          (percentile_disc(0.5) within group (order by rate_per_kg)
            + percentile_disc(0.5) within group (order by rate_per_kg desc)) / 2 as median
-       from awards
-       where shipper_company_id = r.company_id and route_key = r.route_key
-         and ended_at is null and awarded_at >= $2
+       from (
+         select avg(rate_per_kg) as rate_per_kg from awards
+         where shipper_company_id = r.company_id and route_key = r.route_key
+           and ended_at is null and awarded_at >= $2
+         group by coalesce(lot_id, id)
+       ) loads
      ) history
      where r.id = any($1::uuid[])`,
     [requestIds, since],

@@ -50,6 +50,7 @@ PATCH /requests/:id               Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/cancel         Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /quotes/:id/set-aside        Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/award          Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/award-trucks   Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/take-back      Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/deliver        Y  -  -  ?  !  !    -  -  -  -  -  -
 

@@ -32,6 +32,7 @@ async function samplesIn({ director, product, consignee, now, today }) {
     consigneeId: [consignee.id, stores.id],
     weightKg: [9000, 12000],
     truckType: ['22 ft open', 'Tanker'],
+    truckCount: [3, 1],
     loadDate: [day(2), day(3)],
     expectedDelivery: [instantOn(day(8), '09:00'), instantOn(day(9), '10:00')],
     terms: [

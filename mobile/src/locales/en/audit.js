@@ -26,6 +26,7 @@ export default {
   actions: {
     request: {
       created: '{{actor}} created a request',
+      split: '{{actor}} made this request for one truck of {{subject}}',
       edited: '{{actor}} edited the request',
       published: '{{actor}} published the request',
       extended: '{{actor}} extended the deadline',
@@ -44,6 +45,7 @@ export default {
     quote: {
       sent: '{{subject}} sent a quote',
       sent_amount: '{{subject}} quoted {{amount}}',
+      carried: 'The quote of {{subject}} was carried over to this truck',
       bid: '{{subject}} placed a bid',
       bid_amount: '{{subject}} bid {{amount}}',
       withdrawn: '{{subject}} withdrew its quote',

@@ -53,6 +53,7 @@ export default {
     route: 'route',
     weight: 'weight',
     truck: 'truck',
+    truckCount: 'number of trucks',
     loadDate: 'load date',
     terms: 'payment terms',
     address: 'address',

@@ -33,6 +33,7 @@ export default {
       reminded: 'जिनकी बोली नहीं आई, उन्हें याद दिलाया गया',
       opened: 'बोलियाँ खुल गईं',
       closed: 'बोली बंद हो गई',
+      split: '{{actor}} ने {{subject}} की एक गाड़ी के लिए यह लोड बनाया',
       cancelled: '{{actor}} ने लोड रद्द किया',
     },
     invitation: {
@@ -47,6 +48,7 @@ export default {
       bid: '{{subject}} ने बोली लगाई',
       bid_amount: '{{subject}} ने {{amount}} की बोली लगाई',
       withdrawn: '{{subject}} ने अपनी बोली वापस ली',
+      carried: '{{subject}} की बोली इस गाड़ी पर लाई गई',
       outdated: '{{actor}} के बदलाव से {{subject}} की बोली हट गई',
       set_aside: '{{actor}} ने {{subject}} की बोली अलग रखी',
     },

@@ -53,6 +53,7 @@ export default {
     route: 'रूट',
     weight: 'वज़न',
     truck: 'गाड़ी',
+    truckCount: 'गाड़ियों की गिनती',
     loadDate: 'लोडिंग की तारीख',
     terms: 'पेमेंट की शर्तें',
     address: 'पता',

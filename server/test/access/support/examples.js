@@ -122,6 +122,12 @@ const EXAMPLES = {
   'POST /requests/:id/cancel': on(open),
   'POST /quotes/:id/set-aside': on(firstQuote, { reason }),
   'POST /requests/:id/award': on(closed, (_cast, { quotes }) => ({ quoteId: quotes[0].id })),
+  'POST /requests/:id/award-trucks': on(
+    (cast) => cast.beforeBlocking(() => cast.world.closed(QUOTES, { truckCount: 2 })),
+    (_cast, { quotes }) => ({
+      lines: quotes.slice(0, 2).map(({ id }) => ({ quoteId: id, truckCount: 1 })),
+    }),
+  ),
   'POST /requests/:id/take-back': on(awarded, { reason }),
 
   'POST /requests/:id/quotes': on(open, { basis: 'truck', amount: '50000' }),

@@ -105,7 +105,8 @@ export async function* playStory(cast, secrets) {
     deadline: later(world.now(), hours * HOUR),
   });
   await world.publish({ publish: false, instructions: secrets.words('Marmot', SHIPPER) });
-  const [sealed, dropped, auction] = await cast.beforeBlocking(async () => [
+  const [lot, sealed, dropped, auction] = await cast.beforeBlocking(async () => [
+    await world.publish({ ...inHours(3), truckCount: 2 }),
     await world.publish(inHours(3)),
     await world.publish(inHours(3)),
     await world.auction({ ...inHours(2), auctionMinutes: 60 }),
@@ -121,6 +122,8 @@ export async function* playStory(cast, secrets) {
   await bid('winner', dropped, '657914.47');
   await setAside(await bid('loser', dropped, '645389.91'), 'Pangolin');
   await act(director, dropped, 'cancel', { reason: toPriced('Axolotl') });
+
+  const forLot = [await bid('winner', lot, '524168.39'), await bid('loser', lot, '539712.83')];
 
   await bid('loser', auction, '941867.67');
   const openingBids = [
@@ -144,12 +147,14 @@ export async function* playStory(cast, secrets) {
   yield 'live';
 
   server.clock.set(sealed.deadline);
-  [lowest, mistaken, highest].forEach(({ unseal }) => unseal());
+  [lowest, mistaken, highest, ...forLot].forEach(({ unseal }) => unseal());
   await setAside(mistaken, 'Tapir');
   const revised = await bid('loser', sealed, '751278.63', PRICED);
   derived('the gap', subtract(revised.amountTotal, lowest.amountTotal));
   yield 'closed';
 
+  await award(lot, forLot[0], 'Oryx');
+  await award(lot, forLot[1], 'Serval');
   await award(auction, lastBid, 'Okapi');
   await award(sealed, highest, 'Wombat');
   await world.pay(sealed, money('a payment', '216843.71', 'blocked'));
