@@ -16,6 +16,7 @@ export const LIMITS = {
   socketMessagesPerMinute: 120,
   nameLength: 120,
   addressLength: 300,
+  searchWords: 12,
   noteLength: 500,
   instructionsLength: 2000,
   idempotencyKeyLength: 200,

@@ -55,3 +55,14 @@ export const FOR_DISPATCHERS = [
   'paper_added',
   'paper_removed',
 ];
+
+/** The bell counts topics, each a load or a notification that is about none. */
+export const topicOf = ({ id, requestId }) => requestId ?? id;
+
+/** What the bell leaves out. The inbox has it all the same. */
+export const BELL = {
+  never: ['lost', 'requote_ended'],
+  onceAnswered: ['invited', 'quote_again', 'set_aside', 'deadline_extended', 'deadline_soon'],
+  onceOver: ['auction_live', 'outbid'],
+  afterDays: 7,
+};

@@ -7,6 +7,16 @@ import { isRunning } from './trip.js';
 
 export const TASK_TYPES = ['quote', 'confirm', 'dispatch', 'upload'];
 
+/** The kinds of work, each with its types of task and of what is under way. */
+export const JOB_KINDS = {
+  quotes: ['quote', 'auction'],
+  trips: ['confirm', 'dispatch', 'trip'],
+  papers: ['upload'],
+};
+
+export const kindOf = ({ type }) =>
+  Object.keys(JOB_KINDS).find((kind) => JOB_KINDS[kind].includes(type));
+
 const CONFIRM_WITHIN = 2 * HOUR;
 const PAPERS_OWED = [
   { paperKind: 'lr', from: 'loadedAt', within: DAY },
@@ -48,6 +58,8 @@ export function ongoingOf(request, seat, award) {
 }
 
 export const hasLapsed = ({ type, dueAt }, now) => type === 'quote' && dueAt <= now;
+
+export const isOverduePaper = ({ type, dueAt }, now) => type === 'upload' && dueAt <= now;
 
 export function dueGroupOf({ dueAt }, now) {
   if (dueAt <= now) return 'overdue';

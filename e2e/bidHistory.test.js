@@ -30,7 +30,7 @@ test('bid history is searched by town, shipper or number, and filtered by outcom
   await phone.control(/Not won.*Indore.*₹52,000.*Rank #2/).waitFor();
   await phone.seeNo('47,311');
 
-  const search = (text) => phone.type('Town, shipper or number', text);
+  const search = (text) => phone.type('Town, shipper or truck', text);
   await search('इंदौर');
   await listed('Indore');
   await search('agro');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { addDays, DAY, HOUR, instantOn, later } from '#domain/time.js';
+import { join } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
@@ -53,6 +54,34 @@ test('an invitation listed in Jobs opens with no signal, and is not marked seen 
   await eventually(async () => assert.ok((await world.detail(request)).invitees[0].seenAt));
 });
 
+test('every load of the day opens with no signal, as a colleague has left it', async () => {
+  const world = await createWorld(server);
+  const [as] = world.transporters;
+  server.clock.set(instantOn(addDays(world.today(), 1), '01:00'));
+  const onTheRoad = await world.inTransit();
+  const won = await world.awarded(['50000'], { drop: { placeId: 'pune-mh' } });
+  const today = [onTheRoad, won];
+  for (let made = 0; made < 12; made += 1) today.push(await world.publish());
+
+  const phone = await open('/jobs', { as });
+  const saved = async ({ id }) => {
+    const { clientState } = JSON.parse(await phone.page.evaluate(() => localStorage.serverData));
+    return clientState.queries.find(({ queryKey }) => queryKey[0] === `/requests/${id}`).state.data;
+  };
+  await eventually(() => Promise.all(today.map(saved)));
+  await phone.untilLive();
+  await (await join(server, as, 'transporter')).post(`/requests/${won.id}/confirm`);
+  await eventually(async () => assert.ok((await saved(won)).award.confirmedAt));
+
+  await phone.goOffline();
+  await phone.tap('Trips 2');
+  await phone.tap(/Vapi → Pune.*Send the truck/);
+  await phone.see('Step 2 of');
+  await phone.tap('Back');
+  await phone.tap(/Update the trip/);
+  await phone.control('Reached').waitFor();
+});
+
 test('an invitation that is over says how it ended, and nothing of the winner', async () => {
   const world = await createWorld(server);
   const request = await world.awarded(['47123', '52000']);
@@ -69,6 +98,30 @@ test('an invitation that is over says how it ended, and nothing of the winner', 
   await winner.see('₹10,000');
   await loser.see('Waiting for the award');
 
-  await world.director.post(`/requests/${request.id}/cancel`, { reason: 'Order lost' });
+  await world.director.post(`/requests/${request.id}/cancel`, { cause: 'notReady' });
   await loser.see('The shipper cancelled this load.');
+  await loser.see('Reason: The goods are not ready');
+  await loser.seeNo('In the running');
+});
+
+test('the Director awards the only quote again after taking it back, with a new load date', async () => {
+  const world = await createWorld(server);
+  const request = await world.awarded();
+  server.clock.advance(5 * DAY);
+  const phone = await open(`/requests/${request.id}`, { as: world.director });
+  await phone.tap('More actions');
+  await phone.tap('Take back the award');
+  await phone.see('Sample Roadlines A loses the job');
+  await phone.tap('Awarded by mistake');
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.seeNo('Closed with no quotes');
+
+  await phone.tap(/^Award again/);
+  await phone.tap('Tomorrow');
+  await phone.tap('Award');
+  await phone.see('Has yet to confirm the job');
+  assert.equal((await world.detail(request)).loadDate, addDays(world.today(), 1));
+  await world.director.post(`/requests/${request.id}/cancel`, { cause: 'order' });
+  await phone.see('Reason: The order was cancelled');
+  await phone.seeNo(/^Winner$/);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { addStaff, signIn, signUpDirector } from '../server/test/support/people.js';
+import { eventually } from '../server/test/support/processes.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
@@ -129,6 +130,23 @@ test('the bell counts news until the inbox is opened', async () => {
   await phone.page.getByRole('img', { name: 'Unread' }).nth(1).waitFor();
   await phone.tap('Back');
   await phone.control('Notifications').waitFor();
+});
+
+test('opening a banner, or the load itself, takes it off the bell', async () => {
+  const world = await createWorld(server);
+  const [as] = world.transporters;
+  await world.publish({ drop: { placeId: 'pune-mh' } });
+  const phone = await open('/jobs', { as });
+  await phone.untilLive();
+  await world.publish();
+  await phone.control('Notifications (2)').waitFor();
+  await phone.tap('Open');
+  await phone.tap('Back');
+  await phone.control('Notifications (1)').waitFor();
+  await phone.tap(/Vapi → Pune/);
+  await phone.tap('Back');
+  await phone.control('Notifications').waitFor();
+  await eventually(async () => assert.equal((await as.get('/jobs')).unreadCount, 0));
 });
 
 test('a change of access made while the app was closed wipes what it had stored', async () => {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { OUTCOMES } from '../outcome.js';
+import { JOB_KINDS } from '../tasks.js';
 import * as field from './fields.js';
 
 export const STATEMENT_FORMATS = ['pdf', 'csv'];
@@ -26,6 +27,13 @@ export const bidFilterSchema = inOrder(
     outcome: field.optional(z.enum(OUTCOMES)),
   }),
 );
+
+/** `overduePapers=last` keeps a pile of old papers from filling the first page. */
+export const jobFilterSchema = field.page.extend({
+  kind: field.optional(z.enum(Object.keys(JOB_KINDS))),
+  q: field.search,
+  overduePapers: field.optional(z.enum(['last'])),
+});
 
 export const moneyFilterSchema = field.page.extend({ shipperId });
 

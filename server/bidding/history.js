@@ -2,7 +2,7 @@ import { isVoid } from '#domain/outcome.js';
 import { stateSeenByTransporter } from '#domain/requests.js';
 import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
-import { placeIdsNamed } from '../places/placeAt.js';
+import { searchCondition } from '../search/index.js';
 import {
   countBids,
   findBids,
@@ -22,24 +22,24 @@ function bidOf(row, allQuotes) {
 }
 
 /** What comes with the first page is bounded, so that it costs the same after years of bids. */
-async function summaryOf({ tx, viewer: { companyId }, input }, shippers) {
-  const [count, recentWinRate] = await Promise.all([
+async function summaryOf({ tx, viewer: { companyId }, input }) {
+  const [count, recentWinRate, shippers] = await Promise.all([
     input.q ? undefined : countBids(tx, companyId, input),
     findRecentWinRate(tx, companyId),
+    findPartners(tx, companyId),
   ]);
   return { count, recentWinRate, shippers };
 }
 
 export async function listBids(context) {
   const { tx, viewer, input } = context;
-  const shippers = await findPartners(tx, viewer.companyId);
-  const search = { placeIds: placeIdsNamed(input.q), shipperIds: shippers.map(({ id }) => id) };
-  const rows = await findBids(tx, viewer.companyId, { ...input, ...search });
+  const searched = await searchCondition(context);
+  const rows = await findBids(tx, viewer.companyId, { ...input, searched });
   const { items, nextCursor } = pageOf(rows, input.limit, ({ seq }) => seq);
   const requestIds = items.map(({ requestId }) => requestId);
   const [quotes, summary] = await Promise.all([
     findLastQuotes(tx, viewer.companyId, requestIds),
-    input.cursor ? undefined : summaryOf(context, shippers),
+    input.cursor ? undefined : summaryOf(context),
   ]);
   return { items: items.map((row) => bidOf(row, quotes)), nextCursor, ...summary };
 }

@@ -1,8 +1,7 @@
 import { addDays, instantOn } from '#domain/time.js';
-import { simplify } from '#domain/typed/plain.js';
-import { matching, NAMES_OF_REQUEST } from '../db/requestParts.js';
+import { NAMES_OF_REQUEST, OWN_JOB } from '../db/requestParts.js';
 import { inSlices, joinSlices, plus } from '../db/slices.js';
-import { below, containing, countUpToCap, first, run, sql, when } from '../db/sql.js';
+import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
 
 // Everything here is read from one transporter's own invitations, quotes and awards.
 
@@ -16,29 +15,20 @@ const invitationsOf = (companyId, { outcome, shipperId, from, to }) => sql`
   ${when(from, sql`and i.created_at >= ${from && instantOn(from)}`)}
   ${when(to, sql`and i.created_at < ${to && instantOn(addDays(to, 1))}`)}`;
 
-function searchFor({ q, placeIds, shipperIds }) {
-  // A number goes straight to the index, where other text must be tried on each row.
-  const [, number] = /^#?\s*(\d{1,9})$/.exec(simplify(q)) ?? [];
-  if (number) {
-    return sql`r.number = ${Number(number)} and r.company_id = any(${shipperIds}::uuid[])`;
-  }
-  return sql`(${matching(q, placeIds)} or r.company_id in (
-    select id from companies where id = any(${shipperIds}::uuid[]) and name ilike ${containing(q)}))`;
-}
-
 export const findBids = (tx, companyId, filter) =>
   run(
     tx,
     sql`select i.seq, i.request_id, i.shipper_company_id, i.outcome, i.final_rank, i.decline_reason,
         i.decline_note, i.created_at as invited_at, r.number, r.pickup, r.drop, r.weight_kg,
         r.truck_type, r.load_date, r.mode, r.state, r.cancel_cause, ${NAMES_OF_REQUEST},
+        job.truck_number, job.driver_name,
         (select end_reason from awards
           where request_id = r.id and transporter_company_id = i.transporter_company_id
             and end_kind = i.outcome and end_kind <> 'cancelled'
           order by seq desc limit 1) as end_reason
-      from invitations i join requests r on r.id = i.request_id
+      from invitations i join requests r on r.id = i.request_id ${OWN_JOB}
       where ${invitationsOf(companyId, filter)} and i.seq < ${below(filter.cursor)}
-        ${when(filter.q, filter.q && sql`and ${searchFor(filter)}`)}
+        ${filter.searched}
       order by i.seq desc limit ${filter.limit + 1}`,
   );
 

@@ -33,5 +33,60 @@ update invitations i set outcome = case r.state when 'open' then 'open' else 'mi
 from voided, requests r
 where i.id = voided.id and r.id = i.request_id and i.outcome in ('set_aside', 'withdrawn');
 
+-- Search. Its indexes are on expressions, so there is no copy to keep in step or to back up, and a
+-- bid, which changes none of these columns, does not touch them. See search/index.js.
+
+create function search_words(words text) returns tsvector immutable
+  return array_to_tsvector(array_remove(regexp_split_to_array(
+    translate(lower(words), U&'०१२३४५६७८९\093C\200C\200D', '0123456789'), '[\s!-/:-@\[-`{-~।]+'
+  ), ''));
+
+-- Names are given by id, so that renaming one changes no request's keys.
+create function request_keys(
+  company_id uuid, number integer, pickup jsonb, "drop" jsonb, product_id uuid, consignee_id uuid
+) returns text[] immutable
+  return array[
+    company_id::text, '#' || number::text, '<' || (pickup ->> 'placeId'),
+    '>' || ("drop" ->> 'placeId'), product_id::text, consignee_id::text
+  ];
+
+-- The ways in which people write a number such as GJ05AB0123 or SR/0451, or the end of it.
+create function number_spellings(number text) returns text immutable
+  return array_to_string(array[
+    number, regexp_replace(number, '[^A-Za-z0-9]', '', 'g'),
+    substring(number from '\d.*'), substring(number from '[1-9].*'),
+    substring(number from '[A-Za-z]+\d+$'), substring(number from '(\d{1,4})\D*$'),
+    ltrim(substring(number from '(\d+)\D*$'), '0')
+  ], ' ');
+
+-- A job's words are found only together with the id of one of its two sides.
+create function job_words(
+  shipper_id uuid, transporter_id uuid, truck text, driver text, lr text, ended_at timestamptz
+) returns tsvector immutable
+  return case when ended_at is null then
+    array_to_tsvector(array['@' || shipper_id::text, '@' || transporter_id::text])
+    || search_words(number_spellings(truck) || ' ' || number_spellings(lr) || ' ' || coalesce(driver, ''))
+  end;
+
+-- The embedded engine has no autovacuum to empty a list of pending entries, so none is kept.
+create index requests_search on requests
+  using gin (request_keys(company_id, number, pickup, "drop", product_id, consignee_id))
+  with (fastupdate = off);
+create index awards_search on awards
+  using gin (job_words(shipper_company_id, transporter_company_id, truck_number, driver_name, lr_number, ended_at))
+  with (fastupdate = off);
+create index products_search on products using gin (search_words(name)) with (fastupdate = off);
+create index consignees_search on consignees using gin (search_words(name)) with (fastupdate = off);
+create index companies_search on companies using gin (search_words(name)) with (fastupdate = off);
+
+-- What a user has looked at since last opening the inbox. A topic is a request, or a notification
+-- that is about none.
+create table topics_read (
+  user_id uuid not null references users initially deferred,
+  topic_id uuid not null,
+  up_to bigint not null,
+  primary key (user_id, topic_id)
+);
+
 -- A restore loads its tables next, in any order.
 set constraints all deferred;

@@ -1,6 +1,15 @@
 import { isDispatcher } from '#domain/access.js';
-import { FOR_DISPATCHERS } from '#domain/notifications.js';
-import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
+import { BELL, FOR_DISPATCHERS } from '#domain/notifications.js';
+import { DAY, later } from '#domain/time.js';
+import { below, first, run, sql, when } from '../db/sql.js';
+
+const NEWEST_LOOKED_AT = 500;
+const MOST_TOPICS = 100;
+
+const TOPIC = sql`coalesce(notifications.request_id, notifications.id)`;
+
+const isOfTopicRead = (viewer) =>
+  sql`seq <= coalesce((select up_to from topics_read where user_id = ${viewer.id} and topic_id = ${TOPIC}), 0)`;
 
 const inboxOf = (viewer) =>
   sql`from notifications where company_id = ${viewer.companyId}
@@ -10,12 +19,42 @@ const inboxOf = (viewer) =>
 export const findNotifications = (tx, viewer, { cursor, limit }) =>
   run(
     tx,
-    sql`select *, seq <= ${viewer.readNotificationsTo} as read ${inboxOf(viewer)}
+    sql`select *, (seq <= ${viewer.readNotificationsTo} or ${isOfTopicRead(viewer)}) as read
+      ${inboxOf(viewer)}
       and seq < ${below(cursor)} order by seq desc limit ${limit + 1}`,
   );
 
-export const countUnread = (tx, viewer) =>
-  countUpToCap(tx, sql`${inboxOf(viewer)} and seq > ${viewer.readNotificationsTo}`);
+export const findUnreadTopics = async (tx, viewer, now) =>
+  (
+    await run(
+      tx,
+      sql`select distinct ${TOPIC} as id from (
+          select id, seq, type, request_id, created_at ${inboxOf(viewer)}
+            and seq > ${viewer.readNotificationsTo} order by seq desc limit ${NEWEST_LOOKED_AT}
+        ) notifications
+        where created_at > ${later(now, -BELL.afterDays * DAY)} and type <> all(${BELL.never}::text[])
+          and not ${isOfTopicRead(viewer)}
+          and (type <> all(${[...BELL.onceAnswered, ...BELL.onceOver]}::text[]) or (
+            select tasks @> '[{"type": "quote"}]'
+              or (ongoing = 'auction' and type = any(${BELL.onceOver}::text[]))
+            from invitations
+            where request_id = notifications.request_id and transporter_company_id = ${viewer.companyId}
+          ))
+        limit ${MOST_TOPICS}`,
+    )
+  ).map(({ id }) => id);
+
+export const noteTopicRead = (tx, viewer, topicId) =>
+  run(
+    tx,
+    sql`insert into topics_read (user_id, topic_id, up_to)
+      select ${viewer.id}, ${TOPIC}, seq ${inboxOf(viewer)}
+        and seq > ${viewer.readNotificationsTo} and ${TOPIC} = ${topicId} order by seq desc limit 1
+      on conflict (user_id, topic_id) do update set up_to = excluded.up_to`,
+  );
+
+export const forgetTopicsRead = (tx, { id, readNotificationsTo }) =>
+  tx.query('delete from topics_read where user_id = $1 and up_to <= $2', [id, readNotificationsTo]);
 
 export const findNewestSeq = async (tx, viewer) =>
   (await first(run(tx, sql`select coalesce(max(seq), 0) as seq ${inboxOf(viewer)}`))).seq;

@@ -1,5 +1,6 @@
 import { inboxRoutes } from './routes.js';
 
-export { countUnread, findNewestSeq } from './inbox.sql.js';
+export { unreadOf } from './inbox.js';
+export { findNewestSeq } from './inbox.sql.js';
 
 export const routes = [...inboxRoutes];

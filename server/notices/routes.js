@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { page } from '#domain/schemas/fields.js';
+import { id, page } from '#domain/schemas/fields.js';
 import { read, write } from '../http/declare.js';
 import { listOf, open } from '../views/allow.js';
 import { notification } from '../views/notifications.js';
@@ -14,11 +14,11 @@ export const inboxRoutes = [
     view: listOf(notification),
   }),
   write('POST /notifications/read', {
-    summary: 'Mark your inbox read, up to a `seq` or all of it',
+    summary: 'Mark your inbox read, up to a `seq` or all of it, or only the news of one request',
     permission: 'useAccount',
-    input: z.object({ upTo: z.int().min(0).optional() }),
+    input: z.object({ upTo: z.int().min(0).optional(), topicId: id.optional() }),
     audited: false,
     run: markRead,
-    view: open('unreadCount'),
+    view: open('unreadCount unreadIds'),
   }),
 ];

@@ -1,5 +1,6 @@
 import { createSearch } from './search.js';
 import { readTowns } from './towns.js';
+import { createTownsByWord } from './townsByWord.js';
 
 const USUAL_LIMIT = 10;
 
@@ -7,6 +8,7 @@ const USUAL_LIMIT = 10;
 let towns;
 let search;
 let placeOfId;
+let townsByWord;
 
 /** What a name, a PIN or a whole address says of its town, in English or Hindi. See search.js. */
 export function readTownOf(query) {
@@ -19,6 +21,13 @@ export function readTownOf(query) {
 export function searchPlaces(query, limit = USUAL_LIMIT) {
   const { places, certain } = readTownOf(query);
   return places.slice(0, limit).map((one) => (one === certain ? { ...one, isCertain: true } : one));
+}
+
+/** The ids of the towns that one word of a list's search names, also by an old name, or begins. */
+export function placeIdsOfWord(word) {
+  towns ??= readTowns();
+  townsByWord ??= createTownsByWord(towns);
+  return townsByWord(word);
 }
 
 /** The place, or undefined when no town has that id. */

@@ -5,8 +5,8 @@ import { findLinks } from '../accounts/index.js';
 import { pageOf, wholeList } from '../db/sql.js';
 import { findGroups, consignees, products, transporterOf } from '../directory/index.js';
 import { monthToChoose } from '../money/index.js';
-import { countUnread } from '../notices/index.js';
-import { placeIdsNamed } from '../places/placeAt.js';
+import { unreadOf } from '../notices/index.js';
+import { searchCondition } from '../search/index.js';
 import { requestRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import {
   findInvitedRequests,
@@ -40,18 +40,18 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
 
 export async function listRequests(context) {
   const { tx, viewer, input } = context;
-  const filter = { ...input, placeIds: placeIdsNamed(input.q) };
+  const filter = { ...input, searched: await searchCondition(context) };
   if (!isShipper(viewer)) {
     const invited = await findInvitedRequests(tx, viewer.companyId, filter);
     return pageOfRequests(context, invited, transporterRecordOf);
   }
-  const [[rows, count], unreadCount, month] = await Promise.all([
+  const [[rows, count], unread, month] = await Promise.all([
     findShipperRequests(tx, viewer.companyId, filter),
-    countUnread(tx, viewer),
+    unreadOf(context),
     input.cursor ? undefined : monthToChoose(context),
   ]);
   const page = await pageOfRequests(context, rows, requestRecordOf);
-  return { ...page, count, unreadCount, monthToChoose: month };
+  return { ...page, count, ...unread, monthToChoose: month };
 }
 
 export async function listShipments({ tx, viewer }) {

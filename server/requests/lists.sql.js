@@ -1,8 +1,6 @@
 import { REQUEST_STATES, stateSeenByTransporter } from '#domain/requests.js';
-import { matching, NAMES_OF_REQUEST } from '../db/requestParts.js';
+import { NAMES_OF_REQUEST } from '../db/requestParts.js';
 import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
-
-const searched = ({ q, placeIds }) => when(q, q && sql`and ${matching(q, placeIds)}`);
 
 /** A filter must not tell a loser what the record itself keeps from it. */
 function inStateSeenByTransporter(state) {
@@ -14,7 +12,7 @@ function inStateSeenByTransporter(state) {
 
 export async function findShipperRequests(tx, companyId, filter) {
   const rows = sql`from requests r where r.company_id = ${companyId}
-    ${when(filter.state, sql`and r.state = ${filter.state}`)} ${searched(filter)}`;
+    ${when(filter.state, sql`and r.state = ${filter.state}`)} ${filter.searched}`;
   return Promise.all([
     run(
       tx,
@@ -31,7 +29,7 @@ export const findInvitedRequests = (tx, companyId, filter) =>
     sql`select r.*, ${NAMES_OF_REQUEST}, i.seq as position
       from invitations i join requests r on r.id = i.request_id
       where i.transporter_company_id = ${companyId} and i.outcome <> 'allotted' and i.seq < ${below(filter.cursor)}
-        ${when(filter.state, inStateSeenByTransporter(filter.state))} ${searched(filter)}
+        ${when(filter.state, inStateSeenByTransporter(filter.state))} ${filter.searched}
       order by i.seq desc limit ${filter.limit + 1}`,
   );
 

@@ -1,9 +1,8 @@
-import { withReason, page } from '#domain/schemas/fields.js';
+import { jobFilterSchema } from '#domain/schemas/history.js';
+import { withReason } from '#domain/schemas/fields.js';
 import * as schemas from '#domain/schemas/trip.js';
 import { backOut, confirmJob } from '../bidding/index.js';
 import { read, write } from '../http/declare.js';
-import { everyone, listOf, open } from '../views/allow.js';
-import { ongoing, task } from '../views/jobs.js';
 import * as views from '../views/jobs.js';
 import { listJobs } from './jobs.js';
 import { addPaper, editPaper, openPaper, paperUpload, removePaper } from './papers.js';
@@ -101,8 +100,8 @@ export const tripRoutes = [
   read('GET /jobs', {
     summary: "A transporter's tasks, soonest first, and its auctions and trips under way",
     permission: 'runTrips',
-    input: page,
+    input: jobFilterSchema,
     run: listJobs,
-    view: listOf(task, [everyone, '', { ongoing, shippers: open('id name') }]),
+    view: views.jobs,
   }),
 ];

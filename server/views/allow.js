@@ -66,6 +66,6 @@ export const open = (fields, nested) => allow([everyone, fields, nested]);
 
 /** A page of records, with any further groups for what comes beside it. */
 export const listOf = (itemView, ...groups) =>
-  allow([everyone, 'nextCursor count unreadCount', { items: itemView }], ...groups);
+  allow([everyone, 'nextCursor count unreadCount unreadIds', { items: itemView }], ...groups);
 
 export const done = open('');

@@ -15,7 +15,7 @@ export const partner = open('id name');
 const bid = own(
   `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode state
    invitedAt outcome finalRank basis ₹amountTotal ₹ratePerTonne ₹ratePerKg quotesSent
-   declineReason declineNote endReason cancelCause`,
+   declineReason declineNote endReason cancelCause truckNumber driverName`,
   { ...ROUTE, quotes: quote },
 );
 

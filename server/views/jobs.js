@@ -1,5 +1,14 @@
 import { canOpenPaper } from '#domain/access.js';
-import { after, allow, everyone, open, orAuthor, priceAccess, pricedShipperSide } from './allow.js';
+import {
+  after,
+  allow,
+  everyone,
+  listOf,
+  open,
+  orAuthor,
+  priceAccess,
+  pricedShipperSide,
+} from './allow.js';
 import { place } from './company.js';
 
 export const position = open('lat lon at');
@@ -87,10 +96,16 @@ export const award = allow(
 );
 
 const LOAD = `requestId number shipperName productName weightKg truckType loadDate mode
-  auctionStartsAt closesAt expectedDelivery`;
+  auctionStartsAt closesAt expectedDelivery outcome truckNumber driverName tripStatus stamp`;
 
-export const task = open(`${LOAD} type paperKind dueAt outcome`, { pickup: place, drop: place });
-export const ongoing = open(`${LOAD} type tripStatus`, { pickup: place, drop: place });
+export const task = open(`${LOAD} type paperKind dueAt`, { pickup: place, drop: place });
+const ongoing = open(`${LOAD} type`, { pickup: place, drop: place });
+
+export const jobs = listOf(task, [
+  everyone,
+  'quoteCount tripCount paperCount overduePaperCount',
+  { ongoing, shippers: open('id name') },
+]);
 
 export const shipment = open(
   'id number transporterName truckNumber tripStatus expectedDelivery route',

@@ -61,6 +61,9 @@ export const formatRoute = ({ pickup, drop }) => `${formatTown(pickup)} → ${fo
 /** Joins the parts that are present: 'Sample Mills · #1042'. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** '#1042 · Sample Mills'. Shippers number their own loads, so a number alone tells a transporter little. */
+export const formatLoadName = ({ number, shipperName }) => dotted(`#${number}`, shipperName);
+
 /** '₹50,000 · ₹5.00/kg' */
 export const formatPrice = (price) => dotted(formatRupees(price.amountTotal), formatRateOf(price));
 

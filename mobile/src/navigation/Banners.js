@@ -4,6 +4,7 @@ import { toast } from '../components';
 import { dotted } from '../format';
 import { i18n } from '../locales';
 import { Notifier } from '../services/notifier';
+import { readTopic } from '../services/readTopic';
 
 /** Shows news inside the app, and opens the screen of a tapped notification. */
 export function Banners() {
@@ -14,10 +15,14 @@ export function Banners() {
   useEffect(() => Notifier.onTap(linkTo), [linkTo]);
   useEffect(() => {
     let dismiss;
-    const stopListening = Notifier.onMessage(({ title, body, path }) => {
+    const stopListening = Notifier.onMessage(({ title, body, path, topicId }) => {
       // The request's own screen shows the news, and a banner there would cover a bid button.
       if (path === `/requests/${navigation.getCurrentRoute()?.params?.id}`) return;
-      const action = { label: i18n.t('inbox.open'), onPress: () => linkTo(path) };
+      function open() {
+        readTopic(topicId);
+        linkTo(path);
+      }
+      const action = { label: i18n.t('inbox.open'), onPress: open };
       dismiss = toast(dotted(title, body), { tone: 'primary', icon: 'bell-outline', action });
     });
     const stopFollowing = navigation.addListener('state', () => dismiss?.());

@@ -27,8 +27,10 @@ function cursorsInView(query) {
   });
 }
 
-export async function readPage({ queryKey, pageParam: cursor, signal }) {
-  const [path, params] = queryKey;
+export async function readPage({ queryKey, pageParam: cursor, signal, meta }) {
+  const [path] = queryKey;
+  // `meta.params` are sent with every call, and are no part of the name that the list is saved under.
+  const params = { ...queryKey[1], ...meta?.params };
   const query = queryOf(hashKey(queryKey));
   const { fresh } = viewOf(query);
   if (!cursor) {

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { onNetworkChange } from '../platform/network';
 import { useConnection } from '../state/connection';
 import { updateUser } from '../state/session';
-import { noteUnreadCount, useUnread } from '../state/unread';
+import { noteNews, noteUnreadCount } from '../state/unread';
 import { call } from './api';
 import { applyEvent } from './cacheUpdates';
 import { refetchOnScreen } from './queryClient';
@@ -32,8 +32,7 @@ export function startLiveUpdates() {
     },
     onEvent(event) {
       if (event.type === 'access.changed') updateUser(event.user);
-      if (event.type === 'notification.new')
-        useUnread.setState(({ count }) => ({ count: count + 1 }));
+      if (event.type === 'notification.new') noteNews(event.notification);
       applyEvent(event);
       announceSocketEvent(event);
     },

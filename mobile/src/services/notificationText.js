@@ -1,3 +1,4 @@
+import { topicOf } from '#domain/notifications.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { dotted, formatRoute } from '../format';
 import { i18n } from '../locales';
@@ -8,7 +9,7 @@ function pathOf({ type, requestId }) {
 }
 
 /**
- * A notification as `{id, title, body, path}`. It holds no amount or reason, so a locked screen
+ * A notification as `{id, title, body, path, topicId}`. It holds no amount or reason, so a locked screen
  * may show it.
  */
 export function messageOf(notification) {
@@ -20,5 +21,5 @@ export function messageOf(notification) {
     replace: { companyName, actorName, count: quoteCount, phone: phone && formatPhone(phone) },
   });
   const body = requestId ? dotted(formatRoute(params), `#${number}`, companyName) : '';
-  return { id, title, body, path: pathOf(notification) };
+  return { id, title, body, path: pathOf(notification), topicId: topicOf(notification) };
 }

@@ -28,11 +28,18 @@ function withoutFailures({ state, ...query }) {
   return { ...query, state: { ...state, ...settled, data: firstPageOf(state.data) } };
 }
 
+/** Under this key are the stamps of the loads that must open with no signal, by their ids. */
+export const KEPT_LOADS = ['/jobs', {}, 'kept'];
+
 function serialize({ clientState, ...stored }) {
-  const queries = [...clientState.queries]
+  const keptIds = Object.keys(queryClient.getQueryData(KEPT_LOADS) ?? {});
+  const keptPaths = new Set(['/jobs', ...keptIds.map((id) => `/requests/${id}`)]);
+  const isKept = ({ queryKey: [path] }) => keptPaths.has(path);
+  const latestOthers = clientState.queries
+    .filter((query) => !isKept(query))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MOST_QUERIES)
-    .map(withoutFailures);
+    .slice(0, MOST_QUERIES);
+  const queries = [...clientState.queries.filter(isKept), ...latestOthers].map(withoutFailures);
   return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
 }
 
@@ -69,7 +76,7 @@ export function restoreCache() {
 function wipeCache() {
   releaseScreens();
   queryClient.clear();
-  useUnread.setState({ count: 0 });
+  useUnread.setState({ ids: [] });
   restoreCache();
 }
 

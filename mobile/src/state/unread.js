@@ -1,10 +1,16 @@
 import { create } from 'zustand';
+import { BELL, topicOf } from '#domain/notifications.js';
 
-/** How many notifications the bell shows. */
-export const useUnread = create(() => ({ count: 0 }));
+/** The ids of the topics that the bell counts. */
+export const useUnread = create(() => ({ ids: [] }));
 
-/** Home lists carry the count, which saves the bell a call on each visit. */
+/** Home lists carry them, which saves the bell a call on each visit. */
 export function noteUnreadCount(reply) {
-  const count = (reply.pages?.[0] ?? reply).unreadCount;
-  if (count !== undefined) useUnread.setState({ count });
+  const ids = (reply.pages?.[0] ?? reply).unreadIds;
+  if (ids) useUnread.setState({ ids });
+}
+
+export function noteNews(notification) {
+  if (BELL.never.includes(notification.type)) return;
+  useUnread.setState(({ ids }) => ({ ids: [...new Set([...ids, topicOf(notification)])] }));
 }

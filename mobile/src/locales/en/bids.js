@@ -3,7 +3,7 @@ export default {
   title: 'Bid history',
   count_one: '{{shown}} invitation',
   count_other: '{{shown}} invitations',
-  search: 'Town, shipper or number',
+  search: 'Town, shipper or truck',
   outcome: 'Outcome',
   filter: 'Filter',
   allShippers: 'All shippers',

@@ -6,6 +6,20 @@ export default {
   emptyTitle: 'You are all caught up',
   emptyHintFrom: 'New invitations from {{shippers}} will appear here.',
   emptyHint: 'New invitations from your shippers will appear here.',
+  kind: 'Kind of work',
+  kinds: { quotes: 'Quote {{total}}', trips: 'Trips {{total}}', papers: 'Papers {{total}}' },
+  none: {
+    quotes: 'No load is waiting for a quote',
+    trips: 'No trip is running',
+    papers: 'No paper is owed',
+  },
+  overduePapers_one: '{{count}} paper overdue',
+  overduePapers_other: '{{count}} papers overdue',
+  search: {
+    title: 'Find a load',
+    invite: 'Type what you remember',
+    hint: 'Towns, shipper, consignee, goods, load or LR number, driver, or the last four digits of the truck.',
+  },
   groups: {
     live: 'Live now',
     overdue: 'Overdue',

@@ -3,7 +3,7 @@ export default {
   title: 'पिछली बोलियाँ',
   count_one: '{{shown}} लोड',
   count_other: '{{shown}} लोड',
-  search: 'शहर, पार्टी या नंबर',
+  search: 'शहर, पार्टी या गाड़ी',
   outcome: 'नतीजा',
   filter: 'फ़िल्टर',
   allShippers: 'सभी पार्टियाँ',

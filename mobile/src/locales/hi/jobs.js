@@ -6,6 +6,20 @@ export default {
   emptyTitle: 'सब काम निपट गए',
   emptyHintFrom: '{{shippers}} के नए लोड यहाँ दिखेंगे।',
   emptyHint: 'आपकी पार्टियों के नए लोड यहाँ दिखेंगे।',
+  kind: 'कैसा काम',
+  kinds: { quotes: 'बोली {{total}}', trips: 'ट्रिप {{total}}', papers: 'कागज़ {{total}}' },
+  none: {
+    quotes: 'किसी लोड का भाड़ा बताना बाकी नहीं',
+    trips: 'कोई ट्रिप नहीं चल रही',
+    papers: 'कोई कागज़ बाकी नहीं',
+  },
+  overduePapers_one: '{{count}} कागज़ की तारीख निकल गई',
+  overduePapers_other: '{{count}} कागज़ों की तारीख निकल गई',
+  search: {
+    title: 'लोड खोजें',
+    invite: 'जो याद है, वह लिखें',
+    hint: 'शहर, पार्टी, माल पाने वाला, माल, लोड या बिल्टी नंबर, ड्राइवर, या गाड़ी के आखिरी चार अंक।',
+  },
   groups: {
     live: 'अभी लाइव',
     overdue: 'लेट हो चुके',

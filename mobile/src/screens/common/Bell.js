@@ -11,7 +11,7 @@ export function Bell() {
     <IconButton
       icon="bell-outline"
       label={t('inbox.title')}
-      count={useUnread((unread) => unread.count)}
+      count={useUnread((unread) => unread.ids.length)}
       onPress={() => navigation.navigate('Notifications')}
     />
   );

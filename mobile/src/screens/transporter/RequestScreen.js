@@ -5,6 +5,7 @@ import { isRunning } from '#domain/trip.js';
 import { dataOf, Loaded, Screen } from '../../components';
 import { useServerData } from '../../hooks';
 import { serverNow } from '../../state/serverClock';
+import { useNewsRead } from '../common/inbox/useNewsRead';
 import { LiveAuction } from './auction/LiveAuction';
 import { Invitation } from './invitation/Invitation';
 import { WonJob } from './job/WonJob';
@@ -24,6 +25,7 @@ export function RequestScreen({ route }) {
   const { t } = useTranslation();
   const query = useServerData(`/requests/${id}`);
   const request = dataOf(query);
+  useNewsRead(id);
   // It lives here so that a quote refused at the close is still reported by the view that follows.
   const sender = useQuoteSender(id, request);
   if (!request) {

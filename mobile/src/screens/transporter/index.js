@@ -7,6 +7,7 @@ export { WinRateScreen as WinRate } from './bids/WinRateScreen';
 export { EarningsScreen as Earnings } from './earnings/EarningsScreen';
 export { FleetScreen as Fleet } from './fleet/FleetScreen';
 export { JobsScreen as Jobs } from './jobs/JobsScreen';
+export { SearchScreen as Search } from './jobs/SearchScreen';
 export { MoneyScreen as Money } from './money/MoneyScreen';
 export { ShipperMoneyScreen as ShipperMoney } from './money/ShipperMoneyScreen';
 export { RequestScreen as Request } from './RequestScreen';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { RecordCard } from '../../../components';
 import {
   dotted,
@@ -63,6 +64,10 @@ export function BidCard({ bid }) {
       rows={[
         { icon: 'domain', text: bid.shipperName },
         { icon: 'truck-outline', text: formatLoad(bid) },
+        {
+          icon: 'steering',
+          text: dotted(bid.truckNumber && formatTruckNumber(bid.truckNumber), bid.driverName),
+        },
         { icon: 'history', text: quoteTrail(bid) },
         ...reasonRows(bid, t),
       ]}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OUTCOMES } from '#domain/outcome.js';
 import {
   Card,
   Chips,
@@ -18,6 +17,8 @@ import { FilterNotice, useFilter } from '../../common/filter/Filter';
 import { BidCard } from './BidCard';
 import { ShipperFilterButton } from './ShipperFilterButton';
 import { winShare } from './winRate';
+
+const OUTCOMES = ['open', 'won', 'lost'];
 
 function RecentWinRate({ rate, onPress }) {
   const { t } = useTranslation();

@@ -5,6 +5,9 @@ import { progressOf } from '#domain/trip.js';
 import { useServerList } from '../../../hooks';
 import { isWaiting, useOutbox } from '../../../services/outbox/entries';
 
+// The chips filter on the phone, so that they work at once and with no signal.
+const WHOLE_DAY = { limit: 100, overduePapers: 'last' };
+
 /** What a job will have become once the statuses and papers that wait for its load have arrived. */
 function afterWaiting(job, entries) {
   const bodiesOf = (type) =>
@@ -25,7 +28,7 @@ function afterWaiting(job, entries) {
 
 /** Gives the server's `list` and, once it has loaded, `jobs`: `{ all, tasks, ongoing, count }`. */
 export function useJobs(options) {
-  const list = useServerList('/jobs', {}, options);
+  const list = useServerList('/jobs', {}, { meta: { params: WHOLE_DAY }, ...options });
   const entries = useOutbox((outbox) => outbox.entries);
   const { items, summary } = list;
   const jobs = useMemo(() => {

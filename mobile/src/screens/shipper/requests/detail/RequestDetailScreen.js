@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, Button, dataOf, Loaded, Screen } from '../../../../components';
 import { dotted } from '../../../../format';
 import { useServerData } from '../../../../hooks';
+import { useNewsRead } from '../../../common/inbox/useNewsRead';
 import { PapersCard } from '../../../common/job/PapersCard';
 import { TripTimeline } from '../../../common/job/TripTimeline';
 import { MoneyCard } from '../../../common/money/MoneyCard';
@@ -26,6 +27,7 @@ function headerOf(request, t) {
 export function RequestDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useServerData(`/requests/${route.params.id}`);
+  useNewsRead(route.params.id);
   const { steps, sheet } = useSteps(dataOf(query));
   const [next, ...others] = steps;
   return (

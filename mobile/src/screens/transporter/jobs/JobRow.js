@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { hasAuctionStarted, isAuction } from '#domain/requests.js';
+import { HOUR, msBetween } from '#domain/time.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
+import { Divider, Icon, Inline, Stack, Text, TimeLeft, Touchable } from '../../../components';
+import {
+  dotted,
+  formatDay,
+  formatDuration,
+  formatLoadName,
+  formatNearDay,
+  formatRoute,
+  formatTruckType,
+  formatWeight,
+} from '../../../format';
+import { space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
+import { actionText } from './jobText';
+
+function timingOf(job, now, t) {
+  const { type, group, dueAt = job.closesAt } = job;
+  if (type === 'trip') {
+    if (job.tripStatus === 'delayed') return [t('trip.status.delayed'), 'amber'];
+    const words = t('jobs.deliverBy', { day: formatDay(job.expectedDelivery) });
+    return [words, job.expectedDelivery < now ? 'red' : 'muted'];
+  }
+  if (group === 'overdue') {
+    return [t('jobs.late', { duration: formatDuration(msBetween(dueAt, now)) }), 'red'];
+  }
+  if (type === 'dispatch') return [formatNearDay(job.loadDate), 'muted'];
+  if (type === 'auction' && group !== 'live') {
+    const startsIn = <TimeLeft until={job.auctionStartsAt} sentence="auction.console.startsIn" />;
+    return [startsIn, 'muted'];
+  }
+  return [<TimeLeft key="left" until={dueAt} />, msBetween(now, dueAt) < HOUR ? 'amber' : 'muted'];
+}
+
+/** One line of a row. In large text its two halves stand one above the other. */
+function Line({ children: [words, end] }) {
+  return useIsLargeText() ? (
+    <Stack gap="none">
+      {words}
+      {end}
+    </Stack>
+  ) : (
+    <Inline>
+      <Stack grow>{words}</Stack>
+      {end}
+    </Inline>
+  );
+}
+
+/** A task, or an auction or a trip under way. `opensGroup` puts its group's title above it. */
+export function JobRow({ job, now, opensGroup }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lines = useIsLargeText() ? 2 : 1;
+  const [timing, timingTone] = timingOf(job, now, t);
+  const isBidding = isAuction(job) && ['quote', 'auction'].includes(job.type);
+  const tone = isBidding && hasAuctionStarted(job, now) ? 'red' : 'primary';
+  const truck = job.truckNumber
+    ? formatTruckNumber(job.truckNumber)
+    : formatTruckType(job.truckType);
+  return (
+    <Stack gap="none">
+      {opensGroup && (
+        <Text role="heading" aria-level={2} bold tone="muted">
+          {t(`jobs.groups.${job.group}`)}
+        </Text>
+      )}
+      <Touchable style={ROW} onPress={() => navigation.navigate('Request', { id: job.requestId })}>
+        <Line>
+          <Text bold lines={lines}>
+            {dotted(formatRoute(job), formatWeight(job.weightKg))}
+          </Text>
+          <Text variant="meta" tone={timingTone}>
+            {timing}
+          </Text>
+        </Line>
+        <Line>
+          <Text variant="meta" tone="muted" lines={lines}>
+            {dotted(formatLoadName(job), truck)}
+          </Text>
+          <Inline gap="xs">
+            {isBidding && <Icon name="gavel" size={16} tone={tone} />}
+            <Text bold tone={tone}>
+              {actionText(job, t)}
+            </Text>
+          </Inline>
+        </Line>
+      </Touchable>
+      <Divider />
+    </Stack>
+  );
+}
+
+const ROW = { minHeight: TOUCH_TARGET, paddingTop: space.xs, paddingBottom: space.sm };
+
+export const opensGroup = (rows, index) => rows[index - 1]?.group !== rows[index].group;
