@@ -69,7 +69,7 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
-  { files: ['mobile/public/*.js'], languageOptions: { globals: globals.serviceworker } },
+  { files: ['mobile/serviceWorker.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['mobile/*.js', 'mobile/test/**'], languageOptions: { globals: globals.node } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   { ignores: ['mobile/**'], plugins: { import: importPlugin } },

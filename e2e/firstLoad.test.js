@@ -2,23 +2,44 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
-import { signUpDirector } from '../server/test/support/people.js';
+import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
-const MOST_KB = 1100;
+const MOST_KB = 550;
+const LATER_SCREENS = /\/static\/(common|shipper|transporter)-\w+\.js$/;
 const { server, open } = await startApp();
+const world = await createWorld(server);
+const request = await world.publish();
 
-test(`the first load takes at most ${MOST_KB} kB of gzipped JavaScript`, async (t) => {
-  const phone = await open('/', { as: await signUpDirector(server) });
-  await phone.control('More').waitFor();
-  const loaded = await phone.page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name),
+/** A phone that gets the page and its scripts, and loses the signal for any more of them. */
+async function openWithoutLaterScreens(link) {
+  const phone = await open('/api/health', { as: world.transporters[0] });
+  await phone.context.route(LATER_SCREENS, (route) => route.abort());
+  await phone.page.goto(link);
+  return phone;
+}
+
+test(`Jobs and an invitation need at most ${MOST_KB} kB of gzipped JavaScript`, async (t) => {
+  const phone = await openWithoutLaterScreens('/jobs');
+  await phone.see('Vapi → Indore');
+  await phone.page.goto(`/requests/${request.id}`);
+  await phone.field('Your price').waitFor();
+  const scripts = await phone.page.evaluate(() =>
+    [...document.querySelectorAll('script, [rel=modulepreload]')].map((tag) => tag.src ?? tag.href),
   );
 
   let bytes = 0;
-  for (const url of loaded.filter((name) => /\.m?js$/.test(name))) {
+  for (const url of scripts) {
     bytes += gzipSync(await (await fetch(url)).arrayBuffer(), { level: 9 }).length;
   }
   t.diagnostic(`${Math.round(bytes / 1000)} kB`);
   assert.ok(bytes > 0 && bytes <= MOST_KB * 1000, `${bytes} bytes`);
+});
+
+test('a screen that could not be fetched says so, and Retry brings it', async () => {
+  const phone = await openWithoutLaterScreens('/profile');
+  await phone.see("Couldn't reach the server");
+  await phone.context.unroute(LATER_SCREENS);
+  await phone.tap('Retry');
+  await phone.control('Sign out').waitFor();
 });

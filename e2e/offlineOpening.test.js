@@ -1,15 +1,28 @@
-import { test } from 'node:test';
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { after, test } from 'node:test';
 
+import { inProject } from '../scripts/lib/project.js';
+import { writeServiceWorker } from '../scripts/lib/serviceWorker.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
-const { server, open } = await startApp();
+// A copy of the build, since one test upgrades it.
+const webDir = fs.mkdtempSync(path.join(os.tmpdir(), 'freight-web-'));
+fs.cpSync(inProject('web'), webDir, {
+  recursive: true,
+  filter: (file) => !/\.(gz|br)$/.test(file),
+});
+after(() => fs.rmSync(webDir, { recursive: true }));
+const { server, open } = await startApp({ webDir });
 const world = await createWorld(server);
 await world.publish();
 
 /** A phone that has kept the app, and has nothing in the browser's ordinary cache. */
-async function phoneThatKeptApp(path, as) {
-  const phone = await open(path, { as, serviceWorkers: 'allow' });
+async function phoneThatKeptApp(link, as) {
+  const phone = await open(link, { as, serviceWorkers: 'allow' });
   await phone.page.evaluate(() => navigator.serviceWorker.ready);
   const devTools = await phone.context.newCDPSession(phone.page);
   await devTools.send('Network.clearBrowserCache');
@@ -40,16 +53,36 @@ test('the app reopens with no network, and shows the stored Jobs', async () => {
   );
 });
 
-test('an upgrade shows at the next opening, and a proxy with no server behind it does not', async () => {
+test('a repeat opening does not wait for the server, even behind a failing proxy', async () => {
   const phone = await phoneThatKeptApp('/jobs', world.transporters[0]);
-  async function reopenWhenPageIs(status, body) {
-    const answer = (route) => route.fulfill({ status, body, contentType: 'text/html' });
-    await phone.context.route(`${server.url}/jobs`, answer, { times: 1 });
-    await phone.page.reload();
-  }
-
-  await reopenWhenPageIs(200, 'A newer release');
-  await phone.see('A newer release');
-  await reopenWhenPageIs(502, 'Bad Gateway');
+  await phone.context.route(`${server.url}/jobs`, (route) => route.fulfill({ status: 502 }));
+  await phone.page.reload();
   await phone.see('Vapi → Indore');
+});
+
+test('an open tab learns of a new release, and opens it when asked', async () => {
+  const phone = await phoneThatKeptApp('/jobs', world.transporters[0]);
+  await phone.page.reload();
+  await phone.see('Vapi → Indore');
+
+  const page = path.join(webDir, 'index.html');
+  fs.appendFileSync(page, '<p hidden>A newer release</p>');
+  await writeServiceWorker(webDir);
+  await phone.returnToApp();
+  await phone.tap('Open it');
+  await phone.page.getByText('A newer release').waitFor({ state: 'attached' });
+  await phone.see('Vapi → Indore');
+});
+
+test('a browser finds the app fit to install', async () => {
+  const phone = await phoneThatKeptApp('/jobs', world.transporters[0]);
+  const devTools = await phone.context.newCDPSession(phone.page);
+  const { errors, data } = await devTools.send('Page.getAppManifest');
+  assert.deepEqual(errors, []);
+  const { display, icons } = JSON.parse(data);
+  assert.equal(display, 'standalone');
+  for (const { src, sizes } of icons) {
+    const png = Buffer.from(await (await fetch(server.url + src)).arrayBuffer());
+    assert.equal(`${png.readUInt32BE(16)}x${png.readUInt32BE(20)}`, sizes);
+  }
 });

@@ -1,7 +1,6 @@
 module.exports = (api) => {
-  const isWeb = api.caller((caller) => caller?.platform === 'web');
   // Left to the preset, each animation's code is compiled twice, once as text for a phone's UI thread.
-  const hasUiThread = !isWeb && !api.env('test');
+  const hasUiThread = !api.env('test');
   const forOneThread = { omitNativeOnlyData: true, disableSourceMaps: true };
   return {
     presets: [['babel-preset-expo', { worklets: hasUiThread, reanimated: hasUiThread }]],

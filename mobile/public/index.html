@@ -8,7 +8,10 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#696A8F" />
-    <title>%WEB_TITLE%</title>
+    <title>Freight Bidding</title>
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       html,
       body,

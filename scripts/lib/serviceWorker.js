@@ -1,34 +1,27 @@
-import { hash } from 'node:crypto';
-import fs from 'node:fs';
 import path from 'node:path';
 
-import { filesUnder, inProject } from './project.js';
+import { inProject } from './project.js';
+import { BROWSERS } from './webBundle.js';
 
-// Each needs those before it.
-const WORKBOX_PARTS = ['core', 'routing', 'strategies', 'precaching'];
-// The map is left out: it is large, and of no use without its tiles.
-const NEEDED_TO_OPEN = /^\/(assets\/.*\.ttf|_expo\/.*\.css|_expo\/.*\/index-\w+\.js)$/;
-
-const workboxPart = (name) =>
-  fs
-    .readFileSync(inProject(`node_modules/workbox-${name}/build/workbox-${name}.prod.js`), 'utf8')
-    .replace(/^\/\/# sourceMappingURL.*/m, '');
-
-/** Completes mobile/public/serviceWorker.js in a finished web build. */
-export function writeServiceWorker(folder) {
-  const page = fs.readFileSync(path.join(folder, 'index.html'));
-  // These have a hash in their names, and so need no revision.
-  const hashed = filesUnder(folder)
-    .map((file) => `/${path.relative(folder, file)}`)
-    .filter((url) => NEEDED_TO_OPEN.test(url))
-    .map((url) => ({ url, revision: null }));
-  const files = [{ url: '/index.html', revision: hash('sha256', page) }, ...hashed];
-
-  const worker = path.join(folder, 'serviceWorker.js');
-  const parts = [
-    ...WORKBOX_PARTS.map(workboxPart),
-    `const APP_FILES = ${JSON.stringify(files)};`,
-    fs.readFileSync(worker, 'utf8'),
-  ];
-  fs.writeFileSync(worker, parts.join('\n'));
+/** Bundles mobile/serviceWorker.js into a finished web build, with the list of files that it keeps. */
+export async function writeServiceWorker(folder) {
+  const [{ build }, { getManifest }] = await Promise.all([
+    import('esbuild'),
+    import('workbox-build'),
+  ]);
+  const { manifestEntries } = await getManifest({
+    globDirectory: folder,
+    globPatterns: ['index.html', 'static/*.{js,woff2}'],
+    // The map is large, and of no use without its tiles.
+    globIgnores: ['static/browserMap-*'],
+    dontCacheBustURLsMatching: /^static\//,
+  });
+  await build({
+    entryPoints: [inProject('mobile/serviceWorker.js')],
+    outfile: path.join(folder, 'serviceWorker.js'),
+    bundle: true,
+    minify: true,
+    target: BROWSERS,
+    define: { APP_FILES: JSON.stringify(manifestEntries) },
+  });
 }

@@ -1,10 +1,10 @@
-// Cuts the fonts down for the web build. mobile/metro.config.js takes these in place of the originals.
+// Cuts the fonts down for the web build. webBundle.js finds these by their names.
 import fs from 'node:fs';
 import path from 'node:path';
 
 import { filesUnder, inProject } from './project.js';
 
-const FOLDER = inProject('mobile/smallFonts');
+const FOLDER = inProject('.cache/smallFonts');
 const ICONS = inProject('node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons');
 const NOTO = inProject('node_modules/@expo-google-fonts/noto-sans-devanagari');
 
@@ -37,10 +37,10 @@ async function writeSubset(font, text) {
   // Imported here, because on a fresh clone this file loads before anything is installed.
   const { default: subsetFont } = await import('subset-font');
   const subset = await subsetFont(fs.readFileSync(font), text, {
-    targetFormat: 'sfnt',
+    targetFormat: 'woff2',
     noHinting: true,
   });
-  fs.writeFileSync(path.join(FOLDER, path.basename(font)), subset);
+  fs.writeFileSync(path.join(FOLDER, `${path.basename(font, '.ttf')}.woff2`), subset);
 }
 
 /** Gives the folder that holds them. */

@@ -3,23 +3,21 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-import {
-  fail,
-  filesUnder,
-  hashOfFiles,
-  inProject,
-  readStamp,
-  runExpo,
-  TO_STDERR,
-} from './project.js';
+import { fail, filesUnder, hashOfFiles, inProject, readStamp } from './project.js';
 import { writeServiceWorker } from './serviceWorker.js';
 import { writeSmallFonts } from './smallFonts.js';
+import { bundleApp } from './webBundle.js';
 
 const WEB_DIR = inProject('web');
 const STAMP = '.sources-hash';
-const NOT_SOURCES = /^(\.expo|node_modules|test|android|ios|smallFonts)$/;
-const COMPRESSIBLE = /\.(m?js|css|json|svg|ttf|ico)$/;
-const MAP_WORKER = 'maplibre-gl-worker.mjs';
+const NOT_SOURCES = /^(\.expo|node_modules|test|android|ios)$/;
+const COMPRESSIBLE = /\.(m?js|css|json)$/;
+const COPIED = [
+  'mobile/assets/favicon.png',
+  'mobile/assets/icon.png',
+  'node_modules/maplibre-gl/dist/maplibre-gl.css',
+  'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
+];
 
 const ENCODERS = {
   gz: (bytes) => promisify(zlib.gzip)(bytes, { level: zlib.constants.Z_BEST_COMPRESSION }),
@@ -44,17 +42,16 @@ export async function buildWebIfStale({ quick }) {
   // Built aside, so that a failed or interrupted build leaves the last one in place.
   const draft = inProject(`.cache/web-${process.pid}`);
   process.once('exit', () => fs.rmSync(draft, { recursive: true, force: true }));
-  const exported = await runExpo(['export', '--platform', 'web', '--output-dir', draft], {
-    ...TO_STDERR,
-    env: { NODE_ENV: 'production', SMALL_FONTS_DIR: await writeSmallFonts() },
-  });
-  if (!exported) fail('The web app did not build.');
-
-  fs.copyFileSync(
-    inProject('node_modules/maplibre-gl/dist', MAP_WORKER),
-    path.join(draft, MAP_WORKER),
+  fs.cpSync(inProject('mobile/public'), draft, { recursive: true });
+  for (const file of COPIED)
+    fs.copyFileSync(inProject(file), path.join(draft, path.basename(file)));
+  const tags = await bundleApp(draft, { smallFiles: await writeSmallFonts() }).catch(() =>
+    fail('The web app did not build.'),
   );
-  writeServiceWorker(draft);
+  const page = path.join(draft, 'index.html');
+  const [head, body] = fs.readFileSync(page, 'utf8').split('</head>');
+  fs.writeFileSync(page, [head, ...tags, '</head>', body].join(''));
+  await writeServiceWorker(draft);
   await precompress(draft, quick ? ['gz'] : ['gz', 'br']);
   fs.writeFileSync(path.join(draft, STAMP), wanted);
   fs.rmSync(WEB_DIR, { recursive: true, force: true });

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '../platform/GestureRoot';
 import { ThemeProvider, useTheme } from '../theme';
 import { Overlays, useIsTopWindow } from './overlays/Overlays';
 
@@ -8,11 +8,11 @@ function Window({ children }) {
   const { dark, colors } = useTheme();
   const isTop = useIsTopWindow();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       {children}
       {isTop && <Overlays />}
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { PaneContext } from '../theme';
 
-/** Like `useIsFocused`, but also usable in sheets and dialogs, which are drawn outside screens. */
+/** Like `useIsFocused`, but also true of a list beside its record, and usable outside screens. */
 export function useIsOnScreen() {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
@@ -11,5 +12,6 @@ export function useIsOnScreen() {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const isBeside = useContext(PaneContext) === 'beside';
+  return useSyncExternalStore(subscribe, () => isBeside || (navigation?.isFocused() ?? true));
 }

@@ -3,7 +3,7 @@ import { LanguageScreen } from '../screens/auth/LanguageScreen';
 import { accessKeyOf, useUser } from '../state/session';
 import { useSettings } from '../state/settings';
 import { useHeldKey } from '../state/typing';
-import { column, useTheme } from '../theme';
+import { column, useIsWide, useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -18,11 +18,17 @@ function Stage() {
 
 export function RootNavigator() {
   const { colors } = useTheme();
-  const isWide = useWindowDimensions().width > column.maxWidth;
+  const hasEdges = useWindowDimensions().width > column.maxWidth;
+  const isSignedIn = Boolean(useUser());
+  const isDesk = useIsWide() && isSignedIn;
   return (
     <View
       role="main"
-      style={[styles.column, isWide && styles.edges, { borderColor: colors.border }]}
+      style={[
+        styles.fill,
+        !isDesk && [column, hasEdges && styles.edges],
+        { borderColor: colors.border },
+      ]}
     >
       <Stage />
     </View>
@@ -30,6 +36,6 @@ export function RootNavigator() {
 }
 
 const styles = StyleSheet.create({
-  column: { ...column, flex: 1 },
+  fill: { flex: 1 },
   edges: { borderLeftWidth: 1, borderRightWidth: 1 },
 });

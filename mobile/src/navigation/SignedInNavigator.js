@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { openingLink } from '../platform/openingLink';
 import { MenuContext } from '../screens/common/account/MenuContext';
@@ -11,9 +10,10 @@ import { Banners } from './Banners';
 import { Container } from './Container';
 import { linkingFor } from './linking';
 import { screensFor } from './registry';
+import { fetchScreensAhead } from './screenComponents';
+import { Stack } from './Stack';
 import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator();
+import { TabsProvider } from './TabsContext';
 
 // A link to another record reuses the open screen. The key keeps what was typed for one record
 // from being sent for the next.
@@ -28,20 +28,29 @@ export function SignedInNavigator({ user }) {
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => startOutbox(), []);
   useEffect(() => startSharingPosition(), []);
+  useEffect(() => fetchScreensAhead(screens.sides), [screens]);
+  const opensWhole = (route) =>
+    screens.stacked.some(({ name, inMenu, whole }) => name === route && (inMenu || whole));
 
   return (
     <MenuContext value={screens.menu}>
       <Container linking={linking} onReady={openingLink.markOpened}>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-          <Stack.Screen name="Tabs">{() => <Tabs tabs={screens.tabs} />}</Stack.Screen>
-          {screens.stacked.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-          {screens.forbidden.map(({ name }) => (
-            <Stack.Screen key={name} name={name} component={ForbiddenScreen} />
-          ))}
-          <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />
-        </Stack.Navigator>
+        <TabsProvider tabs={screens.tabs}>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={screenLayout}
+            opensWhole={opensWhole}
+          >
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {screens.stacked.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+            {screens.forbidden.map(({ name }) => (
+              <Stack.Screen key={name} name={name} component={ForbiddenScreen} />
+            ))}
+            <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />
+          </Stack.Navigator>
+        </TabsProvider>
         <Banners />
       </Container>
     </MenuContext>

@@ -1,11 +1,9 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { NewAccountScreen } from '../screens/auth/NewAccountScreen';
 import { PhoneScreen } from '../screens/auth/PhoneScreen';
 import { awaitedCode } from '../services/signIn';
 import { Container } from './Container';
-
-const Stack = createNativeStackNavigator();
+import { Stack } from './Stack';
 
 /** A cheap phone closes the app while its owner reads the SMS, so it reopens at the code. */
 function resumedState() {

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Count, Icon, Text } from '../components';
 import { useFontScale } from '../platform/textSize';
-import { useTheme } from '../theme';
+import { useIsOnScreen } from '../hooks';
+import { PaneContext, useIsWide, useTheme } from '../theme';
+import { labelOfTab, TabsContext } from './TabsContext';
 
 const Tab = createBottomTabNavigator();
 
@@ -36,25 +38,40 @@ function TabLabel({ focused, color, count, children }) {
 
 /** The first tab lies under whatever a link opens. Drawing its list would hold that screen up. */
 function OnceSeen({ children }) {
-  const isFocused = useIsFocused();
-  const [isSeen, setSeen] = useState(isFocused);
-  if (isFocused && !isSeen) setSeen(true);
+  const isOnScreen = useIsOnScreen();
+  const [isSeen, setSeen] = useState(isOnScreen);
+  if (isOnScreen && !isSeen) setSeen(true);
   return isSeen ? children : null;
 }
 
-const screenLayout = ({ children }) => <OnceSeen>{children}</OnceSeen>;
+/** Of the tabs that lie beside a record, only the front one is on screen. */
+function TabPane({ route, children }) {
+  const pane = useContext(PaneContext);
+  const isBehind = useNavigationState(
+    ({ routes, index }) => pane === 'beside' && routes[index].key !== route.key,
+  );
+  return (
+    <PaneContext value={isBehind ? 'whole' : pane}>
+      <OnceSeen>{children}</OnceSeen>
+    </PaneContext>
+  );
+}
 
-export function Tabs({ tabs }) {
+const screenLayout = ({ route, children }) => <TabPane route={route}>{children}</TabPane>;
+const noBar = () => null;
+
+export function Tabs() {
+  const tabs = useContext(TabsContext);
+  const isWide = useIsWide();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const labelHeight = LABEL_HEIGHT * Math.min(useFontScale(), MOST_FONT_SCALE);
-  // A user's tabs never change while this is mounted, so their hooks keep their order.
-  const counts = tabs.map((tab) => tab.useCount?.());
 
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
+      tabBar={isWide ? noBar : undefined}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
@@ -63,15 +80,15 @@ export function Tabs({ tabs }) {
         tabBarStyle: { height: BAR_WITHOUT_LABEL + labelHeight + bottom },
       }}
     >
-      {tabs.map(({ name, component, title, icon }, index) => (
+      {tabs.map(({ name, component, title, icon, count }) => (
         <Tab.Screen
           key={name}
           name={name}
           component={component}
           options={{
             title: t(title),
-            tabBarAccessibilityLabel: counts[index] ? `${t(title)} (${counts[index]})` : t(title),
-            tabBarLabel: (label) => <TabLabel {...label} count={counts[index]} />,
+            tabBarAccessibilityLabel: labelOfTab({ title, count }, t),
+            tabBarLabel: (label) => <TabLabel {...label} count={count} />,
             tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
           }}
         />

@@ -1,9 +1,7 @@
 import { can } from '#domain/access.js';
-import * as common from '../screens/common';
-import * as shipper from '../screens/shipper';
-import * as transporter from '../screens/transporter';
 import { useJobsTab } from '../screens/transporter/jobs/useJobsTab';
 import ROUTES from './routes.json';
+import { componentOf } from './screenComponents';
 
 const TABS_OF_ROLE = {
   transporter: ['Jobs', 'Bids', 'Money', 'Profile'],
@@ -11,13 +9,13 @@ const TABS_OF_ROLE = {
   staff: ['Requests', 'Map', 'Transporters', 'More'],
 };
 
-const COMPONENTS = { common, shipper, transporter };
 const TAB_COUNTS = { Jobs: useJobsTab };
 
 const SCREENS = Object.entries(ROUTES).flatMap(([side, routes]) =>
   routes.map((route) => ({
     ...route,
-    component: COMPONENTS[side][route.name],
+    side,
+    component: componentOf(side, route.name),
     useCount: TAB_COUNTS[route.name],
   })),
 );
@@ -35,5 +33,6 @@ export function screensFor(user) {
     const isSame = ({ name, path }) => name === screen.name || path === screen.path;
     if (!allowed.some(isSame) && !forbidden.some(isSame)) forbidden.push(screen);
   }
-  return { tabs, stacked, menu, forbidden };
+  const sides = [...new Set(allowed.map(({ side }) => side))];
+  return { tabs, stacked, menu, forbidden, sides };
 }

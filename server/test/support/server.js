@@ -14,11 +14,11 @@ export const GENEROUS_LIMITS = {
  * The real server on a database of its own. `codeFor(phone)` is the last sign-in code that it sent,
  * and `logs` its log lines. With `OTP_SENDER_URL` in `env`, codes go there instead.
  */
-export async function startTestServer({ env = {}, demo = false } = {}) {
+export async function startTestServer({ env = {}, demo = false, webDir } = {}) {
   const { storage, remove } = await makeStorage();
   const settings = { PORT: '0', DATA_DIR: storage.dataDir, ...GENEROUS_LIMITS, ...env };
   // Tiny slices, so that every test of a report also tests how its slices are joined.
-  const config = { ...readConfig(settings, { demo }), rowsPerSlice: 2 };
+  const config = { ...readConfig(settings, { demo }), rowsPerSlice: 2, ...(webDir && { webDir }) };
   const db = await openDatabase(storage);
   // It never crashes, so it need not wait for the disk. The fault tests run servers that do.
   if (db.engine === 'embedded') await db.query('set synchronous_commit = off');

@@ -1,5 +1,5 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
+import { Glyph, GLYPHS } from '../../platform/Glyph';
 import { radius, useTheme } from '../../theme';
 import { useInk } from './Text';
 
@@ -7,10 +7,10 @@ import { useInk } from './Text';
 export function Icon({ name, size = 20, tone = 'muted', color }) {
   const ink = useInk(tone);
   // The web build keeps only the icons whose names are written out whole in the sources.
-  if (!(name in MaterialCommunityIcons.glyphMap)) console.error(`There is no icon "${name}".`);
+  if (!(name in GLYPHS)) console.error(`There is no icon "${name}".`);
   return (
     <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
-      <MaterialCommunityIcons name={name} size={size} color={color ?? ink} />
+      <Glyph name={name} size={size} color={color ?? ink} />
     </View>
   );
 }

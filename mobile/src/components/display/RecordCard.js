@@ -1,9 +1,11 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Card } from '../layout/Card';
 import { Divider, Inline, Stack } from '../layout/Stack';
+import { AsRowContext, RecordRow } from './RecordRow';
 import { IconLine } from './Row';
 import { StatusPill } from './StatusPill';
 
@@ -11,7 +13,11 @@ import { StatusPill } from './StatusPill';
  * One record in a list. `status` is a pill's props, `rows` are `{icon, text, tone}` (empty ones are
  * skipped), `figure` is the one thing to read first and `note` stands opposite it.
  */
-export function RecordCard({
+export function RecordCard(record) {
+  return useContext(AsRowContext) ? <RecordRow {...record} /> : <WholeCard {...record} />;
+}
+
+function WholeCard({
   number,
   status,
   title,

@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { Sheet } from '../overlays/Sheet';
 import { FormNotice, SubmitButton } from './FormActions';
+import { EnterContext } from './TextField';
 import { useSchemaForm } from './useSchemaForm';
 
 /**
@@ -40,7 +41,7 @@ export function FormSheet({
   );
   return (
     <Sheet dirty={isDirty} footer={footer} onClose={onClose} {...sheet}>
-      {children(form)}
+      <EnterContext value={form.submit(save)}>{children(form)}</EnterContext>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, space, useTheme } from '../../theme';
+import { column, PaneContext, space, useListColumn, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { InkContext, Text } from '../basics/Text';
 import { Inline } from './Stack';
@@ -17,10 +17,13 @@ function useGoBack() {
   const route = useContext(NavigationRouteContext);
   const state = navigation?.getState();
   const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
-  return isPushed ? navigation.goBack : null;
+  // Back would close the record, which has a button of its own.
+  const isBeside = useContext(PaneContext) === 'beside';
+  return isPushed && !isBeside ? navigation.goBack : null;
 }
 
-export function Header({ title, subtitle, right, hero }) {
+export function Header({ title, subtitle, right, hero, overList }) {
+  const listColumn = useListColumn();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -33,7 +36,15 @@ export function Header({ title, subtitle, right, hero }) {
   return (
     <View style={[styles.header, ground, { paddingTop: top }]}>
       <InkContext value={hero ? colors.onHero : null}>
-        <Inline gap="xs" style={[styles.bar, back && styles.barWithBack, hero && styles.band]}>
+        <Inline
+          gap="xs"
+          style={[
+            overList ? listColumn : column,
+            styles.bar,
+            back && styles.barWithBack,
+            hero && styles.band,
+          ]}
+        >
           {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={back} />}
           <View style={styles.titles}>
             <Text role="heading" variant={back ? 'heading' : topLevelVariant} {...WORDS}>
@@ -59,7 +70,6 @@ export function Header({ title, subtitle, right, hero }) {
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
   bar: {
-    ...column,
     minHeight: 64,
     paddingVertical: space.xs,
     paddingLeft: space.lg,

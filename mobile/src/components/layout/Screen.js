@@ -63,7 +63,9 @@ export function Screen({ title, subtitle, right, hero, scroll = true, footer, ch
     <View style={[styles.fill, frame]}>
       {hero && <HeroStatusBar />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {title ? <Header title={title} subtitle={subtitle} right={right} hero={hero} /> : null}
+        {title ? (
+          <Header title={title} subtitle={subtitle} right={right} hero={hero} overList={!scroll} />
+        ) : null}
         {scroll ? (
           <ScrollingBody {...body}>{children}</ScrollingBody>
         ) : (

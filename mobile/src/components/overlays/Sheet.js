@@ -1,53 +1,36 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useState } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GestureRoot } from '../../platform/GestureRoot';
 import { ModalWindow } from '../../platform/ModalWindow';
 import { useSurvivesAccessChange } from '../../state/typing';
-import { column, radius, space, useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { InkContext, Text } from '../basics/Text';
 import { Inline, Stack } from '../layout/Stack';
 import { confirmDiscard, useIsAsking } from './confirm';
 import { InSheetContext } from './InSheetContext';
 import { Overlays, useIsTopWindow } from './Overlays';
+import { SheetPanel } from './SheetPanel';
 import { useBrowserBack } from './useBrowserBack';
 
-const TALL = ['100%'];
-const OPENING = { duration: 200 };
-
-// The library remounts its handle when the component changes, so that is fixed and reads this.
-const HandleContext = createContext(null);
-
-function Background({ style }) {
-  return <View style={[style, styles.background, { backgroundColor: useTheme().colors.raised }]} />;
-}
-
-function Handle() {
+function Title({ title, close }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { title, close } = useContext(HandleContext);
   return (
-    <View style={styles.handle}>
-      <View style={[styles.grip, { backgroundColor: colors.border }]} />
-      <Inline style={styles.title}>
-        <Text role="heading" aria-level={2} variant="section" lines={3} grow>
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={close} />
-      </Inline>
-    </View>
+    <Inline style={styles.title}>
+      <Text role="heading" aria-level={2} variant="section" lines={3} grow>
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('common.close')} onPress={close} />
+    </Inline>
   );
 }
 
 function SheetWindow({ title, onClose, dirty = false, tall = false, footer, children }) {
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const [footerHeight, setFooterHeight] = useState(0);
   useSurvivesAccessChange(dirty);
+  const { bottom } = useSafeAreaInsets();
   const isTop = useIsTopWindow();
   const isInSheet = useContext(InSheetContext);
   const isAsking = useIsAsking();
@@ -58,70 +41,35 @@ function SheetWindow({ title, onClose, dirty = false, tall = false, footer, chil
     if (!dirty || (await confirmDiscard())) onClose();
   }
   useBrowserBack(() => isTop && close());
-  const onFooterLayout = (event) => setFooterHeight(event.nativeEvent.layout.height);
 
   return (
     <ModalWindow label={title} hidden={isCoveredOnWeb} stacked={isInSheet} onRequestClose={close}>
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+      <GestureRoot style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={close}
           style={StyleSheet.absoluteFill}
         />
-        <HandleContext value={{ title, close }}>
-          <InSheetContext value>
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              animationConfigs={OPENING}
-              topInset={top + space.xl}
-              snapPoints={tall ? TALL : undefined}
-              enableDynamicSizing={!tall}
-              enablePanDownToClose={!dirty}
-              enableContentPanningGesture={false}
-              // Room to overdrag lets a browser scroll the whole sheet towards a focused field.
-              overDragResistanceFactor={0}
-              keyboardBlurBehavior="restore"
-              containerStyle={{ marginHorizontal: Math.max(0, width - column.maxWidth) / 2 }}
-              backgroundComponent={Background}
-              handleComponent={Handle}
-
-              onClose={onClose}
-            >
-              <View style={styles.fill}>
-                <BottomSheetScrollView
-                  tabIndex={0}
-                  style={{ outlineColor: colors.border }}
-                  keyboardShouldPersistTaps="handled"
-                >
-                  <Stack
-                    style={[
-                      styles.content,
-                      { paddingBottom: space.md + (footer ? footerHeight : bottom) },
-                    ]}
-                  >
-                    {children}
-                  </Stack>
-                </BottomSheetScrollView>
-                {footer ? (
-                  <Stack
-                    gap="sm"
-                    onLayout={onFooterLayout}
-                    style={[
-                      styles.footer,
-                      { backgroundColor: colors.raised, paddingBottom: bottom + space.md },
-                    ]}
-                  >
-                    {footer}
-                  </Stack>
-                ) : null}
-              </View>
-            </BottomSheet>
-          </InSheetContext>
-        </HandleContext>
+        <InSheetContext value>
+          <SheetPanel
+            tall={tall}
+            onSwipeAway={dirty ? undefined : onClose}
+            heading={<Title title={title} close={close} />}
+            footer={
+              footer ? (
+                <Stack gap="sm" style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+                  {footer}
+                </Stack>
+              ) : null
+            }
+          >
+            <Stack style={[styles.content, { paddingBottom: space.md + (footer ? 0 : bottom) }]}>
+              {children}
+            </Stack>
+          </SheetPanel>
+        </InSheetContext>
         {isTop && <Overlays overSheet />}
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ModalWindow>
   );
 }
@@ -138,21 +86,7 @@ export const Sheet = (sheet) => (
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  background: {
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    pointerEvents: 'none',
-  },
-  handle: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
-  title: { paddingTop: space.xs },
-  grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: radius.pill },
+  title: { paddingTop: space.xs, paddingLeft: space.lg, paddingRight: space.xs },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-  },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

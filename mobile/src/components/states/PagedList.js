@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { column, space } from '../../theme';
+import { PaneContext, space, useListColumn } from '../../theme';
 import { Button } from '../basics/Button';
+import { AsRowContext } from '../display/RecordRow';
 import { SectionTitle } from '../layout/Card';
 import { Stack } from '../layout/Stack';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
@@ -43,6 +45,9 @@ export function PagedList({
   skeleton = 'cards',
 }) {
   const { t } = useTranslation();
+  const inset = [useListColumn(), styles.inset];
+  const asRows = useContext(PaneContext) !== 'phone';
+  const rowGap = asRows || skeleton === 'rows' ? space.xs : space.md;
   const hasData = dataOf(list) !== undefined;
   const shown = hasData ? items : [];
   const nothing = filtered ? <NoMatch /> : <EmptyState {...empty} />;
@@ -51,12 +56,9 @@ export function PagedList({
     const section = sectionOf?.(item);
     const opensSection = section && (index === 0 || section !== sectionOf(shown[index - 1]));
     return (
-      <Stack
-        gap="sm"
-        style={[styles.inset, { paddingBottom: skeleton === 'rows' ? space.xs : space.md }]}
-      >
+      <Stack gap="sm" style={[inset, { paddingBottom: rowGap }]}>
         {opensSection ? <SectionTitle title={section} /> : null}
-        {renderItem(item, index)}
+        <AsRowContext value={asRows}>{renderItem(item, index)}</AsRowContext>
       </Stack>
     );
   }
@@ -78,18 +80,16 @@ export function PagedList({
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={reportRowsInView}
       ListHeaderComponent={
-        <Stack style={[styles.inset, styles.header, !header && !list.error && styles.bareHeader]}>
+        <Stack style={[inset, styles.header, !header && !list.error && styles.bareHeader]}>
           {header}
           <StaleNotice query={list} />
         </Stack>
       }
       ListEmptyComponent={
-        <View style={styles.inset}>
-          {hasData ? nothing : <NoData query={list} skeleton={skeleton} />}
-        </View>
+        <View style={inset}>{hasData ? nothing : <NoData query={list} skeleton={skeleton} />}</View>
       }
       ListFooterComponent={
-        <Stack style={[styles.inset, styles.footer]}>
+        <Stack style={[inset, styles.footer]}>
           {hasData && list.hasNextPage && (
             <Button
               variant="text"
@@ -106,7 +106,7 @@ export function PagedList({
 }
 
 const styles = StyleSheet.create({
-  inset: { ...column, paddingHorizontal: space.lg },
+  inset: { paddingHorizontal: space.lg },
   header: { paddingVertical: space.md },
   bareHeader: { paddingTop: 0 },
   footer: { paddingBottom: space.lg },

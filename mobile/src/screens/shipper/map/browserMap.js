@@ -1,5 +1,4 @@
 import { Map, Marker, setWorkerUrl } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { MAP_BOUNDS } from '#domain/mapExtent.js';
 import { boxAround } from './geometry';
 import { FIT_PADDING, ROUTE_LAYER, ZOOMS } from './mapStyle';
@@ -7,8 +6,18 @@ import { FIT_PADDING, ROUTE_LAYER, ZOOMS } from './mapStyle';
 // The web build puts the worker beside the page, where the content security policy allows it.
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
+const styleSheet = Object.assign(document.createElement('link'), {
+  rel: 'stylesheet',
+  href: '/maplibre-gl.css',
+});
+const styled = new Promise((resolve) =>
+  Object.assign(styleSheet, { onload: resolve, onerror: resolve }),
+);
+document.head.prepend(styleSheet);
+
 /** Everything that touches maplibre-gl, in a file loaded only when a map is shown. */
 export async function openMap({ container, style, bounds, label, onRoutePress }) {
+  await styled;
   const map = new Map({
     container,
     style,

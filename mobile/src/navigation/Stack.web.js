@@ -1,0 +1,73 @@
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MenuContext } from '../screens/common/account/MenuContext';
+import { PaneContext, useIsWide, useTheme } from '../theme';
+import { SideBar } from './SideBar';
+
+const DETAIL_WIDTH = 480;
+
+/** Where each route stands. On a desk, the list that a record was opened from stays beside it. */
+function panesOf(routes, isDesk, opensWhole) {
+  const top = routes.length - 1;
+  const list = routes.findLastIndex(({ name }, index) => index === 0 || opensWhole(name));
+  return routes.map((_, index) => {
+    if (!isDesk) return index === top ? 'phone' : 'covered';
+    if (index === list) return index === top ? 'whole' : 'beside';
+    return index === top ? 'detail' : 'covered';
+  });
+}
+
+/** One navigator serves every width, so that a resized window loses nothing that was typed. */
+function Navigator({ opensWhole, ...options }) {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(
+    StackRouter,
+    options,
+  );
+  const { colors } = useTheme();
+  const isSignedIn = Boolean(useContext(MenuContext));
+  const isDesk = useIsWide() && isSignedIn;
+  const panes = panesOf(state.routes, isDesk, opensWhole ?? (() => false));
+  return (
+    <NavigationContent>
+      <View style={styles.window}>
+        {isDesk && <SideBar state={state} navigation={navigation} />}
+        <View style={styles.window}>
+          {state.routes.map(({ key }, index) => (
+            <View
+              key={key}
+              aria-hidden={panes[index] === 'covered'}
+              style={[
+                StyleSheet.absoluteFill,
+                styles[panes[index]],
+                { borderColor: colors.border },
+              ]}
+            >
+              <PaneContext
+                value={
+                  panes[index] === 'beside' || panes[index] === 'whole' ? panes[index] : 'phone'
+                }
+              >
+                {descriptors[key].render()}
+              </PaneContext>
+            </View>
+          ))}
+        </View>
+      </View>
+    </NavigationContent>
+  );
+}
+
+export const Stack = createNavigatorFactory(Navigator)();
+
+const styles = StyleSheet.create({
+  window: { flex: 1, flexDirection: 'row' },
+  // Unlike `display: none`, this keeps the layout, so a list comes back without being measured again.
+  covered: { contentVisibility: 'hidden', zIndex: -1 },
+  beside: { right: DETAIL_WIDTH },
+  detail: { left: 'auto', width: DETAIL_WIDTH, borderLeftWidth: 1 },
+});
