@@ -11,7 +11,7 @@ if (unknown) fail(`There is no suite "${unknown}". The suites: ${Object.keys(SUI
 
 async function runSuite(name) {
   try {
-    return [await SUITES[name]()].flat();
+    return [await SUITES[name]()];
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
     return [{ title: `${name}. ${error.message}`, passed: 0, failed: 1 }];

@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import os from 'node:os';
 
 import pLimit from 'p-limit';
 
 import { inProject, run } from './project.js';
 
 const JOB_LIMIT_MS = 30 * 60_000;
-// One more than the cores, since a test spends part of its time waiting. Each takes up to 1 GB.
-export const AT_ONCE = Math.min(os.availableParallelism() + 1, 6);
-const inTurn = pLimit(AT_ONCE);
+// One job of each kind runs at a time. The second kind fills the cores while tests are waiting.
+const inTurn = { everyCore: pLimit(1), oneCore: pLimit(1) };
 
 /**
  * Runs a program when its turn comes, and prints all that it wrote once it ends, so that jobs that
  * run side by side stay readable. Takes `run`'s options, and gives `{ succeeded, output }`.
  */
-export const runJob = (title, [command, ...args], options) =>
-  inTurn(async () => {
+export const runJob = (title, [command, ...args], { takesEveryCore, ...options }) =>
+  inTurn[takesEveryCore ? 'everyCore' : 'oneCore'](async () => {
     const startedAt = Date.now();
     const log = inProject(`.cache/job-${randomUUID()}.log`);
     const descriptor = fs.openSync(log, 'w');

@@ -1,11 +1,10 @@
-import fs from 'node:fs';
-import path from 'node:path';
+import os from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
 
 import { startPostgresCluster } from '../../server/test/support/postgresCluster.js';
 import { findChromium } from './chromium.js';
-import { AT_ONCE, runJob } from './jobs.js';
-import { EXPO, filesUnder, inProject, ROOT } from './project.js';
+import { runJob } from './jobs.js';
+import { EXPO, filesUnder, inProject } from './project.js';
 
 // A test process is too short-lived to earn back the optimising of PGlite's WebAssembly, or the
 // slow growth of its heap. The servers and commands that it starts inherit these.
@@ -14,6 +13,9 @@ const TEST_NODE = [
   ...['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'],
   ...['--min-semi-space-size=32', '--max-semi-space-size=64'],
 ];
+
+// Each takes up to 1 GB.
+const AT_ONCE = Math.min(os.availableParallelism(), 6);
 
 const NODE_TOTALS = { passed: /^ℹ pass (\d+)$/gm, failed: /^ℹ (?:fail|cancelled) (\d+)$/gm };
 const JEST_TOTALS = { passed: /^Tests:.* (\d+) passed/gm, failed: /^Tests: +(\d+) failed/gm };
@@ -29,19 +31,14 @@ async function check(title, command, { totals, ...options } = {}) {
   return { title, passed: sumOf(totals.passed), failed };
 }
 
-/** The test files of those folders, shared out between as many processes as may run at once. */
-async function nodeTests(suite, folders, env) {
+/** Each test file of those folders runs in a process of its own, one for each core at a time. */
+function nodeTests(suite, folders, env) {
   const files = folders
     .flatMap((folder) => filesUnder(inProject(folder)))
-    .filter((file) => file.endsWith('.test.js'))
-    .map((file) => path.relative(ROOT, file));
-  const claims = fs.mkdtempSync(inProject('.cache/claims-'));
-  const runner = [...TEST_NODE, '--test-reporter=spec', inProject('scripts/runTestFiles.js')];
-  const share = (_, index) =>
-    check(`${suite} ${index + 1}`, [...runner, claims, ...files], { totals: NODE_TOTALS, env });
-  const results = await Promise.all(Array.from({ length: Math.min(AT_ONCE, files.length) }, share));
-  fs.rmSync(claims, { recursive: true });
-  return results;
+    .filter((file) => file.endsWith('.test.js'));
+  const runner = ['--test', '--test-reporter=spec', `--test-concurrency=${AT_ONCE}`];
+  const options = { totals: NODE_TOTALS, env, takesEveryCore: true };
+  return check(suite, [...TEST_NODE, ...runner, ...files], options);
 }
 
 // In one process, so that each library is compiled once.
@@ -80,16 +77,13 @@ function nativeBundles() {
   return check('Android and iOS bundles', command, EXPO.options);
 }
 
-/**
- * Each suite resolves to one or more `{ title, passed, failed }`. They start in this order, the
- * longest jobs first, so that no core stands idle at the end.
- */
+/** Each suite resolves to a `{ title, passed, failed }`. They start in this order. */
 export const SUITES = {
+  node: () => nodeTests('node', ['server/test', 'domain/test'], { TEST_DATABASE_URL: '' }),
   browser: browserTests,
   app: appTests,
   native: nativeBundles,
   lint: () => check('lint', ['npm', 'run', '--silent', 'lint']),
   package: () => onWebBuild(() => nodeTests('package', ['scripts/test'])),
-  node: () => nodeTests('node', ['server/test', 'domain/test'], { TEST_DATABASE_URL: '' }),
   postgres: postgresTests,
 };
