@@ -51,6 +51,7 @@ const CODES_BY_STATUS = {
     'quoting_closed',
     'load_changed',
     'not_lower',
+    'step_too_small',
     'low_quote',
     'bid_is_binding',
     'quote_not_active',

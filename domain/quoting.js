@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { compare, subtract, toMoney } from './money.js';
 import { closesAt, isAuction } from './requests.js';
 import { HOUR, later, MINUTE, msBetween } from './time.js';
 
@@ -12,10 +13,13 @@ export const DECLINE_REASONS = [
   'date_clash',
   'other',
 ];
-export const LOWER_BY_STEPS = ['500.00', '1000.00', '2000.00'];
+export const DEFAULT_MIN_STEP = '100.00';
 export const REQUOTE_WINDOW = 2 * HOUR;
 export const AUCTION_EXTENSION = 2 * MINUTE;
 export const LOW_QUOTE = { share: '0.7', minSamples: 3, historyDays: 90, maxComparisons: 5 };
+
+const USUAL_STEP = '500.00';
+const MUCH_LOWER = '0.8';
 
 export const hasActiveQuote = ({ quote }) => quote?.status === 'active';
 
@@ -38,6 +42,17 @@ export const canDecline = (request, { quote }) =>
   request.state === 'open' && !(isAuction(request) && quote && !quote.outdated);
 
 export const mustUndercut = (request, seat) => isAuction(request) && hasActiveQuote(seat);
+
+export const highestNextBid = ({ minStep = DEFAULT_MIN_STEP }, bid) =>
+  subtract(bid.amountTotal, minStep);
+
+/** The three "Lower by" buttons: 500, 1,000 and 2,000, unless the least step is larger. */
+export function lowerBySteps({ minStep = DEFAULT_MIN_STEP }) {
+  const least = compare(minStep, USUAL_STEP) > 0 ? minStep : USUAL_STEP;
+  return [1, 2, 4].map((times) => toMoney(new Big(least).times(times)));
+}
+
+export const isMuchLower = (amount, than) => new Big(than).times(MUCH_LOWER).gt(amount);
 
 export const canSetAside = ({ state }) => state === 'open' || state === 'closed';
 

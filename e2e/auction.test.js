@@ -79,14 +79,39 @@ test('a first bid is typed below the terms; a late one extends the end for every
   await phone.see('Your rank at the close: #1 of 1');
 });
 
+test('a price being typed survives the start, and a change to the load is read before bidding on', async () => {
+  const world = await createWorld(server);
+  const [bidder] = world.transporters;
+  const request = await world.auction({ auctionMinutes: 30, minStep: '1000' });
+  await quote(bidder, request, '50000');
+  const phone = await open(`/requests/${request.id}`, { as: bidder });
+  await phone.tap('Lower your bid');
+  await phone.see('Each later bid must fall by ₹1,000 or more');
+  await phone.type('Your price', '49500');
+  server.clock.set(request.auctionStartsAt);
+  await phone.returnToApp();
+  await phone.see(`#${request.number} · Live`);
+  await phone.tap('Send bid');
+  await phone.see('Bid ₹49,000 or less in all.');
+  await sendQuote(phone, '49000', 'Send bid');
+  await phone.control('Lower by 4,000 to ₹45,000').waitFor();
+
+  await world.director.patch(`/requests/${request.id}`, { instructions: 'Load at night only' });
+  await phone.see('Changed: instructions · Load at night only');
+  await phone.screenshot('auction-changed');
+  assert.equal(await phone.control(/^Lower by/).count(), 0);
+  await phone.tap('Seen: go on bidding');
+  await phone.control('Lower by 1,000 to ₹48,000').waitFor();
+});
+
 test('Retry after a lost reply never lowers twice', async () => {
   const { world, request, phone } = await secondOfTwo();
   await loseQuoteReply(phone, request);
   await phone.tap('Lower by 1,000 to ₹47,500');
-  await phone.see('Not sent: ₹47,500');
+  await phone.see('Not confirmed: ₹47,500');
   await phone.tap('Retry');
   await phone.control('Lower by 1,000 to ₹46,500').waitFor();
-  await phone.seeNo('Not sent');
+  await phone.seeNo('Not confirmed');
   assert.deepEqual(await quotesOf(world, request), [
     ['48500.00', 'replaced'],
     ['47500.00', 'active'],

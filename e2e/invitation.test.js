@@ -28,7 +28,9 @@ test('50,000 for 10,000 kg shows 5.00 a kg, and can be changed, withdrawn and de
   const { y, height } = await banner.boundingBox();
   assert.ok(y + height < (await basis.boundingBox()).y, 'news never covers the price');
 
-  await phone.doubleTap('Send quote');
+  await phone.doubleTap('Send and next');
+  await phone.see('2 of 2');
+  await phone.page.goto(`/requests/${request.id}`);
   await phone.see(/Received \d\d:\d\d/);
 
   await phone.tap('Change quote');
@@ -151,7 +153,7 @@ test('"Not sent" keeps the amount, and Retry sends it once', async () => {
   await phone.tap('Change quote');
   await loseQuoteReply(phone, request);
   await sendQuote(phone, '49000');
-  await phone.see('Not sent: ₹49,000');
+  await phone.see('Not confirmed: ₹49,000');
   await phone.tap('Retry');
   await phone.see(/Received/);
   assert.deepEqual(await quotesOf(world, request), [
@@ -234,10 +236,11 @@ test('the invitation fits 360 × 640 in both languages, with long names and ever
     ['hi', 'आपका भाड़ा', 'एक लाख सतहत्तर'],
   ]) {
     const phone = await open(`/requests/${request.id}`, { as, language });
-    await phone.type(label, '177777');
-    await phone.see(words);
     await phone.see('₹1,48,000');
     await phone.untilLive();
+    await assertFits(phone, `empty-${language}`);
+    await phone.type(label, '177777');
+    await phone.see(words);
     await assertFits(phone, `new-${language}`);
     phones[language] = { phone, label };
   }

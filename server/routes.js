@@ -11,6 +11,7 @@ import { routes as reports } from './reports/index.js';
 import { routes as requests } from './requests/index.js';
 import { routes as trips } from './trips/index.js';
 import { open } from './views/allow.js';
+import { settleRoute } from './writes/settle.js';
 
 const { version } = createRequire(import.meta.url)('../package.json');
 let openApi;
@@ -25,6 +26,7 @@ export const routes = [
   ...accounts,
   ...directory,
   ...reports,
+  settleRoute,
   plain('GET /health', {
     summary: 'Whether the server is up, and how it delivers sign-in codes',
     permission: 'public',

@@ -12,6 +12,7 @@ export const quoteSchemaFor = (weightKg) =>
       amount: field.typedValue,
       truckCount: field.optional(field.wholeNumber(1, LIMITS.trucksPerRequest)),
       confirmLow: field.flag.optional(),
+      replacesId: field.id.nullable().optional(),
       pricedOn: z.string().optional(),
     })
     .transform(

@@ -40,6 +40,7 @@ const aboutLoad = {
 const aboutQuoting = {
   mode: z.enum(MODES),
   auctionMinutes: field.optional(field.wholeNumber(1, MAX_INTEGER)),
+  minStep: field.optional(field.amount),
 };
 
 const stored = { ...aboutLoad, ...aboutQuoting, deadline: field.instant };

@@ -5,6 +5,6 @@ export { backOut, confirmJob, endAward, runningJob, takeBackAward } from './awar
 export { findDaysToPay, findLastQuoteOnRoute, findOwnQuotes } from './invitationFacts.sql.js';
 export { awardTruck, awardTrucks, withSpares } from './lots.js';
 export { findLotJobs } from './lots.sql.js';
-export { NOT_DECLINED, declineOf, markSeen } from './quotes.js';
+export { NOT_DECLINED, declineOf, markSeen, noteLoadChanged } from './quotes.js';
 
 export const routes = [...quoteRoutes, ...historyRoutes];

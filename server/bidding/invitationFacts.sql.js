@@ -8,7 +8,7 @@ const JOBS_AVERAGED = 10;
 
 export const findOwnQuotes = (tx, requestId, companyId) =>
   tx.query(
-    `select * from (
+    `select *, (select name from users where id = recent.created_by) as created_by_name from (
        select * from quotes where request_id = $1 and transporter_company_id = $2
        order by turn desc limit ${QUOTES_SHOWN}
      ) recent order by turn`,
@@ -18,7 +18,8 @@ export const findOwnQuotes = (tx, requestId, companyId) =>
 export const findLastQuoteOnRoute = (tx, companyId, request) =>
   first(
     tx.query(
-      `select q.amount_total, q.rate_per_kg, q.created_at, i.outcome, r.weight_kg, i.request_id
+      `select q.basis, q.amount_total, q.rate_per_tonne, q.rate_per_kg, q.created_at, i.outcome,
+         r.weight_kg, i.request_id
        from (
          select request_id, outcome, seq from invitations
          where transporter_company_id = $1 order by seq desc limit ${INVITATIONS_SEARCHED}

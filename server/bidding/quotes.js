@@ -6,19 +6,26 @@ import {
   canSetAside,
   canWithdraw,
   chanceAfterSetAside,
-  extendedEnd,
   hasActiveQuote,
+  highestNextBid,
   mustUndercut,
   REQUOTE_WINDOW,
 } from '#domain/quoting.js';
-import { reachedTurnOf } from '#domain/ranking.js';
 import { isAuction, isLive, pricedOnOf } from '#domain/requests.js';
 import { later } from '#domain/time.js';
 import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownSeat, ownTender } from '../writes/ownership.js';
 import { lowQuoteQuestion } from './lowQuote.js';
+import { extendIfLate, recordQuote } from './recordQuote.js';
 
 export const NOT_DECLINED = { declineReason: null, declineNote: null, declinedAt: null };
+
+function ensureUndercuts(request, previous, amountTotal) {
+  const field = 'amount';
+  const highest = highestNextBid(request, previous);
+  ensure(compare(amountTotal, previous.amountTotal) < 0, 'not_lower', { field });
+  ensure(compare(amountTotal, highest) <= 0, 'step_too_small', { field, params: { highest } });
+}
 
 /** Takes a sealed quote or an auction bid. */
 export function placeQuote(context) {
@@ -28,13 +35,13 @@ export function placeQuote(context) {
   const { quote: previous, invitation } = seat;
   ensure(canQuote(request, seat, now), 'quoting_closed');
   ensure(!input.pricedOn || input.pricedOn === pricedOnOf(request), 'load_changed');
+  const { replacesId = previous?.id ?? null } = input;
+  ensure(replacesId === (previous?.id ?? null), 'changed_meanwhile');
 
   const price = priceOf(input, request.weightKg);
   const { amountTotal } = price;
-  const field = 'amount';
-  ensureWithinLimit(amountTotal, field);
-  const isLower = !mustUndercut(request, seat) || compare(amountTotal, previous.amountTotal) < 0;
-  ensure(isLower, 'not_lower', { field });
+  ensureWithinLimit(amountTotal, 'amount');
+  if (mustUndercut(request, seat)) ensureUndercuts(request, previous, amountTotal);
   const limit = request.truckCount;
   ensure(!(input.truckCount > limit), 'too_many_trucks', {
     field: 'truckCount',
@@ -44,22 +51,8 @@ export function placeQuote(context) {
   if (question) return question;
 
   const joinsRanking = !hasActiveQuote(seat);
-  const turn = request.lastTurn + 1;
-  const values = {
-    basis: input.basis,
-    ...price,
-    truckCount: input.truckCount,
-    status: 'active',
-    setAsideReason: null,
-    sealed: !request.openedAt,
-    outdated: false,
-    revisedFrom: request.state === 'closed' ? previous.amountTotal : null,
-    turn,
-    reachedTurn: reachedTurnOf({ amountTotal, turn }, previous),
-    createdBy: viewer.id,
-    createdAt: now,
-  };
-  const quote = tender.replaceQuote(seat, values, isAuction(request) ? 'quote.bid' : 'quote.sent');
+  const values = { basis: input.basis, ...price, truckCount: input.truckCount };
+  const quote = recordQuote(tender, seat, values, { senderId: viewer.id, now });
 
   if (joinsRanking) {
     tender.changeInvitation(seat, {
@@ -69,12 +62,19 @@ export function placeQuote(context) {
       seenAt: invitation.seenAt ?? now,
     });
     tender.tellShipper('quote_received', seat);
+  } else if (!isAuction(request) && invitation.changed.length > 0) {
+    tender.changeInvitation(seat, { changed: [] });
   }
   if (joinsRanking || !isLive(request)) tender.emit({ type: 'quote.new' });
-  const auctionEndsAt = extendedEnd(request, now);
-  if (auctionEndsAt)
-    tender.changeRequest({ auctionEndsAt }, 'request.auction_extended', { quietly: true });
+  extendIfLate(tender, now);
   return quote;
+}
+
+/** Keeps the names of the details that changed, to be shown beside the transporter's quote. */
+export function noteLoadChanged(tender, seat, changed) {
+  tender.changeInvitation(seat, {
+    changed: [...new Set([...seat.invitation.changed, ...changed])],
+  });
 }
 
 export function withdrawQuote(context) {

@@ -11,3 +11,11 @@ update quotes q set rate_per_tonne = case
   from requests r where r.id = q.request_id;
 set constraints all immediate;
 alter table quotes alter column rate_per_tonne set not null;
+
+-- The least that an auction bid must fall.
+alter table requests add column min_step numeric(14, 2) not null default 100 check (min_step > 0);
+
+update requests set version = 0 where state = 'open' and opened_at is null;
+
+-- The last low bid that this transporter was asked about and confirmed.
+alter table invitations add column confirmed_low numeric(14, 2);

@@ -123,7 +123,7 @@ async function forTransporter(context, award) {
   const ranked = showsRanks ? rankedQuotes(tender) : undefined;
   return {
     ...transporterRecordOf(request, award, now),
-    myQuote: seat.quote,
+    myQuote: myQuotes.at(-1) ?? null,
     myQuotes,
     myRank: ranked ? ranked.indexOf(seat.quote) + 1 || null : invitation.finalRank,
     bidderCount: ranked?.length,

@@ -1,11 +1,11 @@
 import { ensure } from '#domain/errors.js';
-import { hasActiveQuote } from '#domain/quoting.js';
+import { DEFAULT_MIN_STEP, hasActiveQuote } from '#domain/quoting.js';
 import { changesBetween } from '#domain/requestChanges.js';
 import { canCancel, isAuction, remindAtFor } from '#domain/requests.js';
 import { FIELDS_NEEDED_TO_PUBLISH, QUOTING_FIELDS } from '#domain/schemas/request.js';
 import { canReopen, runningAward } from '#domain/tender.js';
 import { latest } from '#domain/time.js';
-import { endAward, NOT_DECLINED } from '../bidding/index.js';
+import { endAward, NOT_DECLINED, noteLoadChanged } from '../bidding/index.js';
 import { findRecord } from '../db/records.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownTender } from '../writes/ownership.js';
@@ -51,6 +51,7 @@ export async function createRequest(context) {
     state: 'draft',
     expectedDelivery: null,
     instructions: '',
+    minStep: DEFAULT_MIN_STEP,
     draftInvitedIds: [],
     draftGroupIds: [],
     quoteCount: 0,
@@ -74,10 +75,7 @@ function askAgain(tender, seat, changed) {
   } else if (seat.quote) {
     tender.changeQuote(seat, { outdated: true });
   }
-  tender.changeInvitation(seat, {
-    changed: [...new Set([...seat.invitation.changed, ...changed])],
-    ...NOT_DECLINED,
-  });
+  tender.changeInvitation(seat, NOT_DECLINED);
   tender.tell(seat, 'quote_again', { changed });
 }
 
@@ -91,6 +89,7 @@ async function changeDetails(context, tender) {
   if (changed.includes('loadDate')) ensureLoadDateAhead(patch, context.now);
   tender.changeRequest(patch, 'request.edited');
   for (const seat of tender.seats.values()) {
+    noteLoadChanged(tender, seat, changed);
     if (needsNewQuotes) askAgain(tender, seat, changed);
     else tender.tell(seat, 'request_changed', { changed });
   }

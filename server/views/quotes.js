@@ -11,6 +11,7 @@ const AMOUNTS = 'basis ₹amountTotal ₹ratePerTonne ₹ratePerKg ₹revisedFro
 export const quote = allow(
   [everyone, 'id requestId transporterCompanyId status outdated createdAt'],
   [mayReadAmounts, `${AMOUNTS} truckCount`],
+  [isOwn, 'createdBy createdByName'],
   [priceAccess, 'setAsideReason'],
 );
 

@@ -48,7 +48,5 @@ export function shipperRecordOf(tender, now) {
 /** `award` is the transporter's own latest, if it has had one. */
 export function transporterRecordOf(request, award, now) {
   const state = stateSeenByTransporter(request.state, { isWinner: isRunning(award) });
-  // Until an auction is live, its version would tell how busy the rivals are.
-  const version = request.openedAt ? request.version : 0;
-  return { ...requestRecordOf(request, award, now), state, version };
+  return { ...requestRecordOf(request, award, now), state };
 }

@@ -36,7 +36,7 @@ export const request = allow(
       linkedRequests: open('requestId number state transporterName truckNumber'),
     },
   ],
-  [priceAccess, '₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
+  [priceAccess, 'minStep ₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
     'revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
@@ -56,7 +56,9 @@ export const request = allow(
       myQuote: quote,
       myQuotes: quote,
       myDecline: decline,
-      lastOnRoute: open('requestId ₹amountTotal ₹ratePerKg weightKg outcome createdAt'),
+      lastOnRoute: open(
+        'requestId basis ₹amountTotal ₹ratePerTonne ₹ratePerKg weightKg outcome createdAt',
+      ),
       daysToPay: open('days jobs'),
     },
   ],

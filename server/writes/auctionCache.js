@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import { isAuction } from '#domain/requests.js';
+import { isLive } from '#domain/requests.js';
 import { lockTenders } from './tenders.sql.js';
 
 const MOST_SEATS = 20_000;
 
 /**
- * Remembers the seats of open auctions, so that a bid need not read every rival's again. An entry
+ * Remembers the seats of live auctions, so that a bid need not read every rival's again. An entry
  * counts only while the locked row still has its version, so other processes may write freely.
  */
 export function createAuctionCache() {
@@ -34,7 +34,7 @@ export function createAuctionCache() {
 
     keepCommitted(tenders) {
       for (const { request, seats } of tenders) {
-        if (isAuction(request) && request.state === 'open') {
+        if (isLive(request)) {
           cache.set(request.id, { version: request.version, seats });
         }
       }

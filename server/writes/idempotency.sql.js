@@ -7,5 +7,13 @@ export const findIdempotencyRecords = (tx, userIds, keys) =>
     [userIds, keys],
   );
 
+/** Waits for a transaction that is storing the same key, and then leaves its record alone. */
+export const insertUnlessKeyIsUsed = (tx, { userId, key, fingerprint, now }) =>
+  tx.query(
+    `insert into idempotency_records (user_id, key, fingerprint, result, created_at)
+     values ($1, $2, $3, '{}', $4) on conflict do nothing`,
+    [userId, key, fingerprint, now],
+  );
+
 export const forgetIdempotencyRecords = (db, before) =>
   db.query('delete from idempotency_records where created_at < $1', [before]);

@@ -1,5 +1,5 @@
 import { outcomeOf } from '#domain/outcome.js';
-import { isAuction, isLive, nextDueAt } from '#domain/requests.js';
+import { isLive, nextDueAt } from '#domain/requests.js';
 import { ongoingOf, tasksOf } from '#domain/tasks.js';
 import { awardsOf, rankedQuotes } from '#domain/tender.js';
 import { announceAuction } from './auctionNews.js';
@@ -122,7 +122,8 @@ export class EditableTender {
       truckCount,
     };
     seat.quote = this.#unit.create('quotes', { ...row, isLatest: true }, this.entry(action, seat));
-    this.#touch(seat, isLive(request) && previous?.status === 'replaced');
+    const isSameSender = previous?.status === 'replaced' && previous.createdBy === values.createdBy;
+    this.#touch(seat, isLive(request) && isSameSender);
     return seat.quote;
   }
 
@@ -145,8 +146,8 @@ export class EditableTender {
     if (this.#stale.size === 0 && this.#toRefresh.size === 0) return;
     const { request } = this;
     const quotes = rankedQuotes(this);
-    // Once bidding is over it stands still, or losers could follow the winner's trip by it.
-    const isBidding = isAuction(request) && [this.#before.state, request.state].includes('open');
+    // It moves only while live. Before, it would tell how busy rivals are; after, how the trip goes.
+    const isBidding = isLive(request) || isLive({ ...request, state: this.#before.state });
     const version = isBidding ? request.version + 1 : request.version;
     this.#unit.change('requests', request, { quoteCount: quotes.length, version });
     for (const seat of this.#stale) this.#updateStanding(seat);

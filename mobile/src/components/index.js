@@ -32,7 +32,7 @@ export { Hero } from './layout/Hero';
 export { Screen } from './layout/Screen';
 export { Divider, Inline, Stack } from './layout/Stack';
 export { ActionMenu } from './overlays/ActionMenu';
-export { confirm } from './overlays/confirm';
+export { confirm, confirmDiscard } from './overlays/confirm';
 export { PickerSheet } from './overlays/PickerSheet';
 export { ReasonSheet } from './overlays/ReasonSheet';
 export { Sheet } from './overlays/Sheet';

@@ -5,4 +5,4 @@ export { useLastKnown } from './useLastKnown';
 export { useNow } from './useNow';
 export { useServerData, useServerList } from './useServerData';
 export { useSocketEvent } from './useSocketEvent';
-export { useWrite } from './useWrite';
+export { REPEATABLE, useWrite } from './useWrite';

@@ -11,3 +11,9 @@ export function onNetworkChange(handler) {
     lastType = type;
   });
 }
+
+let hasNoNetwork = false;
+NetInfo.addEventListener(({ isConnected }) => (hasNoNetwork = isConnected === false));
+
+/** True only if the phone knows that it has no network at all. */
+export const isOffline = () => hasNoNetwork;

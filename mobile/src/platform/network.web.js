@@ -4,3 +4,5 @@ export function onNetworkChange(handler) {
   window.addEventListener('offline', () => handler(false), { signal: listening.signal });
   return () => listening.abort();
 }
+
+export const isOffline = () => !navigator.onLine;

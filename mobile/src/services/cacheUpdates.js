@@ -2,7 +2,7 @@ import { isShipper } from '#domain/access.js';
 import { SECOND } from '#domain/time.js';
 import { useSession } from '../state/session';
 import { LIVE_EVENT_TYPES, rememberLiveEvent, withLiveEvents } from './liveRequests';
-import { queryClient, refetchOnScreen } from './queryClient';
+import { changeCachedRequest, refetchOnScreen } from './queryClient';
 
 const REFETCH_GAP = SECOND;
 
@@ -41,8 +41,7 @@ function refetchForWaitingEvents() {
 
 function patchRequest(event) {
   rememberLiveEvent(event);
-  const queryKey = [`/requests/${event.requestId}`];
-  queryClient.setQueriesData({ queryKey }, (request) => request && withLiveEvents(request));
+  changeCachedRequest(event.requestId, withLiveEvents);
 }
 
 /** Brings the cache in line with one socket event. */

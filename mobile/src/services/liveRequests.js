@@ -9,7 +9,8 @@ export const LIVE_EVENT_TYPES = ['rank.updated', 'auction.extended'];
 
 export function rememberLiveEvent(event) {
   const events = newestEvents.get(event.requestId) ?? {};
-  if (events[event.type]?.version >= event.version) return;
+  const { version, auctionEndsAt } = events[event.type] ?? {};
+  if (version >= event.version && !(event.auctionEndsAt > auctionEndsAt)) return;
   newestEvents.set(event.requestId, { ...events, [event.type]: event });
 }
 
@@ -17,10 +18,17 @@ export const forgetLiveEvents = () => newestEvents.clear();
 
 const endOf = ({ auctionEndsAt }) => auctionEndsAt && { auctionEndsAt, closesAt: auctionEndsAt };
 
-function standingsOf({ version, bidderCount, ranking, rank, myQuote }) {
+/** An event names no sender, and may arrive after the reply to a later bid. */
+function ownQuoteAfter({ myQuote: told }, { myQuote: known }) {
+  if (!told || known?.createdAt > told.createdAt) return known;
+  return { createdBy: known?.createdBy, createdByName: known?.createdByName, ...told };
+}
+
+function standingsOf(event, request) {
+  const { version, bidderCount, ranking, rank } = event;
   const forViewer = isShipper(useSession.getState().user)
     ? { quoteCount: bidderCount, ...(ranking && { ranking }) }
-    : { myRank: rank, ...(myQuote && { myQuote }) };
+    : { myRank: rank, myQuote: ownQuoteAfter(event, request) };
   return { version, bidderCount, ...forViewer };
 }
 
@@ -29,9 +37,9 @@ export function withLiveEvents(request) {
     newestEvents.get(request.id) ?? {};
   let newest = request;
   if (ranked?.version > newest.version) {
-    newest = { ...newest, ...standingsOf(ranked), ...endOf(ranked) };
+    newest = { ...newest, ...standingsOf(ranked, request), ...endOf(ranked) };
   }
-  // One bid sends both events with the same version, so only the standings advance it.
-  if (extended?.version > newest.version) newest = { ...newest, ...endOf(extended) };
+  // An end only ever moves later, and can do so before the auction has a version.
+  if (extended?.auctionEndsAt > newest.auctionEndsAt) newest = { ...newest, ...endOf(extended) };
   return newest;
 }

@@ -30,9 +30,22 @@ export async function refetchOnScreen(isAffected = () => true) {
   await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }
 
-/** Puts a write's reply on screen at once, so that its button is not offered again meanwhile. */
+const copiesOf = (id) => ({
+  queryKey: [`/requests/${id}`],
+  predicate: ({ state }) => Boolean(state.data),
+});
+
+/** Lays `patch(request)` over the cached request. */
+export const changeCachedRequest = (id, patch) =>
+  queryClient.setQueriesData(copiesOf(id), (request) => ({ ...request, ...patch(request) }));
+
+/**
+ * Puts a write's reply on screen at once, so that its button is not offered again meanwhile. A read
+ * that is under way may be older than the write, so it starts again.
+ */
 export async function patchCachedRequest(id, patch) {
-  const filters = { queryKey: [`/requests/${id}`], predicate: ({ state }) => Boolean(state.data) };
-  await queryClient.cancelQueries(filters);
-  queryClient.setQueriesData(filters, (request) => ({ ...request, ...patch(request) }));
+  const wasReading = queryClient.isFetching(copiesOf(id)) > 0;
+  await queryClient.cancelQueries(copiesOf(id));
+  changeCachedRequest(id, patch);
+  if (wasReading) queryClient.invalidateQueries(copiesOf(id), { cancelRefetch: false });
 }

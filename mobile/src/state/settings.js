@@ -12,6 +12,7 @@ export const useSettings = create(
       language: null,
       themeMode: 'system',
       awaitedCode: null,
+      basisByShipper: {},
       setLanguage: (language) => set({ language }),
       setThemeMode: (themeMode) => set({ themeMode }),
     }),

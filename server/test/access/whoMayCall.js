@@ -42,6 +42,7 @@ GET /me                           Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 PATCH /me                         Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 GET /notifications                Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 POST /notifications/read          Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+POST /writes/settle               Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 GET /places                       Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 
 GET /request-choices              Y  -  -  Y  !  !    -  -  -  -  -  -
@@ -154,4 +155,5 @@ export const NOT_AUDITED = [
   'POST /auth/otp/request',
   'POST /auth/refresh',
   'POST /notifications/read',
+  'POST /writes/settle',
 ];

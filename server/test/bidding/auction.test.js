@@ -25,6 +25,56 @@ test('opening bids show no rank and no amount until the auction is live', async 
   assert.doesNotMatch(JSON.stringify(await world.director.all('/audit')), /61234\.00/);
 });
 
+test('nothing that a bidder is sent before the start, or at it, tells how busy its rivals were', async () => {
+  const world = await createWorld(server);
+  const [rival, watcher] = world.transporters;
+  const auction = await world.auction({ auctionMinutes: 1 });
+  const socket = await watcher.connect();
+  for (const amount of ['53000', '52000', '51000']) await quote(rival, auction, amount);
+  server.clock.set(later(auction.closesAt, -110 * SECOND));
+  await quote(rival, auction, '50000');
+  assert.equal((await socket.next('auction.extended')).version, 0);
+  assert.equal((await world.detail(auction, watcher)).version, 0);
+  server.clock.set(auction.auctionStartsAt);
+  assert.equal((await world.detail(auction, watcher)).version, 1);
+});
+
+test('a bid must fall by the least step, which is 100 unless the shipper sets another', async () => {
+  const world = await createWorld(server);
+  const [a] = world.transporters;
+  for (const [minStep, shown, highest] of [
+    [undefined, '100.00', '49900.00'],
+    ['₹1,000', '1000.00', '49000.00'],
+  ]) {
+    const auction = await world.auction({ minStep });
+    assert.equal((await world.detail(auction, a)).minStep, shown);
+    await quote(a, auction, '50000');
+    const tooLittle = (Number(highest) + 0.01).toFixed(2);
+    await refused(quote(a, auction, tooLittle), 'step_too_small', {
+      status: 409,
+      params: { highest },
+    });
+    await quote(a, auction, highest);
+  }
+});
+
+test('the low-quote question comes at the line, and again only on a much larger drop', async () => {
+  const world = await createWorld(server);
+  for (let count = 0; count < 3; count += 1) await world.awarded(['60000']);
+  const [a] = world.transporters;
+  const auction = await world.auction();
+  await quote(a, auction, '42000');
+  await refused(quote(a, auction, '41500'), 'low_quote');
+  await quote(a, auction, '41500', { confirmLow: true });
+  for (let total = 41000; total >= 34000; total -= 1000) await quote(a, auction, total);
+  await refused(quote(a, auction, '3350'), 'low_quote');
+  await refused(quote(a, auction, '33000'), 'low_quote');
+
+  const { myQuote } = await world.detail(auction, a);
+  await world.director.post(`/quotes/${myQuote.id}/set-aside`, { reason: 'typo' });
+  await refused(quote(a, auction, '40000'), 'low_quote');
+});
+
 test('a bid must be lower than the last, binds the bidder, and moves both ranks', async () => {
   const world = await createWorld(server);
   const [a, b] = world.transporters;

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
 import { statementLines } from '../support/accounts.js';
 import { refused } from '../support/client.js';
+import { join } from '../support/people.js';
 import { inboxOf, outcomesOf, serverForFile, tasksOf, types } from '../support/suite.js';
 import { createWorld, quote } from '../support/world.js';
 
@@ -49,6 +50,23 @@ test('a rate per tonne is kept as typed, in the ranking, the history and the sta
   await world.director.post(`/requests/${request.id}/award`, { quoteId: mine.id });
   assert.deepEqual((await me.all('/bids')).map(figuresOf), [asTyped]);
   assert.match((await statementLines(me, world.director))[1], /9\.25 t at ₹1,565 a tonne/);
+});
+
+test('a quote replaces only the one that its sender had in view, and names who sent it', async () => {
+  const world = await createWorld(server);
+  const [me] = world.transporters;
+  const colleague = await join(server, me, 'transporter', { name: 'Sample Colleague' });
+  const request = await world.publish();
+  const first = await quote(colleague, request, '55000', { replacesId: null });
+  await refused(quote(me, request, '40000', { replacesId: null }), 'changed_meanwhile', {
+    status: 409,
+  });
+  const { myQuote } = await world.detail(request, me);
+  assert.deepEqual([myQuote.amountTotal, myQuote.createdByName], ['55000.00', 'Sample Colleague']);
+
+  await quote(me, request, '54000', { replacesId: first.id });
+  await refused(quote(colleague, request, '53000', { replacesId: first.id }), 'changed_meanwhile');
+  await quote(colleague, request, '53000');
 });
 
 test('of equal totals, whoever reached it first ranks first, even after sending it again', async () => {

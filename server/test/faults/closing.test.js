@@ -62,7 +62,7 @@ test(`${BIDS} sealed quotes race the deadline`, async (t) => {
 
 test(`${BIDS} auction bids race the extensions and the close`, async (t) => {
   const { server, world, bidders } = await setUp(t);
-  const auction = await world.auction();
+  const auction = await world.auction({ minStep: '1' });
   const screens = bidders.map((bidder) => followRank(t, bidder, auction));
   // A minute on at every few answers draws the bids into the last two minutes, again and again.
   const taken = await bidAway(bidders, auction, (count) => {

@@ -30,7 +30,7 @@ async function survive(t, { storage, rounds, crash }) {
   const world = await createWorld(server, { transporters: BIDDERS });
   const { director, transporters } = world;
   const job = await awardInRealTime(world, '900000');
-  const auction = await world.auction();
+  const auction = await world.auction({ minStep: '1' });
   const screens = transporters.map((bidder) => followRank(t, bidder, auction));
 
   const [bids, payments, refusals] = [[], [], []];

@@ -42,6 +42,7 @@ async function samplesIn({ director, product, consignee, now, today }) {
     instructions: ['Tarpaulin needed', 'No night loading'],
     mode: ['sealed', 'auction'],
     auctionMinutes: [15, 60],
+    minStep: ['250.00', '1000.00'],
     deadline: [later(now(), 2 * HOUR), later(now(), 3 * HOUR)],
   };
   assert.deepEqual(Object.keys(samples).sort(), [...REQUEST_FIELDS].sort(), 'Give it two samples');

@@ -51,3 +51,32 @@ test('a key belongs to one user and one body, and a refusal does not use it up',
   await world.close(auction);
   assert.deepEqual(await bid(a, '50000', 'one'), first);
 });
+
+test('settling says whether a write is stored, and one that is not never will be', async () => {
+  const world = await createWorld(server);
+  const { director, transporters } = world;
+  const job = await world.awarded();
+  const payment = { amount: '100', paidOn: world.today(), confirmDuplicate: true };
+  const pay = (key) => director.post(`/requests/${job.id}/payments`, payment, keyed(key));
+  const settle = async (key, who = director) =>
+    (await who.post('/writes/settle', { key })).isStored;
+
+  await pay('arrived');
+  assert.deepEqual(
+    [await settle('arrived'), await settle('arrived', transporters[0])],
+    [true, false],
+  );
+  assert.deepEqual([await settle('late'), await settle('late')], [false, false]);
+  await refused(pay('late'), 'idempotency_key_reused');
+
+  let stored = 1;
+  for (let round = 0; round < 10; round += 1) {
+    const [paid, settled] = await Promise.allSettled([
+      pay(`race ${round}`),
+      settle(`race ${round}`),
+    ]);
+    assert.equal(settled.value, paid.status === 'fulfilled');
+    stored += Number(settled.value);
+  }
+  assert.equal((await world.detail(job)).payments.length, stored);
+});

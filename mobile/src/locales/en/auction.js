@@ -15,7 +15,9 @@ export default {
   lowerByTo: 'Lower by {{step}} to {{total}}',
   otherAmount: 'Other amount',
   sending: 'Sending your bid',
-  mustBeUnder: 'Your bid now is {{total}}. A new one must be lower.',
+  mustBeUnder: 'Your bid now is {{total}}. A new one must be {{highest}} or less.',
+  minStep: 'Each later bid must fall by {{step}} or more',
+  goOnBidding: 'Seen: go on bidding',
   extensionRule: 'A bid in the last {{duration}} adds {{duration}}.',
   extended: 'Time extended: now ends at {{time}}',
   console: {

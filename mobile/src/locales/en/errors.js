@@ -3,6 +3,10 @@ import typedErrors from './typedErrors';
 export default {
   ...typedErrors,
   unreachable: "Couldn't reach the server",
+  unconfirmed:
+    "Couldn't reach the server, so this is not confirmed. It may have been saved; trying again will not save it twice.",
+  earlier_saved:
+    'Your earlier try did arrive, and is saved. This one was not sent. Check what was saved: sending this too would add a second one.',
   camera_refused: "The camera can't be used. Choose a file, or allow it in the phone's settings.",
   phone_full: 'This could not be saved on the phone. Free some space, then try again.',
   file_lost: 'The file is no longer on this phone. Add it again.',
@@ -53,6 +57,7 @@ export default {
   load_changed: 'The shipper has changed this load. Check it, then send again.',
   quoting_closed: 'Quoting has closed for this load.',
   not_lower: 'A new bid must be lower than your last one.',
+  step_too_small: 'That step is too small for this auction. Bid ₹{{highest}} or less in all.',
   low_quote: 'Check this amount, then confirm it.',
   bid_is_binding: "An auction bid can't be taken back.",
   quote_not_active: 'That quote is no longer active.',

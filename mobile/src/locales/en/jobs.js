@@ -35,6 +35,7 @@ export default {
     trip: 'Update the trip',
   },
   bid: 'Place a bid',
+  sent: { sending: 'Sending', unconfirmed: 'Not confirmed', notSent: 'Not sent' },
   quoteAgain: 'Quote again',
   sealed: 'Sealed',
   deliverBy: 'Deliver by {{day}}',

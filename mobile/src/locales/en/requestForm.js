@@ -33,6 +33,8 @@ export default {
     near: 'That leaves only {{span}}. A transporter on the road may miss it.',
     afterLoading: 'That is after the load date, so the truck could not be booked in time.',
   },
+  minStep: 'Smallest step',
+  minStepHint: 'Each new bid must fall by at least this much.',
   auctionDuration: 'Auction duration',
   auctionDurationHint: 'It runs live for this long before the deadline.',
   terms: 'Terms and instructions',

@@ -35,6 +35,7 @@ export default {
     trip: 'गाड़ी की स्थिति बताएँ',
   },
   bid: 'बोली लगाएँ',
+  sent: { sending: 'जा रहा है', unconfirmed: 'पक्का नहीं', notSent: 'नहीं गया' },
   quoteAgain: 'भाड़ा फिर बताएँ',
   sealed: 'सीलबंद',
   deliverBy: 'डिलीवरी {{day}} तक',

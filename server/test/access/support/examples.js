@@ -94,6 +94,7 @@ const EXAMPLES = {
   'POST /auth/refresh': sending(({ director }) => ({ refreshToken: director.refreshToken })),
   'POST /auth/sign-out': async (cast, actor) => ({ as: await secondSignIn(cast, actor) }),
   'POST /auth/sign-out-others': (cast, actor) => secondSignIn(cast, actor).then(() => ({})),
+  'POST /writes/settle': sending(() => ({ key: 'never-sent' })),
   'PATCH /me': sending(() => ({ language: 'en' })),
 
   'PATCH /team/:id': on(newMember, (_cast, member) => ({ canSeePrices: !member.canSeePrices })),

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../../components';
-import { useIsOnScreen, useServerList, useWrite } from '../../../hooks';
+import { REPEATABLE, useIsOnScreen, useServerList, useWrite } from '../../../hooks';
 import { NotificationRow } from './NotificationRow';
 
 /** Opening the inbox marks it read. What was unread keeps its tint for the rest of the visit. */
 function useNewInThisVisit(items) {
   const [newIds, setNewIds] = useState(() => new Set());
-  const markRead = useWrite('POST', '/notifications/read');
+  const markRead = useWrite('POST', '/notifications/read', REPEATABLE);
   const unread = items.filter((item) => !item.read);
   if (unread.some(({ id }) => !newIds.has(id))) {
     setNewIds(new Set([...newIds, ...unread.map(({ id }) => id)]));

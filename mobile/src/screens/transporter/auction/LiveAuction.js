@@ -1,13 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
-import { Card, Icon, IconLine, Inline, Notice, Screen, Stack, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Icon,
+  IconLine,
+  Inline,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+} from '../../../components';
 import { dotted, formatRateOf, formatRoute, formatWeight } from '../../../format';
+import { useUser } from '../../../hooks';
 import { AuctionClock } from '../../common/auction/AuctionClock';
 import { KeepAwake } from '../../common/auction/KeepAwake';
 import { Extension, LivePill, useIsStale } from '../../common/auction/LiveState';
 import { DetailsSheet } from '../quoting/DetailsSheet';
+import { changedText, LoadChanged } from '../quoting/LoadChanged';
 import { receivedText } from '../quoting/receivedText';
+import { useUsualBasis } from '../quoting/usualBasis';
 import { BidButtons } from './BidButtons';
 import { useAuctionAlerts } from './useAuctionAlerts';
 
@@ -41,7 +54,10 @@ function Rank({ request: { myRank: rank, bidderCount: bidders }, isStale }) {
 
 function OwnBid({ request, onPress }) {
   const { t } = useTranslation();
+  const user = useUser();
   const { myQuote, weightKg } = request;
+  // "Lower by" sends totals, but the rate shown stays the one that this bidder thinks in.
+  const basis = useUsualBasis(request);
   return (
     <Card dense onPress={onPress}>
       <Inline>
@@ -51,10 +67,12 @@ function OwnBid({ request, onPress }) {
           </Text>
           <Inline wrap align="baseline" style={{ rowGap: 0 }}>
             <Text variant="figure">{formatRupees(myQuote.amountTotal)}</Text>
-            <Text tone="muted">{formatRateOf(myQuote)}</Text>
+            <Text tone="muted">
+              {formatRateOf({ ...myQuote, ...(myQuote.ratePerTonne && { basis }) })}
+            </Text>
           </Inline>
           <IconLine icon="check-circle" tone="good">
-            {receivedText(myQuote, t, { seconds: true })}
+            {receivedText(myQuote, user, t, { seconds: true })}
           </IconLine>
         </Stack>
         <Icon name="chevron-right" />
@@ -69,13 +87,25 @@ export function LiveAuction({ query, request, sender }) {
   const [showsDetails, setShowsDetails] = useState(false);
   const isStale = useIsStale(query);
   useAuctionAlerts(request);
+  // Nobody bids on by habit: a change to the load takes the buttons' place until it has been read.
+  const [readChange, setReadChange] = useState('');
+  const change = changedText(request);
+  const footer =
+    change && change !== readChange ? (
+      <>
+        <LoadChanged request={request} lines={4} onShow={() => setShowsDetails(true)} />
+        <Button label={t('auction.goOnBidding')} onPress={() => setReadChange(change)} />
+      </>
+    ) : (
+      <BidButtons request={request} sender={sender} />
+    );
   return (
     <Screen
       title={formatRoute(request)}
       subtitle={dotted(`#${request.number}`, request.shipperName)}
       right={<LivePill isStale={isStale} />}
       onRefresh={query.refetch}
-      footer={<BidButtons request={request} sender={sender} />}
+      footer={footer}
     >
       <KeepAwake />
       <Inline style={{ flexGrow: 1 }}>

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { DECLINE_REASONS } from '#domain/quoting.js';
 import { Button, ReasonSheet } from '../../../components';
 import { reasonsOf } from '../../../format';
-import { useWrite } from '../../../hooks';
+import { REPEATABLE, useWrite } from '../../../hooks';
 
 const ONE_TAP_REASONS = DECLINE_REASONS.filter((reason) => reason !== 'other');
 
-export function DeclineButton({ request, onDeclined }) {
+export function DeclineButton({ request, sender, onDeclined }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const decline = useWrite('POST', `/requests/${request.id}/decline`, {
+    ...REPEATABLE,
     body: ({ reason, note }) => ({ reason, note }),
     onSuccess: onDeclined,
   });
@@ -19,6 +20,7 @@ export function DeclineButton({ request, onDeclined }) {
     <>
       <Button
         grow={2}
+        disabled={sender.isSending}
         variant="outlined"
         label={t('invitation.decline.button')}
         onPress={() => setAsking(true)}
@@ -28,7 +30,7 @@ export function DeclineButton({ request, onDeclined }) {
           title={t('invitation.decline.title')}
           message={t('invitation.decline.message')}
           reasons={reasons}
-          onSubmit={decline.send}
+          onSubmit={(choice) => sender.giveUp().then(() => decline.send(choice))}
           onClose={() => setAsking(false)}
         />
       )}

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, Notice } from '../../../components';
 import { formatDecline } from '../../../format';
 import { useWrite } from '../../../hooks';
+import { SendNotice } from '../quoting/SendNotice';
 import { InvitationFrame } from './InvitationFrame';
 
-export function Declined({ query, request }) {
+export function Declined({ query, request, sender }) {
   const { t } = useTranslation();
   const takeBack = useWrite('DELETE', `/requests/${request.id}/decline`);
   const footer = (
     <>
+      <SendNotice news={sender.news} />
       <FailureNotice failure={takeBack.error} />
       <Button
         variant="tonal"

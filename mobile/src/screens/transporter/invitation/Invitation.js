@@ -1,23 +1,12 @@
-import { useState } from 'react';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { Declined } from './Declined';
 import { QuoteEntry } from './QuoteEntry';
 import { QuoteReceived } from './QuoteReceived';
 
-/** A load that still takes this transporter's quote. */
+/** A load that still takes this transporter's quote. While a price is being typed, the form stays. */
 export function Invitation(props) {
-  const { request, sender } = props;
-  const { myQuote, myDecline } = request;
-  // Changing ends by itself when a newer quote arrives, whether by the reply or by the socket.
-  const [changingId, setChangingId] = useState(null);
-
-  function stopChanging() {
-    sender.forget();
-    setChangingId(null);
-  }
-
-  if (myDecline) return <Declined {...props} />;
-  if (!hasActiveQuote({ quote: myQuote })) return <QuoteEntry {...props} />;
-  if (changingId === myQuote.id) return <QuoteEntry {...props} onCancel={stopChanging} />;
-  return <QuoteReceived {...props} onChange={() => setChangingId(myQuote.id)} />;
+  const { request, isTyping } = props;
+  if (!isTyping && request.myDecline) return <Declined {...props} />;
+  if (!isTyping && hasActiveQuote({ quote: request.myQuote })) return <QuoteReceived {...props} />;
+  return <QuoteEntry {...props} />;
 }

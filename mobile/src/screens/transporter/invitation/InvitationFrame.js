@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { isAuction } from '#domain/requests.js';
-import { Screen, StaleNotice, TimeLeft } from '../../../components';
+import { Screen, StaleNotice, Text, TimeLeft } from '../../../components';
 import { ClockPill } from '../../common/auction/AuctionClock';
 import { DetailsSheet } from '../quoting/DetailsSheet';
 import { OwnQuotes } from '../quoting/OwnQuotes';
@@ -22,11 +22,21 @@ function Subtitle({ request }) {
   );
 }
 
+function Position({ queue: { position, total } }) {
+  const { t } = useTranslation();
+  if (total < 2) return null;
+  return (
+    <Text variant="meta" tone="muted">
+      {t('invitation.position', { position, total })}
+    </Text>
+  );
+}
+
 /**
  * The load and its terms, above whatever the transporter can do next. It fits 360 × 640: when a
  * notice makes it `crowded`, long texts are cut to a line. A taller phone also gets the addresses.
  */
-export function InvitationFrame({ query, request, footer, crowded, children }) {
+export function InvitationFrame({ query, request, queue, footer, crowded, children }) {
   const [showsDetails, setShowsDetails] = useState(false);
   const showDetails = () => setShowsDetails(true);
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !crowded;
@@ -35,7 +45,7 @@ export function InvitationFrame({ query, request, footer, crowded, children }) {
       dense={!roomy}
       title={request.shipperName}
       subtitle={<Subtitle request={request} />}
-      right={request.live && <ClockPill request={request} />}
+      right={request.live ? <ClockPill request={request} /> : queue && <Position queue={queue} />}
       onRefresh={query.refetch}
       footer={footer}
     >

@@ -1,16 +1,17 @@
+import { useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '#domain/money.js';
-import { canDecline } from '#domain/quoting.js';
-import { isAuction } from '#domain/requests.js';
-import { Button, Inline, Notice, Stack, SubmitButton, useLeaveGuard } from '../../../components';
+import { formatRupees, priceOf } from '#domain/money.js';
+import { hasActiveQuote } from '#domain/quoting.js';
+import { Notice, toast, useLeaveGuard } from '../../../components';
 import { dotted, formatChanges, formatReason } from '../../../format';
 import { useIsLargeText } from '../../../theme';
-import { NotSent } from '../quoting/NotSent';
 import { QuoteFields } from '../quoting/QuoteFields';
+import { SendNotice } from '../quoting/SendNotice';
 import { useQuoteForm } from '../quoting/useQuoteForm';
-import { DeclineButton } from './DeclineButton';
 import { InvitationFrame } from './InvitationFrame';
-import { LastTime } from './LastTime';
+import { LastPrice } from './LastPrice';
+import { QuoteButtons } from './QuoteButtons';
 
 /** Why the form is here again, if it is. */
 function backgroundOf({ myQuote, changed }, t) {
@@ -31,53 +32,64 @@ function backgroundOf({ myQuote, changed }, t) {
   return myQuote && { text: t('invitation.withdrawn', { total }) };
 }
 
-/** `onCancel` is given when this changes a quote that stands. */
-export function QuoteEntry({ query, request, sender, onCancel }) {
+export function QuoteEntry({ query, request, sender, queue, setTyping }) {
   const { t } = useTranslation();
-  const quoteForm = useQuoteForm({ request, sender });
-  const { form, typed, onSubmit } = quoteForm;
+  const isChange = hasActiveQuote({ quote: request.myQuote });
+  // One who enters a live auction wants to see its rank.
+  const goesOn = Boolean(queue.next) && !isChange && !request.live;
+
+  function goOn(quote) {
+    const total = formatRupees(priceOf(quote, request.weightKg).amountTotal);
+    toast(
+      dotted(t('invitation.sent.received', { total }), `#${request.number}`, request.shipperName),
+    );
+    queue.next();
+  }
+  function onLeave() {
+    sender.forget();
+    setTyping(false);
+  }
+
+  const quoteForm = useQuoteForm({
+    request,
+    sender,
+    onSent: goesOn ? goOn : undefined,
+    onDone: () => setTyping(false),
+  });
+  const { form, fill, isBlank, news } = quoteForm;
   useLeaveGuard(form);
+  const { isDirty } = useFormState({ control: form.control });
+  useEffect(() => {
+    if (isDirty) setTyping(true);
+  }, [isDirty, setTyping]);
   // Pinned, the field stays above the keyboard. In large text it would leave no room for the load.
   const isPinned = !useIsLargeText();
 
-  const unsent = sender.unsent?.failure.field ? null : sender.unsent;
   const background = backgroundOf(request, t);
-  const sendLabel = t(isAuction(request) ? 'invitation.sendBid' : 'invitation.sendQuote');
   const fields = (
-    <Stack gap="none">
-      <QuoteFields request={request} quoteForm={quoteForm} autoFocus={Boolean(onCancel)} />
-      <LastTime request={request} />
-    </Stack>
+    <QuoteFields
+      request={request}
+      quoteForm={quoteForm}
+      autoFocus={isChange || queue.position > 1}
+      offer={isBlank && request.lastOnRoute && <LastPrice request={request} onPick={fill} />}
+    />
   );
   const footer = (
     <>
       {isPinned && fields}
-      <NotSent unsent={unsent} />
-      <Inline align="stretch">
-        {onCancel ? (
-          <Button grow={2} variant="outlined" label={t('common.cancel')} onPress={onCancel} />
-        ) : (
-          canDecline(request, { quote: request.myQuote }) && (
-            <DeclineButton request={request} onDeclined={sender.forget} />
-          )
-        )}
-        <SubmitButton
-          grow={3}
-          form={form}
-          onSubmit={onSubmit}
-          label={typed && sender.isRetry(typed) ? t('common.retry') : sendLabel}
-        />
-      </Inline>
+      <SendNotice news={news} />
+      <QuoteButtons {...{ request, sender, queue, quoteForm, goesOn, onLeave }} />
     </>
   );
   return (
     <InvitationFrame
       query={query}
       request={request}
+      queue={isChange ? undefined : queue}
       footer={footer}
-      crowded={Boolean(background || unsent)}
+      crowded={Boolean(background || news)}
     >
-      {background && !unsent?.canRetry && <Notice {...background} />}
+      {background && !news?.retry && !news?.received && <Notice {...background} />}
       {!isPinned && fields}
     </InvitationFrame>
   );

@@ -9,13 +9,15 @@ import {
   FailureNotice,
   IconLine,
   Inline,
-  Notice,
   Text,
   TimeLeft,
 } from '../../../components';
-import { formatChanges, formatInstant, formatRateOf } from '../../../format';
-import { useWrite } from '../../../hooks';
+import { formatInstant, formatRateOf } from '../../../format';
+import { REPEATABLE, useUser, useWrite } from '../../../hooks';
+import { toastFailure } from '../../common/toastFailure';
+import { LoadChanged } from '../quoting/LoadChanged';
 import { receivedText } from '../quoting/receivedText';
+import { SendNotice } from '../quoting/SendNotice';
 import { totalInWords } from '../quoting/totalInWords';
 import { InvitationFrame } from './InvitationFrame';
 
@@ -39,10 +41,11 @@ function WhatNext({ request }) {
   );
 }
 
-export function QuoteReceived({ query, request, onChange }) {
+export function QuoteReceived({ query, request, sender, queue, setTyping }) {
   const { t } = useTranslation();
+  const user = useUser();
   const { myQuote, terms, changed } = request;
-  const withdraw = useWrite('POST', `/requests/${request.id}/withdraw`);
+  const withdraw = useWrite('POST', `/requests/${request.id}/withdraw`, REPEATABLE);
   const total = formatRupees(myQuote.amountTotal);
 
   async function askToWithdraw() {
@@ -52,11 +55,12 @@ export function QuoteReceived({ query, request, onChange }) {
       confirmLabel: t('invitation.withdraw.button'),
       destructive: true,
     };
-    if (await confirm(question)) withdraw.send();
+    if (await confirm(question)) sender.giveUp().then(() => void withdraw.send(), toastFailure);
   }
 
   const footer = (
     <>
+      <SendNotice news={sender.news} onRetry={sender.sendQuietly} />
       <FailureNotice failure={withdraw.error} />
       <Inline align="stretch">
         {canWithdraw(request, { quote: myQuote }) && (
@@ -72,17 +76,25 @@ export function QuoteReceived({ query, request, onChange }) {
           grow={3}
           variant="tonal"
           label={t(isAuction(request) ? 'invitation.lowerBid' : 'invitation.change')}
-          onPress={onChange}
+          onPress={() => setTyping(true)}
         />
+        {queue.next && queue.position > 1 && (
+          <Button grow={1.6} label={t('invitation.next')} onPress={queue.next} />
+        )}
       </Inline>
     </>
   );
   return (
-    <InvitationFrame query={query} request={request} footer={footer} crowded={changed.length > 0}>
-      {changed.length > 0 && <Notice tone="amber" text={formatChanges(changed)} lines={1} />}
+    <InvitationFrame
+      query={query}
+      request={request}
+      footer={footer}
+      crowded={changed.length > 0 || Boolean(sender.news)}
+    >
+      <LoadChanged request={request} lines={1} />
       <Card dense tone="good" role="status">
         <IconLine icon="check-circle" bold>
-          {receivedText(myQuote, t)}
+          {receivedText(myQuote, user, t)}
         </IconLine>
         <Inline wrap align="baseline" style={{ rowGap: 0 }}>
           <Text variant="hero">{total}</Text>

@@ -7,6 +7,7 @@ export const jobKeyOf = ({ requestId, type, paperKind }) => [requestId, type, pa
 /** What the transporter is to do about it. */
 export function actionText(job, t) {
   if (job.type === 'upload') return t(`trip.upload.${job.paperKind}`);
+  if (job.sent) return t(`jobs.sent.${job.sent}`);
   if (job.outcome === 'set_aside') return t('jobs.quoteAgain');
   if (job.type === 'quote' && isAuction(job)) return t('jobs.bid');
   return t(`jobs.actions.${job.type}`);

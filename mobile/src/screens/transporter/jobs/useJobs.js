@@ -4,6 +4,8 @@ import { msBetween } from '#domain/time.js';
 import { progressOf } from '#domain/trip.js';
 import { useServerList } from '../../../hooks';
 import { isWaiting, useOutbox } from '../../../services/outbox/entries';
+import { useLastWrites } from '../../../services/writes';
+import { afterSending } from '../quoting/sentQuotes';
 
 // The chips filter on the phone, so that they work at once and with no signal.
 const WHOLE_DAY = { limit: 100, overduePapers: 'last' };
@@ -30,11 +32,16 @@ function afterWaiting(job, entries) {
 export function useJobs(options) {
   const list = useServerList('/jobs', {}, { meta: { params: WHOLE_DAY }, ...options });
   const entries = useOutbox((outbox) => outbox.entries);
-  const { items, summary } = list;
+  const lastWrites = useLastWrites();
+  const { items, summary, dataUpdatedAt } = list;
   const jobs = useMemo(() => {
     if (!summary) return undefined;
     const waiting = entries.filter(isWaiting);
-    const all = [...items, ...summary.ongoing].flatMap((job) => afterWaiting(job, waiting));
+    const all = [...items, ...summary.ongoing].flatMap((job) =>
+      job.type === 'quote'
+        ? afterSending(job, lastWrites, dataUpdatedAt)
+        : afterWaiting(job, waiting),
+    );
     const tasks = all.filter(({ dueAt }) => dueAt).sort((a, b) => msBetween(b.dueAt, a.dueAt));
     const ongoing = all.filter(({ dueAt }) => !dueAt);
     return {
@@ -43,6 +50,6 @@ export function useJobs(options) {
       ongoing,
       count: summary.count + tasks.length - items.length,
     };
-  }, [items, summary, entries]);
+  }, [items, summary, entries, lastWrites, dataUpdatedAt]);
   return { list, jobs };
 }

@@ -12,8 +12,8 @@ import { MoneyCard } from '../../common/money/MoneyCard';
 import { LoadCard } from '../../common/request/LoadCard';
 import { outcomeStatus } from '../outcomeStatus';
 import { CallShipper } from '../quoting/CallShipper';
-import { NotSent } from '../quoting/NotSent';
 import { OwnQuotes } from '../quoting/OwnQuotes';
+import { SendNotice } from '../quoting/SendNotice';
 
 function reasonOf({ outcome, myDecline, myQuote, award, cancelCause }) {
   if (outcome === 'cancelled') return formatCancelCause(cancelCause);
@@ -61,7 +61,7 @@ export function Outcome({ query, request, sender }) {
       onRefresh={query.refetch}
     >
       <StaleNotice query={query} />
-      <NotSent unsent={sender.unsent} />
+      <SendNotice news={sender.news} />
       <UnsentNotices requestId={request.id} />
       <Verdict request={request} />
       <MoneyCard request={request} />

@@ -26,6 +26,7 @@ export function OwnQuotes({ request: { myQuotes, outcome } }) {
       tone,
       title: formatPrice(quote),
       note: dotted(label, formatReason(quote.setAsideReason)),
+      who: quote.createdByName,
       at: quote.createdAt,
       current: isLatest,
     };

@@ -2,13 +2,14 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '#domain/money.js';
 import { BASES } from '#domain/quoting.js';
+import { isAuction } from '#domain/requests.js';
 import { basisTypedIn } from '#domain/typed/amount.js';
 import { Button, failureOf, Inline, Segmented, Stack, TextField } from '../../../components';
 import { formatPerKg, formatPerTonne, optionsOf } from '../../../format';
 import { totalInWords } from './totalInWords';
 
-/** Whole truck, per tonne or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm. */
-export function QuoteFields({ request, quoteForm, autoFocus }) {
+/** Whole truck, per tonne or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm, and `offer` a button for the empty field. */
+export function QuoteFields({ request, quoteForm, autoFocus, offer }) {
   const { t } = useTranslation();
   const { form, basis, typed, fill, onSubmit } = quoteForm;
   const { errors, isSubmitted } = useFormState({ control: form.control });
@@ -26,6 +27,12 @@ export function QuoteFields({ request, quoteForm, autoFocus }) {
       />
     </Inline>
   );
+
+  const { minStep } = request;
+  const emptyHint =
+    isAuction(request) && minStep
+      ? t('auction.minStep', { step: formatRupees(minStep) })
+      : t(`invitation.hints.${basis}`);
 
   function changeBasis(next) {
     // A typed unit would hold the form to its own basis.
@@ -53,9 +60,8 @@ export function QuoteFields({ request, quoteForm, autoFocus }) {
         autoFocus={autoFocus}
         prefix="₹"
         suffix={otherFigure && `= ${otherFigure}`}
-        hint={
-          price ? totalInWords(price.amountTotal, request.terms) : t(`invitation.hints.${basis}`)
-        }
+        hint={price ? totalInWords(price.amountTotal, request.terms) : emptyHint}
+        right={offer}
         remedy={remedy}
         returnKeyType="send"
         onSubmitEditing={form.submit(onSubmit)}

@@ -1,10 +1,11 @@
 import { dayOf } from '#domain/time.js';
-import { formatInstant, formatTime } from '../../../format';
+import { dotted, formatInstant, formatTime } from '../../../format';
 import { serverNow } from '../../../state/serverClock';
 
-/** 'Received 14:02', by the server's clock, with the day when that is not today. */
-export function receivedText({ createdAt }, t, timeOptions) {
+/** 'Received 14:02', by the server's clock, with the day when that is not today, and a colleague who sent it. */
+export function receivedText({ createdAt, createdBy, createdByName: name }, user, t, timeOptions) {
   const isToday = dayOf(createdAt) === dayOf(serverNow());
   const time = isToday ? formatTime(createdAt, timeOptions) : formatInstant(createdAt);
-  return t('common.received', { time });
+  const isColleagues = name && createdBy !== user.id;
+  return dotted(t('common.received', { time }), isColleagues && t('invitation.sentBy', { name }));
 }

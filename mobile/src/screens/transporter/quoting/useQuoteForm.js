@@ -1,13 +1,15 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { formatAmount, formatRate, formatRupees, priceOf } from '#domain/money.js';
+import { formatAmount, formatRate, formatRupees, priceOf, typedFigureOf } from '#domain/money.js';
 import { quoteFormSchemaFor } from '#domain/schemas/quote.js';
 import { likelySlip } from '#domain/slips.js';
 import { basisTypedIn } from '#domain/typed/amount.js';
 import { confirm, useSchemaForm } from '../../../components';
 import { formatPerKg, formatPerTonne } from '../../../format';
+import { useUser } from '../../../hooks';
+import { rememberBasis, useUsualBasis } from './usualBasis';
 
 const asTyped = ({ basis, amount }) => (basis === 'kg' ? formatRate(amount) : formatAmount(amount));
 const FORMATS = { truck: formatRupees, tonne: formatPerTonne, kg: formatPerKg };
@@ -31,14 +33,35 @@ function slipQuestion(typed, meant, weightKg, t) {
 
 /**
  * The form of a quote or a bid. `typed` is what the field means at present, if it can be read.
- * `onSubmit` asks about a likely slip, sends, and calls `onDone` unless the amount needs a change.
+ * `onSubmit` asks about a likely slip and sends; `onSent(quote)` follows if the reply says that it
+ * was received. `onDone` is called once the typed quote stands, however the phone learns of it.
  */
-export function useQuoteForm({ request, sender, onDone }) {
+export function useQuoteForm({ request, sender, onSent, onDone }) {
   const { t } = useTranslation();
+  const user = useUser();
   const { weightKg, myQuote } = request;
   const schema = useMemo(() => quoteFormSchemaFor(weightKg), [weightKg]);
-  const form = useSchemaForm(schema, { basis: myQuote?.basis ?? 'truck', amount: '' });
+  const usualBasis = useUsualBasis(request);
+  // A quote that was not confirmed, or not sent, comes back into the field to be tried again.
+  const [start] = useState(() => {
+    const again = sender.news?.retry;
+    return {
+      id: myQuote?.id,
+      basis: again?.basis ?? usualBasis,
+      amount: again ? asTyped(again) : '',
+    };
+  });
+  const form = useSchemaForm(schema, { basis: start.basis, amount: start.amount });
   const values = useWatch({ control: form.control });
+  const typed = schema.safeParse(values).data;
+
+  const isOwnAndNew =
+    myQuote?.id !== start.id && myQuote?.status === 'active' && myQuote.createdBy === user.id;
+  const stands =
+    isOwnAndNew && typed?.basis === myQuote.basis && typed.amount === typedFigureOf(myQuote);
+  useEffect(() => {
+    if (stands) onDone();
+  }, [stands, onDone]);
 
   function fill(quote) {
     form.setValue('basis', quote.basis);
@@ -46,13 +69,18 @@ export function useQuoteForm({ request, sender, onDone }) {
   }
 
   async function onSubmit(quote) {
-    Keyboard.dismiss();
     const meant = !sender.isRetry(quote) && likelySlip(quote, request);
+    // The keyboard stays for the next invitation.
+    if (meant || !onSent) Keyboard.dismiss();
     const wantsChange = meant ? await confirm(slipQuestion(quote, meant, weightKg, t)) : false;
     if (wantsChange) fill(meant);
-    if (wantsChange === false && (await sender.send(quote))) onDone?.();
+    if (wantsChange !== false) return;
+    rememberBasis(request, quote.basis);
+    if (await sender.send(quote)) (onSent ?? onDone)(quote);
   }
 
   const basis = basisTypedIn(values.amount) ?? values.basis;
-  return { form, basis, typed: schema.safeParse(values).data, fill, onSubmit };
+  // The field says what is wrong with an amount, and the button that it is being sent.
+  const news = sender.news?.failure?.field || sender.news?.sending ? null : sender.news;
+  return { form, basis, typed, news, isBlank: !values.amount, fill, onSubmit };
 }

@@ -1,18 +1,28 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '#domain/money.js';
+import { hasActiveQuote } from '#domain/quoting.js';
 import { pricedOnOf } from '#domain/requests.js';
+import { SECOND } from '#domain/time.js';
 import { confirm } from '../../../components';
 import { formatRateOf } from '../../../format';
-import { useIsLive, useWrite } from '../../../hooks';
+import { useIsLive, useUser, useWrite } from '../../../hooks';
 import { vibrate } from '../../../platform/haptics';
-import { queryClient } from '../../../services/queryClient';
+import { patchCachedRequest, refetchOnScreen } from '../../../services/queryClient';
+import { dismissLastWrite, settleLastWrite, useLastWrites } from '../../../services/writes';
+import { quotePlaceOf } from './sentQuotes';
+import { isInViewOf, sendNewsOf } from './sendNews';
 
-function showAsReceived(myQuote) {
-  queryClient.setQueriesData({ queryKey: [`/requests/${myQuote.requestId}`] }, (request) => {
-    const isNewest = request && !(request.myQuote?.createdAt >= myQuote.createdAt);
-    return isNewest ? { ...request, myQuote, myDecline: null, changed: [] } : undefined;
+// Asking gives up a call that has not been stored, so one that waits in the server gets this long.
+const GIVE_UP_AFTER = 10 * SECOND;
+
+/** A cached request that has moved on already holds this quote, or a later one. */
+const showAsReceived = (myQuote, attempt) =>
+  patchCachedRequest(myQuote.requestId, (request) => {
+    if (request.myQuote?.id === myQuote.id) return { myQuote };
+    if (!isInViewOf(attempt, request.myQuote)) return {};
+    return { myQuote, myDecline: null, changed: request.live ? request.changed : [] };
   });
-}
 
 function lowQuoteQuestion({ compared }, price, t) {
   const figures = { total: formatRupees(price.amountTotal), rate: formatRateOf(price) };
@@ -24,61 +34,125 @@ function lowQuoteQuestion({ compared }, price, t) {
   };
 }
 
+function colleagueQuestion({ amountTotal, createdByName: name }, price, t) {
+  const figures = {
+    name,
+    other: formatRupees(amountTotal),
+    total: formatRupees(price.amountTotal),
+  };
+  return {
+    title: t('invitation.replace.title', figures),
+    message: t('invitation.replace.message', figures),
+    confirmLabel: t('invitation.sendAmount', figures),
+  };
+}
+
+/** Once there is a signal, finds out what became of a quote that got no answer. */
+function useSettling(place, last, isOvertaken) {
+  const isLive = useIsLive();
+  const since = isLive && last?.state === 'unconfirmed' && last.at;
+  useEffect(() => {
+    if (!since) return undefined;
+    // If this gets no answer either, the quote stays unconfirmed until the next signal.
+    const settle = () =>
+      settleLastWrite(place).then(
+        () => refetchOnScreen(),
+        () => {},
+      );
+    const timer = setTimeout(settle, isOvertaken ? 0 : since + GIVE_UP_AFTER - Date.now());
+    return () => clearTimeout(timer);
+  }, [place, since, isOvertaken]);
+}
+
 /**
- * Sends quotes and bids, each as `{basis, amount}`. `send` resolves to false if the user thinks
- * better of a low one, and throws only what is wrong with the amount itself. Every failure is
- * kept as `unsent`: `{quote, total, failure, canRetry}`.
+ * Sends quotes and bids, each as `{basis, amount}`. `send` resolves to whether it was received, and
+ * throws only what is wrong with the amount itself. All else is told by `news`; see sendNews.js.
  */
 export function useQuoteSender(id, request) {
   const { t } = useTranslation();
+  const user = useUser();
   const isLive = useIsLive();
+  const place = quotePlaceOf(id);
+  const last = useLastWrites((writes) => writes[place]);
   const write = useWrite('POST', `/requests/${id}/quotes`, {
-    body: ({ quote, pricedOn, confirmLow }) => ({ ...quote, pricedOn, confirmLow }),
+    body: ({ quote, replacesId, pricedOn, confirmLow }) => ({
+      ...quote,
+      replacesId,
+      pricedOn,
+      confirmLow,
+    }),
+    // A quote follows one that was stored only when its sender has had that one in view.
+    mayFollow: (earlier, attempt) => earlier.input.replacesId !== attempt.replacesId,
+    keepsInput: true,
     onSuccess: showAsReceived,
     refetch: !(request?.live && isLive),
   });
 
-  function findUnsent() {
-    const { error: failure, input } = write;
-    if (!failure || failure.code === 'low_quote') return null;
-    const canRetry = !(failure.status < 500) || failure.status === 429;
-    // When only the reply was lost, the quote turns up by itself.
-    if (canRetry && request?.myQuote?.id !== input.replacesId) return null;
-    return { quote: input.quote, total: input.price.amountTotal, failure, canRetry };
-  }
-  const unsent = findUnsent();
+  const myQuote = request?.myQuote;
+  const news = request && sendNewsOf({ myQuote, last, attempt: write.input, failure: write.error });
+  const isOvertaken = Boolean(
+    last &&
+    request &&
+    (!isInViewOf(last.input, myQuote) || !request.quoteUntil || write.error?.status < 500),
+  );
+  useSettling(place, last, isOvertaken);
 
   const isRetry = ({ basis, amount }) =>
-    Boolean(unsent?.canRetry) && unsent.quote.basis === basis && unsent.quote.amount === amount;
+    news?.retry?.basis === basis && news.retry.amount === amount;
 
-  async function settle(reply, attempt) {
+  async function outcomeOf(reply, attempt) {
     try {
       await reply;
       vibrate('success');
+      return true;
     } catch (failure) {
       if (failure.code === 'low_quote') {
         const confirmed = { ...attempt, confirmLow: true };
         const isMeant = await confirm(lowQuoteQuestion(failure.params, attempt.price, t));
-        return isMeant ? settle(write.send(confirmed), confirmed) : false;
+        return Boolean(isMeant) && outcomeOf(write.send(confirmed), confirmed);
       }
       vibrate('error');
       if (failure.field) throw failure;
+      return false;
     }
-    return true;
   }
 
-  function send(quote) {
-    if (isRetry(quote)) return settle(write.retry(), write.input);
-    if (write.error) write.reset();
+  async function send(quote) {
     const price = { basis: quote.basis, ...priceOf(quote, request.weightKg) };
     const attempt = {
       quote,
       price,
+      replacesId: myQuote?.id ?? null,
       pricedOn: pricedOnOf(request),
-      replacesId: request.myQuote?.id,
     };
-    return settle(write.send(attempt), attempt);
+    const { input: before } = write;
+    const isSame = isRetry(quote) && before?.price.amountTotal === price.amountTotal;
+    if (isSame && before.pricedOn === attempt.pricedOn && isInViewOf(before, myQuote)) {
+      return outcomeOf(write.retry(), before);
+    }
+    const isColleagues =
+      hasActiveQuote({ quote: myQuote }) && myQuote.createdByName && myQuote.createdBy !== user.id;
+    if (isColleagues && !(await confirm(colleagueQuestion(myQuote, price, t)))) return false;
+    return outcomeOf(write.send(attempt), attempt);
   }
 
-  return { send, isRetry, unsent, forget: write.reset, isSending: write.isPending };
+  /** Drops the word that a quote was not sent. A doubt about one stays until it is settled. */
+  function forget() {
+    write.reset();
+    dismissLastWrite(place);
+  }
+
+  // With no field to show it in, a refused amount is told by `news` too.
+  const sendQuietly = (quote) => send(quote).catch(() => false);
+
+  return {
+    send,
+    sendQuietly,
+    isRetry,
+    news,
+    forget,
+    /** Before a withdrawal or a decline, which a quote that arrived late would undo. */
+    giveUp: () => settleLastWrite(place),
+    isSending: write.isPending || Boolean(news?.sending),
+  };
 }

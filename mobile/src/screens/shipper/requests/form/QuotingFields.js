@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isAuction, MODES } from '#domain/requests.js';
 import { MINUTE } from '#domain/time.js';
-import { Card, ChoiceField } from '../../../../components';
+import { Card, ChoiceField, TextField } from '../../../../components';
 import { formatDuration, optionsOf } from '../../../../format';
 import { DeadlineField } from './DeadlineField';
 
@@ -34,13 +34,23 @@ export function QuotingFields({ form, published }) {
       )}
       <DeadlineField form={form} closesAt={published?.closesAt} loadDate={loadDate} />
       {!published && isAuction({ mode }) && (
-        <ChoiceField
-          form={form}
-          name="auctionMinutes"
-          label={t('requestForm.auctionDuration')}
-          hint={t('requestForm.auctionDurationHint')}
-          options={durations}
-        />
+        <>
+          <ChoiceField
+            form={form}
+            name="auctionMinutes"
+            label={t('requestForm.auctionDuration')}
+            hint={t('requestForm.auctionDurationHint')}
+            options={durations}
+          />
+          <TextField
+            form={form}
+            name="minStep"
+            kind="amount"
+            prefix="₹"
+            label={t('requestForm.minStep')}
+            hint={t('requestForm.minStepHint')}
+          />
+        </>
       )}
     </Card>
   );

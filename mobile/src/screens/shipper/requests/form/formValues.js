@@ -1,3 +1,5 @@
+import { formatAmount } from '#domain/money.js';
+import { DEFAULT_MIN_STEP } from '#domain/quoting.js';
 import { DEFAULT_AUCTION_MINUTES } from '#domain/requests.js';
 import { REQUEST_FIELDS } from '#domain/schemas/request.js';
 import { formatKg } from '../../../../format';
@@ -8,6 +10,7 @@ const STARTS_AS = {
   drop: null,
   mode: 'sealed',
   auctionMinutes: DEFAULT_AUCTION_MINUTES,
+  minStep: DEFAULT_MIN_STEP,
   terms: { advancePct: 0, balanceDays: 30, note: '' },
 };
 const blankOf = (name) => (name in STARTS_AS ? STARTS_AS[name] : '');
@@ -27,6 +30,7 @@ export function valuesOf(request, choices) {
   return {
     ...Object.fromEntries(REQUEST_FIELDS.map((name) => [name, source[name] ?? blankOf(name)])),
     weightKg: source.weightKg ? formatKg(source.weightKg) : '',
+    minStep: formatAmount(source.minStep ?? DEFAULT_MIN_STEP),
     terms: {
       ...terms,
       advancePct: `${terms.advancePct ?? ''}`,

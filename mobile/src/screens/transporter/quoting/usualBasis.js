@@ -1,0 +1,12 @@
+import { useSettings } from '../../../state/settings';
+
+/** The basis last typed on this phone for this shipper, or else that of the company's own quotes. */
+export const useUsualBasis = ({ companyId, myQuote, lastOnRoute }) =>
+  useSettings(({ basisByShipper }) => basisByShipper[companyId]) ??
+  (myQuote ?? lastOnRoute)?.basis ??
+  'truck';
+
+export const rememberBasis = ({ companyId }, basis) =>
+  useSettings.setState(({ basisByShipper }) => ({
+    basisByShipper: { ...basisByShipper, [companyId]: basis },
+  }));
