@@ -31,7 +31,7 @@ const CODES_BY_STATUS = {
     ...TYPED_INPUT_CODES,
   ],
   401: ['unauthenticated'],
-  403: ['forbidden'],
+  403: ['forbidden', 'sign_up_closed'],
   404: ['not_found'],
   409: [
     'idempotency_key_reused',
@@ -74,7 +74,14 @@ const CODES_BY_STATUS = {
     'already_voided',
   ],
   413: ['body_too_large', 'file_too_large', 'paper_quota'],
-  429: ['rate_limited', 'daily_paper_quota', 'code_too_soon', 'too_many_tries'],
+  429: [
+    'rate_limited',
+    'daily_paper_quota',
+    'code_too_soon',
+    'too_many_tries',
+    'too_many_codes',
+    'phone_locked',
+  ],
   500: ['internal'],
   503: ['database_unavailable', 'disk_full', 'code_not_sent'],
 };

@@ -101,6 +101,19 @@ test('an invitation link fills in its code, and a lapsed sign-in code loses noth
   await phone.see('You are all caught up');
 });
 
+test('a lost reply to Create account is mended by tapping it again', async () => {
+  const phone = await open('/more');
+  await enterCode(phone, server, newPhone());
+  await phone.tap(/I send goods/);
+  await phone.type('Your name', 'Sample Director');
+  await phone.type('Company name', 'Sample Mills');
+  await phone.loseNextReply('/auth/otp/verify');
+  await phone.tap('Create account');
+  await phone.see("Couldn't reach the server");
+  await phone.tap('Create account');
+  await phone.see(/^Director$/);
+});
+
 test("a transporter with an account signs in by a new shipper's link and accepts it", async () => {
   const transporter = await addTransporter(
     server,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { SECOND } from '#domain/time.js';
-import { codeSenderFor, createTokens } from './accounts/index.js';
+import { codeSenderFor, createFrontDoor, createTokens } from './accounts/index.js';
 import { createAlerts } from './alerts.js';
 import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
@@ -25,6 +25,7 @@ export async function startServer(config, options = {}) {
   app.heavyRead = createHeavyReads(app);
   app.write = createWriter(app);
   app.admission = createAdmission(app);
+  app.frontDoor = createFrontDoor(app);
 
   const http = createHttpServer(app);
   let sockets;

@@ -13,6 +13,7 @@ export const signInSchema = codeRequestSchema.extend({
   name: optional(name),
   companyName: optional(name),
   inviteCode: optional(inviteCode),
+  attemptId: optional(z.string().min(16).max(LIMITS.idempotencyKeyLength)),
 });
 
 // Sign-in takes each of these as optional. The app's form knows which of them its user must give.

@@ -4,6 +4,14 @@ import { first } from '../db/sql.js';
 export const lockCompany = (tx, id) =>
   tx.query('select 1 from companies where id = $1 for no key update', [id]);
 
+const FOUNDING_LOCK = 7_410_004;
+
+/** Founders take turns, so that two cannot both be the first. */
+export async function isFirstCompany(tx) {
+  await tx.query('select pg_advisory_xact_lock($1)', [FOUNDING_LOCK]);
+  return !(await first(tx.query('select 1 from companies where closed_at is null limit 1')));
+}
+
 const USER = `
   u.id, u.company_id, u.role, u.name, u.phone, u.language, u.can_see_prices, u.is_founder,
   u.read_notifications_to, (select name from companies where id = u.company_id) as company_name`;

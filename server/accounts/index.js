@@ -3,6 +3,7 @@ import { teamRoutes } from './teamRoutes.js';
 
 export { codeDeliveryOf, codeSenderFor } from './codeSender.js';
 export { findContact, findUserByPhone, findViewers, lockCompany } from './companies.sql.js';
+export { createFrontDoor } from './frontDoor.js';
 export { pendingInvites } from './invites.js';
 export { findLink, findLinks } from './links.sql.js';
 export { findPartners } from './partners.sql.js';

@@ -2,6 +2,7 @@ import { isTransporter } from '#domain/access.js';
 import { ensure, Refusal } from '#domain/errors.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { findNewestSeq } from '../notices/index.js';
+import { isFirstCompany } from './companies.sql.js';
 import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
 import { findLink } from './links.sql.js';
 
@@ -51,20 +52,30 @@ async function linkToShipper({ unit, tx, now }, user, invite) {
   unit.notify(shipperCompanyId, 'transporter_joined', { companyName });
 }
 
+const mayFoundShipper = ({ app, tx }) => app.config.signUp === 'open' || isFirstCompany(tx);
+
 /**
  * Keeps an invited phone from founding a shipper by mistake. It never says by whom: the number may
  * have been mistyped, and only the code shows that the invitation was meant for this person.
  */
-async function signUpRequired({ tx, input, now }) {
+async function signUpRequired(context) {
+  const { tx, input, now } = context;
   const invites = (await findInvitesTo(tx, input.phone)).filter((one) => isUsable(one, now));
   const invitedAs = invites.some(linksCompanies) ? 'owner' : 'member';
-  return new Refusal('signup_required', invites.length > 0 ? { params: { invitedAs } } : {});
+  const params = {
+    ...(invites.length > 0 && { invitedAs }),
+    ...(!(await mayFoundShipper(context)) && { needsInvitation: true }),
+  };
+  return new Refusal('signup_required', Object.keys(params).length > 0 ? { params } : {});
 }
 
 export async function signUp(context) {
   const { unit, tx, input, now } = context;
   if (!input.inviteCode && !input.companyName) throw await signUpRequired(context);
-  if (!input.inviteCode) return foundCompany(context, 'shipper', 'director');
+  if (!input.inviteCode) {
+    ensure(await mayFoundShipper(context), 'sign_up_closed');
+    return foundCompany(context, 'shipper', 'director');
+  }
 
   const invite = await lockInvite(tx, input.inviteCode, input.phone);
   ensure(isUsable(invite, now), 'invite_invalid', { field: 'inviteCode' });

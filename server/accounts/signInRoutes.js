@@ -2,25 +2,22 @@ import * as schemas from '#domain/schemas/account.js';
 import { plain, write } from '../http/declare.js';
 import { open } from '../views/allow.js';
 import { tokens, user } from '../views/company.js';
-import { refresh, signIn, signOutElsewhere, signOutHere } from './sessions.js';
-import { requestCode } from './signInCodes.js';
+import { refresh, signOutElsewhere, signOutHere } from './sessions.js';
 import { changeProfile } from './team.js';
 
 export const accountRoutes = [
   plain('POST /auth/otp/request', {
     summary: 'Send a sign-in code',
     permission: 'public',
-    limitedByAddress: true,
     input: schemas.codeRequestSchema,
-    run: requestCode,
+    run: (call) => call.app.frontDoor.requestCode(call),
     view: open('codeDelivery resendAfterSeconds'),
   }),
-  write('POST /auth/otp/verify', {
+  plain('POST /auth/otp/verify', {
     summary: 'Sign in, or sign up with a company name or an invitation code',
     permission: 'public',
-    limitedByAddress: true,
     input: schemas.signInSchema,
-    run: signIn,
+    run: (call) => call.app.frontDoor.verify(call),
     view: tokens,
   }),
   write('POST /auth/refresh', {

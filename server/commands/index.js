@@ -9,17 +9,20 @@ const USAGE = `Usage: freight-bidding [command]
   backup FILE    Write every record and paper to one file.
   restore FILE   Fill an empty database from a backup.
   check          Verify the stored records and papers.
+  unlock PHONE   Lift the day's limits on a phone's sign-in codes.
 
 Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY,
-JWT_SECRET, OTP_SENDER_URL, RATE_LIMIT_PER_MINUTE and SIGN_IN_LIMIT_PER_HOUR.`;
+JWT_SECRET, OTP_SENDER_URL, SIGN_UP, NEW_NUMBER_CODES_PER_DAY, RATE_LIMIT_PER_MINUTE and
+SIGN_IN_LIMIT_PER_HOUR.`;
 
 // Loaded on demand: the server's modules take a second, and most commands need few of them.
 const COMMANDS = {
   serve: { load: () => import('./serve.js') },
   demo: { load: () => import('./serve.js') },
-  backup: { load: () => import('./backup.js'), takesFile: true },
-  restore: { load: () => import('./backup.js'), takesFile: true },
+  backup: { load: () => import('./backup.js'), takes: 'FILE' },
+  restore: { load: () => import('./backup.js'), takes: 'FILE' },
   check: { load: () => import('./check.js') },
+  unlock: { load: () => import('./unlock.js'), takes: 'PHONE' },
 };
 
 const version = () =>
@@ -33,9 +36,9 @@ async function dispatch(words) {
   if (!Object.hasOwn(COMMANDS, name)) {
     throw new StartupError(`There is no command "${name}". See freight-bidding --help.`);
   }
-  const { load, takesFile } = COMMANDS[name];
-  if (rest.length !== (takesFile ? 1 : 0) || rest[0]?.startsWith('-')) {
-    throw new StartupError(`Usage: freight-bidding ${name}${takesFile ? ' FILE' : ''}`);
+  const { load, takes } = COMMANDS[name];
+  if (rest.length !== (takes ? 1 : 0) || rest[0]?.startsWith('-')) {
+    throw new StartupError(`Usage: freight-bidding ${name}${takes ? ` ${takes}` : ''}`);
   }
   return (await load())[name](process.env, ...rest);
 }

@@ -27,6 +27,8 @@ export function readConfig(env, { demo = false } = {}) {
     trustProxy: settings.TRUST_PROXY,
     jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),
     otpSenderUrl: settings.OTP_SENDER_URL,
+    signUp: settings.SIGN_UP,
+    newNumberCodesPerDay: settings.NEW_NUMBER_CODES_PER_DAY,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     signInLimitPerHour: settings.SIGN_IN_LIMIT_PER_HOUR,
     webDir: WEB_DIR,

@@ -50,6 +50,10 @@ const SETTINGS = z.object({
     .describe('the number of proxies, their addresses (such as "loopback"), true or false'),
   JWT_SECRET: z.string().min(16).optional().describe('at least 16 characters long'),
   OTP_SENDER_URL: webAddress.optional().describe('an address that starts with https:// or http://'),
+  SIGN_UP: z.enum(['open', 'invited']).default('open').describe('open or invited'),
+  NEW_NUMBER_CODES_PER_DAY: wholeNumber(0, Number.MAX_SAFE_INTEGER)
+    .default(200)
+    .describe('a whole number'),
   RATE_LIMIT_PER_MINUTE: callLimit(1200),
   SIGN_IN_LIMIT_PER_HOUR: callLimit(600),
 });

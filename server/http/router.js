@@ -15,7 +15,6 @@ import { sendFile } from './sendFile.js';
 const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => true }));
 
 async function identify({ admission }, route, req) {
-  if (route.limitedByAddress) await admission.admitAddress(req.ip);
   if (route.permission === 'public') return undefined;
   const viewer = await admission.admitUser(/^Bearer (.+)$/i.exec(req.headers.authorization)?.[1]);
   ensure(can(viewer, route.permission), 'forbidden');
@@ -37,7 +36,7 @@ async function requestIdOf({ db }, table, id) {
 }
 
 const RUN = {
-  plain: (_app, route, call) => route.run(call),
+  plain: (_app, route, call, req) => route.run({ ...call, address: req.ip }),
 
   async read(app, route, call) {
     await app.scheduler.catchUp();

@@ -49,9 +49,7 @@ export function createAdmission({ db, clock, config, tokens }) {
 
   return {
     admitUser: (accessToken) => admit(tokens.readAccess(accessToken)),
-    async admitAddress(address) {
-      const [refusal] = await refusalsFor([`from ${address}`], config.signInLimitPerHour, HOUR);
-      if (refusal) throw refusal;
-    },
+    /** Counts a sign-in call under `key`, and gives a refusal if it is over the hour's limit. */
+    countSignIn: async (key, limit) => (await refusalsFor([key], limit, HOUR))[0],
   };
 }

@@ -16,6 +16,7 @@ export async function serveSockets(app, httpServer) {
     maxPayload: LIMITS.socketMessageBytes,
   });
   const lifeSigns = new WeakMap();
+  const notSignedIn = new Set();
   let isListening = true;
 
   const closeAll = (code) => sockets.clients.forEach((socket) => socket.close(code));
@@ -29,11 +30,23 @@ export async function serveSockets(app, httpServer) {
     }
     if (!isListening) socket.close(CLOSE.tryAgain);
     if (socket.readyState !== WebSocket.OPEN) return;
+    notSignedIn.delete(socket);
     hub.add({ socket, viewer });
     socket.send(JSON.stringify({ type: 'ready' }));
   }
 
+  /** A user's socket signs in at once, so the one that has waited longest makes room. */
+  function awaitSignIn(socket) {
+    notSignedIn.add(socket);
+    socket.once('close', () => notSignedIn.delete(socket));
+    if (notSignedIn.size <= LIMITS.socketsNotSignedIn) return;
+    const [oldest] = notSignedIn;
+    notSignedIn.delete(oldest);
+    oldest.terminate();
+  }
+
   function accept(socket) {
+    awaitSignIn(socket);
     const life = { answered: true, messages: 0 };
     lifeSigns.set(socket, life);
     const impatience = setTimeout(() => socket.close(CLOSE.policy), SIGN_IN_WITHIN);

@@ -4,6 +4,9 @@ import { serverNow } from '../state/serverClock';
 import { saveSession } from '../state/session';
 import { useSettings } from '../state/settings';
 import { callPublic } from './http';
+import { newIdempotencyKey } from './idempotencyKey';
+
+const RESEND_WHEN_CROWDED_SECONDS = 30;
 
 const post = (path, data) =>
   callPublic(path, {
@@ -12,17 +15,24 @@ const post = (path, data) =>
   });
 
 /** Has a code sent, and resolves to the instant from which another may be asked for. */
-export async function requestCode(phone) {
+export async function sendCode(phone) {
   const seconds = await post('/auth/otp/request', { phone }).then(
     (reply) => reply.resendAfterSeconds,
     (failure) => {
       // A code went out a moment ago, perhaps for a call whose reply was lost. It still works.
       if (failure.code === 'code_too_soon') return failure.params.seconds;
+      // Others on this network have used up its calls, but a user's code is sent all the same.
+      if (failure.code === 'rate_limited') return RESEND_WHEN_CROWDED_SECONDS;
       throw failure;
     },
   );
-  const resendAt = later(serverNow(), seconds * SECOND);
-  useSettings.setState({ awaitedCode: { phone, resendAt } });
+  return later(serverNow(), seconds * SECOND);
+}
+
+/** `sendCode` for signing in, which the app remembers if it is closed meanwhile. */
+export async function requestCode(phone) {
+  const resendAt = await sendCode(phone);
+  useSettings.setState({ awaitedCode: { phone, resendAt, attemptId: newIdempotencyKey() } });
   return resendAt;
 }
 
@@ -36,7 +46,9 @@ export function awaitedCode() {
 
 /** `beforeEntering()` runs once the server has agreed, before the signed-in screens appear. */
 export async function signIn(answers, beforeEntering) {
-  const session = await post('/auth/otp/verify', answers);
+  // With it, the same code works again if the reply is lost.
+  const { attemptId } = useSettings.getState().awaitedCode ?? {};
+  const session = await post('/auth/otp/verify', { ...answers, attemptId });
   stopAwaitingCode();
   beforeEntering?.();
   await saveSession(session);

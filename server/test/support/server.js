@@ -7,6 +7,7 @@ import { makeStorage } from './database.js';
 
 export const GENEROUS_LIMITS = {
   RATE_LIMIT_PER_MINUTE: '1000000',
+  NEW_NUMBER_CODES_PER_DAY: '1000000',
   SIGN_IN_LIMIT_PER_HOUR: '1000000',
 };
 

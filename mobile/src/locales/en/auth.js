@@ -19,11 +19,14 @@ export default {
   code: '6-digit code',
   signIn: 'Sign in',
   resend: 'Send a new code',
+  noCodeHint:
+    'No code? Only so many new numbers can join in a day. If yours is new, try later or tell whoever invited you.',
   resendIn: 'New code in {{time}}',
   sessionEnded: 'You were signed out on this phone. Sign in again to carry on.',
   invitedHint: 'You have an invitation. Sign in with the number that it was sent to.',
   demoTitle: 'Try a sample account',
   newAccount: 'New account',
+  byInvitationOnly: 'Join with your invitation code',
   whoAreYou: 'Which of these is you?',
   kinds: {
     invited: 'I have trucks / I was invited',

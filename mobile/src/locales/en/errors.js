@@ -41,6 +41,7 @@ export default {
   forbidden: "You don't have access to this.",
   not_found: 'This is no longer available.',
   idempotency_key_reused: 'This was already sent with different details. Check what was saved.',
+  sign_up_closed: 'New accounts here need an invitation code.',
   signup_required: 'This number has no account yet.',
   already_in_company: 'This number already belongs to a company.',
   invite_used: 'This invitation has already been used.',
@@ -83,6 +84,10 @@ export default {
   daily_paper_quota: "Your company has sent today's 2 GB of papers. Send this one tomorrow.",
   rate_limited: 'Too many tries in a short time. Wait a little, then try again.',
   code_too_soon: 'A code was just sent. Ask again in {{seconds}} s.',
+  too_many_codes:
+    'This number has had all its codes for today. Try again in {{hours}} h, or ask whoever runs the app to unlock it.',
+  phone_locked:
+    'Too many wrong codes for this number. Try again in {{hours}} h, or ask whoever runs the app to unlock it.',
   too_many_tries: 'Too many wrong tries. Ask for a new code.',
   internal: 'Something went wrong on the server. Try again.',
   disk_full: 'The server has no room for files now. Quotes still work. Send the file later.',

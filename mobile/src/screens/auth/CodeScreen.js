@@ -25,7 +25,14 @@ import { useServerFacts } from './useServerFacts';
 function ResendButton({ resendAt, ...button }) {
   const { t } = useTranslation();
   const wait = msBetween(useNow(), resendAt);
-  if (wait <= 0) return <Button variant="text" label={t('auth.resend')} {...button} />;
+  if (wait <= 0) {
+    return (
+      <>
+        <Button variant="text" label={t('auth.resend')} {...button} />
+        <Text tone="muted">{t('auth.noCodeHint')}</Text>
+      </>
+    );
+  }
   return (
     <Text tone="muted" align="center">
       {t('auth.resendIn', { time: formatCountdown(wait) })}

@@ -21,9 +21,11 @@ const CODE_FAILURES = ['wrong_code', 'code_expired', 'too_many_tries'];
 
 export function NewAccountScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { phone, code, draft, invitedAs } = route.params;
+  const { phone, code, draft, invitedAs, needsInvitation } = route.params;
   const linkedInvite = useLinkedInvite();
-  const [kind, setKind] = useState(draft?.kind ?? ((linkedInvite || invitedAs) && 'invited'));
+  const [kind, setKind] = useState(
+    draft?.kind ?? ((linkedInvite || invitedAs || needsInvitation) && 'invited'),
+  );
   const isInvited = kind === 'invited';
   const form = useSchemaForm(isInvited ? invitedAccountSchema : shipperAccountSchema, {
     name: '',
@@ -52,19 +54,25 @@ export function NewAccountScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title={t('auth.newAccount')} subtitle={t('auth.whoAreYou')} footer={footer}>
-      <Card dense gap="xs" role="radiogroup" aria-label={t('auth.whoAreYou')}>
-        {Object.entries(KINDS).map(([value, icon]) => (
-          <OptionRow
-            key={value}
-            icon={icon}
-            title={t(`auth.kinds.${value}`)}
-            hint={t(`auth.kinds.${value}Hint`)}
-            chosen={kind === value}
-            onPress={() => choose(value)}
-          />
-        ))}
-      </Card>
+    <Screen
+      title={t('auth.newAccount')}
+      subtitle={t(needsInvitation ? 'auth.byInvitationOnly' : 'auth.whoAreYou')}
+      footer={footer}
+    >
+      {!needsInvitation && (
+        <Card dense gap="xs" role="radiogroup" aria-label={t('auth.whoAreYou')}>
+          {Object.entries(KINDS).map(([value, icon]) => (
+            <OptionRow
+              key={value}
+              icon={icon}
+              title={t(`auth.kinds.${value}`)}
+              hint={t(`auth.kinds.${value}Hint`)}
+              chosen={kind === value}
+              onPress={() => choose(value)}
+            />
+          ))}
+        </Card>
+      )}
       {kind && (
         <Stack>
           {invitedAs && !isInvited && <Notice tone="amber" text={t('auth.invitedElsewhere')} />}
