@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { ensure, Refusal } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
-import { DAY, HOUR, later, msBetween, SECOND } from '#domain/time.js';
+import { DAY, HOUR, msBetween, SECOND } from '#domain/time.js';
 import { SIGN_IN_CODE_VALID_FOR } from '#domain/typed/signInCode.js';
 import { takeUnlock } from '../config/unlocks.js';
 import * as stored from './signIn.sql.js';

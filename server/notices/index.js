@@ -4,6 +4,5 @@ export { unreadOf } from './inbox.js';
 export { findNewestSeq } from './inbox.sql.js';
 export { isBudgetSpent, mayMessage } from './budget.js';
 export { isKnownNumber } from './budget.sql.js';
-export { countUnread, findNewestSeq } from './inbox.sql.js';
 
 export const routes = [...inboxRoutes];
