@@ -24,7 +24,6 @@ export const rankingOf = (tender) =>
     amountTotal: quote.amountTotal,
     ratePerTonne: quote.ratePerTonne,
     ratePerKg: quote.ratePerKg,
-    truckCount: Math.min(quote.truckCount, tender.request.truckCount),
     revised: quote.revisedFrom !== null,
     revisedFrom: quote.revisedFrom,
     createdAt: quote.createdAt,
@@ -43,7 +42,7 @@ export function takenBackOf(tender) {
   return [...tender.seats].flatMap(([companyId, seat]) => {
     if (awardsOf(tender, companyId).at(-1)?.endKind !== 'taken_back') return [];
     const restored = { ...seat, quote: { ...seat.quote, status: 'active' } };
-    const ranking = rankingOf({ ...tender, seats: new Map(tender.seats).set(companyId, restored) });
+    const ranking = rankingOf({ seats: new Map(tender.seats).set(companyId, restored) });
     return { ...ranking.find(({ quoteId }) => quoteId === seat.quote.id), status: 'withdrawn' };
   });
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { LIMITS } from '../limits.js';
+import { ANY_NEED, NEEDS } from '../needs.js';
 import { CANCEL_CAUSES, MODES, REQUEST_STATES } from '../requests.js';
 import { parseWeight, weightMayBeTonnes } from '../typed/weight.js';
 import * as field from './fields.js';
@@ -114,5 +115,6 @@ export const cancelSchema = z.object({
 
 export const requestFilterSchema = field.page.extend({
   state: field.optional(z.enum(REQUEST_STATES)),
+  need: field.optional(z.enum([ANY_NEED, ...NEEDS])),
   q: field.search,
 });

@@ -18,8 +18,13 @@ const SHARED_BY_LINKED = [
   ...['createdBy', 'createdAt', 'publishedAt', 'openedAt', 'closedAt'],
 ];
 
-export const withSpares = (rows, jobs) =>
-  rows.map((row) => ({ ...row, spareCount: spareOf(row, jobs) }));
+/** Ranking rows with the trucks that each offered, and those that it can still be given. */
+export const withSpares = ({ request, seats }, rows, jobs) =>
+  rows.map((row) => {
+    const { quote } = seats.get(row.transporterCompanyId);
+    const offer = { ...row, truckCount: Math.min(quote.truckCount, request.truckCount) };
+    return { ...offer, spareCount: spareOf(offer, jobs) };
+  });
 
 /** A new request for one of the lot's trucks. */
 function splitOff({ unit, adopt }, lot, company) {
@@ -67,7 +72,7 @@ function winnersOf({ input: { lines, reason } }, request, rows) {
 function rowsToAward(tender, lines, jobs) {
   const named = takenBackOf(tender).filter((row) => lines.some((l) => l.quoteId === row.quoteId));
   const rows = [...named, ...rankingOf(tender)].sort((a, b) => a.rank - b.rank);
-  return withSpares(rows, jobs);
+  return withSpares(tender, rows, jobs);
 }
 
 async function awardOne(context, tender, seat, finalRank) {

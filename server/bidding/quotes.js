@@ -133,6 +133,7 @@ export function setAside(context) {
 
 /** Notes that a transporter has opened its invitation, for the shipper to see. */
 export const markSeen = {
+  together: true,
   run({ tender, viewer, now }) {
     const seat = tender.seats.get(viewer.companyId);
     if (!seat.invitation.seenAt) tender.changeInvitation(seat, { seenAt: now }, 'invitation.seen');

@@ -1,8 +1,10 @@
 import { can, isShipper } from '#domain/access.js';
 import { ledgerOf } from '#domain/ledger.js';
+import { isLot } from '#domain/lots.js';
 import { quoteOpenUntil } from '#domain/quoting.js';
+import { isRanked } from '#domain/ranking.js';
 import { isLive } from '#domain/requests.js';
-import { canReopen, rankedQuotes, rankingOf, takenBackOf } from '#domain/tender.js';
+import { canReopen, rankingOf, takenBackOf } from '#domain/tender.js';
 import { dayOf } from '#domain/time.js';
 import { isRunning } from '#domain/trip.js';
 import { findContact } from '../accounts/index.js';
@@ -27,6 +29,8 @@ import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownSeat } from '../writes/ownership.js';
 import { findTender } from '../writes/tenders.sql.js';
+import { decisionFacts } from './decision.js';
+import { findOwnTender, findRank } from './detail.sql.js';
 import { findRequestNames } from './lists.sql.js';
 
 /** Both sides get a job's trip, papers and money from here, so their figures cannot differ. */
@@ -86,17 +90,22 @@ function linkedRequestsOf({ viewer, tender, lotJobs }) {
 async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   const { request, seats } = tender;
   const winnerQuote = award && seats.get(award.transporterCompanyId).quote;
-  const [contact, priceViewers] = await Promise.all([
+  const ranked = request.openedAt ? rankingOf(tender) : undefined;
+  const ranking = ranked && isLot(request) ? withSpares(tender, ranked, lotJobs) : ranked;
+  const takenBack = takenBackOf(tender);
+  const [contact, priceViewers, facts] = await Promise.all([
     award && findContact(tx, award.transporterCompanyId, winnerQuote.createdBy),
     can(viewer, 'seePriceViewers') ? findPriceViewers(tx, request.id) : undefined,
+    decisionFacts({ tx, tender, now }, [...(ranking ?? []), ...takenBack]),
   ]);
   // By name: while quotes are sealed, even their order would tell.
   const invitees = [...seats.values()].map(inviteeOf);
   invitees.sort((a, b) => a.transporterName.localeCompare(b.transporterName));
   return {
     ...shipperRecordOf(tender, now),
-    ranking: request.openedAt ? withSpares(rankingOf(tender), lotJobs) : undefined,
-    takenBack: takenBackOf(tender),
+    ...facts,
+    ranking,
+    takenBack,
     invitees,
     canReopen: canReopen(tender),
     link: `${app.publicUrl}/requests/${request.id}`,
@@ -120,13 +129,13 @@ async function forTransporter(context, award) {
   ]);
   // An auction's ranks stay in view after it ends; sealed ones are told only with the award.
   const showsRanks = isLive(request) || (request.auctionEndsAt && request.state === 'closed');
-  const ranked = showsRanks ? rankedQuotes(tender) : undefined;
+  const liveRank = showsRanks && isRanked(seat.quote) ? await findRank(tx, seat.quote) : null;
   return {
     ...transporterRecordOf(request, award, now),
     myQuote: myQuotes.at(-1) ?? null,
     myQuotes,
-    myRank: ranked ? ranked.indexOf(seat.quote) + 1 || null : invitation.finalRank,
-    bidderCount: ranked?.length,
+    myRank: showsRanks ? liveRank : invitation.finalRank,
+    bidderCount: showsRanks ? request.quoteCount : undefined,
     myDecline: declineOf(invitation),
     outcome: invitation.outcome,
     tasks: invitation.tasks,
@@ -142,7 +151,10 @@ async function forTransporter(context, award) {
 
 export async function describeRequest(call) {
   const { tx, viewer, id } = call;
-  const context = { ...call, tender: await findTender(tx, id) };
+  const context = {
+    ...call,
+    tender: await (isShipper(viewer) ? findTender(tx, id) : findOwnTender(tx, id, viewer)),
+  };
   const awards = ownAwards(context);
   context.lotJobs = await findLotJobs(tx, context.tender.request.lotId);
   const [record, records, names] = await Promise.all([

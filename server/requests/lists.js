@@ -1,4 +1,5 @@
 import { isShipper } from '#domain/access.js';
+import { needsOf } from '#domain/needs.js';
 import { whyNoQuote } from '#domain/outcome.js';
 import { isRunning } from '#domain/trip.js';
 import { findLinks } from '../accounts/index.js';
@@ -16,6 +17,7 @@ import {
   findShipperRequests,
   findTruckTypesUsed,
 } from './lists.sql.js';
+import { countNeeds, findNeeds } from './needs.sql.js';
 
 async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
   const page = pageOf(rows, input.limit, ({ position }) => position);
@@ -39,19 +41,31 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
 }
 
 export async function listRequests(context) {
-  const { tx, viewer, input } = context;
+  const { tx, viewer, input, now } = context;
   const filter = { ...input, searched: await searchCondition(context) };
   if (!isShipper(viewer)) {
     const invited = await findInvitedRequests(tx, viewer.companyId, filter);
     return pageOfRequests(context, invited, transporterRecordOf);
   }
-  const [[rows, count], unread, month] = await Promise.all([
-    findShipperRequests(tx, viewer.companyId, filter),
+  const desk = { companyId: viewer.companyId, needs: needsOf(viewer), now };
+  const [[rows, count], unread, month, needCounts] = await Promise.all([
+    findShipperRequests(tx, desk, filter),
     unreadOf(context),
     input.cursor ? undefined : monthToChoose(context),
+    input.cursor ? undefined : countNeeds(tx, desk),
   ]);
-  const page = await pageOfRequests(context, rows, requestRecordOf);
-  return { ...page, count, ...unread, monthToChoose: month };
+  const [page, needs] = await Promise.all([
+    pageOfRequests(context, rows, requestRecordOf),
+    findNeeds(
+      tx,
+      desk,
+      rows.map(({ id }) => id),
+    ),
+  ]);
+  for (const item of page.items) {
+    item.needs = needs.filter(({ id }) => id === item.id).map(({ need }) => need);
+  }
+  return { ...page, count, ...unread, monthToChoose: month, needCounts };
 }
 
 export async function listShipments({ tx, viewer }) {

@@ -1,6 +1,7 @@
 import { REQUEST_STATES, stateSeenByTransporter } from '#domain/requests.js';
 import { NAMES_OF_REQUEST } from '../db/requestParts.js';
 import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
+import { hasNeed } from './needs.sql.js';
 
 /** A filter must not tell a loser what the record itself keeps from it. */
 function inStateSeenByTransporter(state) {
@@ -10,8 +11,9 @@ function inStateSeenByTransporter(state) {
     when 'won' then ${lookAlikes(true)}::text[] else ${lookAlikes(false)}::text[] end)`;
 }
 
-export async function findShipperRequests(tx, companyId, filter) {
-  const rows = sql`from requests r where r.company_id = ${companyId}
+export async function findShipperRequests(tx, desk, filter) {
+  const rows = sql`from requests r where r.company_id = ${desk.companyId}
+    ${when(filter.need, filter.need && sql`and ${hasNeed(desk, filter.need)}`)}
     ${when(filter.state, sql`and r.state = ${filter.state}`)} ${filter.searched}`;
   return Promise.all([
     run(

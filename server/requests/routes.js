@@ -6,7 +6,7 @@ import { awardTruck, awardTrucks, takeBackAward } from '../bidding/index.js';
 import { wholeList } from '../db/sql.js';
 import { plain, read, write } from '../http/declare.js';
 import { searchPlaces } from '../places/index.js';
-import { listOf, shipperSide } from '../views/allow.js';
+import { listOf, open, shipperSide } from '../views/allow.js';
 import { town } from '../views/company.js';
 import { shipment } from '../views/jobs.js';
 import * as views from '../views/requests.js';
@@ -22,7 +22,7 @@ export const requestRoutes = [
     permission: 'readRequests',
     input: requestFilterSchema,
     run: listRequests,
-    view: listOf(views.request, [shipperSide, 'monthToChoose']),
+    view: listOf(views.request, [shipperSide, 'monthToChoose', { needCounts: open('kind count') }]),
   }),
   read('GET /requests/:id', {
     summary: 'A request with its quotes, trip, papers and money, as far as the caller may see them',

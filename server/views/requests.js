@@ -15,6 +15,8 @@ import { decline, invitee, quote, rankingRow } from './quotes.js';
 
 const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
 
+const bidder = open('transporterCompanyId deliveredCount onTimeCount backOutCount contactPhone');
+
 // A transporter's record is built from its own seat and awards alone; see requestRecord.js.
 export const request = allow(
   [
@@ -39,10 +41,10 @@ export const request = allow(
   [priceAccess, 'minStep ₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
   [
     shipperSide,
-    'revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
-    { ranking: rankingRow, takenBack: rankingRow, invitees: invitee },
+    'needs revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
+    { ranking: rankingRow, takenBack: rankingRow, invitees: invitee, bidders: bidder },
   ],
-  [pricedShipperSide, 'cancelReason'],
+  [pricedShipperSide, 'cancelReason', { usualRate: open('₹amountTotal ₹ratePerTonne loadCount') }],
   [
     (viewer) => can(viewer, 'seePriceViewers'),
     '',

@@ -1,0 +1,53 @@
+import { findRecord } from '../db/records.js';
+import { first } from '../db/sql.js';
+
+const JOBS_IN_RECORD = 50;
+
+/** The tender with one transporter's seat and awards alone, so that its read costs the same at any size. */
+export async function findOwnTender(tx, requestId, { companyId, companyName }) {
+  const own = (table, rest = '') =>
+    tx.query(
+      `select * from ${table} where request_id = $1 and transporter_company_id = $2 ${rest}`,
+      [requestId, companyId],
+    );
+  const [request, [invitation], [quote = null], awards] = await Promise.all([
+    findRecord(tx, 'requests', requestId),
+    own('invitations'),
+    own('quotes', 'and is_latest'),
+    own('awards', 'order by seq'),
+  ]);
+  const seat = { invitation, quote, transporterName: companyName };
+  return invitation && { request, seats: new Map([[companyId, seat]]), awards };
+}
+
+/** A ranked quote's place, in the order of domain/ranking.js. */
+export async function findRank(tx, { requestId, amountTotal, reachedTurn }) {
+  const { rank } = await first(
+    tx.query(
+      `select count(*) + 1 as rank from quotes
+       where request_id = $1 and is_latest and status in ('active', 'won', 'lost')
+         and (amount_total, reached_turn) < ($2::numeric, $3::int)`,
+      [requestId, amountTotal, reachedTurn],
+    ),
+  );
+  return rank;
+}
+
+/** For each quote: how its transporter's latest jobs for this shipper went, and whom to call. */
+export const findBidders = (tx, shipperId, quoteIds) =>
+  tx.query(
+    `select q.transporter_company_id, jobs.*,
+       (select phone from users where company_id = q.transporter_company_id and removed_at is null
+         order by id = q.created_by desc, is_founder desc, created_at limit 1) as contact_phone
+     from quotes q, lateral (
+       select count(on_time) as delivered_count, count(*) filter (where on_time) as on_time_count,
+         count(*) filter (where end_kind = 'backed_out') as back_out_count
+       from (
+         select on_time, end_kind from awards
+         where transporter_company_id = q.transporter_company_id and shipper_company_id = $1
+         order by seq desc limit ${JOBS_IN_RECORD}
+       ) latest
+     ) jobs
+     where q.id = any($2::uuid[])`,
+    [shipperId, quoteIds],
+  );
