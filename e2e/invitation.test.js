@@ -23,14 +23,13 @@ test('50,000 for 10,000 kg shows 5.00 a kg, and can be changed, withdrawn and de
   await phone.see('Fifty thousand rupees · advance ₹35,000');
 
   await phone.untilLive();
-  await world.publish();
+  const other = await world.publish();
   const [banner, basis] = [phone.control('Open'), phone.control('Per kg')];
   const { y, height } = await banner.boundingBox();
   assert.ok(y + height < (await basis.boundingBox()).y, 'news never covers the price');
 
-  await phone.doubleTap('Send and next');
-  await phone.see('2 of 2');
-  await phone.page.goto(`/requests/${request.id}`);
+  await world.director.post(`/requests/${other.id}/cancel`);
+  await phone.doubleTap('Send quote');
   await phone.see(/Received \d\d:\d\d/);
 
   await phone.tap('Change quote');
