@@ -15,7 +15,7 @@ export const auditKindOf = (entity) =>
 
 const VERBS_IN_A_SHIPPERS_LOG = {
   request:
-    'created split edited published extended auction_extended reminded opened closed cancelled',
+    'created split edited published extended auction_extended postponed reminded opened closed cancelled',
   invitation: 'sent seen declined decline_taken_back',
   quote: 'sent bid carried withdrawn outdated set_aside',
   award: 'made confirmed assigned backed_out taken_back cancelled',

@@ -36,6 +36,7 @@ export const NOTIFICATION_PARAMS = {
   transporter_joined: ['companyName'],
 
   // To either side
+  close_postponed: [],
   paper_added: ['kind'],
   paper_removed: ['kind', 'reason'],
 

@@ -7,14 +7,19 @@ import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createHeavyReads } from './db/slices.js';
+import { createHealthCheck } from './health.js';
 import { createAdmission } from './middleware/admission.js';
 import { createUploads } from './middleware/upload.js';
 import { serveSockets } from './realtime/sockets.js';
-import { startScheduler } from './requests/index.js';
+import { createScheduler } from './requests/index.js';
+import { createArrivals } from './writes/arrivals.js';
 import { createWriter } from './writes/writer.js';
 import pino from 'pino';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
+
+const addressOf = (http, { host }) =>
+  `http://${isIPv6(host) ? `[${host}]` : host}:${http.address().port}`;
 
 /** Serves the API, the sockets and the web app. It closes the database, its own or one given. */
 export async function startServer(config, options = {}) {
@@ -23,7 +28,10 @@ export async function startServer(config, options = {}) {
   const app = { config, db, clock, logger, sendCode, tokens: createTokens(config.jwtSecret) };
   app.alerts = createAlerts(logger);
   app.heavyRead = createHeavyReads(app);
+  app.arrivals = createArrivals(clock);
   app.write = createWriter(app);
+  app.scheduler = createScheduler(app);
+  app.checkHealth = createHealthCheck(app);
   app.admission = createAdmission(app);
   app.frontDoor = createFrontDoor(app);
 
@@ -33,15 +41,14 @@ export async function startServer(config, options = {}) {
     app.withUpload = await createUploads(app);
     sockets = await serveSockets(app, http);
     await once(http.listen({ port: config.port, host: config.host, backlog: 4096 }), 'listening');
+    app.publicUrl = (config.publicUrl ?? addressOf(http, config)).replace(/\/$/, '');
+    await app.scheduler.start();
   } catch (error) {
+    http.close();
     sockets?.close();
     await db.close();
     throw error;
   }
-  const host = isIPv6(config.host) ? `[${config.host}]` : config.host;
-  const url = `http://${host}:${http.address().port}`;
-  app.publicUrl = (config.publicUrl ?? url).replace(/\/$/, '');
-  app.scheduler = startScheduler(app);
 
   /** Calls that are under way get a moment to finish. */
   async function close() {
@@ -52,12 +59,12 @@ export async function startServer(config, options = {}) {
       sockets.terminate();
       http.closeAllConnections();
     }, SHUTDOWN_GRACE);
-    await Promise.all([closed, app.scheduler.stop()]);
+    await app.scheduler.stop(closed);
     clearInterval(idle);
     clearTimeout(overdue);
     await db.close();
   }
 
   let closing;
-  return { url, db, app, close: () => (closing ??= close()) };
+  return { url: addressOf(http, config), db, app, close: () => (closing ??= close()) };
 }

@@ -16,14 +16,14 @@ const TABLES = `select c.relname::text as name,
   from pg_class c
   join pg_attribute a on a.attrelid = c.oid
   where c.relnamespace = (select oid from pg_namespace where nspname = current_schema())
-    and c.relkind = 'r' and c.relpersistence = 'p' and c.relname <> $1
+    and c.relkind = 'r' and c.relpersistence = 'p' and c.relname <> all($1)
     and a.attnum > 0 and not a.attisdropped and a.attgenerated = ''
   group by c.relname
   order by c.relname`;
 
 const quoted = ({ name }) => pg.escapeIdentifier(name);
 
-export const listTables = (tx) => tx.query(TABLES, [VERSION_TABLE]);
+export const listTables = (tx) => tx.query(TABLES, [[VERSION_TABLE, 'uptime']]);
 
 export async function countRows(tx, table) {
   const [{ count }] = await tx.query(`select count(*) from ${quoted(table)}`);

@@ -6,6 +6,7 @@ import { keepListening } from './listener.js';
 import { SESSION_SETTINGS } from './session.js';
 import { createStatements } from './statements.js';
 import { runTransaction } from './transaction.js';
+import { createWatchdog } from './watchdog.js';
 
 const OLDEST_VERSION = 15;
 const POOL_SIZE = 10;
@@ -31,24 +32,32 @@ export async function openPostgres(databaseUrl) {
     max: POOL_SIZE,
     idleTimeoutMillis: 10 * 60_000,
   });
+  const clients = new Set();
+  // What they had under way may or may not commit, as with any lost connection.
+  const dropAll = () => clients.forEach(({ connection }) => connection.stream.destroy());
+  const watchdog = createWatchdog(options, dropAll);
+
   // A lost connection fails its own queries and leaves the pool; unheard, it would end the process.
   pool.on('error', ignore);
   pool.on('connect', (client) => {
-    client.on('error', ignore);
+    clients.add(client);
+    client.on('error', ignore).once('end', () => clients.delete(client));
+    client.connection.stream.on('data', watchdog.noteAnswer);
     client.query(SETTINGS).catch(ignore);
   });
 
   const statementFor = createStatements();
   const listeners = [];
 
-  async function withConnection(use) {
-    const client = await pool.connect().catch(throwAsConnectionError);
-    try {
-      return await use(connectionOf(client, statementFor));
-    } finally {
-      client.release();
-    }
-  }
+  const withConnection = (use) =>
+    watchdog.watch(async (call) => {
+      const client = await pool.connect().catch(throwAsConnectionError);
+      try {
+        return call.hasFailed ? undefined : await use(connectionOf(client, statementFor));
+      } finally {
+        client.release();
+      }
+    });
 
   return {
     engine: 'postgres',
@@ -61,6 +70,7 @@ export async function openPostgres(databaseUrl) {
     async close() {
       await Promise.all(listeners.splice(0).map((listener) => listener.stop()));
       if (!pool.ending) await pool.end();
+      watchdog.stop();
     },
   };
 }

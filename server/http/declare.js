@@ -13,6 +13,8 @@ import { nothing } from '#domain/schemas/fields.js';
  * - `upload`: for a write that takes a file; see middleware/upload.js.
  * - `heavy`: `true`, or a test of the input, for a read that grows with history. It gives way to
  *   other calls between its queries, so it is no snapshot. See db/slices.js.
+ * - `inTime`: for a write on `/requests/:id` that counts if it arrived before the close. Its
+ *   `context.now` is when it arrived, and the close waits for it.
  * - `about`: for a write on a request, the table that the path's `:id` is in. That request is
  *   locked, and is `context.tender`.
  */

@@ -21,9 +21,9 @@ async function identify({ admission }, route, req) {
   return viewer;
 }
 
-async function readInput(route, req, res) {
+async function readInput(route, req, res, body) {
   if (route.method === 'GET') return validate(route.input, req.query);
-  await readJson(req, res);
+  await (body ?? readJson(req, res));
   return validate(route.input, req.body ?? {});
 }
 
@@ -39,7 +39,7 @@ const RUN = {
   plain: (_app, route, call, req) => route.run({ ...call, address: req.ip }),
 
   async read(app, route, call) {
-    await app.scheduler.catchUp();
+    if (call.viewer?.companyId) await app.scheduler.catchUp(call.viewer.companyId);
     const run = (tx) => route.run({ ...call, tx, now: app.clock.now() });
     const isHeavy = route.heavy === true || route.heavy?.(call.input);
     const record = await (isHeavy
@@ -59,17 +59,30 @@ const RUN = {
 };
 
 /** Every call takes the same steps, in this order: who, may they, what, do it, what may they see. */
-const handlerOf = (app, route) => async (req, res) => {
+async function answer(app, route, req, res, { body, arrivedAt } = {}) {
   const viewer = await identify(app, route, req);
-  const input = route.upload ? undefined : await readInput(route, req, res);
+  const input = route.upload ? undefined : await readInput(route, req, res, body);
   const id = req.params.id && found(idSchema.safeParse(req.params.id).data);
-  const call = { app, viewer, id, input };
+  const call = { app, viewer, id, input, arrivedAt };
   const run = (whole) => RUN[route.kind](app, route, whole, req);
   const record = await (route.upload ? app.withUpload(route, call, { req, res }, run) : run(call));
   const shown = await show(app, route.view, viewer, record);
   stampTime(app, res);
   return route.download ? sendFile(res, shown) : res.json(shown);
-};
+}
+
+/** The time is taken when the last byte has come, and before any wait for the database. */
+async function answerAsOfArrival(app, route, req, res) {
+  const body = readJson(req, res);
+  await Promise.allSettled([body]);
+  const requestId = idSchema.safeParse(req.params.id).data;
+  await app.arrivals.track(requestId, (arrivedAt) =>
+    answer(app, route, req, res, { body, arrivedAt }),
+  );
+}
+
+const handlerOf = (app, route) => (req, res) =>
+  (route.inTime ? answerAsOfArrival : answer)(app, route, req, res);
 
 export function apiRouter(app, routes) {
   const router = express.Router();

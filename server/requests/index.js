@@ -1,5 +1,5 @@
 import { requestRoutes } from './routes.js';
 
-export { startScheduler } from './scheduler.js';
+export { createScheduler } from './scheduler.js';
 
 export const routes = [...requestRoutes];

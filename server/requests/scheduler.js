@@ -1,37 +1,37 @@
-import { DAY, HOUR, later } from '#domain/time.js';
+import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
 import { forgetSignInCodes } from '../accounts/index.js';
+import { watchDisk } from '../health.js';
 import { loggable } from '../logging.js';
 import { forgetCallCounts } from '../middleware/callCounts.sql.js';
 import { forgetIdempotencyRecords } from '../writes/idempotency.sql.js';
-import { findDueRequestIds } from '../writes/tenders.sql.js';
+import { createClosing } from './closing.js';
+import { BEAT_EVERY, createUptime } from './uptime.js';
+import { forgetStretches } from './uptime.sql.js';
 
 const LOOK_EVERY = 250;
 
 // Longer than a phone is likely to hold an unsent status or paper.
 const IDEMPOTENCY_KEPT = 90 * DAY;
 
-// The writer applies the clock to every request that it locks, so locking one is all it takes.
-const justLock = { together: true, run: () => undefined };
-
-export function startScheduler({ db, clock, write, logger }) {
-  /** Reads wait for this, so a request is closed from the instant that its time passes. */
-  async function catchUp() {
-    const dueIds = await findDueRequestIds(db, clock.now());
-    await Promise.all(dueIds.map((requestId) => write({ action: justLock, requestId })));
-  }
+export function createScheduler(app) {
+  const { db, clock, logger } = app;
+  const uptime = createUptime(app);
+  const closing = createClosing(app, uptime);
+  const stops = [];
 
   async function tidy() {
     const now = clock.now();
     await forgetCallCounts(db, now);
+    await forgetStretches(db, later(now, -DAY));
     await forgetSignInCodes(db, later(now, -DAY));
     await forgetIdempotencyRecords(db, later(now, -IDEMPOTENCY_KEPT));
   }
 
-  function repeat(task, interval) {
+  function repeat(name, task, interval) {
     let running;
     let isFailing = false;
     function onError(error) {
-      if (!isFailing) logger.error({ error: loggable(error) }, `${task.name} failed`);
+      if (!isFailing) logger.error({ error: loggable(error) }, `${name} failed`);
       isFailing = true;
     }
     const timer = setInterval(() => {
@@ -39,12 +39,32 @@ export function startScheduler({ db, clock, write, logger }) {
         .then(() => (isFailing = false), onError)
         .finally(() => (running = undefined));
     }, interval);
-    return () => {
+    stops.push(() => {
       clearInterval(timer);
       return running;
-    };
+    });
   }
 
-  const stops = [repeat(catchUp, LOOK_EVERY), repeat(tidy, HOUR)];
-  return { catchUp, stop: () => Promise.all(stops.map((stop) => stop())) };
+  return {
+    catchUp: closing.catchUp,
+    waitFor: closing.waitFor,
+    /** Shows that the database can be written. */
+    beat: uptime.beat,
+
+    async start() {
+      await uptime.beat();
+      repeat('Watching for a pause', async () => uptime.noteAwake(), LOOK_EVERY);
+      repeat('The heartbeat', uptime.beat, BEAT_EVERY);
+      repeat('The clock', closing.nextRound, LOOK_EVERY);
+      repeat('Watching the disk', () => watchDisk(app), MINUTE);
+      repeat('Tidying', tidy, HOUR);
+    },
+
+    /** Other processes stop waiting for this one once the calls `underWay` have ended. */
+    async stop(underWay) {
+      closing.stop();
+      await Promise.all([underWay, ...stops.map((stop) => stop())]);
+      await uptime.end().catch(() => {});
+    },
+  };
 }

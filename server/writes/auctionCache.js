@@ -16,13 +16,14 @@ export function createAuctionCache() {
 
   return {
     /** Entries are taken out while in use, so a rollback cannot leave changed ones behind. */
-    async lock(tx, ids) {
+    async lock(tx, ids, options) {
       const known = new Map(ids.map((id) => [id, cache.get(id)]));
       for (const id of ids) cache.delete(id);
       const tenders = await lockTenders(
         tx,
         ids,
         ids.map((id) => known.get(id)?.version ?? null),
+        options,
       );
       return tenders.map((tender) => {
         const entry = known.get(tender.request.id);

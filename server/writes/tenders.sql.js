@@ -38,13 +38,24 @@ async function assemble(tx, requestsSql, ids, knownVersions) {
 }
 
 /** A request that is still at its `knownVersions` entry comes without its seats and awards. */
-export const lockTenders = (tx, ids, knownVersions) =>
-  assemble(tx, `${REQUESTS} for no key update`, ids, knownVersions);
+export const lockTenders = (tx, ids, knownVersions, { skipLocked } = {}) =>
+  assemble(
+    tx,
+    `${REQUESTS} for no key update ${skipLocked ? 'skip locked' : ''}`,
+    ids,
+    knownVersions,
+  );
 
 export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id], [null]));
 
-export const findDueRequestIds = async (db, now) =>
-  (await db.query('select id from requests where due_at <= $1', [now])).map(({ id }) => id);
+/** Those that the clock changes by then: all, or those that one company takes part in. */
+export const findDueRequests = (db, until, companyId = null) =>
+  db.query(
+    `select id, due_at, coalesce(auction_ends_at, deadline) as closes_at from requests r
+     where due_at <= $1 and ($2::uuid is null or company_id = $2 or (
+       select true from invitations where request_id = r.id and transporter_company_id = $2))`,
+    [until, companyId],
+  );
 
 /**
  * Per request: the median awarded rate on its route for its shipper, and how many loads that is.

@@ -1,14 +1,15 @@
-import { Refusal } from '#domain/errors.js';
+import { ensure, Refusal } from '#domain/errors.js';
 import { lockCompany } from '../accounts/index.js';
 import { isRetryable, isUnavailable } from '../db/index.js';
 import { createAuctionCache } from './auctionCache.js';
 import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
-import { applyClock } from './clockwork.js';
+import { applyClock, isOverdue } from './clockwork.js';
 import { loadReplays } from './idempotency.js';
 import { EditableTender } from './tender.js';
 import { Unit } from './unit.js';
 
 const MOST_ATTEMPTS = 3;
+const AWAITS_CLOSE = Symbol('awaits the close');
 
 /**
  * The one way to change data. A command is `{ action, viewer?, requestId?, idempotency?, ... }`,
@@ -17,13 +18,16 @@ const MOST_ATTEMPTS = 3;
  *   keeps nothing; one that it returns keeps the changes (a wrong try must be counted).
  * - `together` lets waiting commands of that action share one transaction. Such an action changes
  *   only through `unit` or `tender`, and reads the database only in `prepare`, once per batch.
+ * - A command with `arrivedAt` is judged as of that instant. Any other on a request whose time has
+ *   passed first waits for the action that `settlesClock` to close it.
  * - `audited: false` is for the few changes that no log needs; any other must write an entry.
  */
-export function createWriter({ db, clock }) {
+export function createWriter(app) {
+  const { db, clock } = app;
   const auctions = createAuctionCache();
 
-  async function lock(tx, { requestId, viewer }, requestIds) {
-    if (requestId) return auctions.lock(tx, requestIds);
+  async function lock(tx, { requestId, viewer, action }, requestIds) {
+    if (requestId) return auctions.lock(tx, requestIds, { skipLocked: action.settlesClock });
     if (viewer) await lockCompany(tx, viewer.companyId);
     return [];
   }
@@ -36,14 +40,15 @@ export function createWriter({ db, clock }) {
       loadReplays(tx, commands),
       commands[0].action.prepare?.(tx, requestIds, clock.now()),
     ]);
-    // The time is read after the lock: a bid that waited past the close is late.
-    const unit = new Unit(tx, clock.now());
+    const lockedAt = clock.now();
+    const unit = new Unit(tx, lockedAt);
     const tenders = new Map(locked.map((one) => [one.request.id, new EditableTender(unit, one)]));
-    for (const tender of tenders.values()) applyClock(tender, unit.now);
+    for (const tender of tenders.values()) applyClock(tender, lockedAt);
 
     const results = [];
     for (const command of commands) {
       const stagedBefore = unit.rows.count;
+      unit.now = command.arrivedAt ?? lockedAt;
       try {
         results.push(await perform(command, { unit, tenders, replays, prepared }));
       } catch (error) {
@@ -52,7 +57,7 @@ export function createWriter({ db, clock }) {
         results.push(rejected(error));
       }
     }
-    unit.actor = null;
+    Object.assign(unit, { actor: null, now: lockedAt });
     for (const tender of tenders.values()) tender.finish();
     await unit.flush();
     return { results, tenders };
@@ -77,13 +82,22 @@ export function createWriter({ db, clock }) {
 
   const queues = new Map();
 
-  return async function write(command) {
+  async function submit(command) {
     const { action } = command;
     if (!action.together) return settledValue((await commit([command]))[0]);
     if (!queues.has(action)) {
       queues.set(action, inBatches(commit, { keyOf: (c) => c.requestId, lanes: 2, largest: 200 }));
     }
     return queues.get(action)(command);
+  }
+
+  return async function write(command) {
+    for (;;) {
+      const record = await submit(command);
+      if (record !== AWAITS_CLOSE) return record;
+      const at = command.arrivedAt ?? clock.now();
+      ensure(await app.scheduler.waitFor([command.requestId], at), 'database_unavailable');
+    }
   };
 }
 
@@ -91,6 +105,8 @@ async function perform(command, { unit, tenders, replays, prepared }) {
   const { action, viewer, requestId } = command;
   const replay = replays.find(command);
   if (replay) return fulfilled(replay.result);
+  const tender = tenders.get(requestId);
+  if (tender && isOverdue(tender, unit.now) && !action.settlesClock) return fulfilled(AWAITS_CLOSE);
 
   const { count: stagedBefore } = unit.rows;
   const { auditCount } = unit;
@@ -101,7 +117,7 @@ async function perform(command, { unit, tenders, replays, prepared }) {
     tx: unit.tx,
     now: unit.now,
     prepared,
-    tender: tenders.get(requestId),
+    tender,
     adopt: (made) =>
       tenders.set(made.request.id, new EditableTender(unit, made)).get(made.request.id),
   });

@@ -20,7 +20,7 @@ export const sized = (short, long) => (process.env.FAULTS === 'long' ? long : sh
 export async function startServers(t) {
   const server = await startTestServer();
   afterTest(t, server.close);
-  const urls = [server.url];
+  const servers = [server];
   if (server.databaseUrl) {
     const { config, databaseUrl, clock } = server;
     const peer = await startServer(
@@ -28,9 +28,10 @@ export async function startServers(t) {
       { clock, logger: pino({ level: 'silent' }) },
     );
     afterTest(t, peer.close);
-    urls.push(peer.url);
+    servers.push(peer);
   }
-  return { server, via: (person, n) => callingAt(urls[n % urls.length], person) };
+  const via = (person, n) => callingAt(servers[n % servers.length].url, person);
+  return { server, servers, via };
 }
 
 /** Sends a write under one key until the server gives a verdict on it, as the app's Retry does. */

@@ -38,6 +38,7 @@ export async function freePort() {
 /**
  * Starts a PostgreSQL of its own in a temporary folder, with fsync on. `crash()` ends it without
  * a checkpoint, `start()` brings it back on the same port, and `remove()` ends and deletes it.
+ * Between `freeze()` and `thaw()` its connections stay open and it answers nothing.
  */
 export async function startPostgresCluster() {
   const binaries = findBinaries();
@@ -75,15 +76,36 @@ export async function startPostgresCluster() {
     await once(server, 'exit');
   }
 
-  const killOnExit = () => server.kill('SIGQUIT');
+  let frozen = [];
+  const signalFrozen = (signal) => frozen.forEach((pid) => process.kill(pid, signal));
+
+  async function freeze() {
+    const { rows } = await runOn(
+      url,
+      'SELECT pid FROM pg_stat_activity WHERE pid <> pg_backend_pid()',
+    );
+    frozen = [server.pid, ...rows.map(({ pid }) => pid)];
+    signalFrozen('SIGSTOP');
+  }
+
+  function thaw() {
+    signalFrozen('SIGCONT');
+    frozen = [];
+  }
+
+  function killOnExit() {
+    thaw();
+    server.kill('SIGQUIT');
+  }
   process.once('exit', killOnExit);
 
   async function remove() {
     process.off('exit', killOnExit);
+    thaw();
     await crash();
     fs.rmSync(folder, { recursive: true, force: true });
   }
 
   await start();
-  return { url, start, crash, remove };
+  return { url, start, crash, freeze, thaw, remove };
 }

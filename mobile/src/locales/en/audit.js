@@ -31,6 +31,7 @@ export default {
       published: '{{actor}} published the request',
       extended: '{{actor}} extended the deadline',
       auction_extended: 'A late bid extended the auction',
+      postponed: 'The server was down near the close, so the close was moved',
       reminded: 'Those yet to quote were reminded',
       opened: 'The quotes were opened',
       closed: 'Bidding closed',

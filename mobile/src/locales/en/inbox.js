@@ -11,6 +11,7 @@ export default {
     request_changed: "The load's details changed",
     quote_again: 'The load changed: quote again',
     deadline_extended: 'More time to quote',
+    close_postponed: 'The server was down, so bidding stays open longer',
     deadline_soon: 'Quoting closes soon',
     auction_live: 'The auction is live',
     outbid: 'You have been outbid',

@@ -11,6 +11,7 @@ export default {
     request_changed: 'लोड की जानकारी बदली है',
     quote_again: 'लोड बदला है: भाड़ा फिर से बताएँ',
     deadline_extended: 'भाड़ा बताने का समय बढ़ा',
+    close_postponed: 'सर्वर बंद था, इसलिए बोली का समय बढ़ा है',
     deadline_soon: 'बोली जल्द बंद होगी',
     auction_live: 'नीलामी शुरू हो गई',
     outbid: 'किसी ने आपसे कम बोली लगाई',

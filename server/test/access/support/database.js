@@ -9,7 +9,9 @@ const tablesOf = async (db, column) =>
 
 /** Gives a function whose answer changes whenever any row is added, changed or deleted. */
 export async function changeDetector(db) {
-  const tables = (await tablesOf(db, '%')).filter((table) => table !== 'call_counts');
+  const tables = (await tablesOf(db, '%')).filter(
+    (table) => !['call_counts', 'uptime'].includes(table),
+  );
   const marks = tables.map(
     (table) =>
       `(select count(*) || ' ' || coalesce(sum(xmin::text::bigint), 0) from ${table}) as ${table}`,

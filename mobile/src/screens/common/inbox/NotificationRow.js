@@ -17,6 +17,7 @@ const LOOKS = {
   request_changed: ['pencil-outline', 'info'],
   quote_again: ['pencil-outline', 'amber'],
   deadline_extended: ['clock-plus-outline', 'info'],
+  close_postponed: ['clock-plus-outline', 'amber'],
   deadline_soon: ['clock-alert-outline', 'amber'],
   auction_live: ['gavel', 'primary'],
   outbid: ['trending-down', 'amber'],

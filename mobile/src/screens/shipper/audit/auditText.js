@@ -39,7 +39,7 @@ function sentenceOf({ action, entity, actorName, subject, after }) {
 
 function detailOf({ action, entity, before, after }) {
   const wasRenamed = before?.name && before.name !== after.name;
-  const closesAt = action.endsWith('extended') && (after.auctionEndsAt ?? after.deadline);
+  const closesAt = /extended$|postponed$/.test(action) && (after.auctionEndsAt ?? after.deadline);
   return dotted(
     after.method && i18n.t(`money.methods.${after.method}`),
     entity === 'adjustment' && after.kind && i18n.t(`money.kinds.${after.kind}`),
