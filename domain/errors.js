@@ -27,6 +27,7 @@ const CODES_BY_STATUS = {
     'cost_below_zero',
     'merge_with_itself',
     'unsupported_file',
+    'empty_file',
     'too_many_pages',
     ...TYPED_INPUT_CODES,
   ],

@@ -14,14 +14,19 @@ export const showsPriceByDefault = (kind) => !['pod', 'photo'].includes(kind);
 export const travelsWithTruck = (kind) => ['invoice', 'eway_bill'].includes(kind);
 
 /**
- * Whether the transporter with these awards has the paper. One added while the load had no winner
- * may be a rival's offer, so only the goods' own papers and plain photos go to the winner.
+ * Whether the winner, present or to come, has the paper. One added while the load had no winner may
+ * be a rival's offer, so of those it gets only the goods' own papers and plain photos.
  */
-export function isTransportersPaper(awards, { awardId, kind, showsPrice }) {
-  if (awardId) return awards.some(({ id }) => id === awardId);
-  const isPlainPhoto = !showsPriceByDefault(kind) && !showsPrice;
-  return (travelsWithTruck(kind) || isPlainPhoto) && awards.some(isRunning);
+export function reachesWinner(award, { awardId, kind, showsPrice }) {
+  if (awardId) return awardId === award?.id && isRunning(award);
+  return travelsWithTruck(kind) || (!showsPriceByDefault(kind) && !showsPrice);
 }
+
+/** A transporter keeps the papers of a job that has ended. */
+export const isTransportersPaper = (awards, paper) =>
+  awards.some(
+    (award) => award.id === paper.awardId || (isRunning(award) && reachesWinner(award, paper)),
+  );
 
 export const paperKindsOf = (papers) => [
   ...new Set(papers.filter((paper) => !paper.removed).map(({ kind }) => kind)),

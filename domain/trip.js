@@ -1,7 +1,7 @@
 import { earliest, latest, MINUTE, msBetween } from './time.js';
 
 export const TRIP_STATUSES = ['loaded', 'on_way', 'reached', 'delayed'];
-export const DELAY_REASONS = ['traffic', 'breakdown', 'checkpost', 'queue', 'other'];
+export const DELAY_REASONS = ['traffic', 'breakdown', 'checkpost', 'queue'];
 export const TRIP_STEPS = ['confirm', 'assign', 'load', 'travel', 'delivered'];
 const UNDO_WINDOW = 10 * MINUTE;
 

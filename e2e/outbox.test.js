@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE, msBetween } from '#domain/time.js';
+import { join } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
@@ -20,6 +21,14 @@ async function readyToLoad() {
   await phone.untilLive();
   return { world, request, phone };
 }
+
+const keptFileCount = ({ page }) =>
+  page.evaluate(async () => {
+    const resultOf = (call) =>
+      new Promise((resolve) => (call.onsuccess = () => resolve(call.result)));
+    const database = await resultOf(indexedDB.open('keyval-store'));
+    return resultOf(database.transaction('keyval').objectStore('keyval').count());
+  });
 
 const untilAllSent = (phone) =>
   eventually(async () => assert.doesNotMatch(await phone.storedText(), /outbox:/));
@@ -53,10 +62,10 @@ test('statuses and a paper made with no signal survive a restart, and arrive onc
 
   const { tripEvents, documents } = await world.detail(request);
   assert.deepEqual(
-    tripEvents.map(({ status, note, undoneAt }) => [status, note, undoneAt]),
+    tripEvents.map(({ status, reason, undoneAt }) => [status, reason, undoneAt]),
     [
       ['loaded', null, null],
-      ['delayed', 'Truck broke down', null],
+      ['delayed', 'breakdown', null],
       ['on_way', null, null],
     ],
   );
@@ -115,6 +124,41 @@ test('signing out with something unsent asks first, and leaves none of it on the
   await phone.tap('Sign out anyway');
   await phone.field('Mobile number').waitFor();
   await untilAllSent(phone);
+});
+
+test("a removed colleague's unsent paper leaves the phone", async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const request = await world.inTransit();
+  const [founder] = world.transporters;
+  const colleague = await join(server, founder, 'transporter');
+  const phone = await open(`/requests/${request.id}`, { as: colleague });
+  await phone.untilLive();
+  await phone.goOffline();
+  await phone.tap('Send the LR (bilty)');
+  await chooseFile(phone, 'Choose a file');
+  await phone.tap('Send');
+  await sheetsClosed(phone);
+  assert.equal(await keptFileCount(phone), 1);
+
+  await founder.delete(`/team/${colleague.user.id}`);
+  await phone.goOnline();
+  await phone.field('Mobile number').waitFor();
+  await untilAllSent(phone);
+  await eventually(async () => assert.equal(await keptFileCount(phone), 0));
+});
+
+test('a status leaves the outbox only once the stored job has it', async () => {
+  const { phone } = await readyToLoad();
+  await phone.page.evaluate(() => {
+    const { removeItem } = Storage.prototype;
+    Storage.prototype.removeItem = function note(key) {
+      if (key.startsWith('outbox:')) window.storedThen = localStorage.serverData ?? '';
+      removeItem.call(this, key);
+    };
+  });
+  await phone.tap('Loaded');
+  await untilAllSent(phone);
+  assert.match(await phone.page.evaluate(() => window.storedThen), /"status":"loaded"/);
 });
 
 test('with no signal, Jobs moves on as statuses and papers are queued, as it does once they arrive', async () => {

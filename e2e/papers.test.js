@@ -40,9 +40,25 @@ test('a photo is shrunk before it is sent, and the shipper opens it and removes 
   const [paper] = (await world.detail(request)).documents;
   assert.ok(paper.size < buffer.length / 2);
 
+  await desk.screenshot('paper-sheet');
+  await desk.tap('Open full screen: Proof of delivery');
+  const full = desk.page.getByTestId('picture').locator('> *');
+  assert.equal((await full.boundingBox()).width, 360);
+  await desk.tap('Zoom in');
+  await desk.page.mouse.move(250, 300);
+  await desk.page.mouse.down();
+  await desk.page.mouse.move(150, 300, { steps: 4 });
+  await desk.page.mouse.up();
+  await eventually(async () => {
+    const { x, width } = await full.boundingBox();
+    assert.deepEqual([x, width], [-280, 720]);
+  });
+  await desk.screenshot('paper-full-screen');
+  await desk.tap('Close');
+
   await desk.tap('Remove paper');
   await desk.tap('It belongs to another load');
-  await phone.see('Removed · It belongs to another load');
+  await phone.see('Removed by Sample Director · It belongs to another load');
   await phone.control('Send the proof of delivery').waitFor();
   assert.equal(await phone.control(/^\W*Proof of delivery/).count(), 0);
 });
@@ -60,7 +76,7 @@ test('Staff without prices cannot open a paper that shows a price, until it is m
   await desk.see('Needs price access');
   await desk.tap(/Freight bill/);
   await desk.see('This paper shows a price.');
-  assert.equal(await desk.control(/Save or share|Shows a price/).count(), 0);
+  assert.equal(await desk.control(/Save or share|Shows a price|Remove paper/).count(), 0);
   assert.equal((await staff.call('GET', `/documents/${bill.id}/file`)).status, 403);
 
   const phone = await open(`/requests/${request.id}`, { as: owner });
@@ -78,7 +94,10 @@ test('Staff add a paper, and a file that is no photo or PDF is refused with the 
     as: await addStaff(server, world.director),
   });
   await desk.tap('Add a paper');
-  await chooseFile(desk, 'Choose a file', { name: 'notes.txt', mimeType: 'text/plain' });
+  const named = { name: 'bill.pdf', mimeType: 'application/pdf' };
+  await chooseFile(desk, 'Choose a file', { ...named, buffer: Buffer.alloc(0) });
+  await desk.see('This file is empty.');
+  await chooseFile(desk, 'Choose a file', { ...named, buffer: Buffer.from('<html>') });
   await desk.see("This file can't be read. Send a photo, a scan or a PDF.");
   await chooseFile(desk, 'Choose a file', {
     name: 'eway.pdf',
@@ -90,6 +109,7 @@ test('Staff add a paper, and a file that is no photo or PDF is refused with the 
   await desk.tap('E-way bill');
   await desk.tap('Send');
   await sheetsClosed(desk);
+  await desk.see('eway.pdf');
 
   await eventually(async () => {
     const { documents } = await world.detail(request, world.transporters[0]);
@@ -98,4 +118,35 @@ test('Staff add a paper, and a file that is no photo or PDF is refused with the 
       [['eway_bill', true]],
     );
   });
+});
+
+test("an LR from an iPhone goes with its number, which Staff read, and shows in the Director's browser", async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const request = await world.inTransit();
+  const phone = await open(`/requests/${request.id}`, {
+    as: world.transporters[0],
+    language: 'hi',
+  });
+  const buffer = await readFile(
+    new URL('../server/test/fixtures/red-and-blue.heic', import.meta.url),
+  );
+  await phone.tap('बिल्टी भेजें');
+  await chooseFile(phone, 'फ़ाइल चुनें', { name: 'IMG_1.HEIC', mimeType: 'image/heic', buffer });
+  await phone.type('बिल्टी नंबर', 'vp/४५१२');
+  await phone.screenshot('paper-lr-number');
+  await phone.tap('भेजें');
+
+  const staff = await open(`/requests/${request.id}`, {
+    as: await addStaff(server, world.director),
+  });
+  await staff.see('LR (bilty) · No. VP/4512');
+  const desk = await open(`/requests/${request.id}`, { as: world.director });
+  await desk.tap(/LR \(bilty\)/);
+  const picture = desk.page.getByRole('dialog').locator('img');
+  assert.equal(await picture.evaluate((img) => img.decode().then(() => img.naturalWidth)), 128);
+  await desk.screenshot('paper-lr');
+  await desk.tap('Change');
+  await desk.type('LR number', 'VP/4521');
+  await desk.tap('Save');
+  await staff.see('LR (bilty) · No. VP/4521');
 });

@@ -57,6 +57,39 @@ test('the winner adds a truck and driver in place, and is warned of a truck that
   assert.deepEqual([award.truckNumber, award.driverPhone], ['22BH1234AA', '+919876543210']);
 });
 
+test('the pickers offer the last free pair and mark one on another job, and a deleted truck stays', async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [owner] = world.transporters;
+  const { award: free } = await world.detail(await world.delivered());
+  const onTheRoad = await world.inTransit();
+  const request = await world.awarded();
+  const phone = await open(`/requests/${request.id}`, { as: owner });
+  await phone.tap('Confirm job');
+  await phone.see('Same as last time');
+  await phone.screenshot('job-last-pair');
+  await phone.tap(/^Truck/);
+  await phone.see(`On #${onTheRoad.number} for ${request.shipperName}`);
+  await phone.screenshot('job-truck-picker');
+  await phone.tap('Close');
+  await sheetsClosed(phone);
+  await phone.tap(/Same as last time/);
+  await phone.tap('Send truck details');
+  await phone.see('Load at Vapi');
+  await phone.screenshot('job-with-truck');
+
+  await owner.delete(`/trucks/${free.truckId}`);
+  await owner.post('/drivers', { name: 'Sample Relief', phone: '9800000777' });
+  await phone.page.reload();
+  await phone.untilLive();
+  await phone.tap('Change truck or driver');
+  await phone.tap(/^Driver:/);
+  await phone.tap(/Sample Relief/);
+  await phone.tap('Save');
+  await sheetsClosed(phone);
+  const { award } = await world.detail(request);
+  assert.deepEqual([award.truckNumber, award.driverName], [free.truckNumber, 'Sample Relief']);
+});
+
 test('a saved truck is one truck however it is typed, and deleting it leaves its job whole', async () => {
   const world = await createWorld(server, { transporters: 1 });
   const request = await world.inTransit();

@@ -16,7 +16,7 @@ export const assignmentSchema = z.object({ truckId: field.id, driverId: field.id
 export const tripEventSchema = z
   .object({
     status: z.enum(TRIP_STATUSES),
-    reason: field.optional(z.enum(DELAY_REASONS)),
+    reason: field.optional(z.enum([...DELAY_REASONS, 'other'])),
     note: field.note,
     at,
     senderRef,
@@ -49,6 +49,8 @@ export const paperSchema = z.object({
   at,
   senderRef,
 });
+
+export const paperChoicesSchema = paperSchema.pick({ kind: true, lrNumber: true });
 
 export const paperEditSchema = z
   .object({ showsPrice: field.flag.optional(), lrNumber: field.optional(lrNumber) })

@@ -1,11 +1,13 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Dimensions, Image, Modal, Platform, StyleSheet, TextInput } from 'react-native';
 import * as z from 'zod';
 import { amount } from '#domain/schemas/fields.js';
 import {
   FormSheet,
   Loaded,
   PagedList,
+  PictureViewer,
   ReasonSheet,
   Text,
   TextField,
@@ -118,4 +120,39 @@ test('a reason goes with one tap', async () => {
   await press('No truck');
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(onSubmit.mock.calls).toEqual([[{ reason: 'no_truck', text: 'No truck' }]]);
+});
+
+test('a field in a sheet takes the focus only once the sheet has opened', async () => {
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+  show(<ReasonSheet title="Why?" onSubmit={jest.fn()} onClose={jest.fn()} />);
+  const field = await screen.findByLabelText('Reason');
+  expect([field.props.autoFocus, focus.mock.calls]).toEqual([undefined, []]);
+
+  // The sheet opens once the phone has measured it.
+  const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 300 } };
+  const sheet = screen.UNSAFE_getByType(BottomSheet.type);
+  for (const { props } of sheet.findAll(({ type }) => typeof type === 'string')) {
+    await settle(() => props.onLayout?.({ nativeEvent }) ?? props.onContentSizeChange?.(360, 200));
+  }
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+});
+
+test('two fingers zoom a picture about the point between them, and it never leaves the screen', async () => {
+  show(<PictureViewer uri="file:///paper.jpg" title="LR" onClose={jest.fn()} />);
+  const { props } = await screen.findByTestId('picture');
+  const { width, height } = Dimensions.get('window');
+  const fingersAt = (...xs) => ({
+    nativeEvent: { touches: xs.map((x) => ({ pageX: width / 2 + x, pageY: height / 2 })) },
+  });
+  async function move(from, to) {
+    props.onResponderStart(fingersAt(...from));
+    await settle(() => props.onResponderMove(fingersAt(...to)));
+    const { transform } = StyleSheet.flatten(screen.UNSAFE_getByType(Image).props.style);
+    const { scale, translateX } = Object.assign({}, ...transform);
+    return [scale, Math.round(translateX) || 0];
+  }
+  expect(await move([40, 60], [20, 80])).toEqual([3, -100]);
+  expect(await move([0], [9000])).toEqual([3, width]);
+  expect(await move([-90, 90], [-1, 1])).toEqual([1, 0]);
 });

@@ -3,20 +3,29 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { openURL } from 'expo-linking';
 import * as Location from 'expo-location';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { i18n } from '../src/locales';
 import { useOutbox } from '../src/services/outbox/entries';
 import { clearSession } from '../src/state/session';
 import { withPhoneUploads } from './support/phoneUploads';
 import { withRealServer } from './support/realServer';
-import { press, renderApp, untilLive } from './support/renderApp';
+import { press, renderApp, type, untilLive } from './support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: async () => ({ canceled: false, assets: [{ uri: 'file:///camera.jpg' }] }),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///camera.jpg' }] })),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///library.heic' }] }),
+  getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -71,6 +80,8 @@ test('a refused camera offers files, and what is made with no signal outlives th
   await screen.findByText(/The camera can't be used/);
   await press('Choose a file');
   await press('Send');
+  // Expo Go on Android may not read the picker's own copy.
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
   await untilWaiting(1);
   await press('Reached');
   await untilWaiting(2);
@@ -88,7 +99,7 @@ test('a refused camera offers files, and what is made with no signal outlives th
   const { state, documents } = await detail();
   expect(state).toBe('delivered');
   expect(documents).toMatchObject([
-    { kind: 'lr', contentType: 'application/pdf', size: PDF.length },
+    { kind: 'lr', contentType: 'application/pdf', size: PDF.length, fileName: 'lr.pdf' },
   ]);
   await waitFor(() => expect(new Directory(Paths.document, 'outbox').list()).toEqual([]));
 
@@ -101,21 +112,58 @@ test('a refused camera offers files, and what is made with no signal outlives th
   expect(new File(uri).exists).toBe(false);
 });
 
-test('a photo is sent at the shrunken size', async () => {
-  const { detail } = await openJob();
+/** Any photo is 3000 by 4000, and shrinks to `JPEG`. Gives the function that resizes it. */
+function installManipulator() {
   const saveAsync = async () => ({ uri: cachedFile('small.jpg', JPEG).uri });
   const renderAsync = async () => ({ width: 3000, height: 4000, saveAsync, release() {} });
   const resize = jest.fn();
   ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync, release() {} });
+  return resize;
+}
 
+const untilSent = async (detail, paper) => {
+  await waitFor(async () => expect((await detail()).documents).toMatchObject([paper]));
+  await untilWaiting(0);
+};
+
+test('a photo is sent at the shrunken size, and an iPhone can pick one from its photos', async () => {
+  const { detail } = await openJob();
+  const resize = installManipulator();
+  await press('Send the LR (bilty)');
+  await press(Platform.select({ ios: 'Choose from Photos', android: 'Take a photo' }));
+  await type('LR number', '4512');
+  await press('Send');
+  await untilSent(detail, { size: JPEG.length, lrNumber: '4512' });
+  expect(resize).toHaveBeenCalledWith({ height: 1800 });
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(
+    Platform.select({ ios: 'file:///library.heic', android: 'file:///camera.jpg' }),
+  );
+});
+
+test('a photo taken while the system had closed the app is offered for its job, once', async () => {
+  const { app, start, detail } = await openJob();
+  installManipulator();
+  launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
   await press('Send the LR (bilty)');
   await press('Take a photo');
+  await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+  app.unmount();
+
+  getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///camera.jpg' }] });
+  await start();
+  await screen.findByText(/You took this photo for load #\d+ before the app closed/);
   await press('Send');
-  await waitFor(async () =>
-    expect((await detail()).documents).toMatchObject([{ size: JPEG.length }]),
-  );
-  expect(resize).toHaveBeenCalledWith({ height: 1800 });
-  await untilWaiting(0);
+  await untilSent(detail, { kind: 'lr', size: JPEG.length });
+  expect(await AsyncStorage.getItem('awaitedPhoto')).toBeNull();
+});
+
+test('the dialler opens with the driver, and a phone without one says so', async () => {
+  const { detail } = await openJob();
+  await press('Call the driver');
+  expect(openURL).toHaveBeenLastCalledWith(`tel:${(await detail()).award.driverPhone}`);
+  openURL.mockRejectedValueOnce(new Error('No app'));
+  await press('Call the driver');
+  await screen.findByText(i18n.t('load.contact.noApp'));
 });
 
 test('location is asked for only by "I am with the truck", and then goes with a status', async () => {

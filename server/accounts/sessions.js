@@ -1,4 +1,5 @@
-import { ensure, Refusal } from '#domain/errors.js';
+import { Refusal } from '#domain/errors.js';
+import { findRecord } from '../db/records.js';
 import { findUserByPhone, findViewers } from './companies.sql.js';
 import { joinAtSignIn, signUp } from './joining.js';
 import { findOpenSessions, lockSession } from './signIn.sql.js';
@@ -37,7 +38,11 @@ export async function refresh({ app, unit, tx, input }) {
     lockSession(tx, sessionId),
     findViewers(tx, [sessionId]),
   ]);
-  ensure(user, 'unauthenticated');
+  if (!user) {
+    // The phone keeps what is unsent for the next sign-in, unless there will be none.
+    const holder = session && (await findRecord(tx, 'users', session.userId));
+    throw new Refusal('unauthenticated', holder?.removedAt ? { params: { isRemoved: true } } : {});
+  }
   if (generation < session.usedGeneration) {
     unit.actor = user;
     endSessions(unit, user, [session], 'session.token_reused');

@@ -44,3 +44,7 @@ update awards a set on_time = a.delivered_at <= r.expected_delivery
 
 alter table documents alter received_at set not null;
 create index documents_by_uploader on documents (uploader_company_id, received_at);
+
+create index awards_with_truck on awards (transporter_company_id, seq) where truck_id is not null;
+create index awards_under_way on awards (transporter_company_id, seq)
+  where truck_id is not null and delivered_at is null and ended_at is null;

@@ -17,12 +17,12 @@ import {
   withSpares,
   markSeen,
 } from '../bidding/index.js';
-import { fleetOf } from '../directory/index.js';
 import {
   findAdjustments,
   findDocuments,
   findPayments,
   findTripEvents,
+  fleetForJob,
   isPaperFor,
 } from '../trips/index.js';
 import { findPriceViewers } from '../views/priceViews.sql.js';
@@ -125,7 +125,7 @@ async function forTransporter(context, award) {
     findContact(tx, request.companyId, request.createdBy),
     quoteUntil ? findLastQuoteOnRoute(tx, viewer.companyId, request) : undefined,
     quoteUntil ? findDaysToPay(tx, viewer.companyId, request.companyId) : undefined,
-    isRunning(award) && !award.deliveredAt ? fleetOf(context) : undefined,
+    isRunning(award) && !award.deliveredAt ? fleetForJob(context, award) : undefined,
   ]);
   // An auction's ranks stay in view after it ends; sealed ones are told only with the award.
   const showsRanks = isLive(request) || (request.auctionEndsAt && request.state === 'closed');
@@ -145,7 +145,7 @@ async function forTransporter(context, award) {
     contact,
     lastOnRoute,
     daysToPay,
-    fleet,
+    ...fleet,
   };
 }
 

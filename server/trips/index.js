@@ -1,6 +1,7 @@
 import { tripRoutes } from './routes.js';
 
 export { findAdjustments, findDocuments, findPayments, findTripEvents } from './jobRecords.sql.js';
+export { fleetForJob } from './fleetUse.js';
 export { isPaperFor } from './papers.js';
 
 export const routes = [...tripRoutes];

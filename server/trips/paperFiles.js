@@ -14,7 +14,8 @@ const onWorker = workerPool(new URL('./convertPaper.js', import.meta.url), { max
 
 export const extensionOf = (contentType) => contentType.split('/')[1];
 
-async function readableCopy({ path }) {
+async function readableCopy({ path, size }) {
+  ensure(size > 0, 'empty_file', { field: 'file' });
   const type = (await fileTypeFromFile(path).catch(() => undefined))?.mime;
   ensure(PAPER_TYPES.includes(type), 'unsupported_file', { field: 'file' });
   if (SHOWN_TYPES.includes(type)) return { path, contentType: type };

@@ -95,6 +95,8 @@ export const award = allow(
   [pricedShipperSide, 'reason'],
 );
 
+export const fleetUse = open('truckId driverId number shipperName');
+
 const LOAD = `requestId number shipperName productName weightKg truckType loadDate mode
   auctionStartsAt closesAt expectedDelivery outcome truckNumber driverName tripStatus stamp`;
 

@@ -10,7 +10,7 @@ import {
   transporterSide,
 } from './allow.js';
 import { consignee, contact, fleet, group, place, product, transporter } from './company.js';
-import { adjustment, award, paper, payment, task, tripEvent } from './jobs.js';
+import { adjustment, award, fleetUse, paper, payment, task, tripEvent } from './jobs.js';
 import { decline, invitee, quote, rankingRow } from './quotes.js';
 
 const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
@@ -50,7 +50,7 @@ export const request = allow(
     '',
     { priceViewers: open('userId name role firstAt') },
   ],
-  [transporterSide, 'outcome', { tasks: task, fleet }],
+  [transporterSide, 'outcome', { tasks: task, fleet, otherJobs: fleetUse, lastPairs: fleetUse }],
   [
     pricedTransporterSide,
     'myRank bidderCount changed quoteUntil',

@@ -34,6 +34,7 @@ export { Divider, Inline, Stack } from './layout/Stack';
 export { ActionMenu } from './overlays/ActionMenu';
 export { confirm, confirmDiscard } from './overlays/confirm';
 export { PickerSheet } from './overlays/PickerSheet';
+export { PictureViewer } from './overlays/PictureViewer';
 export { ReasonSheet } from './overlays/ReasonSheet';
 export { Sheet } from './overlays/Sheet';
 export { toast } from './overlays/toast';

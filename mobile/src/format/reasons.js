@@ -24,6 +24,12 @@ const KEY_OF_SENTENCE = new Map(
   ),
 );
 
+/** A delay's one-tap reason, which everyone sees, and the typed note if the reader was sent it. */
+export function formatDelay({ reason, note }) {
+  const label = reason === 'other' ? 'inbox.declineReasons.other' : `trip.delay.reasons.${reason}`;
+  return formatReason(note) || (reason ? i18n.t(label) : undefined);
+}
+
 /** A reason is free text. The one-tap ones are shown in the reader's language, whoever tapped them. */
 export const formatReason = (text) =>
   KEY_OF_SENTENCE.has(text) ? i18n.t(KEY_OF_SENTENCE.get(text)) : text;

@@ -3,6 +3,7 @@ import { openingLink } from '../platform/openingLink';
 import { MenuContext } from '../screens/common/account/MenuContext';
 import { CrashBoundary } from '../screens/common/CrashBoundary';
 import { ForbiddenScreen, UnknownLinkScreen } from '../screens/common/DeadEndScreens';
+import { RecoveredPhoto } from '../screens/common/job/RecoveredPhoto';
 import { startLiveUpdates } from '../services/liveUpdates';
 import { startOutbox } from '../services/outbox/sending';
 import { startSharingPosition } from '../services/position';
@@ -52,6 +53,7 @@ export function SignedInNavigator({ user }) {
           </Stack.Navigator>
         </TabsProvider>
         <Banners />
+        <RecoveredPhoto />
       </Container>
     </MenuContext>
   );

@@ -17,7 +17,8 @@ async function refresh(refusedToken) {
     if (isStillCurrent()) await saveSession(tokens);
   } catch (failure) {
     if (failure.status !== 401) throw failure;
-    if (isStillCurrent()) await clearSession({ wasEnded: true });
+    if (isStillCurrent())
+      await clearSession({ wasEnded: true, wasRemoved: failure.params?.isRemoved });
   }
 }
 

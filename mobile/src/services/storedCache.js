@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { DAY } from '#domain/time.js';
 import { accessKeyOf, useSession } from '../state/session';
 import { holdScreens, releaseScreens } from '../state/typing';
 import { useUnread } from '../state/unread';
 import { forgetLiveEvents } from './liveRequests';
-import { queryClient } from './queryClient';
+import { patchCachedRequest, queryClient } from './queryClient';
 
 const STORAGE_KEY = 'serverData';
 const MOST_QUERIES = 60;
@@ -46,6 +46,7 @@ function serialize({ clientState, ...stored }) {
 const currentAccessKey = () => accessKeyOf(useSession.getState().user);
 
 let stopStoring;
+let storeNow;
 
 function startStoring(accessKey) {
   // Saving is throttled, so a save can fall due after the cache that it holds has been wiped.
@@ -54,14 +55,19 @@ function startStoring(accessKey) {
     removeItem: (key) => AsyncStorage.removeItem(key),
     setItem: (key, value) => accessKey === currentAccessKey() && AsyncStorage.setItem(key, value),
   };
-  const [stop, restored] = persistQueryClient({
+  const options = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize }),
     buster: accessKey,
-    maxAge: 30 * DAY,
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+  };
+  const [stop, restored] = persistQueryClient({
+    ...options,
+    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize }),
+    maxAge: 30 * DAY,
   });
   stopStoring = stop;
+  const persister = { persistClient: (client) => storage.setItem(STORAGE_KEY, serialize(client)) };
+  storeNow = () => restored.then(() => persistQueryClientSave({ ...options, persister }));
   // The library discards a cache that it cannot read, and the screens then fetch afresh.
   return restored.catch(() => {});
 }
@@ -71,6 +77,13 @@ export function restoreCache() {
   stopStoring?.();
   const accessKey = currentAccessKey();
   return accessKey ? startStoring(accessKey) : AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** Patches a job and saves it at once, so that closing the app cannot bring its last step back. */
+export async function patchStoredRequest(id, patch) {
+  await patchCachedRequest(id, patch);
+  // On a full phone the screens fetch afresh.
+  await storeNow?.().catch(() => {});
 }
 
 function wipeCache() {

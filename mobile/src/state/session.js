@@ -4,7 +4,7 @@ import { sessionVault } from '../platform/sessionVault';
 
 const SIGNED_OUT = { user: null, accessToken: null, refreshToken: null };
 
-/** `wasEnded` says that the server, not the user, ended the last session. */
+/** `wasEnded` says that the server, not the user, ended the last session, and `wasRemoved` why. */
 export const useSession = create(() => ({ ...SIGNED_OUT, wasEnded: false }));
 
 export const useUser = () => useSession((session) => session.user);
@@ -24,7 +24,7 @@ export async function loadSession() {
 
 export async function saveSession(changes) {
   const { user, accessToken, refreshToken } = { ...useSession.getState(), ...changes };
-  useSession.setState({ user, accessToken, refreshToken, wasEnded: false });
+  useSession.setState({ user, accessToken, refreshToken, wasEnded: false, wasRemoved: false });
   await sessionVault.write({ user, accessToken, refreshToken });
 }
 
@@ -35,8 +35,8 @@ export async function updateUser(user) {
   await saveSession({ user });
 }
 
-export async function clearSession({ wasEnded = false } = {}) {
-  useSession.setState({ ...SIGNED_OUT, wasEnded });
+export async function clearSession({ wasEnded = false, wasRemoved = false } = {}) {
+  useSession.setState({ ...SIGNED_OUT, wasEnded, wasRemoved });
   await sessionVault.clear();
 }
 

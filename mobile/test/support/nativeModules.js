@@ -40,6 +40,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: () => 'freightbidding:///',
   getInitialURL: jest.fn(async () => null),
+  openURL: jest.fn(async () => true),
 }));
 
 jest.mock('expo-secure-store', () => {

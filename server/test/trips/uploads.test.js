@@ -94,7 +94,7 @@ test('a refused or repeated upload leaves no file behind', async () => {
 
   assert.deepEqual(await upload(winner, request, SAMPLE_PNG, key), paper);
   await refused(upload(winner, request, ofSize(500), key), 'idempotency_key_reused');
-  await refused(upload(winner, request, Buffer.alloc(0)), 'unsupported_file');
+  await refused(upload(winner, request, Buffer.alloc(0)), 'empty_file');
   await refused(upload(winner, request, ofSize(15 * MEGABYTE + 1)), 'file_too_large');
   const late = beginUpload(winner, request);
   await eventually(() => assert.equal(partFiles().length, 1));

@@ -11,6 +11,8 @@ export default {
   clearFilter: 'Clear filter',
   clearSearch: 'Clear search',
   close: 'Close',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   confirm: 'Confirm',
   delete: 'Delete',
   done: 'Done',

@@ -36,6 +36,7 @@ export default {
   cost_below_zero: 'That would take the freight below zero.',
   merge_with_itself: 'Pick two different entries to merge.',
   unsupported_file: "This file can't be read. Send a photo, a scan or a PDF.",
+  empty_file: 'This file is empty. Choose another.',
   too_many_pages: 'A scan can have at most {{limit}} pages. Send it in parts, or as a PDF.',
   unauthenticated: 'Sign in again to carry on.',
   forbidden: "You don't have access to this.",

@@ -18,6 +18,10 @@ export default {
     tooSmall: 'This truck may be too small',
     tooSmallHint: 'It carries {{capacity}}, and the load is {{weight}}.',
     tooSmallTag: 'Too small',
+    onOtherJob: 'On #{{number}} for {{shipperName}}',
+    deleted: 'No longer in your list',
+    lastPair: 'Same as last time',
+    callDriver: 'Call the driver',
   },
   load: {
     title: 'Load at {{town}}',

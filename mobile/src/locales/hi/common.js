@@ -11,6 +11,8 @@ export default {
   clearFilter: 'फ़िल्टर हटाएँ',
   clearSearch: 'खोज हटाएँ',
   close: 'बंद करें',
+  zoomIn: 'बड़ा करें',
+  zoomOut: 'छोटा करें',
   confirm: 'पक्का करें',
   delete: 'हटाएँ',
   done: 'हो गया',

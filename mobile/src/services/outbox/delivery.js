@@ -3,13 +3,15 @@ import { keptFiles } from '../../platform/keptFiles';
 import { call } from '../api';
 import { FILE_TIMEOUT } from '../files';
 import { CallFailure } from '../http';
-import { patchCachedRequest } from '../queryClient';
+import { patchStoredRequest } from '../storedCache';
 
 async function paperUpload({ id, body }, options) {
   const file = await keptFiles.formPart(id);
   if (!file) throw new CallFailure({ code: 'file_lost' }, 400);
   const data = new FormData();
-  for (const [name, value] of Object.entries(body)) data.append(name, String(value));
+  for (const [name, value] of Object.entries(body)) {
+    if (value !== undefined) data.append(name, String(value));
+  }
   data.append('file', file);
   return { data, timeout: FILE_TIMEOUT, ...options };
 }
@@ -35,7 +37,7 @@ export const ENTRY_TYPES = Object.keys(TYPES);
 /** Lays a status or paper, as the server answered it, over the cached request. */
 export function cacheRecord(type, record) {
   const { list } = TYPES[type];
-  return patchCachedRequest(record.requestId, ({ [list]: records }) => ({
+  return patchStoredRequest(record.requestId, ({ [list]: records }) => ({
     [list]: records.some(({ id }) => id === record.id)
       ? records.map((one) => (one.id === record.id ? { ...one, ...record } : one))
       : [...records, record],

@@ -35,12 +35,15 @@ function show(entries) {
   useOutbox.setState({ entries: all.sort((a, b) => a.order - b.order) });
 }
 
+async function storedEntriesOf(id) {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(id)));
+  if (keys.length === 0) return [];
+  return (await AsyncStorage.multiGet(keys)).map(([, stored]) => JSON.parse(stored));
+}
+
 export async function loadEntries() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-    key.startsWith(prefixOf(userId())),
-  );
-  if (keys.length === 0) return;
-  show((await AsyncStorage.multiGet(keys)).map(([, stored]) => JSON.parse(stored)));
+  const stored = await storedEntriesOf(userId());
+  if (stored.length > 0) show(stored);
 }
 
 let lastOrder = 0;
@@ -86,6 +89,11 @@ export async function dropEntry(entry) {
 }
 
 // Entries stay on disk when a session ends unasked, and go out once that user signs in again.
-useSession.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) useOutbox.setState({ entries: [], progress: {} });
+// Someone who was removed never will, and their papers are their company's.
+useSession.subscribe(({ user, wasRemoved }, before) => {
+  if (user?.id === before.user?.id) return;
+  useOutbox.setState({ entries: [], progress: {} });
+  if (before.user && wasRemoved) {
+    storedEntriesOf(before.user.id).then((stored) => stored.forEach(dropEntry));
+  }
 });

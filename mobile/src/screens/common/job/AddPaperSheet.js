@@ -1,79 +1,88 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PAPER_KINDS, showsPriceByDefault } from '#domain/papers.js';
-import { Button, Chips, FailureNotice, Field, Row, Sheet, SwitchRow } from '../../../components';
+import { PAPER_KINDS, showsPriceByDefault, travelsWithTruck } from '#domain/papers.js';
+import { paperChoicesSchema } from '#domain/schemas/trip.js';
+import {
+  Button,
+  ChoiceField,
+  FailureNotice,
+  FormNotice,
+  Row,
+  Sheet,
+  SubmitButton,
+  SwitchRow,
+  Text,
+  useField,
+  useSchemaForm,
+} from '../../../components';
 import { optionsOf } from '../../../format';
-import { choosePaper, photographPaper } from '../../../platform/pickPaper';
+import { choosePaper, choosePhoto, keepsPhotosApart } from '../../../platform/pickPaper';
+import { photographFor } from '../../../services/awaitedPhoto';
 import { queuePaper } from '../../../services/outbox/entries';
+import { LrNumberField } from './LrNumber';
 import { PaperImage } from './PaperImage';
 
-function Sources({ cameraRefused, busy, onPick }) {
+function Sources({ request, kind, onPicked }) {
   const { t } = useTranslation();
-  return (
-    <>
-      <Button
-        variant={cameraRefused ? 'tonal' : 'filled'}
-        icon="camera-outline"
-        label={t('papers.camera')}
-        busy={busy === photographPaper}
-        onPress={() => onPick(photographPaper)}
-      />
-      <Button
-        variant={cameraRefused ? 'filled' : 'tonal'}
-        icon="folder-outline"
-        label={t('papers.files')}
-        busy={busy === choosePaper}
-        onPress={() => onPick(choosePaper)}
-      />
-    </>
-  );
-}
+  const [{ busy, failure }, setAttempt] = useState({});
+  const sources = [
+    { name: 'camera', icon: 'camera-outline', pick: () => photographFor(request, kind) },
+    keepsPhotosApart && { name: 'photos', icon: 'image-outline', pick: choosePhoto },
+    { name: 'files', icon: 'folder-outline', pick: choosePaper },
+  ].filter(Boolean);
+  const main = failure?.code === 'camera_refused' ? 'files' : 'camera';
 
-/** Takes a photo or a file and puts it in the outbox. Given a `kind`, it does not ask for one. */
-export function AddPaperSheet({ request, kind: given, onClose }) {
-  const { t } = useTranslation();
-  const [kind, setKind] = useState(given);
-  const [markedPrice, setMarkedPrice] = useState(null);
-  const [file, setFile] = useState(null);
-  const [{ busy, failure, kindError }, setAttempt] = useState({});
-  const showsPrice = markedPrice ?? showsPriceByDefault(kind);
-
-  async function run(task) {
-    setAttempt({ busy: task });
+  async function pickFrom({ name, pick }) {
+    setAttempt({ busy: name });
     try {
-      setFile(await task());
+      onPicked(await pick());
       setAttempt({});
     } catch (error) {
       setAttempt({ failure: error });
     }
   }
-  async function send() {
-    await queuePaper(request, { kind, showsPrice }, file.uri);
-    onClose();
-    return file;
-  }
-  function chooseKind(chosen) {
-    setKind(chosen);
-    if (kindError) setAttempt({});
-  }
-
-  const footer = (
+  return (
     <>
       <FailureNotice failure={failure} />
-      {file ? (
-        <>
-          <Button
-            icon="send"
-            label={t('common.send')}
-            busy={Boolean(busy)}
-            onPress={() => (kind ? run(send) : setAttempt({ kindError: { code: 'required' } }))}
-          />
-          <Button variant="text" label={t('papers.another')} onPress={() => setFile(null)} />
-        </>
-      ) : (
-        <Sources cameraRefused={failure?.code === 'camera_refused'} busy={busy} onPick={run} />
-      )}
+      {sources.map((source) => (
+        <Button
+          key={source.name}
+          variant={source.name === main ? 'filled' : 'tonal'}
+          icon={source.icon}
+          label={t(`papers.${source.name}`)}
+          busy={busy === source.name}
+          onPress={() => pickFrom(source)}
+        />
+      ))}
     </>
+  );
+}
+
+/**
+ * Takes a photo or a file and puts it in the outbox. Given a `kind`, it does not ask for one, and
+ * given a `file`, it starts with that.
+ */
+export function AddPaperSheet({ request, kind: given, file: recovered = null, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(paperChoicesSchema, { kind: given ?? '', lrNumber: '' });
+  const { value: kind } = useField(form, 'kind');
+  const [markedPrice, setMarkedPrice] = useState(null);
+  const [file, setFile] = useState(recovered);
+  const showsPrice = markedPrice ?? showsPriceByDefault(kind);
+
+  async function send(choices) {
+    await queuePaper(request, { ...choices, showsPrice, fileName: file.name }, file.uri);
+    onClose();
+  }
+
+  const footer = file ? (
+    <>
+      <FormNotice form={form} />
+      <SubmitButton form={form} icon="send" label={t('common.send')} onSubmit={send} />
+      <Button variant="text" label={t('papers.another')} onPress={() => setFile(null)} />
+    </>
+  ) : (
+    <Sources request={request} kind={kind || undefined} onPicked={setFile} />
   );
   return (
     <Sheet
@@ -82,19 +91,21 @@ export function AddPaperSheet({ request, kind: given, onClose }) {
       footer={footer}
       onClose={onClose}
     >
+      {recovered && <Text tone="muted">{t('papers.recovered', { number: request.number })}</Text>}
       {!given && (
-        <Field label={t('papers.kind')} error={kindError}>
-          <Chips
-            label={t('papers.kind')}
-            options={optionsOf(t, 'papers.kinds', PAPER_KINDS)}
-            value={kind}
-            onChange={chooseKind}
-          />
-        </Field>
+        <ChoiceField
+          form={form}
+          name="kind"
+          label={t('papers.kind')}
+          options={optionsOf(t, 'papers.kinds', PAPER_KINDS)}
+        />
       )}
-      {file?.isPhoto && <PaperImage small={!given} uri={file.uri} label={t('papers.preview')} />}
-      {file && !file.isPhoto && <Row icon="file-pdf-box" title={file.name} />}
-      {file && (
+      {file && kind === 'lr' && <LrNumberField form={form} hint={t('papers.lrNumberHint')} />}
+      {file?.hasPreview && (
+        <PaperImage small={!given || kind === 'lr'} uri={file.uri} label={t('papers.preview')} />
+      )}
+      {file?.name && <Row icon="file-document-outline" title={file.name} />}
+      {file && !travelsWithTruck(kind) && (
         <SwitchRow
           title={t('papers.showsPrice')}
           meta={t('papers.showsPriceHint')}

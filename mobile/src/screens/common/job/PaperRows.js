@@ -8,25 +8,32 @@ import { changeEntry } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
 import { useSending } from './useSending';
 
+export const addedText = (paper) => dotted(formatInstant(paper.createdAt), paper.uploadedByName);
+
 function lookOf(paper, user, t) {
   if (paper.removed) {
-    const hint = dotted(t('papers.removed'), formatReason(paper.removedReason));
+    const name = paper.removedByName;
+    const removal = name ? t('papers.removedBy', { name }) : t('papers.removed');
+    const hint = dotted(removal, formatReason(paper.removedReason));
     return { icon: 'file-remove-outline', tone: 'neutral', hint, struck: true };
   }
   if (!canOpenPaper(user, paper)) {
     return { icon: 'lock-outline', tone: 'neutral', hint: t('papers.locked') };
   }
-  return { icon: isPhoto(paper) ? 'image-outline' : 'file-pdf-box' };
+  return isPhoto(paper)
+    ? { icon: 'image-outline' }
+    : { icon: 'file-pdf-box', hint: paper.fileName };
 }
 
 export function PaperRow({ paper, onOpen }) {
   const { t } = useTranslation();
   const user = useUser();
+  const number = paper.lrNumber;
   return (
     <Row
       {...lookOf(paper, user, t)}
-      title={t(`papers.kinds.${paper.kind}`)}
-      meta={dotted(formatInstant(paper.createdAt), paper.uploadedByName)}
+      title={dotted(t(`papers.kinds.${paper.kind}`), number && t('papers.numbered', { number }))}
+      meta={paper.removed ? formatInstant(paper.removedAt ?? paper.createdAt) : addedText(paper)}
       onPress={!paper.removed || canOpenPaper(user, paper) ? onOpen : undefined}
     />
   );

@@ -1,22 +1,34 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canMarkPaper, canOpenPaper, canRemovePaper } from '#domain/access.js';
-import { isPhoto } from '#domain/papers.js';
-import { Button, Loaded, Notice, ReasonSheet, Sheet, SwitchRow, Text } from '../../../components';
-import { dotted, formatInstant, reasonsOf } from '../../../format';
+import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '#domain/access.js';
+import { isPhoto, reachesWinner } from '#domain/papers.js';
+import {
+  Button,
+  Loaded,
+  Notice,
+  ReasonSheet,
+  Row,
+  Sheet,
+  SwitchRow,
+  Text,
+} from '../../../components';
+import { reasonsOf } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';
 import { downloads } from '../../../platform/downloads';
 import { downloadFile } from '../../../services/files';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { toastFailure } from '../toastFailure';
+import { LrNumberRow } from './LrNumber';
 import { PaperImage } from './PaperImage';
+import { addedText } from './PaperRows';
 
 function usePaperFile(request, paper, enabled) {
   const path = `/documents/${paper.id}/file`;
   const type = paper.contentType;
   // The id keeps two papers of one kind apart, on the phone and in an image cache.
-  const name = `${request.number}-${paper.kind}-${paper.id.slice(0, 4)}.${type.split('/')[1]}`;
+  const ending = paper.fileName ?? `${paper.id.slice(0, 4)}.${type.split('/')[1]}`;
+  const name = `${request.number}-${paper.kind}-${ending}`;
   return useQuery({
     queryKey: [path],
     queryFn: ({ signal }) => downloadFile(path, { name, type, signal }),
@@ -87,12 +99,19 @@ export function PaperSheet({ request, paper, onClose }) {
   );
   return (
     <Sheet title={kind} footer={footer} onClose={onClose}>
-      <Text tone="muted">{dotted(formatInstant(paper.createdAt), paper.uploadedByName)}</Text>
+      <Text tone="muted">{addedText(paper)}</Text>
+      {paper.fileName ? <Row icon="file-pdf-box" title={paper.fileName} /> : null}
       {!canOpen && <Notice icon="lock-outline" tone="neutral" text={t('papers.lockedHint')} />}
       {canOpen && isPhoto(paper) && (
         <Loaded query={file} skeleton="rows">
           {({ uri }) => <PaperImage uri={uri} label={kind} />}
         </Loaded>
+      )}
+      {paper.kind === 'lr' && <LrNumberRow paper={paper} />}
+      {isShipper(user) && paper.uploaderCompanyId === user.companyId && !paper.removed && (
+        <Text tone="muted">
+          {t(reachesWinner(request.award, paper) ? 'papers.forWinner' : 'papers.notForWinner')}
+        </Text>
       )}
       {canMarkPaper(user, paper) && (
         <SwitchRow

@@ -1,16 +1,18 @@
-import { dotted, formatReason } from '../../../format';
+import { inTimeOrder } from '#domain/trip.js';
+import { dotted, formatDelay, formatReason } from '../../../format';
 import { STATUS_LOOKS, WAITING_LOOK } from './looks';
 
 function statusStep(event, t) {
-  const { status, note, at, createdByName, undoneAt, undoneByName, undoReason, waiting } = event;
+  const { status, at, createdByName, undoneAt, undoneByName, undoReason, waiting } = event;
   const undoing = undoneByName ? t('trip.timeline.undoneBy', { name: undoneByName }) : null;
   return {
     ...(waiting ? WAITING_LOOK : STATUS_LOOKS[status]),
     title: t(event.byShipper ? 'trip.timeline.markedDelivered' : `trip.status.${status}`),
-    note: dotted(formatReason(note), undoing, formatReason(undoReason)),
+    note: dotted(formatDelay(event), undoing, formatReason(undoReason)),
     at,
     who: waiting ? t('outbox.waiting') : createdByName,
     struck: Boolean(undoneAt),
+    endsTrip: status === 'reached',
   };
 }
 
@@ -25,7 +27,7 @@ function awardSteps(award, events, t) {
       at: award.awardedAt,
     },
     { icon: 'handshake-outline', title: t('trip.timeline.confirmed'), at: award.confirmedAt },
-    ...events.map((event) => statusStep(event, t)),
+    ...inTimeOrder(events).map((event) => statusStep(event, t)),
     wasEnded && {
       icon: 'undo',
       tone: 'red',
@@ -52,6 +54,7 @@ export function timelineSteps(request, t) {
       at: request.cancelledAt,
     },
   ].filter((step) => step?.at);
-  const current = steps.filter((step) => !step.struck).pop();
+  const standing = steps.filter((step) => !step.struck);
+  const current = standing.find((step) => step.endsTrip) ?? standing.pop();
   return steps.map((step) => ({ ...step, current: step === current }));
 }

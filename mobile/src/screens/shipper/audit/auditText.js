@@ -1,7 +1,14 @@
 import { formatRupees, isNegative, negate } from '#domain/money.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
-import { dotted, formatDecline, formatInstant, formatMonth, formatReason } from '../../../format';
+import {
+  dotted,
+  formatDecline,
+  formatDelay,
+  formatInstant,
+  formatMonth,
+  formatReason,
+} from '../../../format';
 import { i18n } from '../../../locales';
 
 const REASONS = [
@@ -40,16 +47,20 @@ function sentenceOf({ action, entity, actorName, subject, after }) {
 function detailOf({ action, entity, before, after }) {
   const wasRenamed = before?.name && before.name !== after.name;
   const closesAt = /extended$|postponed$/.test(action) && (after.auctionEndsAt ?? after.deadline);
+  const isDelay = after.status === 'delayed';
+  const reasons = isDelay ? ['note', 'undoReason'] : REASONS;
   return dotted(
     after.method && i18n.t(`money.methods.${after.method}`),
     entity === 'adjustment' && after.kind && i18n.t(`money.kinds.${after.kind}`),
     after.declineReason && formatDecline({ reason: after.declineReason }),
     after.truckNumber && formatTruckNumber(after.truckNumber),
     after.driverName,
+    after.lrNumber && i18n.t('papers.numbered', { number: after.lrNumber }),
     after.movedRequests > 0 && i18n.t('audit.moved', { count: after.movedRequests }),
     wasRenamed && i18n.t('audit.was', { name: before.name }),
     closesAt && i18n.t('audit.closesAt', { time: formatInstant(closesAt) }),
-    ...REASONS.map((field) => after[field] && `“${formatReason(after[field])}”`),
+    isDelay && formatDelay({ reason: after.reason }),
+    ...reasons.map((field) => after[field] && `“${formatReason(after[field])}”`),
   );
 }
 

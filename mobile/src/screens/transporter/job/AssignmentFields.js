@@ -6,32 +6,37 @@ import { Button, Field, Notice, Picker, useField } from '../../../components';
 import { dotted, formatWeight } from '../../../format';
 import { patchCachedRequest } from '../../../services/queryClient';
 import { FLEET_KINDS } from '../fleet/fleetKinds';
+import { choicesOf, lastDriverOf, otherJobOf, pairToOffer } from './assignmentChoices';
 
-/** What is on the job already, if still saved; or else the only one that there is to pick. */
-export function assignmentDefaults({ award, fleet }) {
-  const pick = (saved, id) =>
-    saved.find((record) => record.id === id)?.id ?? (saved.length === 1 ? saved[0].id : '');
-  return {
-    truckId: pick(fleet.trucks, award.truckId),
-    driverId: pick(fleet.drivers, award.driverId),
-  };
+function otherJobText(request, field, id, t) {
+  const job = otherJobOf(request, field, id);
+  return job && t('trip.assign.onOtherJob', job);
 }
 
-function FleetPicker({ form, request, noun, startFrom, remarkOf }) {
+function FleetPicker({ form, request, noun, startFrom, remarkOf, onPick }) {
   const { t } = useTranslation();
-  const { value, onChange, ref, error } = useField(form, `${noun}Id`);
+  const field = `${noun}Id`;
+  const { value, onChange, ref, error } = useField(form, field);
   const [adding, setAdding] = useState(null);
   const { list, icon, Sheet, nameOf, detailsOf } = FLEET_KINDS[noun];
   const label = t(`trip.assign.${noun}`);
   const addLabel = t(`fleet.${noun}.add`);
   const add = (typed = '') => setAdding(startFrom(typed));
-  const options = request.fleet[list].map((record) => ({
+  const options = choicesOf(request, noun).map((record) => ({
     value: record.id,
     icon,
     label: nameOf(record),
-    hint: dotted(detailsOf(record), remarkOf?.(record)),
+    hint: dotted(
+      otherJobText(request, field, record.id, t),
+      record.isDeleted ? t('trip.assign.deleted') : detailsOf(record),
+      remarkOf?.(record),
+    ),
   }));
 
+  function pick(id) {
+    onChange(id);
+    onPick?.(id);
+  }
   async function pickAdded(record) {
     await patchCachedRequest(request.id, ({ fleet }) => ({
       fleet: { ...fleet, [list]: [...fleet[list].filter(({ id }) => id !== record.id), record] },
@@ -45,25 +50,56 @@ function FleetPicker({ form, request, noun, startFrom, remarkOf }) {
           <Button variant="outlined" icon="plus" label={addLabel} onPress={add} />
         </Field>
       ) : (
-        <Picker {...{ ref, label, options, value, error, addLabel, onChange }} onAdd={add} />
+        <Picker
+          {...{ ref, label, options, value, error, addLabel }}
+          hint={otherJobText(request, field, value, t)}
+          onChange={pick}
+          onAdd={add}
+        />
       )}
       {adding && <Sheet record={adding} onSaved={pickAdded} onClose={() => setAdding(null)} />}
     </>
   );
 }
 
+function LastPair({ form, request }) {
+  const { t } = useTranslation();
+  const pair = pairToOffer(request);
+  if (!pair) return null;
+  const { truck, driver } = pair;
+  return (
+    <Button
+      variant="tonal"
+      icon="history"
+      label={t('trip.assign.lastPair')}
+      hint={dotted(FLEET_KINDS.truck.nameOf(truck), driver.name)}
+      onPress={() => {
+        form.fill('truckId', truck.id);
+        form.fill('driverId', driver.id);
+      }}
+    />
+  );
+}
+
 export function AssignmentFields({ form, request }) {
   const { t } = useTranslation();
-  const truckId = useWatch({ control: form.control, name: 'truckId' });
+  const [truckId, driverId] = useWatch({ control: form.control, name: ['truckId', 'driverId'] });
   const truck = request.fleet.trucks.find(({ id }) => id === truckId);
+
+  function bringDriver(pickedId) {
+    const driver = lastDriverOf(request, pickedId);
+    if (driver && !driverId) form.fill('driverId', driver.id);
+  }
   return (
     <>
+      {!(truckId && driverId) && <LastPair form={form} request={request} />}
       <FleetPicker
         form={form}
         request={request}
         noun="truck"
         startFrom={(number) => ({ number, type: request.truckType })}
         remarkOf={(saved) => isTooSmall(saved, request) && t('trip.assign.tooSmallTag')}
+        onPick={bringDriver}
       />
       {truck && isTooSmall(truck, request) && (
         <Notice

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND } from '#domain/time.js';
 import { canUndoOwnStatus, standingOf } from '#domain/trip.js';
-import { dotted, formatReason } from '../../../format';
+import { dotted, formatDelay } from '../../../format';
 import { useNow, useWrite } from '../../../hooks';
 import { cacheRecord } from '../../../services/outbox/delivery';
 import { changeEntry } from '../../../services/outbox/entries';
@@ -35,7 +35,7 @@ export function LastStatus({ request }) {
   return (
     <Receipt
       record={last}
-      title={dotted(status, formatReason(last.note))}
+      title={dotted(status, formatDelay(last))}
       action={canUndo ? action : null}
     />
   );

@@ -19,7 +19,8 @@ import {
   formatTruckType,
   formatWeight,
 } from '../../../format';
-import { assignmentDefaults, AssignmentFields } from './AssignmentFields';
+import { assignmentDefaults } from './assignmentChoices';
+import { AssignmentFields } from './AssignmentFields';
 import { LastStatus } from './LastStatus';
 import { PapersOwed, papersOwedOn } from './PapersOwed';
 import { StatusButtons } from './StatusButtons';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { statusesOffered } from '#domain/trip.js';
+import { DELAY_REASONS, statusesOffered } from '#domain/trip.js';
 import { Button, Inline, ReasonSheet, Stack } from '../../../components';
 import { reasonsOf } from '../../../format';
 import { queueStatus } from '../../../services/outbox/entries';
@@ -8,16 +8,14 @@ import { leaveTruck, placeOfTruck } from '../../../services/position';
 import { STATUS_LOOKS } from '../../common/job/looks';
 import { toastFailure } from '../../common/toastFailure';
 
-const DELAYS = ['traffic', 'breakdown', 'checkpost', 'queue'];
-
 export function StatusButtons({ request }) {
   const { t } = useTranslation();
   const [isDelaying, setIsDelaying] = useState(false);
   const offered = statusesOffered(request.award);
   const main = offered.find((status) => status !== 'delayed');
 
-  async function report(status, note) {
-    await queueStatus(request, { status, note, ...placeOfTruck(request.id) });
+  async function report(status, why) {
+    await queueStatus(request, { status, ...why, ...placeOfTruck(request.id) });
     if (status === 'reached') await leaveTruck(request.id);
   }
   function tap(status) {
@@ -44,8 +42,8 @@ export function StatusButtons({ request }) {
       {isDelaying && (
         <ReasonSheet
           title={t('trip.delay.title')}
-          reasons={reasonsOf(t, 'trip.delay.reasons', DELAYS)}
-          onSubmit={({ text }) => report('delayed', text)}
+          reasons={reasonsOf(t, 'trip.delay.reasons', DELAY_REASONS)}
+          onSubmit={({ reason, note }) => report('delayed', { reason, note })}
           onClose={() => setIsDelaying(false)}
         />
       )}

@@ -5,7 +5,9 @@ import { isUnderWay } from '#domain/trip.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Button, Card, Divider, FormSheet, Row } from '../../../components';
-import { assignmentDefaults, AssignmentFields } from './AssignmentFields';
+import { callPhone } from '../../common/contact';
+import { assignmentDefaults } from './assignmentChoices';
+import { AssignmentFields } from './AssignmentFields';
 import { useAwardWrite } from './useAwardWrite';
 import { WithTruckSwitch } from './WithTruckSwitch';
 
@@ -33,6 +35,12 @@ export function TruckCard({ request }) {
         hint={award.driverName}
         meta={formatPhone(award.driverPhone)}
         right={canChange && change}
+      />
+      <Button
+        variant="tonal"
+        icon="phone-outline"
+        label={t('trip.assign.callDriver')}
+        onPress={() => callPhone(award.driverPhone)}
       />
       {isUnderWay(award) && (
         <>

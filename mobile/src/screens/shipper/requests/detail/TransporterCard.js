@@ -23,6 +23,7 @@ export function TransporterCard({ request }) {
         label={t('requests.job.driver')}
         value={dotted(award.driverName, award.driverPhone && formatPhone(award.driverPhone))}
       />
+      <LabelValue selectable label={t('papers.lrNumber')} value={award.lrNumber} />
       <ContactButtons
         phone={contact.phone}
         message={dotted(request.shipperName, `#${request.number}`, formatRoute(request))}
