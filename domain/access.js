@@ -44,12 +44,16 @@ const POLICY = {
   renameCompany: anyOf(isDirector, isFounder),
   invite: anyOf(isShipper, isFounder),
   undoTripStatus: anyOf(isDirector, isTransporter),
+  /** The account between two companies: its statements, bills, transfers and claims. */
   readStatements: anyOf(isPricedShipper, isPricedTransporter),
+  manageBilling: anyOf(isDirector, isPricedTransporter),
+  changeBank: anyOf(isDirector, isFounder),
 
   quote: isPricedTransporter,
   runTrips: isTransporter,
   manageFleet: isTransporter,
   readEarnings: isPricedTransporter,
+  billAndClaim: isPricedTransporter,
   joinShippers: isTransporter,
 };
 

@@ -1,9 +1,11 @@
 import { atLeastZero, isPositive, min, negate, percentOf, subtract, sum, ZERO } from './money.js';
 import { addDays, dayOf, daysBetween, earliest } from './time.js';
 
-export const PAYMENT_METHODS = ['bank', 'upi', 'cash', 'cheque', 'tds'];
+export const TRANSFER_METHODS = ['bank', 'upi', 'cash', 'cheque'];
+export const PAYMENT_METHODS = [...TRANSFER_METHODS, 'tds'];
 export const ADJUSTMENT_KINDS = [
   'detention',
+  'unloading',
   'shortage',
   'weighbridge',
   'cancellation_charge',
@@ -12,6 +14,9 @@ export const ADJUSTMENT_KINDS = [
 
 /** Negative when more was paid than the load cost. */
 export const owedOn = ({ cost, paid }) => subtract(cost, paid);
+
+/** What was overpaid on one award never cancels the debt on another. */
+export const totalOwedOn = (awards) => sum(awards.map((award) => atLeastZero(owedOn(award))));
 
 /** The day on which a job counts as earned: its delivery, or its ending if a charge was agreed. */
 export function earnedOn({ deliveredAt, endedAt, cost }) {
@@ -24,29 +29,32 @@ function balanceDueOnFor({ deliveredAt, endedAt, balanceDays }) {
   return endedAt ? dayOf(endedAt) : null;
 }
 
+function scheduleOf(award) {
+  const startedAt = award.loadedAt ?? award.deliveredAt;
+  return {
+    advance: min(award.cost, percentOf(award.amount, award.advancePct)),
+    advanceDueOn: startedAt ? dayOf(startedAt) : null,
+    balanceDueOn: balanceDueOnFor(award),
+  };
+}
+
+function unpaidOfDueBy(award, { advance, advanceDueOn, balanceDueOn }, day) {
+  const hasCome = (dueOn) => dueOn !== null && dueOn <= day;
+  const advanceIfDue = hasCome(advanceDueOn) ? advance : ZERO;
+  return atLeastZero(subtract(hasCome(balanceDueOn) ? award.cost : advanceIfDue, award.paid));
+}
+
 /** The money of one award on a given day. Both sides read their figures from here. */
 export function ledgerOf(award, today) {
   const owed = owedOn(award);
-  const advance = min(award.cost, percentOf(award.amount, award.advancePct));
-  const startedAt = award.loadedAt ?? award.deliveredAt;
-  const advanceDueOn = startedAt ? dayOf(startedAt) : null;
-  const balanceDueOn = balanceDueOnFor(award);
-
-  function unpaidOfDueBy(day) {
-    const hasCome = (dueOn) => dueOn !== null && dueOn <= day;
-    const advanceIfDue = hasCome(advanceDueOn) ? advance : ZERO;
-    return atLeastZero(subtract(hasCome(balanceDueOn) ? award.cost : advanceIfDue, award.paid));
-  }
-
+  const schedule = scheduleOf(award);
   const unpaidSince = isPositive(owed) ? earnedOn(award) : null;
   return {
     owed,
     toReturn: atLeastZero(negate(owed)),
-    advance,
-    due: unpaidOfDueBy(today),
-    overdue: unpaidOfDueBy(addDays(today, -1)),
-    advanceDueOn,
-    balanceDueOn,
+    ...schedule,
+    due: unpaidOfDueBy(award, schedule, today),
+    overdue: unpaidOfDueBy(award, schedule, addDays(today, -1)),
     unpaidSince,
     ageDays: unpaidSince ? daysBetween(unpaidSince, today) : null,
   };
@@ -58,7 +66,28 @@ export const partsUnpaid = ({ ledger: { advance }, cost, paid, endedAt }) => ({
   hasBalance: Boolean(endedAt) || isPositive(subtract(cost, advance)),
 });
 
-/** Several ledgers as one. What was overpaid on one job never cancels the debt on another. */
+/** What a payment most likely is: what is due, or else before loading the advance, or else all. */
+export function likelyPayment({ ledger: { due, owed, advance }, paid, endedAt }) {
+  const amounts = [due, endedAt ? ZERO : subtract(advance, paid), owed];
+  return amounts.find(isPositive);
+}
+
+export const AGES = ['notDue', 'upTo30', 'upTo60', 'older'];
+
+/** What is owed on awards that have their `ledger`, by the days since each part of it fell due. */
+export function agesOf(awards, today) {
+  const [due, over30, over60] = [0, 31, 61]
+    .map((days) => addDays(today, -days))
+    .map((day) => sum(awards.map((award) => unpaidOfDueBy(award, award.ledger, day))));
+  return {
+    notDue: subtract(totalOwedOn(awards), due),
+    upTo30: subtract(due, over30),
+    upTo60: subtract(over30, over60),
+    older: over60,
+  };
+}
+
+/** Several ledgers as one. As in `totalOwedOn`, none below zero counts. */
 export function totalOf(ledgers, today) {
   const total = (figure) => sum(ledgers.map((ledger) => atLeastZero(ledger[figure])));
   const unpaidSince = ledgers.reduce((day, ledger) => earliest(day, ledger.unpaidSince), null);

@@ -29,6 +29,10 @@ export const LIMITS = {
   invitees: 500,
   groups: 100,
   balanceDays: 365,
+  /** Of a bill or a transfer. */
+  linesPerRecord: 500,
+  billNumberLength: 16,
+  claimsPerRequest: 50,
   pageSize: 30,
   maxPageSize: 200,
   /** Counting stops here, so that a list's title costs the same at any size. */

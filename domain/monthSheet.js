@@ -1,15 +1,15 @@
-import { owedOn } from './ledger.js';
-import { add, atLeastZero, subtract, sum, ZERO } from './money.js';
+import { totalOwedOn } from './ledger.js';
+import { add, subtract, sum, ZERO } from './money.js';
 
 export const SHEET_CHOICES = ['carry', 'fresh'];
-
-const totalOwed = (jobs) => sum(jobs.map((job) => atLeastZero(owedOn(job))));
 
 /** A job as it stood when the month began. Payments count by the day they were paid on. */
 const atStart = ({ cost, paid, costInMonth, paidInMonth }) => ({
   cost: subtract(cost, costInMonth),
   paid: subtract(paid, paidInMonth),
 });
+
+export const isOnSheet = ({ isNew }, choice) => isNew || choice !== 'fresh';
 
 /**
  * The running month's sheet, from the jobs that are unsettled or that moved in it. A `fresh` sheet
@@ -18,13 +18,13 @@ const atStart = ({ cost, paid, costInMonth, paidInMonth }) => ({
 export function sheetOf(jobs, choice) {
   const earlier = jobs.filter(({ isNew }) => !isNew);
   const isFresh = choice === 'fresh';
-  const covered = isFresh ? jobs.filter(({ isNew }) => isNew) : jobs;
-  const leftover = totalOwed(earlier.map(atStart));
+  const covered = jobs.filter((job) => isOnSheet(job, choice));
+  const leftover = totalOwedOn(earlier.map(atStart));
   const carryOver = isFresh ? ZERO : leftover;
   const freight = sum(covered.map((job) => job.costInMonth));
   // An advance may be dated before the month of its award.
   const paid = sum(covered.map((job) => (job.isNew ? job.paid : job.paidInMonth)));
-  const balance = totalOwed(covered);
+  const balance = totalOwedOn(covered);
   return {
     leftover,
     carryOver,
@@ -33,6 +33,6 @@ export function sheetOf(jobs, choice) {
     // What was overpaid on one job settles no other, so it is added back.
     overpaid: subtract(add(balance, paid), add(carryOver, freight)),
     balance,
-    owedOffSheet: isFresh ? totalOwed(earlier) : ZERO,
+    owedOffSheet: isFresh ? totalOwedOn(earlier) : ZERO,
   };
 }

@@ -23,6 +23,12 @@ export const NOTIFICATION_PARAMS = {
   payment_corrected: ['amount', 'reason'],
   payment_removed: ['amount', 'reason'],
   cost_adjusted: ['amount', 'kind', 'reason'],
+  refund_recorded: ['amount', 'reason'],
+  transfer_recorded: ['transferId', 'amount'],
+  transfer_corrected: ['transferId', 'amount', 'reason'],
+  transfer_removed: ['transferId', 'amount', 'reason'],
+  claim_accepted: ['amount', 'kind', 'reason'],
+  claim_refused: ['amount', 'kind', 'reason'],
 
   // To a shipper
   quote_received: [],
@@ -43,9 +49,16 @@ export const NOTIFICATION_PARAMS = {
   // To Directors only
   staff_invited_transporter: ['actorName', 'phone'],
   staff_blocked_transporter: ['actorName', 'companyName'],
+  claim_made: ['amount', 'kind', 'reason'],
+  bill_issued: ['billId', 'amount'],
+  bill_cancelled: ['billId', 'amount', 'reason'],
+  bank_changed: ['transporterId'],
+  transfer_not_received: ['transferId', 'amount'],
+  transfer_received: ['transferId', 'amount'],
 };
 
-export const isForDirectorsOnly = (type) => type.startsWith('staff_');
+export const isForDirectorsOnly = (type) =>
+  /^(staff_|bill_|bank_|claim_made|transfer_(not_)?received)/.test(type);
 
 /** All that a dispatcher is told of: its jobs, and nothing of quotes or money. */
 export const FOR_DISPATCHERS = [

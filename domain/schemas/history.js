@@ -37,6 +37,11 @@ export const jobFilterSchema = field.page.extend({
 
 export const moneyFilterSchema = field.page.extend({ shipperId });
 
+const partyId = field.optional(field.id);
+
+/** A list that both sides read, with all the companies of the other side or with one. */
+export const partyFilterSchema = field.page.extend({ partyId });
+
 /** `year` is the one in whose April a financial year begins. A `month` overrules it. */
 export const earningsFilterSchema = z.object({
   year: field.optional(field.wholeNumber(2000, 2999)),
@@ -50,6 +55,8 @@ export const statementSchema = inOrder(
     language: field.optional(field.language),
   }),
 );
+
+export const exportSchema = statementSchema.safeExtend({ partyId });
 
 /** The app's form also picks the other company, which the route takes in its path. */
 export const statementFormSchema = statementSchema.safeExtend({ partyId: field.id });

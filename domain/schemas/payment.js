@@ -6,24 +6,35 @@ import { SHEET_CHOICES } from '../monthSheet.js';
 import { parseAmount } from '../typed/amount.js';
 import * as field from './fields.js';
 
-/** Left out, it means the request's latest award. */
+/** Left out, it means the request's latest award, or for a refund the one that was overpaid. */
 const awardId = field.optional(field.id);
 
-const entry = z.object({
-  amount: field.amount,
+export const paidBy = (methods) => ({
   paidOn: field.day,
-  method: field.optional(z.enum(PAYMENT_METHODS)),
+  method: field.optional(z.enum(methods)),
   reference: field.textUpTo(LIMITS.nameLength).nullish(),
-  confirmOver: field.flag.optional(),
 });
+
+/** To the questions `duplicate_payment` and `early_payment`. */
+export const answers = {
+  confirmDuplicate: field.flag.optional(),
+  confirmEarly: field.flag.optional(),
+};
+const paymentAnswers = { ...answers, confirmOver: field.flag.optional() };
+
+const entry = z.object({ amount: field.amount, ...paidBy(PAYMENT_METHODS), ...paymentAnswers });
 
 export const paymentSchema = entry.extend({ awardId });
 
 export const voidSchema = z.object({
   reason: field.reason,
   replacement: field.optional(entry),
-  confirmOver: field.flag.optional(),
+  ...paymentAnswers,
 });
+
+export const refundSchema = entry
+  .pick({ amount: true, paidOn: true, confirmEarly: true })
+  .extend({ reason: field.note, awardId });
 
 /** A negative amount lowers the cost. */
 export const adjustmentSchema = z.object({

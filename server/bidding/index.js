@@ -2,7 +2,7 @@ import { quoteRoutes } from './routes.js';
 import { historyRoutes } from './historyRoutes.js';
 
 export { backOut, confirmJob, endAward, runningJob, takeBackAward } from './awards.js';
-export { findDaysToPay, findLastQuoteOnRoute, findOwnQuotes } from './invitationFacts.sql.js';
+export { findLastQuoteOnRoute, findOwnQuotes } from './invitationFacts.sql.js';
 export { awardTruck, awardTrucks, withSpares } from './lots.js';
 export { findLotJobs } from './lots.sql.js';
 export { NOT_DECLINED, declineOf, markSeen, noteLoadChanged } from './quotes.js';

@@ -1,3 +1,5 @@
+import { MONEY_RULES } from './moneyRules.js';
+
 // What must hold of the stored records. Each query gives a `fault` for every record that breaks it.
 
 const ONE_WINNER = `select 'request ' || r.id as fault
@@ -77,6 +79,10 @@ const AUDIT_TRAIL = [
   unaudited('quotes', { entryShows: withAmount('amountTotal', 'amount_total') }),
   unaudited('awards', { entryShows: withAmount('amount', 'amount') }),
   unaudited('payments', { entryShows: withAmount('amount', 'amount') }),
+  unaudited('transfers', { entryShows: withAmount('amount', 'amount') }),
+  unaudited('claims', { entryShows: withAmount('amount', 'amount') }),
+  unaudited('bills', { entryShows: withAmount('total', 'total') }),
+  unaudited('billing_details'),
   unaudited('adjustments', {
     when: `row.kind <> 'award_ended'`,
     entryShows: withAmount('amount', 'amount'),
@@ -84,6 +90,9 @@ const AUDIT_TRAIL = [
   unaudited('quotes', changed(`row.status = 'set_aside'`, `'quote.set_aside'`)),
   unaudited('awards', changed('row.ended_at is not null', `'award.' || row.end_kind`)),
   unaudited('payments', changed(`row.state = 'voided'`, `'payment.voided'`)),
+  unaudited('transfers', changed(`row.state = 'voided'`, `'transfer.voided'`)),
+  unaudited('claims', changed(`row.state <> 'open'`, `'claim.' || row.state`)),
+  unaudited('bills', changed('row.cancelled_at is not null', `'bill.cancelled'`)),
   unaudited('documents', changed('row.removed', `'document.removed'`)),
 ].join(' union ');
 
@@ -95,5 +104,6 @@ export const RULES = {
   'A request for several trucks accounts for each': LOTS,
   'Ledgers add up': LEDGERS,
   'Payments match their award, and a corrected one is voided': PAYMENTS,
+  ...MONEY_RULES,
   'Each change has its audit entry': AUDIT_TRAIL,
 };

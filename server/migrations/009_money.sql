@@ -42,7 +42,6 @@ drop index payments_by_payee, payments_between;
 create index payments_by_payee on payments (payee_company_id, seq) where line = 1;
 create index payments_between on payments (payee_company_id, payer_company_id, seq) where line = 1;
 create index payments_by_day on payments (payee_company_id, paid_on);
-create index payments_between_by_day on payments (payee_company_id, payer_company_id, paid_on);
 create index payments_with_tds on payments (payee_company_id, paid_on) where tds > 0;
 create index payments_of_transfer on payments (transfer_id, line) where transfer_id is not null;
 
@@ -51,7 +50,6 @@ alter table adjustments
   add check (kind in (
     'detention', 'unloading', 'shortage', 'weighbridge', 'cancellation_charge', 'other', 'award_ended'
   ));
-create index adjustments_by_day on adjustments (transporter_company_id, created_at);
 
 create table claims (
   id uuid primary key,
@@ -122,7 +120,6 @@ create index bills_between on bills (transporter_company_id, shipper_company_id,
 -- The bill that stands for the award, if one does.
 alter table awards add column bill_id uuid references bills initially deferred;
 create index awards_of_bill on awards (bill_id) where bill_id is not null;
-create index awards_between_by_time on awards (transporter_company_id, shipper_company_id, awarded_at);
 create index awards_earned_by_shipper on awards (shipper_company_id, earned_on);
 
 update payments set tds = amount where method = 'tds';

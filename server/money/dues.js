@@ -1,49 +1,98 @@
-import { found } from '#domain/errors.js';
-import { ledgerOf, totalOf } from '#domain/ledger.js';
+import { agesOf, totalOf } from '#domain/ledger.js';
 import { compare } from '#domain/money.js';
-import { dayOf } from '#domain/time.js';
+import { addDays, dayOf } from '#domain/time.js';
 import { findContact, findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
-import { findOwnAdjustments, findPaymentsReceived, findUnsettledJobs } from './dues.sql.js';
+import { partnerOf, withLedgers } from './bothSides.js';
+import { countOpenClaims } from './claims.sql.js';
+import { findDaysTaken, findDueBy, findOwnAdjustments, findPassbook } from './dues.sql.js';
+import { findUnsettledJobs, findUnsettledLedgers } from './ledger.sql.js';
+import { accountOf } from './parts.sql.js';
+import { findTransfersByIds } from './transfers.sql.js';
 
 const mostPressingFirst = (a, b) => compare(b.overdue, a.overdue) || compare(b.owed, a.owed);
 
-async function balances({ tx, viewer, input, now }) {
-  const today = dayOf(now);
-  const [awards, partners] = await Promise.all([
-    findUnsettledJobs(tx, viewer.companyId, input),
-    findPartners(tx, viewer.companyId),
+export const totalOfJobs = (jobs, now) =>
+  totalOf(
+    jobs.map(({ ledger }) => ledger),
+    dayOf(now),
+  );
+
+/** Each partner with the total of the jobs whose `key` names it. */
+export function totalsByPartner(partners, jobs, key, now) {
+  const jobsOf = new Map(partners.map(({ id }) => [id, []]));
+  for (const job of jobs) jobsOf.get(job[key]).push(job);
+  return partners.map((partner) => ({ ...partner, ...totalOfJobs(jobsOf.get(partner.id), now) }));
+}
+
+async function balances(context) {
+  const { tx, viewer, input, now } = context;
+  const account = accountOf(viewer, input.shipperId);
+  const [awards, openClaimCount] = await Promise.all([
+    (input.shipperId ? findUnsettledJobs : findUnsettledLedgers)(tx, account),
+    countOpenClaims(tx, account),
   ]);
-  const jobs = awards.map((award) => ({ ...award, ledger: ledgerOf(award, today) }));
-  const totalOfJobs = (some) =>
-    totalOf(
-      some.map(({ ledger }) => ledger),
-      today,
-    );
+  const jobs = withLedgers(awards, now);
+  const total = { ...totalOfJobs(jobs, now), ages: agesOf(jobs, dayOf(now)), openClaimCount };
   if (input.shipperId) {
-    const shipper = found(
-      partners.find(({ id }) => id === input.shipperId),
-      'shipperId',
-    );
-    return { ...totalOfJobs(jobs), shipper, jobs, contact: await findContact(tx, shipper.id) };
+    const shipper = await partnerOf(context, input.shipperId, 'shipperId');
+    return { ...total, shipper, jobs, contact: await findContact(tx, shipper.id) };
   }
-  const shippers = partners
-    .map((shipper) => ({
-      ...shipper,
-      ...totalOfJobs(jobs.filter(({ shipperCompanyId }) => shipperCompanyId === shipper.id)),
-    }))
-    .filter(({ jobCount }) => jobCount > 0)
-    .sort(mostPressingFirst);
-  return { ...totalOfJobs(jobs), shippers };
+  const shippers = totalsByPartner(
+    await findPartners(tx, viewer.companyId),
+    jobs,
+    'shipperCompanyId',
+    now,
+  );
+  return {
+    ...total,
+    shippers: shippers.filter(({ jobCount }) => jobCount > 0).sort(mostPressingFirst),
+  };
 }
 
 const pageFrom = async (find, { tx, viewer, input }) =>
-  pageOf(await find(tx, viewer.companyId, input), input.limit, ({ seq }) => seq);
+  pageOf(await find(tx, accountOf(viewer, input.shipperId), input), input.limit, ({ seq }) => seq);
+
+/** A transfer is one row, as in the bank's passbook. */
+async function withWholeTransfers(tx, payments) {
+  const ids = payments.map(({ transferId }) => transferId).filter(Boolean);
+  const transfers = ids.length > 0 ? await findTransfersByIds(tx, ids) : [];
+  return payments.map((payment) => {
+    const transfer = transfers.find(({ id }) => id === payment.transferId);
+    if (!transfer) return payment;
+    const { payeeCompanyId, transferId } = payment;
+    return { ...transfer, payeeCompanyId, transferId, corrected: Boolean(transfer.replacementId) };
+  });
+}
 
 /** The payments received. The first page adds what is owed: by shipper, or for one shipper by job. */
 export async function describeMoney(context) {
-  const page = await pageFrom(findPaymentsReceived, context);
-  return context.input.cursor ? page : { ...page, ...(await balances(context)) };
+  const [{ items, nextCursor }, owed] = await Promise.all([
+    pageFrom(findPassbook, context),
+    !context.input.cursor && balances(context),
+  ]);
+  return { ...owed, nextCursor, items: await withWholeTransfers(context.tx, items) };
 }
 
 export const listAdjustments = (context) => pageFrom(findOwnAdjustments, context);
+
+/**
+ * How a shipper pays the viewer: the average `days` from delivery over some `jobs`, and what it has
+ * `overdue`. A delivered job whose balance is overdue counts with the days that it has waited so far.
+ */
+export async function payingRecordOf({ tx, viewer, now }, shipperId) {
+  const account = accountOf(viewer, shipperId);
+  const today = dayOf(now);
+  const [paid, unpaid] = await Promise.all([
+    findDaysTaken(tx, account),
+    findDueBy(tx, account, addDays(today, -1)),
+  ]);
+  const late = withLedgers(unpaid, now);
+  const waiting = late.filter(
+    ({ deliveredAt, ledger }) => deliveredAt && ledger.balanceDueOn < today,
+  );
+  const taken = [...paid.map(({ days }) => days), ...waiting.map(({ ledger }) => ledger.ageDays)];
+  if (taken.length + late.length === 0) return undefined;
+  const days = taken.length > 0 ? Math.round(taken.reduce((a, b) => a + b) / taken.length) : null;
+  return { days, jobs: taken.length, overdue: totalOfJobs(late, now).overdue };
+}

@@ -1,4 +1,4 @@
-import { ZERO } from '#domain/money.js';
+import { compare, sum } from '#domain/money.js';
 import {
   daysOfFinancialYear,
   daysOfMonth,
@@ -6,29 +6,71 @@ import {
   monthOf,
   monthsOfFinancialYear,
 } from '#domain/time.js';
-import {
-  findEarningsByMonth,
-  findEarningsByRoute,
-  findEarningsByShipper,
-  findEarningsTotal,
-} from './earnings.sql.js';
+import { findEarnings, findFirstEarned, findRoutes, findTdsByQuarter } from './earnings.sql.js';
 
-const NOTHING = { jobCount: 0, earned: ZERO, received: ZERO, pending: ZERO };
+const AMOUNTS = ['earned', 'received', 'owed', 'tds'];
+
+const totalOf = (rows) => ({
+  jobCount: rows.reduce((count, row) => count + row.jobCount, 0),
+  ...Object.fromEntries(AMOUNTS.map((name) => [name, sum(rows.map((row) => row[name]))])),
+});
+
+function groupsOf(rows, key) {
+  const groups = new Map(rows.map((row) => [row[key], []]));
+  for (const row of rows) groups.get(row[key]).push(row);
+  return [...groups.values()];
+}
+
+/** Each group's first row with the group's totals, the highest earned first. */
+const ranked = (rows, key) =>
+  groupsOf(rows, key)
+    .map((group) => ({ ...group[0], ...totalOf(group) }))
+    .sort((a, b) => compare(b.earned, a.earned) || a[key].localeCompare(b[key]));
+
+async function withTowns(tx, routes) {
+  const examples = await findRoutes(
+    tx,
+    routes.map(({ exampleId }) => exampleId),
+  );
+  const townsOf = new Map(examples.map(({ id, ...towns }) => [id, towns]));
+  return routes.map((route) => ({ ...route, ...townsOf.get(route.exampleId) }));
+}
+
+const tdsByShipper = (rows) =>
+  groupsOf(rows, 'id').map((quarters) => ({
+    ...quarters[0],
+    tds: sum(quarters.map(({ tds }) => tds)),
+    quarters,
+  }));
 
 export async function describeEarnings({ tx, viewer: { companyId }, input, now }) {
   const { month } = input;
   const thisMonth = monthOf(now);
   const year = month ? financialYearOf(month) : (input.year ?? financialYearOf(thisMonth));
-  const days = month ? daysOfMonth(month) : daysOfFinancialYear(year);
-  const [{ firstDay, ...total }, byMonth, shippers, routes] = await Promise.all([
-    findEarningsTotal(tx, companyId, days),
-    findEarningsByMonth(tx, companyId, daysOfFinancialYear(year)),
-    findEarningsByShipper(tx, companyId, days),
-    findEarningsByRoute(tx, companyId, days),
+  const daysOfYear = daysOfFinancialYear(year);
+  const [ofYear, firstEarned, withheld] = await Promise.all([
+    findEarnings(tx, companyId, daysOfYear),
+    findFirstEarned(tx, companyId),
+    findTdsByQuarter(tx, companyId, daysOfYear),
   ]);
-  const months = monthsOfFinancialYear(year, thisMonth).map(
-    (one) => byMonth.find((row) => row.month === one) ?? { month: one, ...NOTHING },
-  );
-  const firstYear = financialYearOf(firstDay ?? thisMonth);
-  return { ...total, ...days, year, month, firstYear, months, shippers, routes };
+  const ofMonth = (one) => ofYear.filter((row) => row.month === one);
+  const rows = month ? ofMonth(month) : ofYear;
+  return {
+    ...totalOf(rows),
+    ...(month ? daysOfMonth(month) : daysOfYear),
+    year,
+    month,
+    firstYear: financialYearOf(firstEarned.day ?? thisMonth),
+    months: monthsOfFinancialYear(year, thisMonth).map((one) => ({
+      month: one,
+      ...totalOf(ofMonth(one)),
+    })),
+    shippers: ranked(rows, 'shipperId').map((row) => ({
+      ...row,
+      id: row.shipperId,
+      name: row.shipperName,
+    })),
+    routes: await withTowns(tx, ranked(rows, 'routeKey')),
+    withholders: tdsByShipper(withheld),
+  };
 }

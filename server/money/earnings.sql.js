@@ -1,47 +1,44 @@
+import { OWED, RECEIVED, sumOf } from '../db/ledgerParts.js';
+import { inSlices } from '../db/slices.js';
 import { first, run, sql } from '../db/sql.js';
+import { companyName } from './parts.sql.js';
+import { TDS_OF_AWARD } from './statements.sql.js';
 
-const money = (total) => sql`coalesce(${total}, 0)::numeric(20, 2)`;
-
-// What was paid beyond a job's cost is to be returned, so it is not received.
-const FIGURES = sql`count(*) as job_count, ${money(sql`sum(a.cost)`)} as earned,
-  ${money(sql`sum(least(a.paid, a.cost))`)} as received,
-  ${money(sql`sum(greatest(a.cost - a.paid, 0))`)} as pending`;
-
-const earnedIn = (companyId, { from, to }) =>
-  sql`a.transporter_company_id = ${companyId} and a.earned_on between ${from} and ${to}`;
-
-export const findEarningsTotal = (tx, companyId, days) =>
-  first(
+/** A period's jobs, added up in groups that each have one month, one shipper and one route. */
+export function findEarnings(tx, companyId, { from, to }) {
+  const rows = sql`from awards a
+    where a.transporter_company_id = ${companyId} and a.earned_on between ${from} and ${to}`;
+  return inSlices(tx, { rows, by: sql`a.earned_on` }, (slice) =>
     run(
       tx,
-      sql`select ${FIGURES},
-          ${money(sql`sum((select sum(amount) from payments where request_id = a.request_id
-            and award_id = a.id and method = 'tds' and state = 'valid'))`)} as tds,
-          (select min(earned_on) from awards where transporter_company_id = ${companyId}) as first_day
-        from awards a where ${earnedIn(companyId, days)}`,
+      sql`select to_char(a.earned_on, 'YYYY-MM') as month, a.shipper_company_id as shipper_id,
+          a.route_key, ${companyName(sql`a.shipper_company_id`)} as shipper_name,
+          min(a.request_id::text) as example_id, count(*) as job_count,
+          ${sumOf(sql`a.cost`)} as earned, ${sumOf(RECEIVED)} as received, ${sumOf(OWED)} as owed,
+          ${sumOf(TDS_OF_AWARD)} as tds
+        ${rows} and ${slice} group by 1, 2, 3`,
     ),
   );
+}
 
-export const findEarningsByMonth = (tx, companyId, days) =>
-  run(
-    tx,
-    sql`select to_char(a.earned_on, 'YYYY-MM') as month, ${FIGURES}
-      from awards a where ${earnedIn(companyId, days)} group by 1`,
+export const findFirstEarned = (tx, companyId) =>
+  first(
+    tx.query('select min(earned_on) as day from awards where transporter_company_id = $1', [
+      companyId,
+    ]),
   );
 
-export const findEarningsByShipper = (tx, companyId, days) =>
-  run(
-    tx,
-    sql`select a.shipper_company_id as id, ${FIGURES},
-        (select name from companies where id = a.shipper_company_id)
-      from awards a where ${earnedIn(companyId, days)} group by 1 order by earned desc, 1`,
-  );
+export const findRoutes = (tx, requestIds) =>
+  tx.query('select id, pickup, "drop" from requests where id = any($1::uuid[])', [requestIds]);
 
-export const findEarningsByRoute = (tx, companyId, days) =>
+/** By the day of payment, as the tax statement counts it. The first quarter begins in April. */
+export const findTdsByQuarter = (tx, companyId, { from, to }) =>
   run(
     tx,
-    sql`select route.*, r.pickup, r.drop from (
-        select a.route_key, min(a.request_id::text)::uuid as example_id, ${FIGURES}
-        from awards a where ${earnedIn(companyId, days)} group by 1
-      ) route join requests r on r.id = route.example_id order by earned desc, route.route_key`,
+    sql`select payer_company_id as id, (extract(quarter from paid_on)::int + 2) % 4 + 1 as quarter,
+        ${companyName(sql`payer_company_id`)} as name, ${sumOf(sql`tds`)} as tds
+      from payments
+      where payee_company_id = ${companyId} and paid_on between ${from} and ${to}
+        and tds > 0 and state = 'valid'
+      group by 1, 2 order by name, 1, 2`,
   );

@@ -1,8 +1,20 @@
+import { billRoutes } from './billRoutes.js';
+import { claimRoutes } from './claimRoutes.js';
 import { earningsRoutes } from './earningsRoutes.js';
 import { payableRoutes } from './payableRoutes.js';
 import { paymentRoutes } from './paymentRoutes.js';
+import { transferRoutes } from './transferRoutes.js';
 
+export { payingRecordOf } from './dues.js';
+export { findLedgerRecords } from './ledger.sql.js';
 export { monthToChoose } from './monthSheets.js';
 export { addAdjustment } from './payments.js';
 
-export const routes = [...earningsRoutes, ...payableRoutes, ...paymentRoutes];
+export const routes = [
+  ...earningsRoutes,
+  ...payableRoutes,
+  ...paymentRoutes,
+  ...transferRoutes,
+  ...billRoutes,
+  ...claimRoutes,
+];

@@ -1,7 +1,10 @@
 import { can } from '#domain/access.js';
-import { sheetOf } from '#domain/monthSheet.js';
+import { isOnSheet, sheetOf } from '#domain/monthSheet.js';
 import { monthOf } from '#domain/time.js';
+import { below, pageOf } from '../db/sql.js';
 import { findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
+import { accountOf } from './parts.sql.js';
+import { findJobsByIds } from './payables.sql.js';
 
 async function thisMonth({ tx, viewer, now }) {
   const month = monthOf(now);
@@ -16,19 +19,39 @@ export async function monthToChoose(context) {
   return choice || isFirstMonth ? undefined : month;
 }
 
-const figuresOf = async ({ tx, viewer }, month, choice) =>
-  sheetOf(await findJobsOfMonth(tx, viewer.companyId, month), choice);
+/** A page of the jobs that the sheet's figures are the sum of, each with its own part of them. */
+async function rowsOf({ tx, viewer, input }, jobs, choice) {
+  const before = below(input.cursor);
+  const earlier = jobs.filter((job) => job.seq < before && isOnSheet(job, choice));
+  const page = pageOf(
+    earlier.sort((a, b) => b.seq - a.seq),
+    input.limit,
+    ({ seq }) => seq,
+  );
+  const named = await findJobsByIds(
+    tx,
+    accountOf(viewer),
+    page.items.map(({ id }) => id),
+  );
+  const rowOf = (job) => ({ ...named.find(({ id }) => id === job.id), ...sheetOf([job], choice) });
+  return { ...page, items: page.items.map(rowOf) };
+}
 
 /** Worked out afresh, since a payment recorded today may have been paid last month. */
 export async function describeMonthSheet(context) {
   const sheet = await thisMonth(context);
-  return { ...sheet, ...(await figuresOf(context, sheet.month, sheet.choice)) };
+  const jobs = await findJobsOfMonth(context.tx, context.viewer.companyId, sheet.month);
+  return {
+    ...sheet,
+    ...sheetOf(jobs, sheet.choice),
+    ...(await rowsOf(context, jobs, sheet.choice)),
+  };
 }
 
 export async function chooseMonthSheet(context) {
-  const { unit, viewer, input, now } = context;
+  const { tx, unit, viewer, input, now } = context;
   const sheet = await thisMonth(context);
-  const figures = await figuresOf(context, sheet.month, input.choice);
+  const figures = sheetOf(await findJobsOfMonth(tx, viewer.companyId, sheet.month), input.choice);
   const values = { month: sheet.month, choice: input.choice, carryOver: figures.carryOver };
   const audit = { action: 'monthSheet.chosen' };
   if (!sheet.id) {

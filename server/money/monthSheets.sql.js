@@ -25,7 +25,7 @@ export function findJobsOfMonth(tx, companyId, month) {
        union all select award_id, 0, amount from payments
          where payer_company_id = $1 and paid_on >= $3 and state = 'valid'
      )
-     select a.cost, a.paid, a.awarded_at >= $2 as is_new, m.cost_in_month, m.paid_in_month
+     select a.id, a.seq, a.cost, a.paid, a.awarded_at >= $2 as is_new, m.cost_in_month, m.paid_in_month
      from (
        select award_id, sum(cost) as cost_in_month, sum(paid) as paid_in_month from moves group by 1
      ) m join awards a on a.id = m.award_id`,

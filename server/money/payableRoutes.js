@@ -1,3 +1,4 @@
+import { page } from '#domain/schemas/fields.js';
 import { paymentFilterSchema, sheetChoiceSchema } from '#domain/schemas/payment.js';
 import { read, write } from '../http/declare.js';
 import * as views from '../views/payables.js';
@@ -19,8 +20,9 @@ export const payableRoutes = [
     view: views.payableTotals,
   }),
   read('GET /month-sheet', {
-    summary: "This month's freight and payments, and last month's leftover",
+    summary: "This month's freight and payments, last month's leftover, and the loads behind them",
     permission: 'readPayments',
+    input: page,
     run: describeMonthSheet,
     view: views.monthSheet,
   }),

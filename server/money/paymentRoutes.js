@@ -1,7 +1,12 @@
-import { adjustmentSchema, paymentSchema, voidSchema } from '#domain/schemas/payment.js';
+import {
+  adjustmentSchema,
+  paymentSchema,
+  refundSchema,
+  voidSchema,
+} from '#domain/schemas/payment.js';
 import { write } from '../http/declare.js';
 import { adjustment, payment } from '../views/jobs.js';
-import { adjustCost, recordPayment, voidPayment } from './payments.js';
+import { adjustCost, recordPayment, recordRefund, voidPayment } from './payments.js';
 
 export const paymentRoutes = [
   write('POST /requests/:id/payments', {
@@ -12,8 +17,16 @@ export const paymentRoutes = [
     run: recordPayment,
     view: payment,
   }),
+  write('POST /requests/:id/refunds', {
+    summary: 'Record money that came back from the transporter, as a payment below zero',
+    permission: 'managePayments',
+    about: 'requests',
+    input: refundSchema,
+    run: recordRefund,
+    view: payment,
+  }),
   write('POST /payments/:id/void', {
-    summary: 'Undo a payment, or with a `replacement` correct it',
+    summary: 'Undo a payment or refund, or with a `replacement` correct it',
     permission: 'managePayments',
     about: 'payments',
     input: voidSchema,

@@ -1,87 +1,112 @@
 import { ensure, found } from '#domain/errors.js';
 import { earnedOn, owedOn } from '#domain/ledger.js';
-import { add, atLeastZero, compare, isNegative, subtract, ZERO } from '#domain/money.js';
-import { dayOf } from '#domain/time.js';
+import { add, atLeastZero, compare, isNegative, isPositive, negate, ZERO } from '#domain/money.js';
 import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownAwardRecord, ownTender } from '../writes/ownership.js';
+import {
+  ensureLikelyDay,
+  ensureNotRepeated,
+  ensureNoRefundStands,
+  enter,
+  strikeOut,
+} from './entries.js';
+import { findPayments } from './ledger.sql.js';
 
-function awardNamed(context) {
-  const { awardId } = context.input;
-  const { awards } = ownTender(context);
-  ensure(awards.length > 0, 'not_awarded');
-  return awardId
-    ? found(
-        awards.find(({ id }) => id === awardId),
-        'awardId',
-      )
-    : awards.at(-1);
+/** The award that the call names, or else the latest that is `likely`, or else the latest. */
+export function awardNamed(awards, { awardId }, ...likely) {
+  if (awardId)
+    return found(
+      awards.find(({ id }) => id === awardId),
+      'awardId',
+    );
+  return likely.map((isLikely) => awards.findLast(isLikely)).find(Boolean) ?? awards.at(-1);
 }
 
-function announce(tender, award, type, params) {
+function shippersAward(context, ...likely) {
+  const { awards } = ownTender(context);
+  ensure(awards.length > 0, 'not_awarded');
+  return awardNamed(awards, context.input, ...likely);
+}
+
+export function announce(tender, award, type, params) {
   const seat = tender.seatOf(award);
   tender.tell(seat, type, params);
   tender.emit({ type: 'payment.changed' }, [seat]);
 }
 
-function addPayment({ tender, viewer, now }, award, entry, { action, fieldPrefix = '' }) {
-  const { amount, paidOn, confirmOver } = entry;
-  ensure(paidOn <= dayOf(now), 'future_date', { field: `${fieldPrefix}paidOn` });
+async function addPayment(context, award, entry, { action, fieldPrefix = '' }) {
+  const { tender, tx } = context;
+  const { amount, paidOn, method = 'bank', replacesId } = entry;
+  ensureLikelyDay(context, entry, [tender.request], fieldPrefix);
+  const earlier = entry.reference ? await findPayments(tx, tender.request.id) : [];
+  ensureNotRepeated(entry, earlier, fieldPrefix);
   const owed = owedOn(award);
-  ensure(confirmOver || compare(amount, owed) <= 0, 'overpayment', {
+  ensure(entry.confirmOver || compare(amount, owed) <= 0, 'overpayment', {
     field: `${fieldPrefix}amount`,
     params: { owed: atLeastZero(owed) },
   });
-  tender.changeAward(award, { paid: add(award.paid, amount) });
-  const values = {
-    awardId: award.id,
-    payerCompanyId: award.shipperCompanyId,
-    payeeCompanyId: award.transporterCompanyId,
-    amount,
-    paidOn,
-    method: entry.method ?? 'bank',
-    tds: entry.method === 'tds' ? amount : ZERO,
-    reference: entry.reference || null,
-    state: 'valid',
-    replacesId: entry.replacesId ?? null,
-    recordedBy: viewer.id,
-    createdAt: now,
-  };
-  return tender.create('payments', tender.seatOf(award), values, action);
+  const tds = method === 'tds' ? amount : ZERO;
+  const values = { amount, tds, paidOn, method, reference: entry.reference, replacesId };
+  return enter(context, award, values, action);
 }
 
-export function recordPayment(context) {
-  const award = awardNamed(context);
-  const payment = addPayment(context, award, context.input, { action: 'payment.recorded' });
+function addRefund(context, award, entry, { action, fieldPrefix = '' }) {
+  const { amount, paidOn, reason, replacesId } = entry;
+  ensureLikelyDay(context, entry, [context.tender.request], fieldPrefix);
+  ensure(compare(amount, award.paid) <= 0, 'refund_above_paid', {
+    field: `${fieldPrefix}amount`,
+    params: { paid: award.paid },
+  });
+  const values = { amount: negate(amount), paidOn, method: 'refund', reason, replacesId };
+  return enter(context, award, values, action);
+}
+
+export async function recordPayment(context) {
+  const award = shippersAward(context);
+  const payment = await addPayment(context, award, context.input, { action: 'payment.recorded' });
   announce(context.tender, award, 'payment_recorded', { amount: payment.amount });
   return payment;
 }
 
-/** Undoes a payment, or with a replacement corrects it. The voided entry stays, and is final. */
-export async function voidPayment(context) {
-  const { tender, viewer, input, now } = context;
-  const { record: payment, award } = await ownAwardRecord(context, 'payments');
-  ensure(payment.state === 'valid', 'already_voided');
-  const { reason, confirmOver } = input;
-  const patch = { state: 'voided', voidedBy: viewer.id, voidedAt: now, voidReason: reason };
-  // The amount is unchanged; naming it puts it in the audit entry.
-  const named = { ...patch, amount: payment.amount };
-  tender.change('payments', tender.seatOf(award), payment, named, 'payment.voided');
-  tender.changeAward(award, { paid: subtract(award.paid, payment.amount) });
-  if (!input.replacement) {
-    announce(tender, award, 'payment_removed', { amount: payment.amount, reason });
-    return payment;
-  }
+/** Money that came back is an entry on its own day, so earlier statements stay as they were. */
+export function recordRefund(context) {
+  const { amount, reason } = context.input;
+  const award = shippersAward(
+    context,
+    (one) => isNegative(owedOn(one)),
+    ({ paid }) => isPositive(paid),
+  );
+  const refund = addRefund(context, award, context.input, { action: 'payment.refunded' });
+  announce(context.tender, award, 'refund_recorded', { amount, reason });
+  return refund;
+}
 
+function replace(context, award, payment) {
+  const { replacement, confirmOver, confirmDuplicate, confirmEarly } = context.input;
   const entry = {
-    reference: payment.reference,
-    confirmOver,
-    ...input.replacement,
-    method: input.replacement.method ?? payment.method,
+    ...{ reference: payment.reference, reason: payment.reason },
+    ...{ confirmOver, confirmDuplicate, confirmEarly },
+    ...replacement,
+    method: replacement.method ?? payment.method,
     replacesId: payment.id,
   };
-  const options = { action: 'payment.corrected', fieldPrefix: 'replacement.' };
-  const replacement = addPayment(context, award, entry, options);
-  announce(tender, award, 'payment_corrected', { amount: replacement.amount, reason });
+  const fieldPrefix = 'replacement.';
+  return payment.method === 'refund'
+    ? addRefund(context, award, entry, { action: 'payment.refunded', fieldPrefix })
+    : addPayment(context, award, entry, { action: 'payment.corrected', fieldPrefix });
+}
+
+/** Undoes a payment or refund, or with a replacement corrects it. The voided entry stays, and is final. */
+export async function voidPayment(context) {
+  const { tender, input } = context;
+  const { record: payment, award } = await ownAwardRecord(context, 'payments');
+  ensure(payment.state === 'valid', 'already_voided');
+  ensure(!payment.transferId, 'part_of_transfer', { params: { transferId: payment.transferId } });
+  strikeOut(context, award, payment);
+  const replacement = input.replacement && (await replace(context, award, payment));
+  ensureNoRefundStands(tender, award);
+  const type = replacement ? 'payment_corrected' : 'payment_removed';
+  announce(tender, award, type, { amount: (replacement ?? payment).amount, reason: input.reason });
   return { ...payment, replacement };
 }
 
@@ -104,7 +129,7 @@ export function addAdjustment({ tender, viewer, now }, award, { kind, amount, re
 
 export function adjustCost(context) {
   const { kind, amount, reason } = context.input;
-  const award = awardNamed(context);
+  const award = shippersAward(context);
   const adjustment = addAdjustment(context, award, context.input, 'adjustment.made');
   announce(context.tender, award, 'cost_adjusted', { kind, amount, reason });
   return adjustment;

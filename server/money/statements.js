@@ -1,10 +1,17 @@
 import { isShipper } from '#domain/access.js';
-import { ensure, found } from '#domain/errors.js';
-import { add, sum } from '#domain/money.js';
+import { ensure } from '#domain/errors.js';
+import { sum } from '#domain/money.js';
 import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
 import { wholeList } from '../db/sql.js';
-import { findBalanceBefore, findEntries } from './statements.sql.js';
+import { partnerOf } from './bothSides.js';
+import { accountOf } from './parts.sql.js';
+import {
+  findEarnedJobs,
+  findEntries,
+  findPaymentsMade,
+  findTransferEntries,
+} from './statements.sql.js';
 
 export const listPartners = async ({ tx, viewer }) =>
   wholeList(await findPartners(tx, viewer.companyId));
@@ -17,36 +24,41 @@ function periodOf(input, now) {
   return { from, to };
 }
 
-/** The account between the viewer's company and another. Both get the same lines. */
-export async function statementOf({ tx, viewer, id, input, now }) {
-  const other = found((await findPartners(tx, viewer.companyId)).find((one) => one.id === id));
-  const own = { id: viewer.companyId, name: viewer.companyName };
-  const [shipper, transporter] = isShipper(viewer) ? [own, other] : [other, own];
-  const parties = { shipperId: shipper.id, transporterId: transporter.id };
-  const period = periodOf(input, now);
-  const [opening, entries] = await Promise.all([
-    findBalanceBefore(tx, parties, period.from),
-    findEntries(tx, parties, period),
-  ]);
-
-  let balance = opening;
-  const lines = entries.map((entry) => ({
-    ...entry,
-    balance: (balance = add(balance, entry.change)),
-  }));
-  const totalOf = (...types) =>
-    sum(entries.filter(({ type }) => types.includes(type)).map(({ amount }) => amount));
+function reportOf({ viewer, input, now }, other, usualFormat) {
+  const names = [viewer.companyName, other?.name];
+  const [shipperName, transporterName] = isShipper(viewer) ? names : names.reverse();
   return {
-    ...period,
-    format: input.format ?? 'pdf',
+    ...periodOf(input, now),
+    format: input.format ?? usualFormat,
     language: input.language ?? viewer.language,
     madeOn: dayOf(now),
-    shipperName: shipper.name,
-    transporterName: transporter.name,
-    opening,
-    charged: totalOf('freight', 'adjustment'),
-    paid: totalOf('payment'),
-    closing: balance,
-    lines,
+    shipperName,
+    transporterName,
   };
 }
+
+/** The account between the viewer's company and another. Both get the same lines. */
+export async function statementOf(context) {
+  const { tx, viewer, id } = context;
+  const report = reportOf(context, await partnerOf(context, id), 'pdf');
+  const account = accountOf(viewer, id);
+  const rows = [
+    ...(await findEntries(tx, account, report)),
+    ...(await findTransferEntries(tx, account, report)),
+  ];
+  const opening = sum(rows.filter(({ type }) => !type).map(({ amount }) => amount));
+  return { ...report, opening, lines: rows.filter(({ type }) => type) };
+}
+
+const exportOf = (find) => async (context) => {
+  const { partyId } = context.input;
+  const report = reportOf(
+    context,
+    partyId && (await partnerOf(context, partyId, 'partyId')),
+    'csv',
+  );
+  return { ...report, lines: await find(context.tx, accountOf(context.viewer, partyId), report) };
+};
+
+export const exportLoads = exportOf(findEarnedJobs);
+export const exportPayments = exportOf(findPaymentsMade);

@@ -1,67 +1,107 @@
-import { createRequire } from 'node:module';
-import { printable } from './printable.js';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { formatRate } from '#domain/money.js';
+import { createTypesetter } from './pdfText.js';
 
-const { resolve } = createRequire(import.meta.url);
-const fontFile = (weight) =>
-  resolve(`@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`);
+// A row is `{ cells, filled, ruled, gap }`, a cell is `{ width, align, parts }`, and a part is a
+// paragraph as in pdfText.js. Parts with no text are left out.
 
-export const MARGIN = 40;
+const MARGIN = 40;
 export const WIDTH = 515;
 const PADDING = 5;
-const INK = { text: '#000000', muted: '#666666', accent: '#4A4A6A' };
+const FOOTER_HEIGHT = 45;
 const GROUND = { tint: '#E8E8F0', rule: '#E0E0E0' };
 
-export async function newDocument({ title, language }) {
-  // Loaded at first use: it is large, and most runs of the server print nothing.
-  const { default: PDFDocument } = await import('pdfkit');
-  return new PDFDocument({
-    size: 'A4',
-    margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: 0 },
-    bufferPages: true,
-    lang: language,
-    info: { Title: title },
-  })
-    .registerFont('regular', fontFile('400Regular'))
-    .registerFont('bold', fontFile('700Bold'));
-}
+export const dayFirst = (day) => day.split('-').reverse().join('-');
+export const figure = (amount) => amount && formatRate(amount);
+export const small = (text) => ({ text, size: 8, ink: 'muted' });
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-const styled = (doc, { bold, size = 9, ink = 'text' }) =>
-  doc
-    .font(bold ? 'bold' : 'regular')
-    .fontSize(size)
-    .fillColor(INK[ink]);
+/** Cells of equal width, each from a list of parts. */
+export const sideBySide = (cells, look) => ({
+  cells: cells.map((parts) => ({ width: WIDTH / cells.length, parts })),
+  ...look,
+});
 
-/**
- * Lays out a row of cells, each `{ width, align, parts }`, where a part is a paragraph:
- * `{ text, bold, size, ink, strike }`. Gives its `height`, and `draw()` to put it at the cursor.
- */
-export function rowOf(doc, cells, { filled = false, ruled = false } = {}) {
-  const measured = cells.map(({ width, align, parts }) => {
-    const box = { width: width - 2 * PADDING, align };
-    const paragraphs = parts
+export const wideRow = (parts, align) => ({ cells: [{ width: WIDTH, align, parts }] });
+
+/** A row of the table with those `columns`. `parts` gives each one's text, part or parts, by name. */
+export const tableRow = (columns, parts, { bold, ...look } = { ruled: true }) => ({
+  cells: columns.map((column) => ({
+    ...column,
+    parts: [parts[column.name]]
+      .flat()
+      .map((part) => (typeof part === 'string' ? { text: part, bold } : part)),
+  })),
+  ...look,
+});
+
+function layOut(doc, set, { cells, filled, ruled, gap = 0 }) {
+  const columns = cells.map(({ width, align, parts }) => ({
+    width,
+    paragraphs: parts
       .filter((part) => part?.text)
-      .map((part) => ({ ...part, text: printable(part.text) }));
-    const height = paragraphs.reduce(
-      (total, part) => total + styled(doc, part).heightOfString(part.text, box),
-      0,
-    );
-    return { width, box, paragraphs, height };
-  });
-  const height = Math.max(...measured.map((cell) => cell.height)) + 2 * PADDING;
+      .map((part) => set(part, { width: width - 2 * PADDING, align })),
+  }));
+  const heightOf = ({ paragraphs }) => paragraphs.reduce((total, { height }) => total + height, 0);
+  const height = Math.max(...columns.map(heightOf)) + 2 * PADDING;
 
-  function draw() {
-    const top = doc.y;
+  function draw(top) {
     if (filled) doc.rect(MARGIN, top, WIDTH, height).fill(GROUND.tint);
     if (ruled) doc.rect(MARGIN, top + height, WIDTH, 0.5).fill(GROUND.rule);
     let left = MARGIN + PADDING;
-    for (const { width, box, paragraphs } of measured) {
-      doc.y = top + PADDING;
-      for (const { text, strike, ...style } of paragraphs) {
-        styled(doc, style).text(text, left, doc.y, { ...box, strike });
+    for (const { width, paragraphs } of columns) {
+      let y = top + PADDING;
+      for (const paragraph of paragraphs) {
+        paragraph.draw(left, y);
+        y += paragraph.height;
       }
       left += width;
     }
-    doc.y = top + height;
   }
-  return { height, draw };
+  return { height: height + gap, draw };
+}
+
+/**
+ * An A4 document: `heading` rows, a table of `rows` under `columnNames` on each page, and `ending`
+ * rows. `footer(page)` is each page's last line. A page is written out as the next begins, so
+ * memory does not grow with their number.
+ */
+export function printPages({ title, language, heading, columnNames, rows, ending = [], footer }) {
+  const doc = new PDFDocument({
+    size: 'A4',
+    margin: 0,
+    font: null,
+    lang: language,
+    info: { Title: title },
+  });
+  const set = createTypesetter(doc);
+  const names = layOut(doc, set, columnNames);
+  let [page, y] = [1, MARGIN];
+
+  function put({ height, draw }) {
+    draw(y);
+    y += height;
+  }
+  const drawFooter = () =>
+    layOut(doc, set, wideRow([small(footer(page))], 'center')).draw(doc.page.height - MARGIN);
+
+  function place(row, isInTable) {
+    const laidOut = layOut(doc, set, row);
+    if (y + laidOut.height > doc.page.height - FOOTER_HEIGHT) {
+      drawFooter();
+      doc.addPage();
+      [page, y] = [page + 1, MARGIN];
+      if (isInTable) put(names);
+    }
+    put(laidOut);
+  }
+
+  for (const row of heading) place(row);
+  put(names);
+  for (const row of rows) place(row, true);
+  for (const row of ending) place(row);
+  drawFooter();
+  doc.end();
+  return buffer(doc);
 }

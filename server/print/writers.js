@@ -1,2 +1,3 @@
-export { statementCsv } from './statementCsv.js';
-export { statementPdf } from './statementPdf.js';
+export { billPdf } from './bill.js';
+export { loadsCsv, loadsPdf, paymentsCsv, paymentsPdf } from './lists.js';
+export { statementCsv, statementPdf } from './statement.js';

@@ -9,7 +9,6 @@ import { dayOf } from '#domain/time.js';
 import { isRunning } from '#domain/trip.js';
 import { findContact } from '../accounts/index.js';
 import {
-  findDaysToPay,
   findLastQuoteOnRoute,
   findOwnQuotes,
   declineOf,
@@ -17,14 +16,8 @@ import {
   withSpares,
   markSeen,
 } from '../bidding/index.js';
-import {
-  findAdjustments,
-  findDocuments,
-  findPayments,
-  findTripEvents,
-  fleetForJob,
-  isPaperFor,
-} from '../trips/index.js';
+import { findLedgerRecords, payingRecordOf } from '../money/index.js';
+import { findDocuments, findTripEvents, fleetForJob, isPaperFor } from '../trips/index.js';
 import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownSeat } from '../writes/ownership.js';
@@ -37,20 +30,23 @@ import { findRequestNames } from './lists.sql.js';
 async function jobRecords({ tx, viewer, tender, now }, awards) {
   const { id } = tender.request;
   const hasJob = awards.length > 0;
-  const [documents, tripEvents, payments, adjustments] = await Promise.all([
+  const [documents, tripEvents, money] = await Promise.all([
     findDocuments(tx, id),
-    ...[findTripEvents, findPayments, findAdjustments].map((find) => (hasJob ? find(tx, id) : [])),
+    hasJob ? findTripEvents(tx, id) : [],
+    findLedgerRecords(tx, awards),
   ]);
   const of = (award, records) => records.filter(({ awardId }) => awardId === award?.id);
   const describe = (award) => ({
     ...award,
     transporterName: tender.seats.get(award.transporterCompanyId).transporterName,
     ledger: ledgerOf(award, dayOf(now)),
+    billNumber: money.bills.find(({ id }) => id === award.billId)?.number ?? null,
   });
   const recordsOf = (award) => ({
     tripEvents: of(award, tripEvents),
-    payments: of(award, payments),
-    adjustments: of(award, adjustments),
+    payments: of(award, money.payments),
+    adjustments: of(award, money.adjustments),
+    claims: of(award, money.claims),
   });
   const latest = awards.at(-1);
   return {
@@ -124,7 +120,7 @@ async function forTransporter(context, award) {
     findOwnQuotes(tx, request.id, viewer.companyId),
     findContact(tx, request.companyId, request.createdBy),
     quoteUntil ? findLastQuoteOnRoute(tx, viewer.companyId, request) : undefined,
-    quoteUntil ? findDaysToPay(tx, viewer.companyId, request.companyId) : undefined,
+    quoteUntil ? payingRecordOf(context, request.companyId) : undefined,
     isRunning(award) && !award.deliveredAt ? fleetForJob(context, award) : undefined,
   ]);
   // An auction's ranks stay in view after it ends; sealed ones are told only with the award.

@@ -1,6 +1,6 @@
 import { tripRoutes } from './routes.js';
 
-export { findAdjustments, findDocuments, findPayments, findTripEvents } from './jobRecords.sql.js';
+export { findDocuments, findTripEvents } from './jobRecords.sql.js';
 export { fleetForJob } from './fleetUse.js';
 export { isPaperFor } from './papers.js';
 

@@ -9,21 +9,6 @@ export const findTripEvents = (tx, requestId) =>
     [requestId],
   );
 
-const PAYMENT_COLUMNS = `p.*, ${nameOf('p.recorded_by')} as recorded_by_name,
-  ${nameOf('p.voided_by')} as voided_by_name`;
-
-export const findPayments = (tx, requestId) =>
-  tx.query(`select ${PAYMENT_COLUMNS} from payments p where request_id = $1 order by seq`, [
-    requestId,
-  ]);
-
-export const findAdjustments = (tx, requestId) =>
-  tx.query(
-    `select a.*, ${nameOf('a.created_by')} as created_by_name
-     from adjustments a where request_id = $1 order by seq`,
-    [requestId],
-  );
-
 export const findDocuments = (tx, requestId) =>
   tx.query(
     `select d.*, ${nameOf('d.uploaded_by')} as uploaded_by_name,

@@ -63,6 +63,7 @@ export function after(prepare, view) {
 }
 
 export const open = (fields, nested) => allow([everyone, fields, nested]);
+export const priced = (fields, nested) => allow([priceAccess, fields, nested]);
 
 /** A page of records, with any further groups for what comes beside it. */
 export const listOf = (itemView, ...groups) =>

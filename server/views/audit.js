@@ -1,13 +1,17 @@
 import { after, done, open } from './allow.js';
+import { bill } from './bills.js';
+import { transfer } from './transfers.js';
 import { monthSheet } from './payables.js';
 import { consignee, group, inviteWithoutCode, product, user } from './company.js';
-import { adjustment, auditedPaper, award, payment, tripEvent } from './jobs.js';
+import { adjustment, auditedPaper, award, claim, payment, tripEvent } from './jobs.js';
 import { invitation, quote } from './quotes.js';
 import { request } from './requests.js';
 
 const VIEW_OF_ENTITY = {
   adjustment,
   award,
+  bill,
+  claim,
   consignee,
   document: auditedPaper,
   group,
@@ -19,6 +23,7 @@ const VIEW_OF_ENTITY = {
   product,
   quote,
   request,
+  transfer,
   tripEvent,
   user,
 };

@@ -3,6 +3,11 @@ import { open } from './allow.js';
 export const place = open('text placeId town townHi state stateHi lat lon');
 export const town = open('id name nameHi state stateHi lat lon isCertain');
 export const contact = open('name phone');
+export const partner = open('id name');
+
+const townName = open('town townHi');
+/** The two ends of a request, where a list needs only their towns. */
+export const ROUTE = { pickup: townName, drop: townName };
 
 export const user = open(
   'id companyId companyName role name phone language canSeePrices isFounder',

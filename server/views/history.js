@@ -1,16 +1,10 @@
-import { print } from '../print/index.js';
-import { allow, listOf, open, priceAccess, pricedTransporterSide } from './allow.js';
-import { contact } from './company.js';
-import { adjustmentFields, ledger, paymentFields } from './jobs.js';
+import { after, allow, listOf, pricedTransporterSide } from './allow.js';
+import { partner, ROUTE } from './company.js';
 import { quote } from './quotes.js';
 
 // A transporter's own records. None of these names a rival or a rival's amount.
 
 const own = (fields, nested) => allow([pricedTransporterSide, fields, nested]);
-const town = open('town townHi');
-const ROUTE = { pickup: town, drop: town };
-
-export const partner = open('id name');
 
 const bid = own(
   `requestId number shipperCompanyId shipperName productName weightKg truckType loadDate mode state
@@ -30,56 +24,16 @@ export const winRates = own('won decided', {
   shippers: partner,
 });
 
-const BALANCE = '₹owed ₹toReturn ₹due ₹overdue unpaidSince ageDays jobCount';
+/** The API calls what is owed on earned jobs `pending`. */
+const earned = (fields, nested) =>
+  after(
+    (row) => ({ ...row, pending: row.owed }),
+    own(`₹earned ₹received ₹pending jobCount ${fields}`, nested),
+  );
 
-export const money = listOf(
-  allow(paymentFields, [pricedTransporterSide, 'number shipperName corrected', ROUTE]),
-  [
-    pricedTransporterSide,
-    BALANCE,
-    {
-      shippers: own(`id name ${BALANCE}`),
-      shipper: partner,
-      contact,
-      jobs: own('id requestId number truckNumber ₹amount ₹cost ₹paid deliveredAt endKind', {
-        ...ROUTE,
-        ledger,
-      }),
-    },
-  ],
-);
-
-export const adjustments = listOf(
-  allow(adjustmentFields, [pricedTransporterSide, 'number shipperName', ROUTE]),
-);
-
-const EARNED = '₹earned ₹received ₹pending jobCount';
-
-export const earnings = own(`${EARNED} ₹tds from to year month firstYear`, {
-  months: own(`month ${EARNED}`),
-  shippers: own(`id name ${EARNED}`),
-  routes: own(`routeKey ${EARNED}`, ROUTE),
+export const earnings = earned('₹tds from to year month firstYear', {
+  months: earned('month'),
+  shippers: earned('id name'),
+  routes: earned('routeKey', ROUTE),
+  withholders: own('id name ₹tds', { quarters: own('quarter ₹tds') }),
 });
-
-const statement = allow([
-  priceAccess,
-  'language from to madeOn shipperName transporterName ₹opening ₹charged ₹paid ₹closing',
-  {
-    lines: open(
-      `requestId number truckNumber day type kind ₹amount weightKg ₹ratePerTonne reference reason
-       voidedByName ₹balance`,
-      ROUTE,
-    ),
-  },
-]);
-
-const WRITERS = { pdf: 'statementPdf', csv: 'statementCsv' };
-
-export async function statementFile(viewer, record) {
-  const shown = statement(viewer, record);
-  return {
-    type: record.format,
-    name: `statement-${shown.from}-to-${shown.to}.${record.format}`,
-    content: await print(WRITERS[record.format], shown),
-  };
-}

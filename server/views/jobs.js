@@ -53,7 +53,7 @@ export function paperFile(viewer, { paper: { requestId, contentType, showsPrice 
 }
 
 const PAYMENT = `id requestId awardId payeeCompanyId ₹amount paidOn method reference state replacesId
-  recordedByName createdAt voidedBy voidedByName voidedAt voidReason`;
+  ₹tds reason transferId recordedByName createdAt voidedBy voidedByName voidedAt voidReason`;
 
 export const paymentFields = [priceAccess, PAYMENT];
 export const payment = allow(paymentFields, [
@@ -67,6 +67,13 @@ export const adjustmentFields = [
   'id requestId awardId kind ₹amount reason createdByName createdAt',
 ];
 export const adjustment = allow(adjustmentFields);
+
+export const claimFields = [
+  priceAccess,
+  `id requestId awardId kind ₹amount reason weighedKg documentId deductionId state createdByName
+   createdAt answeredByName answeredAt answerReason ₹acceptedAmount adjustmentId`,
+];
+export const claim = allow(claimFields);
 
 export const ledger = allow([
   priceAccess,
@@ -87,8 +94,8 @@ export const award = allow(
   ],
   [
     priceAccess,
-    '₹amount ₹ratePerKg ₹cost ₹paid',
-    { ledger, payments: payment, adjustments: adjustment },
+    '₹amount ₹ratePerKg ₹cost ₹paid billId billNumber',
+    { ledger, payments: payment, adjustments: adjustment, claims: claim },
   ],
   [mayReadEndReason, 'endReason'],
   // Why this quote was preferred may name a rival or its price.

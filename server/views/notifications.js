@@ -7,7 +7,7 @@ const params = allow(
     'number companyName actorName phone changed rank kind status declineReason cancelCause quoteCount',
     { pickup: place, drop: place },
   ],
-  [priceAccess, '₹amount reason'],
+  [priceAccess, '₹amount reason transferId billId transporterId'],
 );
 
 export const notification = open('id seq type requestId createdAt read', { params });

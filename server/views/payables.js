@@ -1,24 +1,28 @@
-import { allow, listOf, pricedShipperSide, shipperSide } from './allow.js';
-import { place } from './company.js';
+import { allow, listOf, open, priced, pricedShipperSide, shipperSide } from './allow.js';
+import { place, ROUTE } from './company.js';
+import { BALANCE } from './dues.js';
 import { ledger } from './jobs.js';
-
-const priced = (fields, nested) => allow([pricedShipperSide, fields, nested]);
+import { transfer } from './transfers.js';
 
 export const payables = listOf(
   priced(
-    'id requestId number transporterCompanyId transporterName ₹cost ₹paid deliveredAt endKind',
-    {
-      pickup: place,
-      drop: place,
-      ledger,
-    },
+    'id requestId number transporterCompanyId transporterName billNumber ₹cost ₹paid deliveredAt endKind',
+    { pickup: place, drop: place, ledger },
   ),
 );
 
-const TOTAL = '₹owed ₹toReturn ₹due ₹overdue unpaidSince ageDays jobCount';
-export const payableTotals = priced(TOTAL, { transporters: priced(`id name ${TOTAL}`) });
+export const payableTotals = priced(`${BALANCE} openClaimCount`, {
+  transporters: open(`id name ${BALANCE}`),
+  missingTransfers: transfer,
+});
+
+const SHEET = '₹carryOver ₹freight ₹paid ₹overpaid ₹balance';
 
 export const monthSheet = allow(
   [shipperSide, 'month choice isFirstMonth'],
-  [pricedShipperSide, '₹leftover ₹carryOver ₹freight ₹paid ₹overpaid ₹balance ₹owedOffSheet'],
+  [
+    pricedShipperSide,
+    `${SHEET} ₹leftover ₹owedOffSheet nextCursor`,
+    { items: open(`id requestId number transporterName ${SHEET}`, ROUTE) },
+  ],
 );

@@ -10,7 +10,7 @@ import {
   transporterSide,
 } from './allow.js';
 import { consignee, contact, fleet, group, place, product, transporter } from './company.js';
-import { adjustment, award, fleetUse, paper, payment, task, tripEvent } from './jobs.js';
+import { adjustment, award, claim, fleetUse, paper, payment, task, tripEvent } from './jobs.js';
 import { decline, invitee, quote, rankingRow } from './quotes.js';
 
 const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
@@ -38,7 +38,11 @@ export const request = allow(
       linkedRequests: open('requestId number state transporterName truckNumber'),
     },
   ],
-  [priceAccess, 'minStep ₹purchaseCost ₹owed', { payments: payment, adjustments: adjustment }],
+  [
+    priceAccess,
+    'minStep ₹purchaseCost ₹owed',
+    { payments: payment, adjustments: adjustment, claims: claim },
+  ],
   [
     shipperSide,
     'needs revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
@@ -61,7 +65,7 @@ export const request = allow(
       lastOnRoute: open(
         'requestId basis ₹amountTotal ₹ratePerTonne ₹ratePerKg weightKg outcome createdAt',
       ),
-      daysToPay: open('days jobs'),
+      daysToPay: open('days jobs ₹overdue'),
     },
   ],
 );

@@ -58,6 +58,11 @@ POST /requests/:id/deliver        Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/payments       Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /payments/:id/void           Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/adjustments    Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /requests/:id/refunds        Y  -  -  ?  !  !    -  -  -  -  -  -
+GET /transfer-choices             Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /transfers                   Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /transfers/:id/void          Y  -  -  ?  !  !    -  -  -  -  -  -
+POST /claims/:id/answer           Y  -  -  ?  !  !    -  -  -  -  -  -
 PUT /month-sheet                  Y  -  -  Y  !  !    -  -  -  -  -  -
 
 GET /team                         Y  -  -  Y  !  !    Y  Y  Y  Y  Y  Y
@@ -100,6 +105,24 @@ GET /payments/totals              Y  Y  -  Y  !  !    -  -  -  -  -  -
 GET /month-sheet                  Y  Y  -  Y  !  !    -  -  -  -  -  -
 GET /statements                   Y  Y  -  Y  !  !    Y  Y  Y  Y  Y  -
 GET /statements/:id               Y  Y  -  ?  !  !    Y  Y  Y  Y  Y  -
+GET /exports/loads                Y  Y  -  ?  !  !    Y  Y  Y  Y  Y  -
+GET /exports/payments             Y  Y  -  ?  !  !    Y  Y  Y  Y  Y  -
+GET /transfers                    Y  Y  -  Y  !  !    Y  Y  Y  Y  Y  -
+GET /transfers/:id                Y  Y  -  ?  !  !    Y  Y  ?  ?  ?  -
+GET /claims                       Y  Y  -  Y  !  !    Y  Y  Y  Y  Y  -
+GET /bills                        Y  Y  -  Y  !  !    Y  Y  Y  Y  Y  -
+GET /bills/:id                    Y  Y  -  ?  !  !    Y  Y  ?  ?  ?  -
+GET /bills/:id/file               Y  Y  -  ?  !  !    Y  Y  ?  ?  ?  -
+GET /billing                      Y  -  -  Y  !  !    Y  Y  Y  Y  Y  -
+PUT /billing                      Y  -  -  Y  !  !    Y  Y  Y  Y  Y  -
+
+GET /bill-choices                 -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+POST /bills                       -  -  -  -  !  !    Y  Y  ?  ?  ?  -
+POST /bills/:id/cancel            -  -  -  -  !  !    Y  Y  ?  ?  ?  -
+POST /transfers/:id/not-received  -  -  -  -  !  !    Y  Y  ?  ?  ?  -
+DELETE /transfers/:id/not-received -  -  -  -  !  !    Y  Y  ?  ?  ?  -
+POST /requests/:id/claims         -  -  -  -  !  !    Y  Y  ?  ?  ?  -
+POST /claims/:id/withdraw         -  -  -  -  !  !    Y  Y  ?  ?  ?  -
 
 GET /jobs                         -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 GET /bids                         -  -  -  -  !  !    Y  Y  Y  Y  Y  -

@@ -59,7 +59,7 @@ const PLANTED = {
   ],
   'a wrong quote count': [/Quote counts/, 'update requests set quote_count = quote_count + 1'],
   'a paisa too much paid': [/Ledgers/, 'update awards set paid = paid + 0.01'],
-  'a lost adjustment': [/Ledgers/, `delete from adjustments where kind = 'detention'`],
+  'a lost adjustment': [/Ledgers/, `delete from adjustments where amount = 1500`],
   'a corrected payment that still counts': [
     /corrected one is voided/,
     `update payments set state = 'valid', void_reason = null`,
@@ -68,6 +68,22 @@ const PLANTED = {
     /match their award/,
     'update payments set payee_company_id = payer_company_id',
   ],
+  'a transfer that lost a paisa of TDS': [
+    /sum of its lines/,
+    'update transfers set tds = tds - 0.01',
+  ],
+  'a line that outlived its transfer': [
+    /sum of its lines/,
+    `update payments set state = 'valid', void_reason = null where transfer_id is not null`,
+  ],
+  'a claim accepted for another amount': [
+    /accepted claim/,
+    'update claims set accepted_amount = 800',
+  ],
+  'a bill with another total': [/bill adds up/, 'update bills set total = total + 1'],
+  'a billed load that is free again': [/bill adds up/, 'update awards set bill_id = null'],
+  'a skipped bill number': [/no gaps/, 'update bills set serial = 3 where serial = 2'],
+  'an unlogged cancelled bill': [/audit entry/, forget('bill.cancelled')],
   'a quote changed behind the log': [
     /audit entry/,
     'update quotes set amount_total = 54000 where amount_total = 53000',

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { instantOn } from '#domain/time.js';
+import { findFaults } from '../../check/index.js';
 import { amountsOf, only, secondShipper, statementLines } from '../support/accounts.js';
 import { anyStep, awardNew, paidOn, paise, takeStep } from '../support/ledgerModel.js';
 import { serverForFile } from '../support/suite.js';
@@ -19,14 +20,14 @@ const balanceOf = (job) => job.cost - paidOn(job);
 
 async function checkJob(job) {
   const seenBy = async (viewer) => {
-    const { award, payments, adjustments, earlierAwards } = await job.world.detail(
+    const { award, payments, adjustments, claims, earlierAwards } = await job.world.detail(
       job.request,
       viewer,
     );
-    const all = [{ ...award, payments, adjustments }, ...earlierAwards];
+    const all = [{ ...award, payments, adjustments, claims }, ...earlierAwards];
     return only(
       all.find(({ id }) => id === job.id),
-      'cost paid ledger payments adjustments',
+      'cost paid ledger payments adjustments claims',
     );
   };
   const seen = await seenBy(job.world.director);
@@ -52,6 +53,7 @@ async function checkMoney(transporter, jobs) {
       name,
     );
   }
+  assert.equal(total(Object.values(money.ages), paise), expected.owed);
   const received = (await transporter.all('/money')).filter(({ state }) => state === 'valid');
   assert.equal(totalOfField(received, 'amount'), total(jobs, paidOn));
 }
@@ -104,4 +106,9 @@ test("both sides' ledgers, Money, earnings and the statement agree to the paisa 
     }
   });
   await fc.assert(property, { seed: 2027, numRuns: 12 });
+  const results = await findFaults(server.db, server.config.dataDir);
+  assert.deepEqual(
+    results.flatMap(({ faults }) => faults),
+    [],
+  );
 });

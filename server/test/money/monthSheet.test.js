@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sum } from '#domain/money.js';
 import { instantOn } from '#domain/time.js';
 import { refused } from '../support/client.js';
 import { addStaff } from '../support/people.js';
@@ -56,7 +57,7 @@ test('the sheet adds up under either choice, and a new sheet hides no debt', asy
   await director.post(`/requests/${partPaid.id}/adjustments`, detention);
   const ofApril = await world.awarded(['40000.25']);
   await world.pay(ofApril, '15000');
-  await world.pay(ofApril, '100', { paidOn: '2091-03-31' });
+  await world.pay(ofApril, '100', { paidOn: '2091-03-31', confirmEarly: true });
 
   const april = { month: '2091-04', isFirstMonth: false, leftover: '39000.00' };
   const carried = {
@@ -68,10 +69,21 @@ test('the sheet adds up under either choice, and a new sheet hides no debt', asy
     balance: '55900.25',
     owedOffSheet: '0.00',
   };
-  assert.deepEqual(await director.get('/month-sheet'), { ...carried, choice: null });
+  async function sheetWithRows(numbers) {
+    const { items, nextCursor: _next, ...sheet } = await director.get('/month-sheet');
+    assert.deepEqual(
+      items.map(({ number }) => number),
+      numbers,
+    );
+    for (const name of ['carryOver', 'freight', 'paid', 'overpaid', 'balance']) {
+      assert.equal(sum(items.map((row) => row[name])), sheet[name], name);
+    }
+    return sheet;
+  }
+  assert.deepEqual(await sheetWithRows([1004, 1003, 1001]), { ...carried, choice: null });
 
   await director.put('/month-sheet', { choice: 'fresh' });
-  assert.deepEqual(await director.get('/month-sheet'), {
+  assert.deepEqual(await sheetWithRows([1004]), {
     ...april,
     choice: 'fresh',
     carryOver: '0.00',

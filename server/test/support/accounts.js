@@ -36,3 +36,34 @@ export const amountsOf = (line) => line.split(',').slice(-3);
 
 export const only = (record, names) =>
   Object.fromEntries(names.split(' ').map((name) => [name, record[name]]));
+
+export const transfer = ({ director, transporters, today }, amount, extra) =>
+  director.post('/transfers', {
+    transporterId: transporters[0].companyId,
+    amount,
+    paidOn: today(),
+    ...extra,
+  });
+
+export const refund = ({ director, today }, request, amount, extra) =>
+  director.post(`/requests/${request.id}/refunds`, { amount, paidOn: today(), ...extra });
+
+export const claim = (transporter, request, amount, extra) =>
+  transporter.post(`/requests/${request.id}/claims`, {
+    kind: 'detention',
+    amount,
+    reason: 'Waited two days',
+    ...extra,
+  });
+
+export const answer = ({ director }, { id }, body) => director.post(`/claims/${id}/answer`, body);
+
+export const bill = (transporter, requests, extra) =>
+  transporter.post('/bills', { requestIds: requests.map(({ id }) => id), ...extra });
+
+/** Made up, with a right check character. */
+export const SAMPLE_BILLING = {
+  address: 'Sample Transport Nagar, Vapi 396195',
+  gstin: '24AAAAA0000A1Z8',
+  bank: { accountName: 'Sample Roadlines', accountNumber: '000012345678', ifsc: 'SAMP0000001' },
+};

@@ -1,4 +1,5 @@
 import { later, SECOND } from '#domain/time.js';
+import { answer, bill, claim, refund, SAMPLE_BILLING, transfer } from './accounts.js';
 import { eventually } from './processes.js';
 import { createWorld, paperForm, quote } from './world.js';
 
@@ -38,6 +39,17 @@ export async function makeHistory(server) {
   const detention = { kind: 'detention', amount: '1500', reason };
   await director.post(`/requests/${delivered.id}/adjustments`, detention, {
     'Idempotency-Key': 'detention',
+  });
+
+  await refund(world, backedOut, '4000');
+  await answer(world, await claim(first, delivered, '900'), { accept: true, amount: '700' });
+  await first.put('/billing', SAMPLE_BILLING);
+  await first.post(`/bills/${(await bill(first, [delivered])).id}/cancel`, { reason });
+  await bill(first, [delivered]);
+  const sent = await transfer(world, '9000', { tdsPct: 2 });
+  await director.post(`/transfers/${sent.id}/void`, {
+    reason,
+    replacement: { ...replacement, amount: '9500' },
   });
 
   return { ...world, delivered, paper };

@@ -28,6 +28,13 @@ export default {
   truck_state_unknown: 'No state has the code {{state}}. Check the first two letters.',
   invite_code_not_understood: 'Enter the code, like ABCD-2345, or paste the whole invitation.',
   sign_in_code_not_understood: 'Enter the 6 digits of the code.',
+  gstin_not_understood: 'A GSTIN has 15 letters and digits, and starts with two digits.',
+  gstin_mistyped: 'A letter or digit of this GSTIN is wrong. Check it against the certificate.',
+  pan_not_understood: 'A PAN has 5 letters, 4 digits and a letter, such as ABCDE1234F.',
+  ifsc_not_understood: 'An IFSC has 4 letters, a zero and 6 more, such as SBIN0001234.',
+  account_number_not_understood: 'Type the whole account number: 6 to 20 digits.',
+  bill_number_not_understood:
+    'A bill number has at most 16 letters, digits, - and /, with a digit.',
   day_not_understood: 'Enter the day, month and year, like 8/1/2027.',
   day_impossible: 'Check the date: day first, then month, then year.',
 };

@@ -28,6 +28,12 @@ export default {
   truck_state_unknown: '{{state}} किसी राज्य का कोड नहीं है। पहले दो अक्षर जाँच लें।',
   invite_code_not_understood: 'कोड लिखें, जैसे ABCD-2345, या पूरा मैसेज पेस्ट कर दें।',
   sign_in_code_not_understood: 'कोड के 6 अंक लिखें।',
+  gstin_not_understood: 'GSTIN में 15 अक्षर और अंक होते हैं, और शुरू में दो अंक।',
+  gstin_mistyped: 'इस GSTIN का कोई अक्षर या अंक गलत है। सर्टिफ़िकेट से मिला लें।',
+  pan_not_understood: 'PAN में 5 अक्षर, 4 अंक और फिर एक अक्षर होता है, जैसे ABCDE1234F।',
+  ifsc_not_understood: 'IFSC में 4 अक्षर, एक शून्य और फिर 6 और होते हैं, जैसे SBIN0001234।',
+  account_number_not_understood: 'पूरा खाता नंबर लिखें: 6 से 20 अंक।',
+  bill_number_not_understood: 'बिल नंबर में ज़्यादा से ज़्यादा 16 अक्षर, अंक, - और / चलते हैं। अंक ज़रूरी है।',
   day_not_understood: 'तारीख, महीना और साल लिखें, जैसे 8/1/2027।',
   day_impossible: 'तारीख जाँच लें: पहले दिन, फिर महीना, फिर साल।',
 };

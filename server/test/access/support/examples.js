@@ -1,6 +1,7 @@
 import { HOUR } from '#domain/time.js';
 import { addStaff, addTransporter, join, newPhone, signIn } from '../../support/people.js';
 import { paperForm, report } from '../../support/world.js';
+import { moneyExamples } from './moneyExamples.js';
 import { nameOf } from './routes.js';
 
 const reason = 'Sample reason';
@@ -88,6 +89,7 @@ const codeForActor = async ({ director }, actor) => ({
 
 const EXAMPLES = {
   ...Object.fromEntries(listExamples),
+  ...moneyExamples,
 
   'POST /auth/otp/request': sending(() => ({ phone: newPhone() })),
   'POST /auth/otp/verify': sending(signUp),

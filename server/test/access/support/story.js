@@ -1,7 +1,16 @@
 import { percentOf, priceOf, subtract, sum } from '#domain/money.js';
 import { PAPER_KINDS } from '#domain/papers.js';
 import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
-import { adjust, voidPayment } from '../../support/accounts.js';
+import {
+  adjust,
+  answer,
+  bill as issueBill,
+  claim,
+  refund,
+  SAMPLE_BILLING,
+  transfer,
+  voidPayment,
+} from '../../support/accounts.js';
 import { refused } from '../../support/client.js';
 import { link } from '../../support/people.js';
 import { dispatch, paperForm, quote, report, SAMPLE_PNG } from '../../support/world.js';
@@ -75,6 +84,32 @@ export async function* playStory(cast, secrets) {
 
   const setAside = ({ id, name }, reason) =>
     director.post(`/quotes/${id}/set-aside`, { reason: toPriced(reason, name) });
+
+  async function billAndSettle(request) {
+    const asked = await claim(winner, request, money('a claim', '23718.43'), {
+      reason: toPriced('Quoll', 'winner'),
+    });
+    await answer(world, asked, { accept: false, reason: toPriced('Zorilla', 'winner') });
+    const open = await claim(winner, request, money('an open claim', '27164.39'));
+    const bank = {
+      ...SAMPLE_BILLING.bank,
+      accountNumber: toPriced('839201746553', 'winner', 'otherShipper'),
+    };
+    await winner.put('/billing', { ...SAMPLE_BILLING, bank });
+    const { id } = await issueBill(winner, [request]);
+    await winner.post(`/bills/${id}/cancel`, { reason: toPriced('Markhor', 'winner') });
+    await issueBill(winner, [request]);
+    const sent = await transfer(world, money('a transfer', '173659.21'), {
+      tdsPct: 11,
+      reference: toPriced('Saola', 'winner'),
+    });
+    for (const figure of [sent.net, sent.tds]) money('a part of a transfer', figure);
+    await winner.post(`/transfers/${sent.id}/not-received`);
+    await director.post(`/transfers/${sent.id}/void`, { reason: toPriced('Takin', 'winner') });
+    const back = money('a refund', '41287.93', 'blocked');
+    await refund(world, request, back, { reason: toPriced('Gharial', 'blocked') });
+    return open;
+  }
 
   // Names: rivals are kept from each other, and the winner's two shippers likewise.
   for (const name of [...BIDDERS, 'uninvited']) {
@@ -200,8 +235,10 @@ export async function* playStory(cast, secrets) {
     const reason = remover === director ? toPriced('Vicuna', 'winner') : 'Wrong load';
     await remover.post(`/documents/${photo.id}/remove`, { reason });
   }
+  const openClaim = await billAndSettle(sealed);
   yield 'delivered';
 
+  await answer(world, openClaim, { accept: true, amount: money('an accepted claim', '19372.57') });
   server.clock.advance(32 * DAY);
   await director.put('/month-sheet', { choice: 'carry' });
   yield 'a month later';

@@ -14,6 +14,7 @@ import { i18n } from '../../../locales';
 const REASONS = [
   'setAsideReason',
   'voidReason',
+  'answerReason',
   'endReason',
   'cancelReason',
   'undoReason',
@@ -51,7 +52,8 @@ function detailOf({ action, entity, before, after }) {
   const reasons = isDelay ? ['note', 'undoReason'] : REASONS;
   return dotted(
     after.method && i18n.t(`money.methods.${after.method}`),
-    entity === 'adjustment' && after.kind && i18n.t(`money.kinds.${after.kind}`),
+    entity === 'bill' && after.number,
+    ['adjustment', 'claim'].includes(entity) && after.kind && i18n.t(`money.kinds.${after.kind}`),
     after.declineReason && formatDecline({ reason: after.declineReason }),
     after.truckNumber && formatTruckNumber(after.truckNumber),
     after.driverName,

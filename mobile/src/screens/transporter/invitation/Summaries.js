@@ -67,7 +67,7 @@ export function TermsSummary({ request: { terms, daysToPay }, crowded, onPress }
           {terms.note}
         </IconLine>
       ) : null}
-      {daysToPay && (
+      {daysToPay?.jobs > 0 && (
         <IconLine icon={isSlow ? 'clock-alert-outline' : 'check'} tone={isSlow ? 'amber' : 'good'}>
           {t('invitation.paysIn', { count: daysToPay.days })}
         </IconLine>

@@ -63,7 +63,7 @@ function wordsOf(step, request, t) {
     return { title: t('trip.delivered.title'), hint };
   }
   const facts = {
-    amount: formatRupees(award.amount),
+    amount: formatRupees(award.cost),
     day: formatNearDay(request.loadDate),
     weight: formatWeight(request.weightKg),
     truckType: formatTruckType(request.truckType),

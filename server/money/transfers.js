@@ -1,0 +1,164 @@
+import { ensure } from '#domain/errors.js';
+import { subtract } from '#domain/money.js';
+import { shareTds, tdsOf } from '#domain/transfer.js';
+import { entryFor, ofEitherSide, partnerOf, tellOtherSide } from './bothSides.js';
+import {
+  ensureLikelyDay,
+  ensureNoRefundStands,
+  ensureNotRepeated,
+  enter,
+  strikeOut,
+  voidingOf,
+} from './entries.js';
+import { findUnsettledLedgers } from './ledger.sql.js';
+import { lockJobs } from './manyJobs.sql.js';
+import { accountOf } from './parts.sql.js';
+import { linesOf } from './transferLines.js';
+import { findLines, findTransfer, findTransfersOfAmount, lockTransfer } from './transfers.sql.js';
+
+/** Locks the requests that the entry could pay, and those of the payments that are being undone. */
+async function lockRequests(context, transporterId, entry, undone = []) {
+  const { tx, viewer } = context;
+  const payable =
+    entry && (entry.lines ?? (await findUnsettledLedgers(tx, accountOf(viewer, transporterId))));
+  const ids = [...undone, ...(payable ?? [])].map(({ requestId }) => requestId);
+  return lockJobs(context, ids, transporterId);
+}
+
+async function addTransfer(context, transporter, tenders, entry, { verb, fieldPrefix = '' }) {
+  const { tx, unit, viewer, now } = context;
+  const { amount, tdsPct = null, paidOn, method = 'bank', replacesId = null } = entry;
+  const lines = linesOf(tenders, transporter.id, entry, fieldPrefix, now);
+  ensureLikelyDay(
+    context,
+    entry,
+    lines.map(({ tender }) => tender.request),
+    fieldPrefix,
+  );
+  const account = accountOf(viewer, transporter.id);
+  ensureNotRepeated(entry, await findTransfersOfAmount(tx, account, amount), fieldPrefix);
+
+  const paid = { paidOn, method, reference: entry.reference || null };
+  const values = {
+    shipperCompanyId: viewer.companyId,
+    transporterCompanyId: transporter.id,
+    ...{ amount, tdsPct, tds: tdsOf(amount, tdsPct), lineCount: lines.length, ...paid },
+    ...{ state: 'valid', replacesId, recordedBy: viewer.id, createdAt: now, notReceivedAt: null },
+  };
+  const transfer = unit.create(
+    'transfers',
+    values,
+    entryFor(values, `transfer.${verb}`, transporter.name),
+  );
+  const shares = shareTds(
+    transfer.tds,
+    lines.map((line) => line.amount),
+  );
+  const payments = lines.map(({ tender, award, amount: settled }, index) => {
+    const line = {
+      ...paid,
+      amount: settled,
+      tds: shares[index],
+      transferId: transfer.id,
+      line: index + 1,
+    };
+    const { id, requestId } = enter({ ...context, tender }, award, line, 'payment.recorded');
+    return {
+      id,
+      requestId,
+      awardId: award.id,
+      number: tender.request.number,
+      amount: settled,
+      tds: line.tds,
+    };
+  });
+  return { ...transfer, net: subtract(amount, transfer.tds), lines: payments };
+}
+
+/** The other side is told the sum that its bank shows. */
+const tell = (context, transfer, type, reason) =>
+  tellOtherSide(context, transfer, type, { transferId: transfer.id, amount: transfer.net, reason });
+
+export async function recordTransfer(context) {
+  const { input } = context;
+  const transporter = await partnerOf(context, input.transporterId, 'transporterId');
+  const tenders = await lockRequests(context, transporter.id, input);
+  const transfer = await addTransfer(context, transporter, tenders, input, { verb: 'recorded' });
+  tell(context, transfer, 'transfer_recorded');
+  return transfer;
+}
+
+async function standingTransfer(context) {
+  const { tx, id } = context;
+  const [, stored] = await Promise.all([lockTransfer(tx, id), findTransfer(tx, id)]);
+  const transfer = ofEitherSide(context, stored);
+  ensure(transfer.state === 'valid', 'already_voided');
+  return transfer;
+}
+
+/** Undoes every line, and with a replacement records that in the same write. */
+export async function voidTransfer(context) {
+  const { tx, unit, input } = context;
+  const transfer = await standingTransfer(context);
+  const transporter = { id: transfer.transporterCompanyId, name: transfer.transporterName };
+  const payments = await findLines(tx, transfer.id);
+  const tenders = await lockRequests(context, transporter.id, input.replacement, payments);
+  const patch = { ...voidingOf(transfer, context), notReceivedAt: null };
+  unit.change(
+    'transfers',
+    transfer,
+    patch,
+    entryFor(transfer, 'transfer.voided', transporter.name),
+  );
+  const undone = payments.map((payment) => {
+    const tender = tenders.get(payment.requestId);
+    const award = tender.awards.find(({ id }) => id === payment.awardId);
+    strikeOut({ ...context, tender }, award, payment);
+    return { tender, award };
+  });
+
+  const entry = input.replacement && {
+    ...{ confirmDuplicate: input.confirmDuplicate, confirmEarly: input.confirmEarly },
+    reference: transfer.reference,
+    ...input.replacement,
+    method: input.replacement.method ?? transfer.method,
+    tdsPct: input.replacement.tdsPct ?? transfer.tdsPct,
+    replacesId: transfer.id,
+  };
+  const options = { verb: 'corrected', fieldPrefix: 'replacement.' };
+  const replacement = entry && (await addTransfer(context, transporter, tenders, entry, options));
+  for (const { tender, award } of undone) ensureNoRefundStands(tender, award);
+  tell(
+    context,
+    replacement ?? transfer,
+    replacement ? 'transfer_corrected' : 'transfer_removed',
+    input.reason,
+  );
+  return { ...transfer, replacement };
+}
+
+/** It changes no figure. The shipper settles it by undoing the transfer, or the transporter by `received`. */
+const flag = (verb) =>
+  async function flagTransfer(context) {
+    const { unit, now } = context;
+    const transfer = await standingTransfer(context);
+    const isMissing = verb === 'not_received';
+    if (isMissing === Boolean(transfer.notReceivedAt)) return transfer;
+    const patch = { amount: transfer.amount, notReceivedAt: isMissing ? now : null };
+    unit.change(
+      'transfers',
+      transfer,
+      patch,
+      entryFor(transfer, `transfer.${verb}`, transfer.transporterName),
+    );
+    tell(context, transfer, `transfer_${verb}`);
+    return transfer;
+  };
+
+export const markNotReceived = flag('not_received');
+export const markReceived = flag('received');
+
+export async function describeTransfer(context) {
+  const transfer = ofEitherSide(context, await findTransfer(context.tx, context.id));
+  return { ...transfer, lines: await findLines(context.tx, transfer.id) };
+}

@@ -1,0 +1,106 @@
+import { formatRupees, subtract, sum } from '#domain/money.js';
+import { csvOf } from './csv.js';
+import { dayFirst, dotted, figure, small, tableRow } from './pdfPage.js';
+import { printReport } from './report.js';
+import { labelled, numbersText, routeText, WORDS } from './words.js';
+
+// A period's loads, and its payments, one row each. A PDF has room for fewer columns than a CSV.
+
+const parties = (line) => ({
+  date: line.day,
+  shipper: line.shipperName,
+  transporter: line.transporterName,
+});
+
+function loadsOf({ lines, language }) {
+  const words = WORDS[language];
+  return lines.map((line) => ({
+    ...line,
+    ...parties(line),
+    load: line.number,
+    lr: labelled(words.lr, line.lrNumber),
+    bill: labelled(words.bill, line.billNumber),
+    route: routeText(line, language),
+    truck: line.truckNumber,
+    goods: line.productName,
+    reference: line.references.map(words.ref).join(', '),
+    freight: line.amount,
+    adjustments: subtract(line.cost, line.amount),
+    charged: line.cost,
+  }));
+}
+
+/** A voided entry is listed without amounts, so that a column's sum is right. */
+function paymentsOf({ lines, language }) {
+  const words = WORDS[language];
+  return lines.map((line) => {
+    const { amount, tds, voidReason } = line;
+    return {
+      ...parties(line),
+      method: words.methods[line.method],
+      reference: line.reference && words.ref(line.reference),
+      loads: numbersText(line.numbers),
+      note: voidReason
+        ? words.voided(formatRupees(amount), line.voidedByName, voidReason)
+        : dotted(line.reason, line.notReceivedAt && words.notReceived),
+      ...(!voidReason && { amount, tds, net: subtract(amount, tds) }),
+    };
+  });
+}
+
+const FIRST_COLUMNS = ['date', 'shipper', 'transporter'];
+
+export const loadsCsv = (list) =>
+  csvOf(
+    loadsOf(list),
+    WORDS[list.language],
+    [...FIRST_COLUMNS, 'load', 'lr', 'bill', 'route', 'truck', 'goods', 'weightKg', 'reference'],
+    ['freight', 'adjustments', 'charged', 'received', 'tds', 'owed', 'toReturn'],
+  );
+
+export const paymentsCsv = (list) =>
+  csvOf(
+    paymentsOf(list),
+    WORDS[list.language],
+    [...FIRST_COLUMNS, 'method', 'reference', 'loads', 'note'],
+    ['amount', 'tds', 'net'],
+  );
+
+/** `entryOf(row)` gives a row's main line and the small one under it. */
+function printList(list, kind, rows, amounts, entryOf) {
+  const columns = [
+    { name: 'date', width: 62 },
+    { name: 'entry', width: 219 },
+    ...amounts.map((name) => ({ name, width: 78, align: 'right' })),
+  ];
+  const byAmount = (valueOf) => Object.fromEntries(amounts.map((name) => [name, valueOf(name)]));
+  function* tableRows() {
+    for (const row of rows) {
+      const [main, detail] = entryOf(row);
+      const party = dotted(
+        !list.shipperName && row.shipper,
+        !list.transporterName && row.transporter,
+      );
+      const entry = [main, small(dotted(party, detail))];
+      yield tableRow(columns, {
+        date: dayFirst(row.date),
+        entry,
+        ...byAmount((name) => figure(row[name])),
+      });
+    }
+  }
+  const totals = byAmount((name) => sum(rows.map((row) => row[name] ?? 0)));
+  return printReport(list, { kind, columns, totals, rows: tableRows() });
+}
+
+export const loadsPdf = (list) =>
+  printList(list, 'loads', loadsOf(list), ['charged', 'received', 'owed'], (row) => [
+    `#${row.load} ${row.route}`,
+    dotted(row.truck, row.lr, row.bill),
+  ]);
+
+export const paymentsPdf = (list) =>
+  printList(list, 'payments', paymentsOf(list), ['amount', 'tds', 'net'], (row) => [
+    dotted(row.method, row.reference),
+    dotted(row.loads, row.note),
+  ]);

@@ -1,0 +1,45 @@
+import { formatRupees } from '#domain/money.js';
+import { dayFirst, printPages, sideBySide, small, tableRow, wideRow } from './pdfPage.js';
+import { WORDS } from './words.js';
+
+export const titlePart = (text) => ({ text, size: 18, bold: true, ink: 'accent' });
+export const STRONG = { bold: true, filled: true };
+
+/** A table for a period, under its title, its parties and its `totals`, which are amounts by label. */
+export function printReport(report, { kind, columns, totals, rows, ending }) {
+  const { language, from, to, madeOn } = report;
+  const words = WORDS[language];
+  const title = words.titles[kind];
+  const captioned = (pairs, look) =>
+    sideBySide(
+      pairs
+        .filter(([, text]) => text)
+        .map(([name, text]) => [small(words[name]), { text, size: 12, bold: true }]),
+      look,
+    );
+  return printPages({
+    title,
+    language,
+    heading: [
+      wideRow([titlePart(title), { text: words.between(dayFirst(from), dayFirst(to)), size: 11 }]),
+      captioned(
+        [
+          ['transporter', report.transporterName],
+          ['shipper', report.shipperName],
+        ],
+        { gap: 6 },
+      ),
+      captioned(
+        Object.entries(totals).map(([name, amount]) => [name, formatRupees(amount)]),
+        { filled: true, gap: 16 },
+      ),
+    ],
+    columnNames: tableRow(columns, words, STRONG),
+    rows,
+    ending: [
+      report.lines.length === 0 && wideRow([small(words.noEntries)], 'center'),
+      ending && wideRow([small(ending)]),
+    ].filter(Boolean),
+    footer: (page) => words.footer(dayFirst(madeOn), page),
+  });
+}

@@ -1,0 +1,56 @@
+import { createRequire } from 'node:module';
+
+const { resolve } = createRequire(import.meta.url);
+
+/** Each script's Noto Sans family. Devanagari's also has Latin, digits and ₹. */
+const FAMILIES = {
+  Devanagari: 'Devanagari',
+  Arabic: 'Arabic',
+  Bengali: 'Bengali',
+  Gujarati: 'Gujarati',
+  Gurmukhi: 'Gurmukhi',
+  Kannada: 'Kannada',
+  Malayalam: 'Malayalam',
+  Meetei_Mayek: 'MeeteiMayek',
+  Ol_Chiki: 'OlChiki',
+  Oriya: 'Oriya',
+  Tamil: 'Tamil',
+  Telugu: 'Telugu',
+};
+const SCRIPTS = Object.keys(FAMILIES);
+
+export function fontFile(script, bold) {
+  const weight = bold ? '700Bold' : '400Regular';
+  const name = script.toLowerCase().replace('_', '-');
+  return resolve(
+    `@expo-google-fonts/noto-sans-${name}/${weight}/NotoSans${FAMILIES[script]}_${weight}.ttf`,
+  );
+}
+
+const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\ufe0f|\u20e3/gu;
+
+// A group for each script, then one for all else. Joiners and marks stay with their letters.
+const letters = SCRIPTS.map((script) => `\\p{Script=${script}}`);
+const RUN = new RegExp(
+  [
+    ...letters.map((one) => `(${one}[${one}\\p{Script=Inherited}]*)`),
+    `[^${letters.join('')}]+`,
+  ].join('|'),
+  'gu',
+);
+
+/**
+ * A text's words, each as runs of one script, `{ text, script }`: a run takes one font, and is
+ * shaped by that script's rules. Emoji are left out.
+ */
+export const wordsOf = (text) =>
+  text
+    .replace(EMOJI, '')
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) =>
+      [...word.matchAll(RUN)].map(([run, ...groups]) => ({
+        text: run,
+        script: SCRIPTS[groups.findIndex(Boolean)] ?? SCRIPTS[0],
+      })),
+    );
