@@ -53,6 +53,7 @@ const CODES_BY_STATUS = {
     'transporter_blocked',
     'already_merged',
     'truck_exists',
+    'driver_exists',
     'changed_meanwhile',
     'not_editable',
     'mode_is_fixed',

@@ -68,6 +68,8 @@ test('a draft may be incomplete, keeps a village beside its town, and is publish
   await director.tap('Publish');
   await director.see('Invite at least one transporter.');
   await pick(director, 'Consignee', /Sample Traders/);
+  assert.equal(await director.field('Drop').inputValue(), 'Xyzkheda, by the school');
+  await director.tap("Use the consignee's address");
   assert.equal(await director.field('Drop').inputValue(), 'Godown 4');
   await director.type('Drop', 'Godown 4, Indore');
   await chosen(director, 'Indore, Madhya Pradesh');

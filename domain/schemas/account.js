@@ -32,6 +32,7 @@ export const profileSchema = z.object({
 export const inviteSchema = z.object({
   phone,
   role: z.enum(['staff', 'transporter']),
+  name: optional(name),
   canSeePrices: flag.optional(),
 });
 export const acceptInviteSchema = z.object({ code: inviteCode });

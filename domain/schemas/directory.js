@@ -16,6 +16,27 @@ export const consigneeSchema = z.object({
   lon: field.optional(field.lon),
 });
 
+/** An edit sends only what changed, and the revision that it was made on. */
+const editOf = (fields) => z.object(fields).partial().extend({ revision: field.revision });
+
+export const productEditSchema = editOf(productSchema.shape);
+export const consigneeEditSchema = editOf({
+  ...consigneeSchema.shape,
+  address: field.textUpTo(LIMITS.addressLength).nullable(),
+});
+
+/** These lists give their longest page unless asked for less. */
+export const listSchema = field.page.extend({
+  q: field.search,
+  limit: field.wholeNumber(1, LIMITS.maxPageSize).default(LIMITS.maxPageSize),
+});
+export const transporterListSchema = listSchema.extend({
+  all: z.stringbool().optional(),
+  status: field.optional(z.enum(['active', 'blocked'])),
+});
+export const groupListSchema = listSchema.extend({ brief: z.stringbool().optional() });
+export const likelySchema = z.object({ name: field.optional(field.name) });
+
 export const mergeSchema = z
   .object({ keeperId: field.id, duplicateId: field.id })
   .refine(({ keeperId, duplicateId }) => keeperId !== duplicateId, {
@@ -28,6 +49,11 @@ export const groupSchema = z.object({
   memberIds: field.idsUpTo(LIMITS.invitees).default([]),
 });
 
+export const groupEditSchema = editOf({
+  name: field.name,
+  memberIds: field.idsUpTo(LIMITS.invitees),
+});
+
 export const linkSchema = z.object({ status: z.enum(['active', 'blocked']) });
 
 export const truckSchema = z.object({
@@ -35,6 +61,8 @@ export const truckSchema = z.object({
   type: field.name,
   capacityKg: field.typed(parseWeight),
 });
+
+export const truckEditSchema = editOf(truckSchema.shape);
 
 // A truck that carries "9" carries 9 tonnes, so the form asks rather than saving 9 kg.
 function parseCapacity(text) {
@@ -46,3 +74,4 @@ function parseCapacity(text) {
 export const truckFormSchema = truckSchema.extend({ capacityKg: field.typed(parseCapacity) });
 
 export const driverSchema = z.object({ name: field.name, phone: field.phone });
+export const driverEditSchema = editOf(driverSchema.shape);

@@ -51,12 +51,32 @@ export function likelyDuplicates(name, records) {
   return records.filter((record) => areAlike(key, nameKey(record.name)));
 }
 
-/** `[original, duplicate]` for each likely duplicate. The shortest name counts as the original. */
+// Keys that differ by one slip become the same when each loses a letter.
+const withALetterLess = (key) =>
+  key.length < SHORTEST_NAME_WITH_A_SLIP
+    ? [key]
+    : [key, ...[...key].map((_, at) => key.slice(0, at) + key.slice(at + 1))];
+
+const areInDifferentTowns = (a, b) => a.placeId && b.placeId && a.placeId !== b.placeId;
+
+/**
+ * `[original, duplicate]` for each likely duplicate. The shortest name counts as the original, and
+ * namesakes in different towns are branches.
+ */
 export function likelyPairs(records) {
-  const sorted = [...records].sort((a, b) => a.name.length - b.name.length);
-  const keys = sorted.map((record) => nameKey(record.name));
-  return sorted.flatMap((record, index) => {
-    const first = keys.findIndex((key) => areAlike(key, keys[index]));
-    return first < index ? [[sorted[first], record]] : [];
-  });
+  const originals = new Map();
+  return [...records]
+    .sort((a, b) => a.name.length - b.name.length)
+    .flatMap((record) => {
+      const key = nameKey(record.name);
+      const shelves = withALetterLess(key).map((part) => `${key.replace(/\D/g, '')} ${part}`);
+      const original = shelves
+        .flatMap((shelf) => originals.get(shelf) ?? [])
+        .find((other) => areAlike(other.key, key) && !areInDifferentTowns(other.record, record));
+      if (original) return [[original.record, record]];
+      for (const shelf of shelves) {
+        originals.set(shelf, [...(originals.get(shelf) ?? []), { key, record }]);
+      }
+      return [];
+    });
 }

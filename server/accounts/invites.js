@@ -5,26 +5,31 @@ import { DAY, later } from '#domain/time.js';
 import { inviteCodeFromBytes } from '#domain/typed/inviteCode.js';
 import { findOwn } from '../writes/ownership.js';
 import { findPendingInvites } from './invites.sql.js';
+import { standInFor } from './standIns.js';
+import { findTransportersByPhone } from './standIns.sql.js';
 
 const VALID_FOR = 14 * DAY;
 
-const withLink = (app, invite) => ({ ...invite, link: `${app.publicUrl}/join/${invite.code}` });
+export const withLink = (app, invite) => ({
+  ...invite,
+  link: `${app.publicUrl}/join/${invite.code}`,
+});
 /** The role of an invitation that adds someone to this user's own company. */
 export const teamRoleOf = (user) => (isShipper(user) ? 'staff' : 'transporter');
 
 const listChangedBy = (viewer, { role }) =>
   isShipper(viewer) && role === 'transporter' ? 'transporters' : 'team';
 
-/** It never looks the phone up, so nobody can use it to learn who has an account. */
-export function invite({ app, unit, viewer, input, now }) {
-  const { phone, role, canSeePrices = role !== 'staff' } = input;
-  ensure(canInvite(viewer, role), 'forbidden');
+/** Stages an invitation. For a shipper's transporter, `known` is as in `standInFor`. */
+export function makeInvite(context, { phone, role, name, canSeePrices = role !== 'staff' }, known) {
+  const { unit, viewer, now } = context;
   const made = unit.create(
     'invites',
     {
       companyId: viewer.companyId,
       phone,
       role,
+      name,
       canSeePrices,
       code: inviteCodeFromBytes(randomBytes(8)),
       createdBy: viewer.id,
@@ -33,11 +38,22 @@ export function invite({ app, unit, viewer, input, now }) {
     },
     { action: 'invite.created', subject: phone },
   );
+  const list = listChangedBy(viewer, made);
+  unit.companyChanged(list);
+  const transporter = list === 'transporters' ? standInFor(context, made, known) : undefined;
+  return { ...made, transporter, transporterCompanyId: transporter?.id };
+}
+
+/** It looks the phone up only among the caller's own transporters, so it tells of no other account. */
+export async function invite(context) {
+  const { app, unit, tx, viewer, input } = context;
+  const { phone, role } = input;
+  ensure(canInvite(viewer, role), 'forbidden');
+  const [known] = await findTransportersByPhone(tx, viewer.companyId, [phone]);
   if (viewer.role === 'staff') {
     unit.notify(viewer.companyId, 'staff_invited_transporter', { actorName: viewer.name, phone });
   }
-  unit.companyChanged(listChangedBy(viewer, made));
-  return withLink(app, made);
+  return withLink(app, makeInvite(context, input, known));
 }
 
 function revoke({ unit, now }, pending) {

@@ -5,6 +5,7 @@ import { findNewestSeq } from '../notices/index.js';
 import { isFirstCompany } from './companies.sql.js';
 import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
 import { findLink } from './links.sql.js';
+import { takeOverStandIn } from './standIns.js';
 
 const linksCompanies = (invite) =>
   invite.companyType === 'shipper' && invite.role === 'transporter';
@@ -30,25 +31,29 @@ function createUser({ unit, input, now }, company, place) {
   return { ...user, companyName: company.name };
 }
 
-function foundCompany(context, type, role) {
+function foundCompany(context, type, role, invitedAs) {
   const { unit, input, now } = context;
-  const name = input.companyName ?? input.name ?? formatPhone(input.phone);
+  const name = input.companyName ?? invitedAs ?? input.name ?? formatPhone(input.phone);
   const company = unit.create('companies', { name, type, createdAt: now });
   return createUser(context, company, { role, isFounder: true, canSeePrices: true });
 }
 
-async function linkToShipper({ unit, tx, now }, user, invite) {
+async function linkToShipper(context, user, invite) {
+  const { unit, tx, now } = context;
   const { companyId: shipperCompanyId } = invite;
   const { companyId: transporterCompanyId, companyName } = user;
   const audit = { action: 'link.joined', companyId: shipperCompanyId, subject: companyName };
   unit.companyChanged('transporters', shipperCompanyId);
   // A blocked transporter stays blocked: a second invitation must not get around that.
-  if (await findLink(tx, shipperCompanyId, transporterCompanyId)) {
+  const standing = await findLink(tx, shipperCompanyId, transporterCompanyId);
+  if (standing) {
     unit.audit('invites', invite.id, audit);
+    await takeOverStandIn(context, user, invite, standing);
     return;
   }
-  const link = { shipperCompanyId, transporterCompanyId, status: 'active', createdAt: now };
-  unit.create('transporter_links', link, audit);
+  const values = { shipperCompanyId, transporterCompanyId, status: 'active', createdAt: now };
+  const link = unit.create('transporter_links', { ...values, name: companyName }, audit);
+  await takeOverStandIn(context, user, invite, link);
   unit.notify(shipperCompanyId, 'transporter_joined', { companyName });
 }
 
@@ -90,7 +95,7 @@ export async function signUp(context) {
       readNotificationsTo,
     });
   }
-  const founder = foundCompany(context, 'transporter', 'transporter');
+  const founder = foundCompany(context, 'transporter', 'transporter', invite.name);
   await linkToShipper(context, founder, invite);
   return founder;
 }

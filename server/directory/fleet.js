@@ -1,33 +1,57 @@
 import { ensure } from '#domain/errors.js';
+import { simplify } from '#domain/typed/plain.js';
 import { wholeList } from '../db/sql.js';
 import { findOwn } from '../writes/ownership.js';
-import { findDrivers, findTrucks } from './fleet.sql.js';
+import { nextRevision } from '../writes/revision.js';
+import { findByKey, findDrivers, findTrucks } from './fleet.sql.js';
 
-/** Trucks and drivers are kept alike. Deleting hides one; jobs keep their own copy of its details. */
-function fleetIn(table, entity, { findAll, labelOf, check }) {
+/**
+ * Trucks and drivers are kept alike. Deleting hides one; jobs keep their own copy of its details.
+ * No two of a company's have the same `key`.
+ */
+function fleetIn(table, entity, { findAll, key, labelOf, isRepeat }) {
   function audited({ unit }, verb, record) {
     unit.companyChanged('fleet');
     return { action: `${entity}.${verb}`, subject: labelOf(record) };
   }
 
+  const findSaved = ({ tx, viewer }, records) =>
+    findByKey(
+      tx,
+      table,
+      viewer.companyId,
+      key,
+      records.map((record) => record[key]),
+    );
+
+  function refuseTwin(twin) {
+    const params = twin && { id: twin.id, name: labelOf(twin) };
+    ensure(!twin, `${entity}_exists`, { field: key, params });
+  }
+
+  function add(context, values) {
+    const row = { companyId: context.viewer.companyId, ...values, revision: 1 };
+    return context.unit.create(table, row, audited(context, 'created', values));
+  }
+
   return {
+    findSaved,
+    add,
     list: async ({ tx, viewer }) => wholeList(await findAll(tx, viewer.companyId)),
 
     async create(context) {
-      const { unit, viewer, input } = context;
-      await check?.(context);
-      return unit.create(
-        table,
-        { companyId: viewer.companyId, ...input },
-        audited(context, 'created', input),
-      );
+      const [twin] = await findSaved(context, [context.input]);
+      if (twin && isRepeat?.(twin, context.input)) return twin;
+      refuseTwin(twin);
+      return add(context, context.input);
     },
 
     async edit(context) {
-      const { unit, input } = context;
       const record = await findOwn(context, table);
-      await check?.(context);
-      return unit.change(table, record, input, audited(context, 'edited', input));
+      const edited = { ...record, ...context.input };
+      const patch = { ...context.input, ...nextRevision(context, record) };
+      if (edited[key] !== record[key]) refuseTwin((await findSaved(context, [edited]))[0]);
+      return context.unit.change(table, record, patch, audited(context, 'edited', edited));
     },
 
     async remove(context) {
@@ -40,17 +64,16 @@ function fleetIn(table, entity, { findAll, labelOf, check }) {
 
 export const trucks = fleetIn('trucks', 'truck', {
   findAll: findTrucks,
+  key: 'number',
   labelOf: ({ number }) => number,
-  async check({ tx, viewer, id, input }) {
-    const saved = await findTrucks(tx, viewer.companyId);
-    const twin = saved.find((truck) => truck.number === input.number && truck.id !== id);
-    ensure(!twin, 'truck_exists', { field: 'number', params: { id: twin?.id } });
-  },
 });
 
 export const drivers = fleetIn('drivers', 'driver', {
   findAll: findDrivers,
+  key: 'phone',
   labelOf: ({ name }) => name,
+  // The same driver again is no mistake, and gives the one that is saved.
+  isRepeat: (saved, { name }) => simplify(saved.name) === simplify(name),
 });
 
 export async function fleetOf({ tx, viewer }) {

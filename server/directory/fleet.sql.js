@@ -8,3 +8,10 @@ export const findDrivers = (tx, companyId) =>
     'select * from drivers where company_id = $1 and deleted_at is null order by lower(name), id',
     [companyId],
   );
+
+/** `table` and `column` are names from our own code. */
+export const findByKey = (tx, table, companyId, column, keys) =>
+  tx.query(
+    `select * from ${table} where company_id = $1 and ${column} = any($2::text[]) and deleted_at is null`,
+    [companyId, keys],
+  );

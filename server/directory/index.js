@@ -1,9 +1,9 @@
 import { directoryRoutes } from './routes.js';
 import { transporterRoutes } from './transporterRoutes.js';
 
+export { firstChoices } from './choices.js';
 export { fleetOf } from './fleet.js';
+export { resolveInvitees, standingGroupIds } from './invitees.js';
 export { consignees, products } from './masters.js';
-export { transporterOf } from './transporters.js';
-export { findGroups } from './transporters.sql.js';
 
 export const routes = [...directoryRoutes, ...transporterRoutes];

@@ -1,26 +1,57 @@
+import { addressTakenOver } from '#domain/consignees.js';
 import { ensure, found } from '#domain/errors.js';
-import { wholeList } from '../db/sql.js';
+import { readTownOf } from '../places/index.js';
 import { placeAt } from '../places/placeAt.js';
 import { findOwn } from '../writes/ownership.js';
-import { findMasters, holdMaster, repointToKeeper } from './masters.sql.js';
+import { nextRevision } from '../writes/revision.js';
+import {
+  findMasterNames,
+  findMasters,
+  findMastersById,
+  holdMaster,
+  repointToKeeper,
+} from './masters.sql.js';
+import { inWorker } from './worker.js';
 
 /** Products and consignees are kept alike, and differ only in their fields. */
-function mastersIn(table, entity, { columnsOf, describe }) {
+function mastersIn(table, entity, { columnsOf, takenOver, describe, townsMeantBy }) {
   async function findUnmerged(context, id, field) {
     const master = await findOwn(context, table, id, field);
     ensure(!master.mergedInto, 'already_merged', { field });
     return master;
   }
 
-  const all = async ({ tx, viewer }) =>
-    (await findMasters(tx, table, viewer.companyId)).map(describe);
+  const withIds = async ({ tx, viewer }, ids) =>
+    (await findMastersById(tx, table, viewer.companyId, ids)).map(describe);
 
   return {
-    all,
-    list: async (context) => wholeList(await all(context)),
+    withIds,
+
+    async list({ tx, viewer, input }) {
+      const filter = { ...input, placeIds: input.q && townsMeantBy?.(input.q) };
+      const page = await findMasters(tx, table, viewer.companyId, filter);
+      return { ...page, items: page.items.map(describe) };
+    },
+
+    /** Those that are probably `name` written another way, or else each other. */
+    async likely({ app, viewer, input: { name } }) {
+      const records = await findMasterNames(app.db, table, viewer.companyId);
+      const likely = await inWorker('likelyAmong', { records, name });
+      const whole = await withIds({ tx: app.db, viewer }, likely.flat());
+      const items = likely
+        .map((ids) => ids.map((id) => whole.find((record) => record.id === id)))
+        .filter((pair) => pair.every(Boolean))
+        .map(([record, original]) => ({ ...record, original }));
+      return { items, nextCursor: null };
+    },
 
     create({ unit, viewer, input }) {
-      const values = { companyId: viewer.companyId, ...columnsOf(input), mergedInto: null };
+      const values = {
+        companyId: viewer.companyId,
+        ...columnsOf(input, {}),
+        mergedInto: null,
+        revision: 1,
+      };
       unit.companyChanged('masters');
       return describe(
         unit.create(table, values, { action: `${entity}.created`, subject: input.name }),
@@ -30,9 +61,10 @@ function mastersIn(table, entity, { columnsOf, describe }) {
     async edit(context) {
       const { unit, input } = context;
       const master = await findUnmerged(context);
+      const patch = { ...nextRevision(context, describe(master)), ...columnsOf(input, master) };
       unit.companyChanged('masters');
-      const audit = { action: `${entity}.edited`, subject: input.name };
-      return describe(unit.change(table, master, columnsOf(input), audit));
+      const audit = { action: `${entity}.edited`, subject: patch.name };
+      return describe(unit.change(table, master, patch, audit));
     },
 
     async merge(context) {
@@ -43,6 +75,11 @@ function mastersIn(table, entity, { columnsOf, describe }) {
         companyId: viewer.companyId,
         ...input,
       });
+      const gained = takenOver?.(keeper, duplicate) ?? {};
+      if (Object.keys(gained).length > 0) {
+        const audit = { action: `${entity}.edited`, subject: keeper.name };
+        unit.change(table, keeper, { ...gained, revision: keeper.revision + 1 }, audit);
+      }
       unit.audit(table, duplicate.id, {
         action: `${entity}.merged`,
         subject: duplicate.name,
@@ -62,17 +99,30 @@ function mastersIn(table, entity, { columnsOf, describe }) {
 }
 
 export const products = mastersIn('products', 'product', {
-  columnsOf: ({ name }) => ({ name }),
+  columnsOf: (input, saved) => ({ name: input.name ?? saved.name }),
   describe: (product) => product,
 });
 
+/** The town belongs to the address: a new address that comes without one has none. */
+function addressColumns(input, saved) {
+  const address = input.address === undefined ? saved.address : (input.address ?? '');
+  if (address === saved.address && !['placeId', 'lat', 'lon'].some((key) => key in input))
+    return {};
+  const { placeId = null, lat, lon } = input;
+  const town = placeId && placeAt({ placeId }, 'placeId');
+  return { address, placeId, lat: lat ?? town?.lat ?? null, lon: lon ?? town?.lon ?? null };
+}
+
 export const consignees = mastersIn('consignees', 'consignee', {
-  columnsOf({ name, address, placeId = null, lat, lon }) {
-    const town = placeId && placeAt({ placeId }, 'placeId');
-    return { name, address, placeId, lat: lat ?? town?.lat ?? null, lon: lon ?? town?.lon ?? null };
-  },
+  columnsOf: (input, saved) => ({
+    name: input.name ?? saved.name,
+    ...addressColumns(input, saved),
+  }),
+  takenOver: addressTakenOver,
   describe: (consignee) => ({
     ...consignee,
     place: consignee.placeId && placeAt({ placeId: consignee.placeId, text: consignee.address }),
   }),
+  // With more words the search is for a name, of which the town may be only a part.
+  townsMeantBy: (q) => (/\s/.test(q) ? [] : readTownOf(q).named.map(({ id }) => id)),
 });

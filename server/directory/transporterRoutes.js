@@ -1,13 +1,16 @@
-import { groupSchema, linkSchema } from '#domain/schemas/directory.js';
+import * as schemas from '#domain/schemas/directory.js';
 import { read, write } from '../http/declare.js';
 import { everyone, listOf } from '../views/allow.js';
 import * as views from '../views/company.js';
+import * as groups from './groups.js';
 import * as transporters from './transporters.js';
 
 export const transporterRoutes = [
   read('GET /transporters', {
-    summary: 'Your transporters, groups and unused transporter invitations',
+    summary: 'Your transporters; with `all`, also those invited who have not joined',
     permission: 'manageTransporters',
+    input: schemas.transporterListSchema,
+    heavy: true,
     run: transporters.listTransporters,
     view: listOf(views.transporter, [everyone, '', { groups: views.group, invites: views.invite }]),
   }),
@@ -21,34 +24,42 @@ export const transporterRoutes = [
   write('PATCH /transporters/:id', {
     summary: 'Block or unblock a transporter',
     permission: 'manageTransporters',
-    input: linkSchema,
+    input: schemas.linkSchema,
     run: transporters.setTransporterStatus,
     view: views.transporter,
   }),
   read('GET /groups', {
-    summary: 'Your groups of transporters',
+    summary: 'Your groups of transporters; with `brief`, without their `memberIds`',
     permission: 'manageTransporters',
-    run: transporters.listGroups,
+    input: schemas.groupListSchema,
+    heavy: true,
+    run: groups.listGroups,
     view: listOf(views.group),
+  }),
+  read('GET /groups/:id', {
+    summary: 'A group with its members',
+    permission: 'manageTransporters',
+    run: groups.describeGroup,
+    view: views.group,
   }),
   write('POST /groups', {
     summary: 'Create a group',
     permission: 'manageTransporters',
-    input: groupSchema,
-    run: transporters.createGroup,
+    input: schemas.groupSchema,
+    run: groups.createGroup,
     view: views.group,
   }),
   write('PUT /groups/:id', {
-    summary: "Set a group's name and members",
+    summary: "Set a group's name or members",
     permission: 'manageTransporters',
-    input: groupSchema,
-    run: transporters.editGroup,
+    input: schemas.groupEditSchema,
+    run: groups.editGroup,
     view: views.group,
   }),
   write('DELETE /groups/:id', {
     summary: 'Delete a group',
     permission: 'manageTransporters',
-    run: transporters.deleteGroup,
+    run: groups.deleteGroup,
     view: views.group,
   }),
 ];

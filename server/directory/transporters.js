@@ -1,84 +1,81 @@
 import { found } from '#domain/errors.js';
-import { findContact, findLink, findLinks, pendingInvites } from '../accounts/index.js';
-import { wholeList } from '../db/sql.js';
-import { findOwn } from '../writes/ownership.js';
-import { findGroups, findTransporterRecord } from './transporters.sql.js';
+import { findContact, withLink } from '../accounts/index.js';
+import { listGroups } from './groups.js';
+import { findGroupsById } from './groups.sql.js';
+import {
+  findInvitesToPhones,
+  findNewestInvites,
+  findTransporterRecord,
+  findTransporters,
+  findTransportersById,
+} from './transporters.sql.js';
 
-/** Callers know a transporter by its company's id, which is what `invitedIds` takes. */
-export const transporterOf = (link) => ({ ...link, id: link.transporterCompanyId });
+// Callers know a transporter by its company's id, which is what `invitedIds` takes.
 
-export async function listTransporters(context) {
-  const { tx, viewer } = context;
-  const [links, groups, invites] = await Promise.all([
-    findLinks(tx, viewer.companyId),
-    findGroups(tx, viewer.companyId),
-    pendingInvites(context, 'transporter'),
+/** Each with its groups' names, and with its invitation until it has joined. */
+async function described({ app, tx, viewer, now }, transporters) {
+  const phones = transporters.filter(({ hasJoined }) => !hasJoined).map(({ phone }) => phone);
+  const groupIds = [...new Set(transporters.flatMap((transporter) => transporter.groupIds))];
+  const [invites, groups] = await Promise.all([
+    findInvitesToPhones(tx, viewer.companyId, phones, now),
+    findGroupsById(tx, viewer.companyId, groupIds),
   ]);
-  return { ...wholeList(links.map(transporterOf)), groups, invites };
+  return transporters.map((transporter) => {
+    const invite = invites.find(({ phone }) => phone === transporter.phone);
+    return {
+      ...transporter,
+      invite: invite && withLink(app, invite),
+      groups: groups.filter(({ id }) => transporter.groupIds.includes(id)),
+    };
+  });
 }
 
-export async function describeTransporter({ tx, viewer, id }) {
-  const link = found(await findLink(tx, viewer.companyId, id));
-  const [record, contact, groups] = await Promise.all([
-    findTransporterRecord(tx, viewer.companyId, id),
-    findContact(tx, id),
-    findGroups(tx, viewer.companyId),
+/** Beside the first page of those who have joined come those of the groups and the invitations. */
+async function besideTransporters(context) {
+  const { app, tx, viewer, input, now } = context;
+  if (input.all || input.cursor) return {};
+  const [groups, invites] = await Promise.all([
+    listGroups({ ...context, input: { limit: input.limit } }),
+    findNewestInvites(tx, viewer.companyId, { now, limit: input.limit }),
   ]);
-  const ownGroups = groups.filter((group) => link.groupIds.includes(group.id));
-  return { ...transporterOf(link), ...record, contact, groups: ownGroups };
+  return { groups: groups.items, invites: invites.map((invite) => withLink(app, invite)) };
+}
+
+export async function listTransporters(context) {
+  const { tx, viewer, input, now } = context;
+  const page = await findTransporters(tx, viewer.companyId, { ...input, now });
+  const items = await described(context, page.items);
+  return { ...page, items, ...(await besideTransporters(context)) };
+}
+
+async function findJoined({ tx, viewer, id }) {
+  const [transporter] = await findTransportersById(tx, viewer.companyId, [id]);
+  return found(transporter?.hasJoined && transporter);
+}
+
+export async function describeTransporter(context) {
+  const { tx, viewer } = context;
+  const [transporter] = await described(context, [await findJoined(context)]);
+  const [record, contact] = await Promise.all([
+    findTransporterRecord(tx, viewer.companyId, transporter.id),
+    findContact(tx, transporter.id),
+  ]);
+  return { ...transporter, ...record, contact };
 }
 
 /** Blocking stops future invitations and nothing else: Staff must not be able to remove a bid. */
-export async function setTransporterStatus({ unit, tx, viewer, id, input: { status } }) {
-  const link = found(await findLink(tx, viewer.companyId, id));
-  if (link.status === status) return transporterOf(link);
+export async function setTransporterStatus(context) {
+  const { unit, viewer } = context;
+  const { status } = context.input;
+  const transporter = await findJoined(context);
+  if (transporter.status === status) return transporter;
   const action = status === 'blocked' ? 'link.blocked' : 'link.unblocked';
-  unit.change('transporter_links', link, { status }, { action, subject: link.name });
+  const audit = { action, subject: transporter.name };
+  unit.change('transporter_links', { ...transporter, id: transporter.linkId }, { status }, audit);
   if (status === 'blocked' && viewer.role === 'staff') {
-    const params = { actorName: viewer.name, companyName: link.name };
+    const params = { actorName: viewer.name, companyName: transporter.name };
     unit.notify(viewer.companyId, 'staff_blocked_transporter', params);
   }
   unit.companyChanged('transporters');
-  return transporterOf(link);
-}
-
-async function setMembers({ unit, tx, viewer }, group, memberIds) {
-  const links = await findLinks(tx, viewer.companyId);
-  for (const id of memberIds)
-    found(
-      links.some((link) => link.transporterCompanyId === id),
-      'memberIds',
-    );
-  for (const link of links) {
-    const belongs = memberIds.includes(link.transporterCompanyId);
-    if (belongs === link.groupIds.includes(group.id)) continue;
-    const others = link.groupIds.filter((id) => id !== group.id);
-    unit.change('transporter_links', link, { groupIds: belongs ? [...others, group.id] : others });
-  }
-  unit.companyChanged('transporters');
-  return { ...group, memberIds };
-}
-
-export const listGroups = async ({ tx, viewer }) =>
-  wholeList(await findGroups(tx, viewer.companyId));
-
-export function createGroup(context) {
-  const { unit, viewer, input } = context;
-  const values = { shipperCompanyId: viewer.companyId, name: input.name };
-  const group = unit.create('groups', values, { action: 'group.created', subject: input.name });
-  return setMembers(context, group, input.memberIds);
-}
-
-export async function editGroup(context) {
-  const { name, memberIds } = context.input;
-  const group = await findOwn(context, 'groups');
-  context.unit.change('groups', group, { name }, { action: 'group.edited', subject: name });
-  return setMembers(context, group, memberIds);
-}
-
-export async function deleteGroup(context) {
-  const group = await findOwn(context, 'groups');
-  const audit = { action: 'group.deleted', subject: group.name };
-  context.unit.change('groups', group, { deletedAt: context.now }, audit);
-  return setMembers(context, group, []);
+  return { ...transporter, status };
 }

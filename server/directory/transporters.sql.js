@@ -1,15 +1,86 @@
 import { countInSlices } from '../db/slices.js';
-import { sql } from '../db/sql.js';
+import { run, sql, when } from '../db/sql.js';
+import { digitsIn, hasWords, pageByName } from './byName.sql.js';
 
-export const findGroups = (tx, shipperId) =>
-  tx.query(
-    `select g.*, array(
-       select transporter_company_id::text from transporter_links
-       where shipper_company_id = $1 and g.id = any(group_ids)
-     ) as member_ids
-     from groups g where g.shipper_company_id = $1 and g.deleted_at is null
-     order by lower(g.name), g.id`,
-    [shipperId],
+// A transporter is its link `r` with its company `c`, which is a stand-in until it joins.
+
+const PHONE = sql`coalesce(c.invited_phone, (
+  select phone from users where company_id = c.id and removed_at is null
+  order by is_founder desc, created_at limit 1
+))`;
+
+const COLUMNS = sql`c.id, r.id as link_id, r.transporter_company_id, r.name, r.status, r.group_ids,
+  r.created_at, c.invited_phone is null as has_joined, ${PHONE} as phone`;
+
+const usableInvites = (shipperId, now) => sql`from invites i
+  where i.company_id = ${shipperId} and i.role = 'transporter'
+    and i.used_at is null and i.revoked_at is null and i.expires_at > ${now}`;
+
+const LINKS = sql`from transporter_links r, lateral (
+  select * from companies where id = r.transporter_company_id offset 0
+) c`;
+
+/** A stand-in counts only while its invitation can be used. */
+const listed = (shipperId, now) => sql`${LINKS}
+  where r.shipper_company_id = ${shipperId} and (
+    c.invited_phone is null
+    or exists (select ${usableInvites(shipperId, now)} and i.phone = c.invited_phone offset 0)
+  )`;
+
+export function findTransporters(tx, shipperId, { q, all, status, now, ...page }) {
+  const digits = q && digitsIn(q);
+  const byPhone = when(digits, sql`or strpos(${PHONE}, ${digits}) > 0`);
+  const rows = sql`${listed(shipperId, now)}
+    ${when(!all, sql`and c.invited_phone is null`)}
+    ${when(status, sql`and r.status = ${status}`)}
+    ${when(q, q && sql`and (${hasWords(sql`r.name`, q)} ${byPhone})`)}`;
+  const id = sql`r.transporter_company_id`;
+  return pageByName(tx, { columns: COLUMNS, id, rows, namedIn: sql`companies` }, page);
+}
+
+/**
+ * The id of a stand-in that has joined since means the company that joined. With `hold`, one that
+ * is joining waits, and so finds the seat that it is being given.
+ */
+export const findTransportersById = (tx, shipperId, ids, { hold = false } = {}) =>
+  run(
+    tx,
+    sql`select asked.id as asked_id, found.*
+        from unnest(${ids}::uuid[]) with ordinality asked (id, place), lateral (
+          select ${COLUMNS} ${LINKS}
+          where r.shipper_company_id = ${shipperId} and r.transporter_company_id =
+            (select coalesce(joined_as, id) from companies where id = asked.id)
+          offset 0 ${when(hold, sql`for key share of r`)}
+        ) found order by asked.place`,
+  );
+
+/** A `from` clause whose rows are the groups' members. */
+export const membersOf = (shipperId, groupIds, { now, columns = COLUMNS, hold }) => sql`from (
+  select found.* from (
+    select id from transporter_links where group_ids && ${groupIds}::uuid[] offset 0
+  ) member, lateral (
+    select ${columns} ${listed(shipperId, now)} and r.id = member.id
+    offset 0 ${when(hold, sql`for key share of r`)}
+  ) found
+) members`;
+
+/** By name. `hold` is as above. */
+export const findMembers = (tx, shipperId, groupIds, options) =>
+  run(tx, sql`select * ${membersOf(shipperId, groupIds, options)} order by lower(name), id`);
+
+export const findInvitesToPhones = (tx, shipperId, phones, now) =>
+  run(
+    tx,
+    sql`select found.* from unnest(${phones}::text[]) wanted (phone), lateral (
+          select i.* ${usableInvites(shipperId, now)} and i.phone = wanted.phone
+          order by i.expires_at desc limit 1
+        ) found`,
+  );
+
+export const findNewestInvites = (tx, shipperId, { now, limit }) =>
+  run(
+    tx,
+    sql`select i.* ${usableInvites(shipperId, now)} order by i.created_at desc limit ${limit}`,
   );
 
 /** A transporter's record with one shipper. Nothing of its work for others is read. */

@@ -7,6 +7,7 @@ import { canReopen, runningAward } from '#domain/tender.js';
 import { latest } from '#domain/time.js';
 import { endAward, NOT_DECLINED, noteLoadChanged } from '../bidding/index.js';
 import { findRecord } from '../db/records.js';
+import { resolveInvitees } from '../directory/index.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownTender } from '../writes/ownership.js';
 import { changedMeanwhile, nextRevision } from '../writes/revision.js';
@@ -18,7 +19,6 @@ import {
   ensureDeadlineAhead,
   ensureLoadDateAhead,
   publish,
-  resolveInvitees,
 } from './publishing.js';
 
 /** In a draft, a field that is sent empty is cleared; one that is left out stays. */

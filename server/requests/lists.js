@@ -2,13 +2,14 @@ import { isShipper } from '#domain/access.js';
 import { needsOf } from '#domain/needs.js';
 import { whyNoQuote } from '#domain/outcome.js';
 import { isRunning } from '#domain/trip.js';
-import { findLinks } from '../accounts/index.js';
 import { pageOf, wholeList } from '../db/sql.js';
-import { findGroups, consignees, products, transporterOf } from '../directory/index.js';
+import { firstChoices } from '../directory/index.js';
 import { monthToChoose } from '../money/index.js';
 import { unreadOf } from '../notices/index.js';
 import { searchCondition } from '../search/index.js';
-import { requestRecordOf, transporterRecordOf } from '../views/requestRecord.js';
+import { requestRecordOf, shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
+import { ownTender } from '../writes/ownership.js';
+import { findTender } from '../writes/tenders.sql.js';
 import {
   findInvitedRequests,
   findLastPublished,
@@ -74,24 +75,14 @@ export async function listShipments({ tx, viewer }) {
   return wholeList(rows.map((row) => ({ ...row, route: routeOf(row) })));
 }
 
-/** All that the request form offers to pick from, in one call. */
+/** What the request form offers to pick from, in one call, with what the request `from` has chosen. */
 export async function requestChoices(context) {
-  const { tx, viewer } = context;
-  const [allProducts, allConsignees, links, groups, truckTypes, last] = await Promise.all([
-    products.all(context),
-    consignees.all(context),
-    findLinks(tx, viewer.companyId),
-    findGroups(tx, viewer.companyId),
+  const { tx, viewer, input } = context;
+  const [source, truckTypes, last] = await Promise.all([
+    input.from && findTender(tx, input.from),
     findTruckTypesUsed(tx, viewer.companyId),
     findLastPublished(tx, viewer.companyId),
   ]);
-  const transporters = links.filter(({ status }) => status === 'active').map(transporterOf);
-  return {
-    products: allProducts,
-    consignees: allConsignees,
-    transporters,
-    groups,
-    truckTypes,
-    last,
-  };
+  const chosen = input.from && shipperRecordOf(ownTender({ tender: source, viewer }), context.now);
+  return { ...(await firstChoices(context, chosen ?? {})), truckTypes, last };
 }

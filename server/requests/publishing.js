@@ -1,4 +1,4 @@
-import { ensure, found } from '#domain/errors.js';
+import { ensure } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
 import { isLot } from '#domain/lots.js';
 import {
@@ -10,27 +10,7 @@ import {
 import { completeRequestSchema } from '#domain/schemas/request.js';
 import { validate } from '#domain/schemas/validate.js';
 import { dayOf } from '#domain/time.js';
-import { findLinks } from '../accounts/index.js';
-import { findGroups } from '../directory/index.js';
-
-/** The links of those named and of the groups' members. Blocked members of a group are left out. */
-export async function resolveInvitees({ tx, viewer }, { invitedIds = [], groupIds = [] }) {
-  const [links, groups] = await Promise.all([
-    findLinks(tx, viewer.companyId),
-    findGroups(tx, viewer.companyId),
-  ]);
-  const byCompany = new Map(links.map((link) => [link.transporterCompanyId, link]));
-  for (const id of groupIds)
-    found(
-      groups.some((group) => group.id === id),
-      'groupIds',
-    );
-  const named = invitedIds.map((id) => found(byCompany.get(id), 'invitedIds'));
-  const grouped = links.filter(
-    (link) => link.status === 'active' && link.groupIds.some((id) => groupIds.includes(id)),
-  );
-  return [...new Set([...named, ...grouped])];
-}
+import { resolveInvitees, standingGroupIds } from '../directory/index.js';
 
 export async function addInvitees(context, tender, choice) {
   const links = await resolveInvitees(context, choice);
@@ -73,8 +53,7 @@ export async function publish(context, tender) {
   ensureLoadDateAhead(request, now);
 
   // A group deleted since the draft was saved is no reason to refuse it.
-  const groups = await findGroups(context.tx, request.companyId);
-  const groupIds = request.draftGroupIds.filter((id) => groups.some((group) => group.id === id));
+  const groupIds = await standingGroupIds(context, request.draftGroupIds);
   const choice = { invitedIds: request.draftInvitedIds, groupIds };
   tender.changeRequest(
     {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { search, withReason } from '#domain/schemas/fields.js';
+import { id, optional, search, withReason } from '#domain/schemas/fields.js';
 import { awardSchema, trucksAwardSchema } from '#domain/schemas/quote.js';
 import { cancelSchema, requestDraftSchema, requestFilterSchema } from '#domain/schemas/request.js';
 import { awardTruck, awardTrucks, takeBackAward } from '../bidding/index.js';
@@ -33,8 +33,10 @@ export const requestRoutes = [
     view: views.request,
   }),
   read('GET /request-choices', {
-    summary: 'What the request form offers: masters, transporters, groups and the last terms used',
+    summary: 'What the request form offers: the first of each list, and the last terms used',
     permission: 'manageRequests',
+    input: z.object({ from: optional(id) }),
+    heavy: true,
     run: requestChoices,
     view: views.requestChoices,
   }),

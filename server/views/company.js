@@ -14,23 +14,30 @@ export const user = open(
 );
 export const tokens = open('accessToken refreshToken', { user });
 
-const INVITE = 'id phone role canSeePrices createdAt expiresAt revokedAt';
+const INVITE = 'id phone name transporterCompanyId role canSeePrices createdAt expiresAt revokedAt';
 export const invite = open(`${INVITE} code link`);
 export const inviteWithoutCode = open(INVITE);
 
-export const group = open('id shipperCompanyId name memberIds');
+const TRANSPORTER = 'id transporterCompanyId name phone status hasJoined';
+export const group = open(
+  'id shipperCompanyId name revision memberIds memberCount firstNames joinedNames leftNames',
+  { members: open(TRANSPORTER) },
+);
 export const transporter = open(
-  `id transporterCompanyId name status groupIds createdAt
+  `${TRANSPORTER} askedId groupIds createdAt
    invitedCount quoteCount winCount deliveredCount onTimeCount`,
-  { contact, groups: group },
+  { contact, invite, groups: open('id name') },
 );
 
-export const product = open('id companyId name mergedInto movedRequests');
-export const consignee = open(
-  'id companyId name address placeId lat lon mergedInto movedRequests',
-  { place },
-);
+const PRODUCT = 'id companyId name revision mergedInto movedRequests';
+const CONSIGNEE = `${PRODUCT} address placeId lat lon`;
+export const product = open(PRODUCT);
+export const consignee = open(CONSIGNEE, { place });
+export const likely = {
+  product: open(PRODUCT, { original: product }),
+  consignee: open(CONSIGNEE, { place, original: consignee }),
+};
 
-export const truck = open('id companyId number type capacityKg');
-export const driver = open('id companyId name phone');
+export const truck = open('id companyId number type capacityKg revision');
+export const driver = open('id companyId name phone revision');
 export const fleet = open('', { trucks: truck, drivers: driver });

@@ -70,10 +70,13 @@ export const request = allow(
   ],
 );
 
-export const requestChoices = open('truckTypes', {
-  products: product,
-  consignees: consignee,
-  transporters: transporter,
-  groups: group,
-  last: open('', { pickup: place, terms }),
-});
+export const requestChoices = open(
+  'truckTypes goneIds productCount consigneeCount transporterCount groupCount',
+  {
+    products: product,
+    consignees: consignee,
+    transporters: transporter,
+    groups: group,
+    last: open('', { pickup: place, terms }),
+  },
+);

@@ -77,14 +77,17 @@ GET /transporters                 Y  Y  Y  Y  !  !    -  -  -  -  -  -
 GET /transporters/:id             Y  Y  Y  ?  !  !    -  -  -  -  -  -
 PATCH /transporters/:id           Y  Y  Y  ?  !  !    -  -  -  -  -  -
 GET /groups                       Y  Y  Y  Y  !  !    -  -  -  -  -  -
+GET /groups/:id                   Y  Y  Y  ?  !  !    -  -  -  -  -  -
 POST /groups                      Y  Y  Y  ?  !  !    -  -  -  -  -  -
 PUT /groups/:id                   Y  Y  Y  ?  !  !    -  -  -  -  -  -
 DELETE /groups/:id                Y  Y  Y  ?  !  !    -  -  -  -  -  -
 GET /products                     Y  Y  Y  Y  !  !    -  -  -  -  -  -
+GET /products/likely              Y  Y  Y  Y  !  !    -  -  -  -  -  -
 POST /products                    Y  Y  Y  Y  !  !    -  -  -  -  -  -
 PUT /products/:id                 Y  Y  Y  ?  !  !    -  -  -  -  -  -
 POST /products/merge              Y  Y  Y  ?  !  !    -  -  -  -  -  -
 GET /consignees                   Y  Y  Y  Y  !  !    -  -  -  -  -  -
+GET /consignees/likely            Y  Y  Y  Y  !  !    -  -  -  -  -  -
 POST /consignees                  Y  Y  Y  Y  !  !    -  -  -  -  -  -
 PUT /consignees/:id               Y  Y  Y  ?  !  !    -  -  -  -  -  -
 POST /consignees/merge            Y  Y  Y  ?  !  !    -  -  -  -  -  -

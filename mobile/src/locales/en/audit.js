@@ -21,6 +21,8 @@ export default {
   anyone: 'Anyone',
   moved_one: '{{count}} request moved',
   moved_other: '{{count}} requests moved',
+  joinedNames: 'Added: {{names}}',
+  leftNames: 'Taken out: {{names}}',
   was: 'Was {{name}}',
   closesAt: 'Now closes {{time}}',
   actions: {

@@ -60,6 +60,7 @@ export default {
   transporter_blocked: 'That transporter is blocked. Unblock it first.',
   already_merged: 'That entry has already been merged into another.',
   truck_exists: 'You have already saved this truck.',
+  driver_exists: 'This number is already saved, for {{name}}.',
   changed_meanwhile: 'Someone changed this meanwhile. Check it, then try again.',
   not_editable: 'This request can no longer be changed.',
   mode_is_fixed: "Sealed bid or auction can't be changed after publishing.",

@@ -3,6 +3,7 @@ export default {
   list: 'List',
   alreadyListed: 'Already in your list?',
   useThis: 'Use this',
+  searchAll: 'Search the whole list',
   likely: 'Likely duplicates',
   and: 'and {{name}}',
   consignees: {
@@ -13,6 +14,7 @@ export default {
     edit: 'Edit consignee',
     name: 'Consignee name',
     address: 'Delivery address',
+    useAddress: "Use the consignee's address",
     emptyTitle: 'No consignees yet',
     emptyHint: 'Save who receives your goods, and their address fills in on each request.',
   },
@@ -34,6 +36,7 @@ export default {
     swap: 'Swap',
     hint: 'Every request of the duplicate moves to the one you keep. Addresses on published requests stay as they are.',
     question: 'Merge "{{duplicate}}" into "{{keeper}}"?',
+    address: 'Its address will be {{address}}.',
     warning: 'This cannot be undone.',
     confirm: 'Merge for good',
     done_zero: 'Merged into {{name}}',

@@ -5,7 +5,8 @@ export default {
     count_one: '{{count}} transporter',
     count_other: '{{count}} transporters',
     emptyTitle: 'No transporters yet',
-    emptyHint: 'Invite those you work with by mobile number. They appear here once they join.',
+    emptyHint:
+      'Invite those you work with by mobile number. You can put them on loads before they join.',
   },
   groups: {
     title: 'Groups',
@@ -31,6 +32,8 @@ export default {
   block: 'Block',
   unblock: 'Unblock',
   blocked: 'Blocked',
+  notJoined: 'Not joined',
+  inviteName: 'Their name (optional)',
   blockQuestion: 'Block {{name}}?',
   blockedHint: 'They get no new invitations. Their quotes, trips and payments go on as before.',
 };

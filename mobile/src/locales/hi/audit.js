@@ -21,6 +21,8 @@ export default {
   anyone: 'कोई भी',
   moved_one: '{{count}} लोड साथ आया',
   moved_other: '{{count}} लोड साथ आए',
+  joinedNames: 'जोड़े गए: {{names}}',
+  leftNames: 'हटाए गए: {{names}}',
   was: 'पहले: {{name}}',
   closesAt: 'अब {{time}} तक',
   actions: {

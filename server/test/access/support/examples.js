@@ -72,6 +72,7 @@ const newIdIn = async (list, cast) => (await newIn(list)(cast)).id;
 
 const listExamples = Object.entries(LISTS).flatMap(([list, [, input]]) => [
   [`POST /${list}`, sending(input)],
+  [`GET /${list}/:id`, on(newIn(list))],
   [`PUT /${list}/:id`, on(newIn(list), input)],
   [`DELETE /${list}/:id`, on(newIn(list))],
   [

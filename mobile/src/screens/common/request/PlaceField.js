@@ -14,11 +14,12 @@ import {
 } from '../../../components';
 import { formatTown } from '../../../format';
 import { useServerData } from '../../../hooks';
-import { certainTown, withText } from './townOfAddress';
+import { withFoundTowns, withText } from './townOfAddress';
 
 const TOWNS_IN_VIEW = 3;
 
-const placesOf = ({ items }) => items.map(placeOfTown);
+const placesOf = ({ items }) =>
+  items.map((town) => ({ ...placeOfTown(town), isCertain: town.isCertain }));
 
 function useTownSearch() {
   const { i18n } = useTranslation();
@@ -62,15 +63,15 @@ export function PlaceField({ form, name, label }) {
   const [isPicking, setPicking] = useState(false);
   const text = value?.text ?? '';
   const hasTown = Boolean(value?.placeId);
-  const pick = (place) => onChange({ ...place, text });
+  const pick = (place) => onChange({ ...place, text, pickedFor: text, isUnasked: false });
 
   const found = text && searched === text.trim() ? query.data : undefined;
-  const takeCertainTown = useEffectEvent(() => {
-    const town = certainTown(value, found);
-    if (town) pick(town);
+  const followFoundTowns = useEffectEvent(() => {
+    const next = withFoundTowns(value, found);
+    if (next !== value) onChange(next);
   });
   useEffect(() => {
-    if (found) takeCertainTown();
+    if (found) followFoundTowns();
   }, [found]);
 
   // An address may also arrive from another field, with no town.

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isShipper } from '#domain/access.js';
 import { inviteSchema } from '#domain/schemas/account.js';
 import { FormSheet, Text, TextField } from '../../../components';
 import { useUser, useWrite } from '../../../hooks';
@@ -6,16 +7,17 @@ import { InviteCodeSheet } from './InviteCodeSheet';
 import { inviteWords } from './inviteWords';
 
 /** Asks for a phone number, then shows the code to send to it. */
-export function InviteSheet({ role, onClose }) {
+export function InviteSheet({ role, onInvited, onClose }) {
   const { t } = useTranslation();
-  const words = inviteWords(useUser(), role);
-  const invite = useWrite('POST', '/invites');
+  const user = useUser();
+  const words = inviteWords(user, role);
+  const invite = useWrite('POST', '/invites', { onSuccess: onInvited });
   if (invite.data) return <InviteCodeSheet invite={invite.data} onClose={onClose} />;
   return (
     <FormSheet
       title={t(`${words}.title`)}
       schema={inviteSchema}
-      defaults={{ phone: '', role }}
+      defaults={{ phone: '', name: '', role }}
       submitLabel={t('team.invite.makeCode')}
       onSubmit={(values) => invite.send(values).then(() => false)}
       onClose={onClose}
@@ -30,6 +32,9 @@ export function InviteSheet({ role, onClose }) {
             label={t('team.invite.phone')}
             autoFocus
           />
+          {isShipper(user) && role === 'transporter' && (
+            <TextField form={form} name="name" kind="name" label={t('transporters.inviteName')} />
+          )}
         </>
       )}
     </FormSheet>

@@ -59,6 +59,10 @@ function detailOf({ action, entity, before, after }) {
     after.driverName,
     after.lrNumber && i18n.t('papers.numbered', { number: after.lrNumber }),
     after.movedRequests > 0 && i18n.t('audit.moved', { count: after.movedRequests }),
+    ...['joinedNames', 'leftNames'].map(
+      (field) =>
+        after[field]?.length > 0 && i18n.t(`audit.${field}`, { names: after[field].join(', ') }),
+    ),
     wasRenamed && i18n.t('audit.was', { name: before.name }),
     closesAt && i18n.t('audit.closesAt', { time: formatInstant(closesAt) }),
     isDelay && formatDelay({ reason: after.reason }),

@@ -1,17 +1,23 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { likelyDuplicates } from '#domain/typed/text.js';
-import { Card, FormSheet, Row, TextField } from '../../../components';
-import { useWrite } from '../../../hooks';
-import { addressOf } from './addressOf';
+import { Card, FormSheet, Row, TextField, useAfterPause } from '../../../components';
+import { useLastKnown, useServerData, useWrite } from '../../../hooks';
+import { addressOf } from '../directory/lists';
 
-const MOST_OFFERED = 3;
+const nameOnly = ({ name = '' }) => ({ name });
 
-function LikelyDuplicates({ form, existing, onUse }) {
+function LikelyDuplicates({ form, kind, onUse }) {
   const { t } = useTranslation();
   const name = useWatch({ control: form.control, name: 'name' });
-  const likely = likelyDuplicates(name, existing).slice(0, MOST_OFFERED);
-  if (likely.length === 0) return null;
+  const [asked, ask] = useState('');
+  const askAfterPause = useEffectEvent(useAfterPause(ask));
+  useEffect(() => {
+    askAfterPause(name);
+  }, [name]);
+  const found = useServerData(`/${kind}/likely`, { name: asked }, { enabled: asked !== '' });
+  const likely = useLastKnown(found.data)?.items ?? [];
+  if (!asked || likely.length === 0) return null;
   return (
     <Card
       role="status"
@@ -35,13 +41,13 @@ function LikelyDuplicates({ form, existing, onUse }) {
 
 /**
  * Adds a product or a consignee, or edits a `record` that has an id. `onSaved` gets the saved
- * record, or the one among `existing` that the user took in place of a new one.
+ * record, or the listed one that the user took in place of a new one.
  */
 export function MasterSheet({
   kind,
   record,
-  existing = [],
-  defaults,
+  valuesOf = nameOnly,
+  describe,
   body,
   onSaved,
   onClose,
@@ -49,7 +55,8 @@ export function MasterSheet({
   ...sheet
 }) {
   const { t } = useTranslation();
-  const isNew = !record?.id;
+  const isNew = !record.id;
+  const label = t(`masters.${kind}.name`);
   const save = useWrite(isNew ? 'POST' : 'PUT', isNew ? `/${kind}` : `/${kind}/${record.id}`, {
     body,
     onSuccess: (saved) => onSaved?.(saved),
@@ -61,21 +68,20 @@ export function MasterSheet({
   return (
     <FormSheet
       title={t(`masters.${kind}.${isNew ? 'add' : 'edit'}`)}
-      defaults={{ name: record?.name ?? '', ...defaults }}
+      defaults={valuesOf(record)}
+      edits={{
+        record: isNew ? undefined : record,
+        valuesOf,
+        describe: (saved) => ({ [label]: saved.name, ...describe?.(saved) }),
+      }}
       onSubmit={save.send}
       onClose={onClose}
       {...sheet}
     >
       {(form) => (
         <>
-          <TextField
-            form={form}
-            name="name"
-            kind="name"
-            label={t(`masters.${kind}.name`)}
-            autoFocus={isNew}
-          />
-          {isNew && <LikelyDuplicates form={form} existing={existing} onUse={use} />}
+          <TextField form={form} name="name" kind="name" label={label} autoFocus={isNew} />
+          {isNew && <LikelyDuplicates form={form} kind={kind} onUse={use} />}
           {children?.(form)}
         </>
       )}

@@ -1,10 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { likelyPairs } from '#domain/typed/text.js';
+import { LIMITS } from '#domain/limits.js';
 import {
   Button,
   Card,
-  dataOf,
   Inline,
   PagedList,
   Row,
@@ -12,9 +11,9 @@ import {
   SearchField,
   Segmented,
 } from '../../../components';
-import { hasText } from '../../../format';
 import { useServerData } from '../../../hooks';
-import { addressOf } from './addressOf';
+import { addressOf, countText, LISTS, nameAmong } from '../directory/lists';
+import { useSearchedList } from '../directory/useSearchedList';
 import { ConsigneeSheet } from './ConsigneeSheet';
 import { MergeSheet } from './MergeSheet';
 import { ProductSheet } from './ProductSheet';
@@ -23,23 +22,25 @@ const KINDS = {
   consignees: { icon: 'store-marker-outline', EditSheet: ConsigneeSheet },
   products: { icon: 'package-variant-closed', EditSheet: ProductSheet },
 };
-const PAIRS_IN_VIEW = 3;
-const NONE = [];
 
-function LikelyPairs({ records, onPick }) {
+function LikelyPairs({ kind, onPick }) {
   const { t } = useTranslation();
-  const pairs = useMemo(() => likelyPairs(records), [records]);
-  if (pairs.length === 0) return null;
+  const duplicates = useServerData(`/${kind}/likely`).data?.items ?? [];
+  if (duplicates.length === 0) return null;
   return (
     <Card tone="amber" icon="content-duplicate" title={t('masters.likely')} dense>
-      {pairs.slice(0, PAIRS_IN_VIEW).map(([one, other]) => (
-        <Row
-          key={other.id + one.id}
-          title={one.name}
-          hint={t('masters.and', { name: other.name })}
-          onPress={() => onPick([one, other])}
-        />
-      ))}
+      {duplicates.map((duplicate) => {
+        const pair = [duplicate.original, duplicate];
+        const [title, name] = pair.map((record) => nameAmong(pair, record, LISTS[kind]));
+        return (
+          <Row
+            key={duplicate.id}
+            title={title}
+            hint={t('masters.and', { name })}
+            onPress={() => onPick(pair)}
+          />
+        );
+      })}
     </Card>
   );
 }
@@ -47,11 +48,11 @@ function LikelyPairs({ records, onPick }) {
 export function MastersScreen() {
   const { t } = useTranslation();
   const [kind, setKind] = useState('consignees');
-  const [search, setSearch] = useState('');
   const [edited, setEdited] = useState(null);
   const [pair, setPair] = useState(null);
-  const list = useServerData(`/${kind}`);
-  const records = dataOf(list)?.items ?? NONE;
+  const { list, search, setSearch } = useSearchedList(LISTS[kind]);
+  // What a search found is not the whole list, however short it is.
+  const page = { items: list.items, count: search ? LIMITS.countCap : list.summary?.count };
   const { icon, EditSheet } = KINDS[kind];
 
   const header = (
@@ -63,12 +64,12 @@ export function MastersScreen() {
         onChange={setKind}
       />
       <SearchField onSearch={setSearch} />
-      {!search && <LikelyPairs records={records} onPick={setPair} />}
+      {!search && <LikelyPairs kind={kind} onPick={setPair} />}
     </>
   );
   const footer = (
     <Inline align="stretch">
-      {records.length > 1 && (
+      {page.count > 1 && (
         <Button
           variant="outlined"
           icon="call-merge"
@@ -83,12 +84,11 @@ export function MastersScreen() {
     <Screen
       scroll={false}
       title={t('masters.title')}
-      subtitle={dataOf(list) && t(`masters.${kind}.count`, { count: records.length })}
+      subtitle={countText(`masters.${kind}.count`, list)}
       footer={footer}
     >
       <PagedList
         list={list}
-        items={records.filter((record) => hasText(search, record.name, addressOf(record)))}
         skeleton="rows"
         header={header}
         filtered={Boolean(search)}
@@ -106,10 +106,8 @@ export function MastersScreen() {
           />
         )}
       />
-      {edited && <EditSheet record={edited} existing={records} onClose={() => setEdited(null)} />}
-      {pair && (
-        <MergeSheet kind={kind} records={records} pair={pair} onClose={() => setPair(null)} />
-      )}
+      {edited && <EditSheet record={edited} onClose={() => setEdited(null)} />}
+      {pair && <MergeSheet kind={kind} page={page} pair={pair} onClose={() => setPair(null)} />}
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  dataOf,
   PagedList,
   Row,
   Screen,
@@ -11,50 +10,60 @@ import {
   Segmented,
   StatusPill,
 } from '../../../components';
-import { hasText } from '../../../format';
-import { useServerData } from '../../../hooks';
+import { dotted } from '../../../format';
 import { Bell } from '../../common/Bell';
+import { InviteCodeSheet } from '../../common/team/InviteCodeSheet';
 import { InviteSheet } from '../../common/team/InviteSheet';
-import { PendingInvites } from '../../common/team/PendingInvites';
+import { countText, LISTS, phoneOf } from '../directory/lists';
+import { useSearchedList } from '../directory/useSearchedList';
 import { GroupSheet } from './GroupSheet';
 
 const ICONS = { transporters: 'truck-outline', groups: 'account-multiple-outline' };
 
-const namesOf = (records, ids) =>
-  records
-    .filter(({ id }) => ids.includes(id))
-    .map(({ name }) => name)
-    .join(', ');
+function TransporterRow({ transporter, onPress }) {
+  const { t } = useTranslation();
+  const { name, status, hasJoined, groups } = transporter;
+  const isBlocked = status === 'blocked';
+  const pill = isBlocked
+    ? { tone: 'red', label: t('transporters.blocked') }
+    : !hasJoined && { tone: 'amber', label: t('transporters.notJoined') };
+  return (
+    <Row
+      icon={ICONS.transporters}
+      tone={pill ? 'neutral' : 'primary'}
+      title={name}
+      hint={dotted(phoneOf(transporter), groups.map((group) => group.name).join(', '))}
+      value={pill && <StatusPill soft {...pill} />}
+      onPress={onPress}
+    />
+  );
+}
 
 export function TransportersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [view, setView] = useState('transporters');
-  const [search, setSearch] = useState('');
   const [isInviting, setInviting] = useState(false);
+  const [invite, setInvite] = useState(null);
   const [group, setGroup] = useState(null);
-  const list = useServerData('/transporters');
-  const { items: transporters = [], groups = [], invites } = dataOf(list) ?? {};
+  const { list, search, setSearch } = useSearchedList(LISTS[view]);
   const showsGroups = view === 'groups';
-  const records = showsGroups ? groups : transporters;
 
-  const transporterRow = ({ id, name, status, groupIds }) => (
-    <Row
-      icon={ICONS.transporters}
-      tone={status === 'blocked' ? 'neutral' : 'primary'}
-      title={name}
-      hint={namesOf(groups, groupIds)}
-      value={
-        status === 'blocked' && <StatusPill soft tone="red" label={t('transporters.blocked')} />
+  const transporterRow = (transporter) => (
+    <TransporterRow
+      transporter={transporter}
+      onPress={() =>
+        transporter.hasJoined
+          ? navigation.navigate('Transporter', { id: transporter.id })
+          : setInvite(transporter.invite)
       }
-      onPress={() => navigation.navigate('Transporter', { id })}
     />
   );
   const groupRow = (one) => (
     <Row
       icon={ICONS.groups}
       title={one.name}
-      hint={t('transporters.transporters.count', { count: one.memberIds.length })}
+      hint={LISTS.groups.hintOf(one)}
       onPress={() => setGroup(one)}
     />
   );
@@ -76,22 +85,20 @@ export function TransportersScreen() {
     <Screen
       scroll={false}
       title={t('transporters.transporters.title')}
-      subtitle={dataOf(list) && t(`transporters.${view}.count`, { count: records.length })}
+      subtitle={countText(`transporters.${view}.count`, list)}
       right={<Bell />}
       footer={
         <Button
           icon="plus"
           label={t(showsGroups ? 'transporters.groups.add' : 'team.invite.transporter.title')}
-          onPress={() => (showsGroups ? setGroup({ name: '', memberIds: [] }) : setInviting(true))}
+          onPress={() => (showsGroups ? setGroup({}) : setInviting(true))}
         />
       }
     >
       <PagedList
         list={list}
-        items={records.filter(({ name }) => hasText(search, name))}
         skeleton="rows"
         header={header}
-        footer={!showsGroups && !search && <PendingInvites invites={invites} />}
         filtered={Boolean(search)}
         empty={{
           icon: ICONS[view],
@@ -102,9 +109,8 @@ export function TransportersScreen() {
         renderItem={showsGroups ? groupRow : transporterRow}
       />
       {isInviting && <InviteSheet role="transporter" onClose={() => setInviting(false)} />}
-      {group && (
-        <GroupSheet group={group} transporters={transporters} onClose={() => setGroup(null)} />
-      )}
+      {invite && <InviteCodeSheet invite={invite} onClose={() => setInvite(null)} />}
+      {group && <GroupSheet id={group.id} onClose={() => setGroup(null)} />}
     </Screen>
   );
 }

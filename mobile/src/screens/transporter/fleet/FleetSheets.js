@@ -9,11 +9,15 @@ import { useWrite } from '../../../hooks';
 import { DeleteButton } from '../../common/DeleteButton';
 import { truckTypesAfter } from '../../common/request/truckTypes';
 
-function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
+function FleetSheet({ noun, record, name, valuesOf, labels, onSaved, onClose, ...sheet }) {
   const { t } = useTranslation();
   const isSaved = Boolean(record?.id);
   const path = isSaved ? `/${noun}s/${record.id}` : `/${noun}s`;
   const save = useWrite(isSaved ? 'PUT' : 'POST', path, { onSuccess: onSaved });
+  const describe = (saved) =>
+    Object.fromEntries(
+      Object.entries(valuesOf(saved)).map(([field, text]) => [labels[field], text]),
+    );
   const deleteButton = (
     <DeleteButton
       path={path}
@@ -25,6 +29,8 @@ function FleetSheet({ noun, record, name, onSaved, onClose, ...sheet }) {
   return (
     <FormSheet
       title={t(`fleet.${noun}.${isSaved ? 'edit' : 'add'}`)}
+      defaults={valuesOf(record)}
+      edits={{ record: isSaved ? record : undefined, valuesOf, describe }}
       actions={isSaved && deleteButton}
       onSubmit={save.send}
       onClose={onClose}
@@ -53,18 +59,29 @@ function TruckTypeField({ form, used }) {
 
 // Both edit a `record` that has an id, and otherwise add one, starting from what `record` holds.
 
+const truckValuesOf = ({ number = '', type = '', capacityKg }) => ({
+  number: formatTruckNumber(number),
+  type,
+  capacityKg: capacityKg ? `${groupDigits(capacityKg)} kg` : '',
+});
+
+const driverValuesOf = ({ name = '', phone = '' }) => ({ name, phone: formatPhone(phone) });
+
 export function TruckSheet({ record, ...sheet }) {
   const { t } = useTranslation();
-  const number = formatTruckNumber(record.number ?? '');
-  const capacityKg = record.capacityKg ? `${groupDigits(record.capacityKg)} kg` : '';
-  const defaults = { number, type: record.type ?? '', capacityKg };
+  const labels = {
+    number: t('fleet.truck.number'),
+    type: t('load.truckType'),
+    capacityKg: t('fleet.truck.capacity'),
+  };
   return (
     <FleetSheet
       noun="truck"
       record={record}
-      name={number}
+      name={truckValuesOf(record).number}
       schema={truckFormSchema}
-      defaults={defaults}
+      valuesOf={truckValuesOf}
+      labels={labels}
       {...sheet}
     >
       {(form) => (
@@ -73,14 +90,14 @@ export function TruckSheet({ record, ...sheet }) {
             form={form}
             name="number"
             kind="code"
-            label={t('fleet.truck.number')}
+            label={labels.number}
             hint={t('fleet.truck.numberHint')}
           />
           <TruckTypeField form={form} used={record.type} />
           <TextField
             form={form}
             name="capacityKg"
-            label={t('fleet.truck.capacity')}
+            label={labels.capacityKg}
             hint={t('fleet.truck.capacityHint')}
           />
         </>
@@ -91,20 +108,21 @@ export function TruckSheet({ record, ...sheet }) {
 
 export function DriverSheet({ record, ...sheet }) {
   const { t } = useTranslation();
-  const defaults = { name: record.name ?? '', phone: formatPhone(record.phone ?? '') };
+  const labels = { name: t('fleet.driver.name'), phone: t('fleet.driver.phone') };
   return (
     <FleetSheet
       noun="driver"
       record={record}
       name={record.name}
       schema={driverSchema}
-      defaults={defaults}
+      valuesOf={driverValuesOf}
+      labels={labels}
       {...sheet}
     >
       {(form) => (
         <>
-          <TextField form={form} name="name" kind="name" label={t('fleet.driver.name')} />
-          <TextField form={form} name="phone" kind="phone" label={t('fleet.driver.phone')} />
+          <TextField form={form} name="name" kind="name" label={labels.name} />
+          <TextField form={form} name="phone" kind="phone" label={labels.phone} />
         </>
       )}
     </FleetSheet>

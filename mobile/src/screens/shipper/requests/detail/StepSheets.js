@@ -36,9 +36,8 @@ export function DeadlineSheet({ request, title, onClose }) {
 
 export function MoreInviteesSheet({ request, title, onClose }) {
   const { t } = useTranslation();
-  const choices = useServerData('/request-choices');
+  const choices = useServerData('/request-choices', { from: request.id });
   const send = useRequestWrite('PATCH', request.id, t('requests.inviteSheet.done'));
-  const isNew = ({ transporterCompanyId }) => !request.invitedIds.includes(transporterCompanyId);
   return (
     <FormSheet
       title={title}
@@ -50,11 +49,11 @@ export function MoreInviteesSheet({ request, title, onClose }) {
     >
       {(form) => (
         <Loaded query={choices} skeleton="rows">
-          {({ transporters, groups }) => (
+          {(offered) => (
             <InviteeFields
               form={form}
-              transporters={transporters.filter(isNew)}
-              groups={groups}
+              choices={offered}
+              alreadyInvited={request.invitedIds}
               noneText={t('requests.inviteSheet.none')}
             />
           )}

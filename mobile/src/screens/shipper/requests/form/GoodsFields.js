@@ -14,31 +14,33 @@ import {
 } from '../../../../components';
 import { formatTruckType, formatKg } from '../../../../format';
 import { truckTypesAfter } from '../../../common/request/truckTypes';
+import { LISTS } from '../../directory/lists';
+import { RecordPicker } from '../../directory/RecordPicker';
 import { ProductSheet } from '../../masters/ProductSheet';
 
 const truckTypeSchema = requestSchema.pick({ truckType: true });
 
-function ProductField({ form, products }) {
+function ProductField({ form, choices }) {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(null);
+  const [added, setAdded] = useState([]);
+  function take(product) {
+    setAdded([...added, product]);
+    form.fill('productId', product.id);
+  }
   return (
     <>
-      <PickerField
+      <RecordPicker
         form={form}
         name="productId"
         label={t('requestForm.product')}
-        options={products.map(({ id, name }) => ({ value: id, label: name }))}
+        list={LISTS.products}
+        first={[...choices.products, ...added]}
+        count={choices.productCount}
         addLabel={t('requestForm.addProduct')}
         onAdd={(name) => setAdding({ name })}
       />
-      {adding && (
-        <ProductSheet
-          record={adding}
-          existing={products}
-          onSaved={({ id }) => form.fill('productId', id)}
-          onClose={() => setAdding(null)}
-        />
-      )}
+      {adding && <ProductSheet record={adding} onSaved={take} onClose={() => setAdding(null)} />}
     </>
   );
 }
@@ -107,7 +109,7 @@ export function GoodsFields({ form, choices }) {
   const { t } = useTranslation();
   return (
     <Card title={t('requestForm.goods')} icon="package-variant-closed" gap="md">
-      <ProductField form={form} products={choices.products} />
+      <ProductField form={form} choices={choices} />
       <WeightField form={form} />
       <TruckTypeField form={form} used={choices.truckTypes} />
     </Card>

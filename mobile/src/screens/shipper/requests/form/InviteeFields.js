@@ -1,62 +1,101 @@
+import { useMutation, useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, Inline, Notice, PickerField } from '../../../../components';
+import { LIMITS } from '#domain/limits.js';
+import { Button, ChoiceField, FailureNotice, Inline, Notice } from '../../../../components';
+import { call } from '../../../../services/api';
 import { InviteSheet } from '../../../common/team/InviteSheet';
+import { LISTS, nameAmong } from '../../directory/lists';
+import { RecordPicker } from '../../directory/RecordPicker';
 
-/** `noneText` says why there is nobody to choose from. */
-export function InviteeFields({ form, transporters, groups, noneText }) {
+const MOST_GROUPS_AS_CHIPS = 8;
+const NOBODY = [];
+
+async function readEveryInvitee(cursor) {
+  const { path, params } = LISTS.invitees;
+  const { items, nextCursor } = await call(path, { params: { ...params, cursor } });
+  return nextCursor ? [...items, ...(await readEveryInvitee(nextCursor))] : items;
+}
+
+function useMemberIds(groupIds) {
+  const groups = useQueries({
+    queries: groupIds.map((id) => ({
+      queryKey: [`/groups/${id}`, {}, 'members'],
+      queryFn: () => call(`/groups/${id}`),
+      staleTime: 'static',
+      gcTime: 0,
+    })),
+  });
+  const members = groups.flatMap(({ data }) => data?.members ?? []);
+  return members.filter(({ status }) => status === 'active').map(({ id }) => id);
+}
+
+function GroupField({ form, choices: { groups, groupCount }, chosenIds }) {
+  const { t } = useTranslation();
+  const field = { form, name: 'groupIds', label: t('transporters.groups.title'), multiple: true };
+  const isOffered = ({ id, memberCount }) => memberCount > 0 || chosenIds.includes(id);
+  const onPick = () => form.clearErrors('invitedIds');
+  if (groupCount > MOST_GROUPS_AS_CHIPS) {
+    const list = { list: LISTS.groups, first: groups, count: groupCount };
+    return <RecordPicker {...field} {...list} isOffered={isOffered} onPick={onPick} />;
+  }
+  const options = groups
+    .filter(isOffered)
+    .map((group) => ({ value: group.id, label: nameAmong(groups, group, LISTS.groups) }));
+  function pick(ids) {
+    form.fill('groupIds', ids);
+    onPick();
+  }
+  return options.length > 0 && <ChoiceField {...field} options={options} onChange={pick} />;
+}
+
+/** Those `alreadyInvited` are not offered. `noneText` says why there is nobody to choose from. */
+export function InviteeFields({ form, choices, alreadyInvited = NOBODY, noneText }) {
   const { t } = useTranslation();
   const [isInviting, setInviting] = useState(false);
   const [invitedIds, groupIds] = useWatch({
     control: form.control,
     name: ['invitedIds', 'groupIds'],
   });
-  const options = transporters.map(({ transporterCompanyId: value, name: label }) => ({
-    value,
-    label,
-  }));
-  const allIds = options.map(({ value }) => value);
-  const groupsWithMembers = groups.filter(
-    ({ id, memberIds }) => groupIds.includes(id) || memberIds.some((one) => allIds.includes(one)),
-  );
-  const grouped = groups.filter(({ id }) => groupIds.includes(id)).flatMap((g) => g.memberIds);
-  const count = allIds.filter((id) => invitedIds.includes(id) || grouped.includes(id)).length;
+  const isNew = (id) => !alreadyInvited.includes(id);
+  const count = [...new Set([...invitedIds, ...useMemberIds(groupIds)])].filter(isNew).length;
+  const { transporters, transporterCount } = choices;
+  const total = transporterCount - transporters.filter(({ id }) => !isNew(id)).length;
 
-  function pickGroups(ids) {
-    form.fill('groupIds', ids);
-    form.clearErrors('invitedIds');
-  }
+  const everyone = useMutation({
+    mutationFn: async () =>
+      transporterCount > LIMITS.pageSize ? readEveryInvitee() : transporters,
+    onSuccess: (all) => form.fill('invitedIds', all.map(({ id }) => id).filter(isNew)),
+  });
+  const addInvited = ({ transporterCompanyId: id }) =>
+    isNew(id) && form.fill('invitedIds', [...new Set([...invitedIds, id])]);
   return (
     <>
-      {allIds.length === 0 && <Notice text={noneText} />}
-      {groupsWithMembers.length > 0 && (
-        <ChoiceField
-          multiple
-          form={form}
-          name="groupIds"
-          onChange={pickGroups}
-          label={t('transporters.groups.title')}
-          options={groupsWithMembers.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
-      <PickerField
+      {total === 0 && <Notice text={noneText} />}
+      <GroupField form={form} choices={choices} chosenIds={groupIds} />
+      <RecordPicker
         multiple
         form={form}
         name="invitedIds"
         label={t('transporters.transporters.title')}
         hint={count > 0 ? t('requestForm.willBeInvited', { count }) : null}
-        options={options}
+        list={LISTS.invitees}
+        first={[...transporters, ...(everyone.data ?? [])]}
+        count={transporterCount}
+        isOffered={({ id }) => isNew(id)}
         addLabel={t('requestForm.inviteNew')}
-        onAdd={allIds.length === 0 ? () => setInviting(true) : undefined}
+        onAdd={total === 0 ? () => setInviting(true) : undefined}
       />
+      <FailureNotice failure={everyone.error} />
       <Inline wrap justify="space-between" style={{ rowGap: 0 }}>
-        {count < allIds.length && (
+        {count < total && transporterCount <= LIMITS.invitees && (
           <Button
             variant="text"
             icon="check-all"
-            label={t('requestForm.chooseAll', { total: allIds.length })}
-            onPress={() => form.fill('invitedIds', allIds)}
+            label={t('requestForm.chooseAll', { total })}
+            busy={everyone.isPending}
+            onPress={() => everyone.mutate()}
           />
         )}
         <Button
@@ -66,7 +105,9 @@ export function InviteeFields({ form, transporters, groups, noneText }) {
           onPress={() => setInviting(true)}
         />
       </Inline>
-      {isInviting && <InviteSheet role="transporter" onClose={() => setInviting(false)} />}
+      {isInviting && (
+        <InviteSheet role="transporter" onInvited={addInvited} onClose={() => setInviting(false)} />
+      )}
     </>
   );
 }

@@ -107,19 +107,14 @@ export function RequestForm({ header, request, source, choices }) {
   return (
     <Screen {...header} footer={footer}>
       {published && <Notice text={t('requestForm.askAgain.notice')} />}
-      <RouteFields form={form} consignees={choices.consignees} />
+      <RouteFields form={form} choices={choices} />
       <GoodsFields form={form} choices={choices} />
       <DateFields form={form} />
       <QuotingFields form={form} published={published} />
       <TermsFields form={form} />
       {!published && (
         <Card title={t('requestForm.invite')} icon="account-multiple-outline">
-          <InviteeFields
-            form={form}
-            transporters={choices.transporters}
-            groups={choices.groups}
-            noneText={t('requestForm.noTransporters')}
-          />
+          <InviteeFields form={form} choices={choices} noneText={t('requestForm.noTransporters')} />
         </Card>
       )}
     </Screen>

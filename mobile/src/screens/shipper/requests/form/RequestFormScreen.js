@@ -20,7 +20,7 @@ function headerOf({ id, repeat }, source, t) {
 export function RequestFormScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const sourceId = params.id ?? params.repeat;
-  const choices = fresh(useServerData('/request-choices'));
+  const choices = fresh(useServerData('/request-choices', { from: sourceId }));
   const stored = fresh(useServerData(`/requests/${sourceId}`, {}, { enabled: Boolean(sourceId) }));
   const source = dataOf(stored);
   const header = headerOf(params, source, t);

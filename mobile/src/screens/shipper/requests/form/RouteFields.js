@@ -1,46 +1,54 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, PickerField } from '../../../../components';
+import { Button, Card, Inline } from '../../../../components';
 import { PlaceField } from '../../../common/request/PlaceField';
+import { LISTS } from '../../directory/lists';
+import { RecordPicker } from '../../directory/RecordPicker';
 import { ConsigneeSheet } from '../../masters/ConsigneeSheet';
 
-export function RouteFields({ form, consignees }) {
+const dropAt = ({ place, address } = {}) => place ?? (address ? { text: address } : null);
+
+export function RouteFields({ form, choices }) {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(null);
+  const [taken, setTaken] = useState([]);
+  const [consigneeId, drop] = useWatch({ control: form.control, name: ['consigneeId', 'drop'] });
+  const known = [...choices.consignees, ...taken];
+  const ownDrop = dropAt(known.find(({ id }) => id === consigneeId));
+  const isTyped = Boolean(drop) && drop.text !== ownDrop?.text;
 
-  function fillDrop({ place, address }) {
-    if (place || address) form.fill('drop', place ?? { text: address });
-  }
-  function takeNew(consignee) {
+  /** The drop follows the consignee, also to nothing, unless the user has typed another. */
+  function take(consignee) {
+    setTaken([...taken, consignee]);
     form.fill('consigneeId', consignee.id);
-    fillDrop(consignee);
+    if (!isTyped) form.fill('drop', dropAt(consignee));
   }
   return (
     <Card title={t('requestForm.route')} icon="map-marker-path" gap="md">
       <PlaceField form={form} name="pickup" label={t('requestForm.pickup')} />
-      <PickerField
+      <RecordPicker
         form={form}
         name="consigneeId"
         label={t('requestForm.consignee')}
-        options={consignees.map((consignee) => ({
-          value: consignee.id,
-          label: consignee.name,
-          hint: consignee.place?.text ?? consignee.address,
-          consignee,
-        }))}
+        list={LISTS.consignees}
+        first={known}
+        count={choices.consigneeCount}
         addLabel={t('requestForm.addConsignee')}
         onAdd={(name) => setAdding({ name })}
-        onPick={({ consignee }) => fillDrop(consignee)}
+        onPick={take}
       />
       <PlaceField form={form} name="drop" label={t('requestForm.drop')} />
-      {adding && (
-        <ConsigneeSheet
-          record={adding}
-          existing={consignees}
-          onSaved={takeNew}
-          onClose={() => setAdding(null)}
-        />
+      {isTyped && ownDrop && (
+        <Inline>
+          <Button
+            variant="text"
+            label={t('masters.consignees.useAddress')}
+            onPress={() => form.fill('drop', ownDrop)}
+          />
+        </Inline>
       )}
+      {adding && <ConsigneeSheet record={adding} onSaved={take} onClose={() => setAdding(null)} />}
     </Card>
   );
 }

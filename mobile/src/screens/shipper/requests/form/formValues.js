@@ -16,10 +16,13 @@ const STARTS_AS = {
 const blankOf = (name) => (name in STARTS_AS ? STARTS_AS[name] : '');
 
 /** Those who were blocked, and groups that were deleted, since the request was saved drop out. */
-function inviteesStillOffered({ invitedIds = [], groupIds = [] }, { transporters, groups }) {
+function inviteesStillOffered({ invitedIds = [], groupIds = [] }, { transporters, goneIds }) {
+  const isThere = (id) => !goneIds.includes(id);
+  // One that was invited before it joined has another id now.
+  const currentId = (id) => transporters.find(({ askedId }) => askedId === id)?.id ?? id;
   return {
-    invitedIds: invitedIds.filter((id) => transporters.some((t) => t.transporterCompanyId === id)),
-    groupIds: groupIds.filter((id) => groups.some((group) => group.id === id)),
+    invitedIds: [...new Set(invitedIds.filter(isThere).map(currentId))],
+    groupIds: groupIds.filter(isThere),
   };
 }
 
