@@ -23,6 +23,7 @@ export async function restoreBackup(db, { dataDir, file, onProgress = () => {} }
   const entries = readEntries(file);
   try {
     const manifest = await readManifest(entries);
+    const lostPapers = await stagePapersBeside(manifest, { file, dataDir, staging });
     await db.transaction(async (tx) => {
       await tx.script('set local idle_in_transaction_session_timeout = 0');
       await prepareSchema(tx, manifest.schemaVersion);
@@ -32,7 +33,7 @@ export async function restoreBackup(db, { dataDir, file, onProgress = () => {} }
       await tx.script('analyze');
       await movePapers(staging, dataDir);
     });
-    return manifest;
+    return { ...manifest, lostPapers };
   } catch (error) {
     if (error instanceof StartupError || isUnavailable(error)) throw error;
     throw new StartupError(`Nothing was restored from ${file}: ${error.message}.`);
@@ -63,6 +64,24 @@ async function readManifest(entries) {
   return manifest;
 }
 
+/** The daily backups share one folder of papers. Gives the ids of any that it has lost. */
+async function stagePapersBeside({ papersBeside = [] }, { file, dataDir, staging }) {
+  const folder = path.dirname(file);
+  const wanted = papersBeside.filter((id) => !fs.existsSync(paperFile(dataDir, id)));
+  if (wanted.length > 0 && !fs.existsSync(papersFolder(folder))) {
+    throw new Error('a daily backup needs the folder "papers" that was beside it');
+  }
+  const lost = [];
+  for (const id of wanted) {
+    if (!PAPER.test(`papers/${id}`)) throw new Error(`it names an unknown paper, ${id}`);
+    if (fs.existsSync(paperFile(folder, id))) {
+      fs.copyFileSync(paperFile(folder, id), path.join(staging, id));
+      await syncToDisk(path.join(staging, id));
+    } else lost.push(id);
+  }
+  return lost;
+}
+
 // Records go into the schema that they came from; later migrations then run on them as usual.
 async function prepareSchema(tx, schemaVersion) {
   for (const table of await listTables(tx)) {
@@ -80,7 +99,7 @@ async function prepareSchema(tx, schemaVersion) {
 
 async function loadEntries(tx, { entries, manifest, staging, onProgress }) {
   const tables = await listTables(tx);
-  const total = manifest.records + manifest.papers;
+  const total = manifest.records + (manifest.papersBeside ? 0 : manifest.papers);
   let done = 0;
   for await (const { name, bytes } of entries) {
     const table = tables.find((known) => known.name === name.match(RECORDS)?.[1]);

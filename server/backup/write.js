@@ -1,52 +1,98 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { createGzip } from 'node:zlib';
 
 import tar from 'tar-stream';
 
-import { paperFile, syncToDisk } from '../config/dataFolder.js';
+import { paperFile, papersFolder, syncToDisk } from '../config/dataFolder.js';
+import { spaceIn } from '../config/freeSpace.js';
 import { storedVersion } from '../db/migrate.js';
 import { countRows, listTables, readParts } from './tables.js';
 
 export const MANIFEST = 'freight-bidding.json';
 
-/**
- * Writes a .tar.gz of the manifest, `records/<table>/<part>.json` from one snapshot, and
- * `papers/<id>`. The file takes its name only once it is whole and on disk.
- */
-export async function writeBackup(db, { dataDir, file, onProgress = () => {}, signal }) {
-  const draft = `${file}.partial`;
-  const output = await fs.promises.open(draft, 'w', 0o600);
-  const archive = tar.pack();
-  const add = (name, content) => promisify(archive.entry).call(archive, { name }, content);
+const ignore = () => {};
 
-  const saving = pipeline(archive, createGzip({ level: 3 }), output.createWriteStream(), {
-    signal,
-  });
-  const filling = fillArchive(db, { dataDir, add, onProgress }).then(
-    (summary) => {
-      archive.finalize();
-      return summary;
-    },
-    (error) => {
-      archive.destroy(error);
-      throw error;
-    },
+/** Fails as a full disk would, once writing that much in `folder` would leave the data no floor. */
+export async function ensureRoomIn(folder, storage, bytes) {
+  const [target, data] = [folder, storage.dataDir].map((one) =>
+    fs.statSync(one, { throwIfNoEntry: false }),
   );
+  if (target.dev !== data?.dev || (await spaceIn(storage)).spare >= bytes) return;
+  const message = 'the disk is at its floor of free space, which is kept for the database';
+  throw Object.assign(new Error(message), { code: 'ENOSPC', syscall: 'write' });
+}
+
+/** Has `write(draft)` make the file, which takes its name only once it is whole and on disk. */
+async function writeWhole(file, write) {
+  const draft = `${file}.partial`;
   try {
-    const [, summary] = await Promise.all([saving, filling]);
+    const result = await write(draft);
     await syncToDisk(draft);
     fs.renameSync(draft, file);
-    await syncToDisk(path.dirname(file));
-    return summary;
+    return result;
   } finally {
     fs.rmSync(draft, { force: true });
   }
 }
 
-async function fillArchive(db, { dataDir, add, onProgress }) {
+/**
+ * Writes a .tar.gz of the manifest, `records/<table>/<part>.json` from one snapshot, and
+ * `papers/<id>`. With `papersBeside`, the papers go into a folder beside the file instead, which
+ * the backups there share.
+ */
+export async function writeBackup(db, options) {
+  const { file, signal } = options;
+  const summary = await writeWhole(file, async (draft) => {
+    const output = await fs.promises.open(draft, 'w', 0o600);
+    const archive = tar.pack();
+    const saving = pipeline(archive, createGzip({ level: 3 }), output.createWriteStream(), {
+      signal,
+    });
+
+    async function add(name, content) {
+      await ensureRoomIn(path.dirname(file), options, content.length);
+      await new Promise((resolve, reject) => {
+        const entry = archive.entry({ name }, content, (error) =>
+          error ? reject(error) : resolve(),
+        );
+        entry.on('error', reject);
+      });
+    }
+
+    saving.catch(ignore);
+    try {
+      const filled = await fillArchive(db, add, options);
+      archive.finalize();
+      await saving;
+      return filled;
+    } catch (error) {
+      archive.destroy(error);
+      // The first failure is the cause: a full disk, say, and not the archive that it destroyed.
+      await saving;
+      throw error;
+    }
+  });
+  await syncToDisk(path.dirname(file));
+  return summary;
+}
+
+async function copyPapers(ids, options) {
+  const folder = path.dirname(options.file);
+  fs.mkdirSync(papersFolder(folder), { recursive: true, mode: 0o700 });
+  for (const id of ids.filter((one) => !fs.existsSync(paperFile(folder, one)))) {
+    const paper = paperFile(options.dataDir, id);
+    await ensureRoomIn(folder, options, fs.statSync(paper).size);
+    await writeWhole(paperFile(folder, id), (draft) =>
+      fs.promises.copyFile(paper, draft, fs.constants.COPYFILE_FICLONE),
+    );
+  }
+  await syncToDisk(papersFolder(folder));
+}
+
+async function fillArchive(db, add, options) {
+  const { dataDir, papersBeside, onProgress = ignore } = options;
   const summary = { records: 0 };
   let paperIds;
   let done = 0;
@@ -63,7 +109,8 @@ async function fillArchive(db, { dataDir, add, onProgress }) {
 
     const schemaVersion = await storedVersion(tx);
     const createdAt = new Date().toISOString();
-    await add(MANIFEST, JSON.stringify({ schemaVersion, createdAt, ...summary }));
+    const beside = papersBeside && { papersBeside: paperIds };
+    await add(MANIFEST, JSON.stringify({ schemaVersion, createdAt, ...summary, ...beside }));
     for (const table of tables) {
       let part = 0;
       for await (const { count, json } of readParts(tx, table)) {
@@ -75,7 +122,8 @@ async function fillArchive(db, { dataDir, add, onProgress }) {
 
   await db.transaction(addRecords, { readOnlySnapshot: true });
   // A paper's file is written before its record and never changes, so it needs no snapshot.
-  for (const id of paperIds) {
+  if (papersBeside) await copyPapers(paperIds, options);
+  for (const id of papersBeside ? [] : paperIds) {
     await add(`papers/${id}`, await fs.promises.readFile(paperFile(dataDir, id)));
     advance(1);
   }

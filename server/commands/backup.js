@@ -33,15 +33,19 @@ export async function backup(env, file) {
 
 function pointToDailyBackup(error, dataDir) {
   const latest = latestDailyBackup(dataDir);
-  const daily = latest ? `, or copy its latest daily backup, ${latest}` : '.';
+  const daily = latest
+    ? `, or copy its latest daily backup, ${latest}, and the folder "papers" beside it.`
+    : '.';
   return new StartupError(`${error.message} Stop it first${daily}`);
 }
 
 export async function restore(env, file) {
   if (!fs.existsSync(file)) throw new StartupError(`There is no file ${file}.`);
   const storage = readStorage(env);
-  const { records, papers, createdAt } = await withDatabase(storage, (db) =>
+  const { records, papers, createdAt, lostPapers } = await withDatabase(storage, (db) =>
     restoreBackup(db, { ...storage, file, onProgress: progressPrinter() }),
   );
-  console.log(`Restored ${records} records and ${papers} papers, as they stood at ${createdAt}.`);
+  for (const id of lostPapers) console.error(`Left out paper ${id}: its file is missing.`);
+  const restored = papers - lostPapers.length;
+  console.log(`Restored ${records} records and ${restored} papers, as they stood at ${createdAt}.`);
 }

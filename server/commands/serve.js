@@ -10,7 +10,7 @@ const SHUTDOWN_LIMIT_MS = 15_000;
 export async function serve(env) {
   const config = readConfig(env);
   const { server, onStop } = await launch(config);
-  if (server.db.engine === 'embedded') onStop(keepDailyBackups(server.db, config.dataDir));
+  if (server.db.engine === 'embedded') onStop(keepDailyBackups(server.app));
   console.log(`Freight Bidding is running at ${server.url}`);
   if (config.publicUrl) console.log(`Its public address is ${config.publicUrl}`);
   return server;

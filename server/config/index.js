@@ -9,20 +9,25 @@ const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 
 /** Where the data is, for commands that do not serve. It touches nothing on disk. */
 export function readStorage(env, { demo = false } = {}) {
-  const { DATA_DIR = demo ? 'demo-data' : 'data', DATABASE_URL } = readSettings(env);
-  return { dataDir: path.resolve(DATA_DIR), databaseUrl: DATABASE_URL };
+  const {
+    DATA_DIR = demo ? 'demo-data' : 'data',
+    DATABASE_URL,
+    FREE_SPACE_FLOOR_MB,
+  } = readSettings(env);
+  const freeSpaceFloor = FREE_SPACE_FLOOR_MB && FREE_SPACE_FLOOR_MB * MEGABYTE;
+  return { dataDir: path.resolve(DATA_DIR), databaseUrl: DATABASE_URL, freeSpaceFloor };
 }
 
 /** `publicUrl` is undefined when it is not set: the address is known only once the server listens. */
 export function readConfig(env, { demo = false } = {}) {
   const settings = readSettings(env);
-  const { dataDir, databaseUrl } = readStorage(env, { demo });
+  const { dataDir, databaseUrl, freeSpaceFloor } = readStorage(env, { demo });
   return {
     port: settings.PORT,
     host: settings.HOST,
     dataDir,
     databaseUrl,
-    freeSpaceFloor: settings.FREE_SPACE_FLOOR_MB && settings.FREE_SPACE_FLOOR_MB * MEGABYTE,
+    freeSpaceFloor,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
     jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),
