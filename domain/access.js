@@ -1,5 +1,7 @@
 import { travelsWithTruck } from './papers.js';
 
+import { ensure } from './errors.js';
+
 // Who may do what. The server enforces this policy; the app asks it what to show.
 
 const isDirector = (user) => user.role === 'director';
@@ -42,6 +44,7 @@ const POLICY = {
   manageTeam: anyOf(isDirector, isFounder),
   manageAccess: anyOf(isDirector, isFounder),
   renameCompany: anyOf(isDirector, isFounder),
+  handOver: isFounder,
   invite: anyOf(isShipper, isFounder),
   undoTripStatus: anyOf(isDirector, isTransporter),
   /** The account between two companies: its statements, bills, transfers and claims. */
@@ -65,7 +68,7 @@ export function canInvite(user, role) {
   return can(user, role === 'staff' ? 'manageTeam' : 'manageTransporters');
 }
 
-/** The user who opened a transporter's account cannot be removed from it. */
+/** A transporter's founder cannot leave it before handing it over. */
 export const isPermanent = isFounder;
 
 /** A Director always sees prices, and so does a transporter's founder. */
@@ -73,6 +76,11 @@ export const needsPriceGrant = (member) => !isDirector(member) && !isFounder(mem
 
 export const isLastDirector = (member, team) =>
   isDirector(member) && team.filter(isDirector).length === 1;
+
+export function ensureMayLeave(member, team) {
+  ensure(!isLastDirector(member, team), 'last_director');
+  ensure(!isPermanent(member), 'founder_stays');
+}
 
 /** Without price access, people still open what they uploaded, and a transporter the goods' papers. */
 export function canOpenPaper(user, paper) {

@@ -5,13 +5,34 @@ export const AUDIT_KINDS = {
   awards: ['award'],
   trips: ['tripEvent', 'document'],
   money: ['payment', 'transfer', 'adjustment', 'claim', 'bill', 'billing', 'monthSheet'],
-  transporters: ['link', 'group'],
+  transporters: ['link', 'invite', 'group'],
   masters: ['product', 'consignee'],
   team: ['company', 'user', 'invite', 'session'],
 };
 
-export const auditKindOf = (entity) =>
-  Object.keys(AUDIT_KINDS).find((kind) => AUDIT_KINDS[kind].includes(entity));
+/** An invitation to join is filed by whom it is for. */
+export const INVITED_ROLE_OF_KIND = { transporters: 'transporter', team: 'staff' };
+
+export const auditKindOf = ({ entity, invitedRole }) =>
+  Object.keys(AUDIT_KINDS).find(
+    (kind) =>
+      AUDIT_KINDS[kind].includes(entity) &&
+      (entity !== 'invite' || INVITED_ROLE_OF_KIND[kind] === invitedRole),
+  );
+
+/** The fields of an entry's `after` that hold the words of whoever made the change. */
+export const AUDIT_REASONS = [
+  'setAsideReason',
+  'voidReason',
+  'answerReason',
+  'endReason',
+  'cancelReason',
+  'undoReason',
+  'removedReason',
+  'declineNote',
+  'note',
+  'reason',
+];
 
 const VERBS_IN_A_SHIPPERS_LOG = {
   request:
@@ -32,13 +53,14 @@ const VERBS_IN_A_SHIPPERS_LOG = {
   group: 'created edited deleted',
   product: 'created edited merged',
   consignee: 'created edited merged',
-  company: 'renamed',
+  company: 'renamed closed',
   invite: 'created revoked',
-  user: 'joined removed profile_changed prices_granted prices_revoked made_director made_staff',
+  user: `joined removed left profile_changed phone_changed prices_granted prices_revoked
+    made_director made_staff`,
   session: 'started ended token_reused',
 };
 
 /** Every action that a shipper can read. The app holds a sentence for each. */
 export const AUDIT_ACTIONS = Object.entries(VERBS_IN_A_SHIPPERS_LOG).flatMap(([noun, verbs]) =>
-  verbs.split(' ').map((verb) => `${noun}.${verb}`),
+  verbs.split(/\s+/).map((verb) => `${noun}.${verb}`),
 );

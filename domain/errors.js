@@ -49,6 +49,7 @@ const CODES_BY_STATUS = {
     'invite_used',
     'last_director',
     'founder_stays',
+    'work_under_way',
     'director_sees_prices',
     'transporter_blocked',
     'already_merged',

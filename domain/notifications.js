@@ -7,6 +7,7 @@ export const NOTIFICATION_PARAMS = {
   invited: [],
   request_changed: ['changed'],
   quote_again: ['changed'],
+  quote_voided: ['changed'],
   deadline_extended: [],
   deadline_soon: [],
   auction_live: [],

@@ -17,7 +17,8 @@ export function outcomeOf(request, { invitation, quote }, award) {
   if (['lost', 'allotted'].includes(quote?.status)) return quote.status;
   if (invitation.declineReason) return 'declined';
   if (request.state === 'cancelled') return 'cancelled';
-  if (!quote || quote.outdated) return request.state === 'open' ? 'open' : 'missed';
+  const isAsked = request.state === 'open' && !invitation.isLeftOut;
+  if (!quote || quote.outdated) return isAsked ? 'open' : 'missed';
   return quote.status === 'active' ? 'open' : quote.status;
 }
 

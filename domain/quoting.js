@@ -25,6 +25,7 @@ export const hasActiveQuote = ({ quote }) => quote?.status === 'active';
 
 /** Until when this transporter may quote: the close, or the end of its window after a set-aside. */
 export function quoteOpenUntil(request, { invitation }) {
+  if (invitation.isLeftOut) return null;
   if (request.state === 'open') return closesAt(request);
   return request.state === 'closed' ? invitation.requoteUntil : null;
 }

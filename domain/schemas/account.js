@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { parseInviteCode } from '../typed/inviteCode.js';
 import { parseSignInCode } from '../typed/signInCode.js';
-import { flag, language, name, optional, phone, textUpTo, typed } from './fields.js';
+import { flag, language, name, optional, phone, revision, textUpTo, typed } from './fields.js';
 
 const inviteCode = typed(parseInviteCode);
 
@@ -20,11 +20,14 @@ export const signInSchema = codeRequestSchema.extend({
 export const shipperAccountSchema = z.object({ name, companyName: name });
 export const invitedAccountSchema = z.object({ inviteCode, name, companyName: optional(name) });
 
+export const newPhoneSchema = signInSchema.pick({ phone: true, code: true });
+
 export const refreshSchema = z.object({ refreshToken: z.string() });
 
 export const profileSchema = z.object({
   name: name.optional(),
   companyName: name.optional(),
+  revision,
   language: language.optional(),
   pushToken: textUpTo(LIMITS.noteLength).nullish(),
 });

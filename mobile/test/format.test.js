@@ -69,6 +69,8 @@ test('chart figures use thousands, lakhs and crores', () => {
     '₹1.3L',
     '₹3Cr',
   ]);
+  const nearAUnit = ['999.60', '99940.00', '99990.00', '9999000.00'];
+  expect(nearAUnit.map(formatShortRupees)).toEqual(['₹1k', '₹99.9k', '₹1L', '₹1Cr']);
 });
 
 test('Hindi keeps the digits 0-9, and the English name of a town that has no other', async () => {

@@ -14,14 +14,19 @@ export async function isFirstCompany(tx) {
 
 const USER = `
   u.id, u.company_id, u.role, u.name, u.phone, u.language, u.can_see_prices, u.is_founder,
-  u.read_notifications_to, (select name from companies where id = u.company_id) as company_name`;
+  u.read_notifications_to, c.name as company_name, c.revision`;
+const COMPANY = 'lateral (select name, revision from companies where id = u.company_id limit 1) c';
 
 export const findUserByPhone = (tx, phone) =>
-  first(tx.query(`select ${USER} from users u where phone = $1 and removed_at is null`, [phone]));
+  first(
+    tx.query(`select ${USER} from users u, ${COMPANY} where phone = $1 and removed_at is null`, [
+      phone,
+    ]),
+  );
 
 export const findTeam = (tx, companyId) =>
   tx.query(
-    `select ${USER} from users u where company_id = $1 and removed_at is null
+    `select ${USER} from users u, ${COMPANY} where company_id = $1 and removed_at is null
      order by created_at, id`,
     [companyId],
   );
@@ -30,7 +35,7 @@ export const findTeam = (tx, companyId) =>
 export const findViewers = (tx, sessionIds) =>
   tx.query(
     `select s.id as session_id, ${USER}
-     from sessions s, lateral (select * from users where id = s.user_id limit 1) u
+     from sessions s, lateral (select * from users where id = s.user_id limit 1) u, ${COMPANY}
      where s.id = any($1::uuid[]) and s.ended_at is null and u.removed_at is null`,
     [sessionIds],
   );

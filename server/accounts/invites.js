@@ -4,7 +4,7 @@ import { ensure, found } from '#domain/errors.js';
 import { DAY, later } from '#domain/time.js';
 import { inviteCodeFromBytes } from '#domain/typed/inviteCode.js';
 import { findOwn } from '../writes/ownership.js';
-import { findPendingInvites } from './invites.sql.js';
+import { findPendingInvites, findUsableInvites } from './invites.sql.js';
 import { standInFor } from './standIns.js';
 import { findTransportersByPhone } from './standIns.sql.js';
 
@@ -71,13 +71,22 @@ export async function revokeInvite(context) {
   return revoke(context, pending);
 }
 
-/** A spare code, sent to a member or made by them, must not let them back in after a removal. */
-export async function revokeInvitesOf(context, member) {
-  const { tx, now } = context;
-  for (const pending of await findPendingInvites(tx, member.companyId, teamRoleOf(member), now)) {
-    if (pending.phone === member.phone || pending.createdBy === member.id) revoke(context, pending);
+/** Revokes the company's unused invitations that `isToGo` picks. */
+export async function revokeInvites(context, isToGo) {
+  const { unit, tx, viewer, now } = context;
+  for (const pending of (await findUsableInvites(tx, viewer.companyId, now)).filter(isToGo)) {
+    unit.companyChanged(listChangedBy(viewer, pending));
+    revoke(context, pending);
   }
 }
+
+/** A spare code, sent to a member or made by them, must not let anyone in after they have gone. */
+export const revokeInvitesOf = (context, member) =>
+  revokeInvites(context, (one) => one.phone === member.phone || one.createdBy === member.id);
+
+/** Those that a member made, and could not make with the access that they have now. */
+export const revokeInvitesBeyond = (context, member) =>
+  revokeInvites(context, (one) => one.createdBy === member.id && !canInvite(member, one.role));
 
 export async function pendingInvites({ app, tx, viewer, now }, role) {
   if (!canInvite(viewer, role)) return undefined;

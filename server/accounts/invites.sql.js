@@ -1,6 +1,7 @@
 import { first } from '../db/sql.js';
 
-const WITH_COMPANY = `select i.*, c.name as company_name, c.type as company_type
+const WITH_COMPANY = `select i.*, c.name as company_name, c.type as company_type,
+    c.revision as company_revision
   from invites i join companies c on c.id = i.company_id`;
 const BY_CODE = `${WITH_COMPANY} where i.code = $1 and i.phone = $2`;
 
@@ -20,4 +21,11 @@ export const findPendingInvites = (tx, companyId, role, now) =>
      where company_id = $1 and role = $2 and used_at is null and revoked_at is null and expires_at > $3
      order by created_at desc`,
     [companyId, role, now],
+  );
+
+export const findUsableInvites = (tx, companyId, now) =>
+  tx.query(
+    `select * from invites
+     where company_id = $1 and used_at is null and revoked_at is null and expires_at > $2`,
+    [companyId, now],
   );

@@ -28,13 +28,13 @@ function createUser({ unit, input, now }, company, place) {
   unit.actor = user;
   unit.audit('users', user.id, { action: 'user.joined', subject: user.name, after: { role } });
   unit.companyChanged('team');
-  return { ...user, companyName: company.name };
+  return { ...user, companyName: company.name, revision: company.revision };
 }
 
 function foundCompany(context, type, role, invitedAs) {
   const { unit, input, now } = context;
   const name = input.companyName ?? invitedAs ?? input.name ?? formatPhone(input.phone);
-  const company = unit.create('companies', { name, type, createdAt: now });
+  const company = unit.create('companies', { name, type, revision: 1, createdAt: now });
   return createUser(context, company, { role, isFounder: true, canSeePrices: true });
 }
 
@@ -86,7 +86,11 @@ export async function signUp(context) {
   ensure(isUsable(invite, now), 'invite_invalid', { field: 'inviteCode' });
   unit.change('invites', invite, { usedAt: now });
   if (!linksCompanies(invite)) {
-    const company = { id: invite.companyId, name: invite.companyName };
+    const company = {
+      id: invite.companyId,
+      name: invite.companyName,
+      revision: invite.companyRevision,
+    };
     const readNotificationsTo = await findNewestSeq(tx, invite);
     return createUser(context, company, {
       role: invite.role,

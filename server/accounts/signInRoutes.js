@@ -1,9 +1,10 @@
 import * as schemas from '#domain/schemas/account.js';
 import { plain, write } from '../http/declare.js';
-import { open } from '../views/allow.js';
+import { done, open } from '../views/allow.js';
 import { tokens, user } from '../views/company.js';
+import { closeAccount } from './closing.js';
+import { changePhone, changeProfile } from './profile.js';
 import { refresh, signOutElsewhere, signOutHere } from './sessions.js';
-import { changeProfile } from './team.js';
 
 export const accountRoutes = [
   plain('POST /auth/otp/request', {
@@ -52,5 +53,18 @@ export const accountRoutes = [
     input: schemas.profileSchema,
     run: changeProfile,
     view: user,
+  }),
+  write('POST /me/phone', {
+    summary: 'Change your phone number, with a sign-in code that was sent to the new one',
+    permission: 'useAccount',
+    input: schemas.newPhoneSchema,
+    run: changePhone,
+    view: user,
+  }),
+  write('DELETE /me', {
+    summary: 'Close your account, and your company if you are its last member',
+    permission: 'useAccount',
+    run: closeAccount,
+    view: done,
   }),
 ];

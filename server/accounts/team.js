@@ -1,9 +1,14 @@
-import { can, isLastDirector, isPermanent, isShipper, needsPriceGrant } from '#domain/access.js';
+import {
+  can,
+  ensureMayLeave,
+  isLastDirector,
+  isPermanent,
+  needsPriceGrant,
+} from '#domain/access.js';
 import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
 import { findTeam } from './companies.sql.js';
-import { pendingInvites, revokeInvitesOf, teamRoleOf } from './invites.js';
-import { findPartners } from './partners.sql.js';
+import { pendingInvites, revokeInvitesBeyond, revokeInvitesOf, teamRoleOf } from './invites.js';
 import { endSessions } from './sessions.js';
 import { findOpenSessions } from './signIn.sql.js';
 
@@ -22,6 +27,11 @@ async function findMember({ tx, viewer, id }) {
   return { member, team };
 }
 
+export function announceAccess(unit, user) {
+  unit.emit([user.companyId], { type: 'access.changed', user });
+  unit.companyChanged('team');
+}
+
 export async function changeAccess(context) {
   const { unit, viewer, input } = context;
   const { member, team } = await findMember(context);
@@ -37,43 +47,38 @@ export async function changeAccess(context) {
   const priceAction = canSeePrices ? 'user.prices_granted' : 'user.prices_revoked';
   const action = role === member.role ? priceAction : `user.made_${role}`;
   unit.change('users', member, { role, canSeePrices }, { action, subject: member.name });
-  unit.emit([member.companyId], { type: 'access.changed', user: member });
-  unit.companyChanged('team');
+  await revokeInvitesBeyond(context, member);
+  announceAccess(unit, member);
   return member;
 }
 
-export async function removeMember(context) {
+/** Ends all that a member's place in the company gave them. */
+export async function dismiss(context, member, action) {
   const { unit, tx, now } = context;
-  const { member, team } = await findMember(context);
-  ensure(!isLastDirector(member, team), 'last_director');
-  ensure(!isPermanent(member), 'founder_stays');
   endSessions(unit, member, await findOpenSessions(tx, member.id));
   await revokeInvitesOf(context, member);
   unit.companyChanged('team');
-  const audit = { action: 'user.removed', subject: member.name };
+  const audit = { action, subject: member.name };
   return unit.change('users', member, { removedAt: now, pushToken: null }, audit);
 }
 
-/** A transporter's shippers get the entry too, so that it cannot pass unnoticed for a rival. */
-async function renameCompany({ unit, tx, viewer }, name) {
-  ensure(can(viewer, 'renameCompany'), 'forbidden');
-  const company = { id: viewer.companyId, name: viewer.companyName };
-  const audit = { action: 'company.renamed', subject: `${company.name} → ${name}` };
-  unit.change('companies', company, { name }, audit);
-  for (const { id } of isShipper(viewer) ? [] : await findPartners(tx, company.id)) {
-    unit.audit('companies', company.id, { ...audit, companyId: id });
-    unit.companyChanged('transporters', id);
-  }
+export async function removeMember(context) {
+  const { member, team } = await findMember(context);
+  ensureMayLeave(member, team);
+  return dismiss(context, member, 'user.removed');
 }
 
-export async function changeProfile(context) {
-  const { unit } = context;
-  const { companyName = context.viewer.companyName, ...input } = context.input;
-  if (companyName !== context.viewer.companyName) await renameCompany(context, companyName);
-  const viewer = { ...context.viewer, companyName };
-  if (Object.keys(input).length === 0) return viewer;
-  // The push token is a credential, so it stays out of the audit entry.
-  const { pushToken, ...shown } = input;
-  if (pushToken !== undefined) unit.rows.update('users', viewer.id, { pushToken });
-  return unit.change('users', viewer, shown, { action: 'user.profile_changed' });
+/** The founder stays on as a colleague with price access. */
+export async function handOver(context) {
+  const { unit, viewer } = context;
+  const { member, team } = await findMember(context);
+  const founder = team.find(isPermanent);
+  ensure(founder.id === viewer.id, 'forbidden');
+  if (member === founder) return member;
+  const audit = { action: 'user.made_founder', subject: member.name };
+  unit.change('users', founder, { isFounder: false });
+  unit.change('users', member, { isFounder: true, canSeePrices: true }, audit);
+  await revokeInvitesBeyond(context, founder);
+  [founder, member].forEach((user) => announceAccess(unit, user));
+  return member;
 }

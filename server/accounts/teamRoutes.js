@@ -4,7 +4,7 @@ import { everyone, listOf, open } from '../views/allow.js';
 import * as views from '../views/company.js';
 import { invite, revokeInvite } from './invites.js';
 import { acceptInvite, previewInvite } from './joining.js';
-import { changeAccess, listTeam, removeMember } from './team.js';
+import { changeAccess, handOver, listTeam, removeMember } from './team.js';
 
 export const teamRoutes = [
   write('POST /invites', {
@@ -45,6 +45,12 @@ export const teamRoutes = [
     permission: 'manageAccess',
     input: accessSchema,
     run: changeAccess,
+    view: views.user,
+  }),
+  write('POST /team/:id/hand-over', {
+    summary: "Make a colleague the transporter's owner in your place",
+    permission: 'handOver',
+    run: handOver,
     view: views.user,
   }),
   write('DELETE /team/:id', {

@@ -51,6 +51,7 @@ export function award(context) {
     cost: winner.amountTotal,
     paid: ZERO,
     reason: input.reason ?? null,
+    awardedBy: context.viewer.id,
     awardedAt: now,
     paperKinds: [],
   };
@@ -76,8 +77,9 @@ export function award(context) {
 
 /** The cost goes to zero. What was paid stays on that transporter's ledger, to be returned. */
 export function endAward(context, ending, endKind) {
-  const { tender, input, now } = context;
-  const patch = { endedAt: now, endKind, endReason: input.reason ?? null, position: null };
+  const { tender, viewer, input, now } = context;
+  const endReason = input.reason ?? null;
+  const patch = { endedAt: now, endedBy: viewer.id, endKind, endReason, position: null };
   tender.changeAward(ending, patch, `award.${endKind}`);
   if (isPositive(ending.cost)) {
     addAdjustment(context, ending, { kind: 'award_ended', amount: negate(ending.cost) });

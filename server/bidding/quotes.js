@@ -127,7 +127,11 @@ export function setAside(context) {
     tender.changeInvitation(seat, { requoteUntil: later(now, REQUOTE_WINDOW) });
   }
   tender.tell(seat, 'set_aside', { reason: input.reason });
-  const patch = { status: 'set_aside', setAsideReason: input.reason };
+  const patch = {
+    status: 'set_aside',
+    setAsideReason: input.reason,
+    setAsideBy: context.viewer.id,
+  };
   return tender.changeQuote(seat, patch, 'quote.set_aside');
 }
 

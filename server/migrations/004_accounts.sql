@@ -22,3 +22,34 @@ create table new_number_messages (
 );
 
 alter table companies add column closed_at timestamptz;
+alter table companies add column revision integer not null default 1;
+
+-- Blocked when the request asked again, and so not asked.
+alter table invitations add column is_left_out boolean not null default false;
+
+-- An entry's actor is named as they were then, which is what their next renaming started from.
+create index audit_renamings on audit_entries (entity_id, seq)
+  where action = 'user.profile_changed' and before ->> 'name' is not null;
+
+-- Who typed each reason, since they may always read it.
+alter table requests add column cancelled_by uuid;
+alter table quotes add column set_aside_by uuid;
+alter table awards add column awarded_by uuid, add column ended_by uuid;
+
+update requests r set cancelled_by = e.actor_id from audit_entries e
+  where r.cancel_reason is not null and e.request_id = r.id and e.action = 'request.cancelled';
+update quotes q set set_aside_by = e.actor_id from audit_entries e
+  where q.set_aside_reason is not null and e.request_id = q.request_id and e.entity_id = q.id
+    and e.action = 'quote.set_aside';
+update awards a set awarded_by = e.actor_id from audit_entries e
+  where a.reason is not null and e.request_id = a.request_id and e.entity_id = a.id
+    and e.action = 'award.made';
+update awards a set ended_by = e.actor_id from audit_entries e
+  where a.end_reason is not null and e.request_id = a.request_id and e.entity_id = a.id
+    and e.action = 'award.' || a.end_kind;
+
+-- A closed account keeps its name, for the records that it made, and gives up its number.
+alter table users
+  alter column phone drop not null,
+  add constraint members_have_phones check (phone is not null or removed_at is not null);
+alter table invites alter column phone drop not null;

@@ -8,10 +8,10 @@ import { run, sql } from '../db/sql.js';
 const ROWS_PER_SLICE = 3000;
 
 /** Reads the rows of `table` that are `owned`, and whose time `at` falls in the months. */
-function inMonths(tx, { table, owned, at, starts }, query) {
+function inMonths(tx, { table, owned, at, starts, size = ROWS_PER_SLICE }, query) {
   const where = sql`${owned} and ${at} >= ${starts[0]}`;
   const month = sql`width_bucket(${at}, ${starts}::timestamptz[]) as month`;
-  const slicing = { rows: sql`from ${table} where ${where}`, by: at, size: ROWS_PER_SLICE };
+  const slicing = { rows: sql`from ${table} where ${where}`, by: at, size };
   return inSlices(tx, slicing, (slice) => run(tx, query(sql`${where} and ${slice}`, month)));
 }
 
@@ -54,11 +54,26 @@ export const findDeliveries = (tx, companyId, starts) =>
       from awards a where ${where} group by 1, 2`,
   );
 
+// An award that ended, or went to a lot's linked requests, takes its quote out of the ranking.
+const QUOTES_USED_UP = sql`(select count(*) from quotes
+  where request_id = r.id and is_latest and not sealed and not outdated
+    and status in ('withdrawn', 'allotted'))`;
+
+/** A lot counts once: its linked requests asked nobody. */
 export const findQuoteCountsByMonth = (tx, companyId, starts) =>
   inMonths(
     tx,
-    { table: sql`requests`, owned: sql`company_id = ${companyId}`, at: sql`closed_at`, starts },
-    (where, month) => sql`select ${month}, count(*) as closed_count,
-        sum(quote_count) as quote_count, count(*) filter (where quote_count = 0) as unquoted_count
-      from requests where ${where} group by 1`,
+    {
+      table: sql`requests`,
+      owned: sql`company_id = ${companyId}`,
+      at: sql`closed_at`,
+      starts,
+      size: ROWS_PER_SLICE / 4,
+    },
+    (where, month) => sql`select month, count(*) as closed_count,
+        sum(quotes)::int as quote_count, count(*) filter (where quotes = 0) as unquoted_count
+      from (
+        select ${month}, quote_count + ${QUOTES_USED_UP} as quotes
+        from requests r where ${where} and coalesce(lot_id, id) = id offset 0
+      ) closed group by 1`,
   );

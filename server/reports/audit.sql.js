@@ -1,4 +1,4 @@
-import { AUDIT_KINDS } from '#domain/audit.js';
+import { AUDIT_KINDS, INVITED_ROLE_OF_KIND } from '#domain/audit.js';
 import { addDays, instantOn } from '#domain/time.js';
 import { below, run, sql, when } from '../db/sql.js';
 
@@ -12,20 +12,29 @@ function conditions(companyId, { actorId, requestId, number, from, to, cursor })
     ${when(cursor, sql`and (at, seq) < ((select at from audit_entries where seq = ${below(cursor)} and company_id = ${companyId}), ${below(cursor)})`)}`;
 }
 
+const INVITED_ROLE = sql`(select role from invites where entity = 'invite' and id = entity_id)`;
+
+const NAME_OF_THE_TIME = sql`coalesce(
+  (select before ->> 'name' from audit_entries
+    where action = 'user.profile_changed' and before ->> 'name' is not null
+      and entity_id = e.actor_id and seq >= e.seq order by seq limit 1),
+  (select name from users where id = e.actor_id))`;
+
 /** `sealed` is the quote's state now, not when the entry was written. */
 export function findAuditEntries(tx, companyId, filter) {
   const newest = (also) => sql`
     select * from audit_entries where ${conditions(companyId, filter)} ${also}
     order by at desc, seq desc limit ${filter.limit + 1}`;
+  const invitedRole = INVITED_ROLE_OF_KIND[filter.kind] ?? null;
   // Each entity's newest are read by themselves, since no one index holds several in order.
   const entries = filter.kind
     ? sql`select newest.* from unnest(${AUDIT_KINDS[filter.kind]}::text[]) wanted,
-        lateral (${newest(sql`and entity = wanted`)}) newest`
+        lateral (${newest(sql`and entity = wanted and (wanted <> 'invite' or ${INVITED_ROLE} = ${invitedRole})`)}) newest`
     : newest(sql``);
   return run(
     tx,
     sql`select e.*,
-        (select name from users where id = e.actor_id) as actor_name,
+        ${NAME_OF_THE_TIME} as actor_name, ${INVITED_ROLE} as invited_role,
         (select number from requests where id = e.request_id) as request_number,
         (select sealed from quotes where e.entity = 'quote' and id = e.entity_id) as sealed
       from (${entries}) e order by at desc, seq desc limit ${filter.limit + 1}`,

@@ -22,6 +22,7 @@ import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownSeat } from '../writes/ownership.js';
 import { findTender } from '../writes/tenders.sql.js';
+import { findBlockedIds } from './blocked.sql.js';
 import { decisionFacts } from './decision.js';
 import { findOwnTender, findRank } from './detail.sql.js';
 import { findRequestNames } from './lists.sql.js';
@@ -62,6 +63,7 @@ async function jobRecords({ tx, viewer, tender, now }, awards) {
 const inviteeOf = ({ invitation, quote, transporterName }) => ({
   transporterCompanyId: invitation.transporterCompanyId,
   transporterName,
+  isLeftOut: invitation.isLeftOut,
   seenAt: invitation.seenAt,
   requoteUntil: invitation.requoteUntil,
   decline: declineOf(invitation),
@@ -94,8 +96,12 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
     can(viewer, 'seePriceViewers') ? findPriceViewers(tx, request.id) : undefined,
     decisionFacts({ tx, tender, now }, [...(ranking ?? []), ...takenBack]),
   ]);
+  const blockedIds = await findBlockedIds(tx, tender);
   // By name: while quotes are sealed, even their order would tell.
-  const invitees = [...seats.values()].map(inviteeOf);
+  const invitees = [...seats].map(([id, seat]) => ({
+    ...inviteeOf(seat),
+    isBlocked: blockedIds.has(id),
+  }));
   invitees.sort((a, b) => a.transporterName.localeCompare(b.transporterName));
   return {
     ...shipperRecordOf(tender, now),
@@ -112,9 +118,10 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
 
 async function forTransporter(context, award) {
   const { tx, viewer, tender, now } = context;
-  const { request } = tender;
   const seat = ownSeat(context);
   const { invitation } = seat;
+  const isClosedToIt = invitation.isLeftOut && tender.request.state === 'open';
+  const request = isClosedToIt ? { ...tender.request, state: 'closed' } : tender.request;
   const quoteUntil = quoteOpenUntil(request, seat);
   const [myQuotes, contact, lastOnRoute, daysToPay, fleet] = await Promise.all([
     findOwnQuotes(tx, request.id, viewer.companyId),
@@ -124,7 +131,9 @@ async function forTransporter(context, award) {
     isRunning(award) && !award.deliveredAt ? fleetForJob(context, award) : undefined,
   ]);
   // An auction's ranks stay in view after it ends; sealed ones are told only with the award.
-  const showsRanks = isLive(request) || (request.auctionEndsAt && request.state === 'closed');
+  const showsRanks =
+    !invitation.isLeftOut &&
+    (isLive(request) || (request.auctionEndsAt && request.state === 'closed'));
   const liveRank = showsRanks && isRanked(seat.quote) ? await findRank(tx, seat.quote) : null;
   return {
     ...transporterRecordOf(request, award, now),

@@ -11,6 +11,7 @@ import { resolveInvitees } from '../directory/index.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownTender } from '../writes/ownership.js';
 import { changedMeanwhile, nextRevision } from '../writes/revision.js';
+import { leaveOutBlocked, letBackIn } from './blocked.js';
 import { findRequestNames } from './lists.sql.js';
 import { detailsFrom, given } from './loadColumns.js';
 import {
@@ -72,6 +73,7 @@ export async function createRequest(context) {
 function askAgain(tender, seat, changed) {
   if (hasActiveQuote(seat)) {
     tender.changeQuote(seat, { status: 'withdrawn', outdated: true }, 'quote.outdated');
+    if (seat.invitation.isLeftOut) tender.tell(seat, 'quote_voided', { changed });
   } else if (seat.quote) {
     tender.changeQuote(seat, { outdated: true });
   }
@@ -87,6 +89,7 @@ async function changeDetails(context, tender) {
   const { changed, needsNewQuotes } = changesBetween(request, next);
   if (changed.length === 0) return;
   if (changed.includes('loadDate')) ensureLoadDateAhead(patch, context.now);
+  if (needsNewQuotes) await leaveOutBlocked(context, tender);
   tender.changeRequest(patch, 'request.edited');
   for (const seat of tender.seats.values()) {
     noteLoadChanged(tender, seat, changed);
@@ -119,8 +122,10 @@ async function editPublished(context, tender) {
   for (const field of QUOTING_FIELDS.filter((name) => request[name] !== null)) {
     ensure((input[field] ?? request[field]) === request[field], 'mode_is_fixed', { field });
   }
+  if (request.state === 'closed') await leaveOutBlocked(context, tender);
   if (movesDeadline(input, request)) moveDeadline(context, tender);
   await changeDetails(context, tender);
+  await letBackIn(context, tender);
   await addInvitees(context, tender, input);
 }
 
@@ -150,7 +155,8 @@ export function cancelRequest(context) {
   const award = runningAward(tender);
   if (award) endAward(context, award, 'cancelled');
   const { reason: cancelReason = null, cause: cancelCause = null } = input;
-  const patch = { state: 'cancelled', cancelledAt: now, cancelReason, cancelCause };
+  const cancelledBy = context.viewer.id;
+  const patch = { state: 'cancelled', cancelledAt: now, cancelledBy, cancelReason, cancelCause };
   tender.changeRequest(patch, 'request.cancelled');
   for (const seat of tender.seats.values()) {
     const isOut =

@@ -1,3 +1,4 @@
+import { AUDIT_REASONS, auditKindOf } from '#domain/audit.js';
 import { after, done, open } from './allow.js';
 import { bill } from './bills.js';
 import { transfer } from './transfers.js';
@@ -28,21 +29,37 @@ const VIEW_OF_ENTITY = {
   user,
 };
 
-/** `before` and `after` pass through the same view as the record itself, as things stand today. */
-const values = (viewer, { entity, fields }, requestId) =>
-  fields && (VIEW_OF_ENTITY[entity] ?? done)(viewer, fields, requestId);
+const reasons = open(AUDIT_REASONS.join(' '));
 
-function withValues(entry) {
+/**
+ * `before` and `after` pass through the same view as the record itself, as things stand today.
+ * Whoever made the change also gets the reason that they gave.
+ */
+const values = (viewer, { entity, fields, isOwn }, requestId) =>
+  fields && {
+    ...(VIEW_OF_ENTITY[entity] ?? done)(viewer, fields, requestId),
+    ...(isOwn && reasons(viewer, fields)),
+  };
+
+function withValues(entry, viewer) {
   const { entity, sealed } = entry;
   const valuesOf = (stored) => ({ entity, fields: stored && { ...stored, sealed } });
-  return { ...entry, before: valuesOf(entry.before), after: valuesOf(entry.after) };
+  return {
+    ...entry,
+    kind: auditKindOf(entry),
+    before: valuesOf(entry.before),
+    after: { ...valuesOf(entry.after), isOwn: entry.actorId === viewer.id },
+  };
 }
 
 export const auditEntries = after(
   withValues,
-  open('id companyId actorId actorName action entity entityId requestId requestNumber subject at', {
-    before: values,
-    after: values,
-  }),
+  open(
+    'id companyId actorId actorName action kind entity entityId requestId requestNumber subject at',
+    {
+      before: values,
+      after: values,
+    },
+  ),
 );
 export const actor = open('id name companyName');

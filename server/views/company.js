@@ -9,8 +9,9 @@ const townName = open('town townHi');
 /** The two ends of a request, where a list needs only their towns. */
 export const ROUTE = { pickup: townName, drop: townName };
 
+/** `revision` is that of the company's name, which is the one part that several people can edit. */
 export const user = open(
-  'id companyId companyName role name phone language canSeePrices isFounder',
+  'id companyId companyName revision role name phone language canSeePrices isFounder',
 );
 export const tokens = open('accessToken refreshToken', { user });
 

@@ -97,9 +97,9 @@ export const award = allow(
     '₹amount ₹ratePerKg ₹cost ₹paid billId billNumber',
     { ledger, payments: payment, adjustments: adjustment, claims: claim },
   ],
-  [mayReadEndReason, 'endReason'],
+  [orAuthor(mayReadEndReason, 'endedBy'), 'endReason'],
   // Why this quote was preferred may name a rival or its price.
-  [pricedShipperSide, 'reason'],
+  [orAuthor(pricedShipperSide, 'awardedBy'), 'reason'],
 );
 
 export const fleetUse = open('truckId driverId number shipperName');

@@ -1,4 +1,4 @@
-import { allow, everyone, priceAccess, shipperSide } from './allow.js';
+import { allow, everyone, orAuthor, priceAccess, shipperSide } from './allow.js';
 
 const isOwn = (viewer, quote) => quote.transporterCompanyId === viewer.companyId;
 
@@ -12,7 +12,7 @@ export const quote = allow(
   [everyone, 'id requestId transporterCompanyId status outdated createdAt'],
   [mayReadAmounts, `${AMOUNTS} truckCount`],
   [isOwn, 'createdBy createdByName'],
-  [priceAccess, 'setAsideReason'],
+  [orAuthor(priceAccess, 'setAsideBy'), 'setAsideReason'],
 );
 
 export const rankingRow = allow(
@@ -30,7 +30,7 @@ export const decline = allow(
 
 export const invitee = allow([
   shipperSide,
-  'transporterCompanyId transporterName seenAt requoteUntil',
+  'transporterCompanyId transporterName isBlocked isLeftOut seenAt requoteUntil',
   { decline, quote },
 ]);
 

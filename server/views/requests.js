@@ -3,6 +3,7 @@ import {
   allow,
   everyone,
   open,
+  orAuthor,
   priceAccess,
   pricedShipperSide,
   pricedTransporterSide,
@@ -48,7 +49,8 @@ export const request = allow(
     'needs revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
     { ranking: rankingRow, takenBack: rankingRow, invitees: invitee, bidders: bidder },
   ],
-  [pricedShipperSide, 'cancelReason', { usualRate: open('₹amountTotal ₹ratePerTonne loadCount') }],
+  [orAuthor(pricedShipperSide, 'cancelledBy'), 'cancelReason'],
+  [pricedShipperSide, '', { usualRate: open('₹amountTotal ₹ratePerTonne loadCount') }],
   [
     (viewer) => can(viewer, 'seePriceViewers'),
     '',

@@ -57,6 +57,7 @@ export class EditableTender {
     const row = {
       requestId: this.request.id,
       shipperCompanyId: this.request.companyId,
+      isLeftOut: false,
       changed: [],
       comparisons: [],
       outcome: 'open',
@@ -128,6 +129,7 @@ export class EditableTender {
   }
 
   tell(seat, type, params) {
+    if (seat.invitation.isLeftOut && type !== 'quote_voided') return;
     this.#notify(companyOf(seat), type, { companyName: this.request.shipperName, ...params });
   }
 

@@ -36,7 +36,9 @@ const LARGE_UNITS = [
 
 /** '₹1.2L': rounded, for a chart's narrow columns only. */
 export function formatShortRupees(amount) {
-  const large = LARGE_UNITS.find(([, size]) => Number(amount) >= size);
+  // The unit follows the rounded figure: ₹99,990 is ₹1L, and not ₹100k.
+  const rounded = Number(Number(amount).toPrecision(3));
+  const large = LARGE_UNITS.find(([, size]) => rounded >= size);
   if (!large) return formatRupees(Math.round(amount));
   const [unit, size] = large;
   return i18n.t(`common.units.${unit}`, { value: Number((amount / size).toFixed(1)) });

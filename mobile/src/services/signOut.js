@@ -16,10 +16,25 @@ export function guardSignOut(guard) {
 
 export const signOutWarnings = () => [...guards].map((guard) => guard.warning()).filter(Boolean);
 
-export async function signOut() {
-  await Promise.all([...guards].map((guard) => guard.discard()));
-  // With no signal the phone still forgets its tokens, which is all that it can do.
-  await call('/auth/sign-out', { method: 'POST', data: {}, timeout: 4 * SECOND }).catch(() => {});
+const discardAll = (some) => Promise.all(some.map((guard) => guard.discard()));
+
+async function forgetAccount() {
   openingLink.forget();
   await clearSession();
+}
+
+export async function signOut() {
+  await discardAll([...guards]);
+  // With no signal the phone still forgets its tokens, which is all that it can do.
+  await call('/auth/sign-out', { method: 'POST', data: {}, timeout: 4 * SECOND }).catch(() => {});
+  await forgetAccount();
+}
+
+/** Nothing is discarded unless the server agrees. */
+export async function closeAccount() {
+  // The socket may tell of the end before the reply does, and the guards go with the screens.
+  const before = [...guards];
+  await call('/me', { method: 'DELETE' });
+  await discardAll(before);
+  await forgetAccount();
 }

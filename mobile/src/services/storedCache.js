@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { DAY } from '#domain/time.js';
-import { accessKeyOf, useSession } from '../state/session';
+import { accessKeyOf, onAccessChange, useSession } from '../state/session';
 import { holdScreens, releaseScreens } from '../state/typing';
 import { useUnread } from '../state/unread';
 import { forgetLiveEvents } from './liveRequests';
@@ -106,8 +106,7 @@ async function renewCache(accessKey) {
   if (accessKey === currentAccessKey()) next();
 }
 
-useSession.subscribe(({ user }, { user: before }) => {
-  if (accessKeyOf(user) === accessKeyOf(before)) return;
+onAccessChange((user, before) => {
   stopStoring?.();
   forgetLiveEvents();
   const isSamePerson = user?.id === before?.id;

@@ -17,6 +17,12 @@ export const useCan = (permission) =>
 export const accessKeyOf = (user) =>
   user && [user.id, user.companyId, user.role, user.canSeePrices].join(':');
 
+/** Calls `listener(user, before)` on signing in or out, and on each change of access. */
+export const onAccessChange = (listener) =>
+  useSession.subscribe(({ user }, { user: before }) => {
+    if (accessKeyOf(user) !== accessKeyOf(before)) listener(user, before);
+  });
+
 export async function loadSession() {
   const stored = await sessionVault.read();
   useSession.setState(stored ?? SIGNED_OUT);

@@ -40,6 +40,8 @@ POST /auth/sign-out               Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 POST /auth/sign-out-others        Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 GET /me                           Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 PATCH /me                         Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+POST /me/phone                    Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
+DELETE /me                        Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 GET /notifications                Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 POST /notifications/read          Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
 POST /writes/settle               Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
@@ -67,6 +69,7 @@ PUT /month-sheet                  Y  -  -  Y  !  !    -  -  -  -  -  -
 
 GET /team                         Y  -  -  Y  !  !    Y  Y  Y  Y  Y  Y
 PATCH /team/:id                   Y  -  -  ?  !  !    Y  -  ?  ?  ?  -
+POST /team/:id/hand-over          -  -  -  -  !  !    Y  -  ?  ?  ?  -
 DELETE /team/:id                  Y  -  -  ?  !  !    Y  -  ?  ?  ?  -
 POST /invites                     Y  Y  Y  Y  !  !    Y  -  Y  Y  Y  -
 DELETE /invites/:id               Y  Y  Y  ?  !  !    Y  -  ?  ?  ?  -
@@ -175,6 +178,9 @@ export const WHO_MAY_CALL = new Map(
 /** Which of the Director and the winner may call the route. */
 export const ownersOn = (route) =>
   Object.keys(SIDES).filter((name) => WHO_MAY_CALL.get(nameOf(route))?.[name] === 200);
+
+/** The caller's access ends with these, so sending one again is refused. */
+export const ONCE_ONLY = ['DELETE /me', 'POST /team/:id/hand-over'];
 
 /** The only writes that leave no audit entry. */
 export const NOT_AUDITED = [

@@ -115,6 +115,25 @@ test('only the founder manages colleagues, and cannot be removed', async () => {
   assert.equal(reborn.user.role, 'director');
 });
 
+test("a removed member's invitations end, as do those that a former Director could no longer make", async () => {
+  const director = await signUpDirector(server);
+  const member = await addStaff(server, director);
+  const setRole = (role) => director.patch(`/team/${member.user.id}`, { role });
+  const invite = (by, role, phone = newPhone()) => by.post('/invites', { phone, role });
+  const use = ({ phone, code }) => signIn(server, { phone, inviteCode: code });
+  await setRole('director');
+  const toTeam = await invite(member, 'staff');
+  const [used, unused] = [await invite(member, 'transporter'), await invite(member, 'transporter')];
+  const toMember = await invite(director, 'transporter', member.user.phone);
+
+  await setRole('staff');
+  await refused(use(toTeam), 'invite_invalid');
+  await use(used);
+  await director.delete(`/team/${member.user.id}`);
+  await refused(use(unused), 'invite_invalid');
+  await refused(use(toMember), 'invite_invalid');
+});
+
 test('a company always keeps a Director, even when two remove each other at once', async () => {
   const first = await signUpDirector(server);
   await refused(first.delete(`/team/${first.user.id}`), 'last_director');

@@ -56,3 +56,14 @@ test('analytics count by Indian months, and Staff without prices get no spend or
   assert.deepEqual(pick(unpriced, 'onTimeCount quotesPerRequest'), [2, 1.2]);
   assert.doesNotMatch(JSON.stringify(unpriced), /spend|rate|routes|\.\d\d"/);
 });
+
+test('taking back an award leaves the quotes per request as they were', async () => {
+  const world = await createWorld(server);
+  const { director } = world;
+  const request = await world.awarded(['50000', '51000']);
+  const perRequest = async () => (await director.get('/analytics')).quotesPerRequest;
+  await director.post(`/requests/${request.id}/take-back`, { reason: 'A mistake' });
+  assert.equal(await perRequest(), 2);
+  await director.post(`/requests/${request.id}/award`, { quoteId: request.quotes[0].id });
+  assert.equal(await perRequest(), 2);
+});

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { AUDIT_ACTIONS } from '#domain/audit.js';
 import { addDays, DAY } from '#domain/time.js';
+import { addDispatcher, addStaff, newPhone } from '../support/people.js';
 import { serverForFile } from '../support/suite.js';
-import { createWorld, quote } from '../support/world.js';
+import { createWorld, paperForm, quote } from '../support/world.js';
 
 const server = serverForFile();
 
@@ -43,6 +44,62 @@ test('the log is live, newest first, and filters by person, kind, request and da
   assert.equal((await log(`from=${world.today()}`)).at(-1).after.amount, '20000.00');
   assert.equal((await log(`to=${addDays(world.today(), -1)}`))[0].action, 'trip.reported');
   assert.equal((await director.get('/audit')).people.length, 3);
+});
+
+test('an entry names its actor as they were then', async () => {
+  const { director } = await createWorld(server, { transporters: 0 });
+  for (const name of ['Second Name', 'Third Name']) {
+    await director.patch('/me', { name });
+    await director.patch('/me', { language: 'hi' });
+    await director.post('/products', { name: `Yarn of ${name}` });
+  }
+  assert.deepEqual(
+    (await director.all('/audit?kind=masters')).map(({ actorName }) => actorName),
+    ['Third Name', 'Second Name', 'Sample Director', 'Sample Director'],
+  );
+});
+
+test('an invitation is filed by whom it is for, and a long number finds nothing', async () => {
+  const { director } = await createWorld(server, { transporters: 0 });
+  for (const [role, kind] of [
+    ['staff', 'team'],
+    ['transporter', 'transporters'],
+  ]) {
+    const { id, phone } = await director.post('/invites', { phone: newPhone(), role });
+    await director.delete(`/invites/${id}`);
+    const filed = (await director.all(`/audit?kind=${kind}`)).filter((e) => e.entity === 'invite');
+    assert.deepEqual(
+      filed.map((entry) => [entry.kind, entry.subject]),
+      Array(2).fill([kind, phone]),
+    );
+  }
+  for (const number of ['9876543210', '9'.repeat(30)]) {
+    assert.deepEqual(await director.all(`/audit?number=${number}`), []);
+  }
+});
+
+test('people without price access see the reasons that they gave, and no others', async () => {
+  const world = await createWorld(server);
+  const { director, transporters } = world;
+  const [giver, other] = [await addStaff(server, director), await addStaff(server, director)];
+  const dispatcher = await addDispatcher(server, transporters[0]);
+  await director.patch(`/team/${giver.user.id}`, { role: 'director' });
+  const request = await world.closed(['50000', '51000']);
+  const act = (who, action, body) => who.post(`/requests/${request.id}/${action}`, body);
+  await giver.post(`/quotes/${request.quotes[1].id}/set-aside`, { reason: 'Said 1' });
+  await act(giver, 'award', { quoteId: request.quotes[0].id, reason: 'Said 2' });
+  const paper = await act(giver, 'documents', paperForm({ kind: 'photo' }));
+  await giver.post(`/documents/${paper.id}/remove`, { reason: 'Said 3' });
+  await act(dispatcher, 'back-out', { reason: 'Said 4' });
+  await act(giver, 'cancel', { reason: 'Said 5' });
+  await director.patch(`/team/${giver.user.id}`, { role: 'staff' });
+
+  const heard = async (who, path) =>
+    [...new Set(JSON.stringify(await who.get(path)).match(/(?<=Said )\d/g))].sort().join('');
+  for (const path of [`/requests/${request.id}`, `/audit?requestId=${request.id}`]) {
+    assert.deepEqual([await heard(giver, path), await heard(other, path)], ['1235', ''], path);
+  }
+  assert.equal(await heard(dispatcher, `/requests/${request.id}`), '4');
 });
 
 test('entries cannot be changed or deleted, even by SQL', async () => {

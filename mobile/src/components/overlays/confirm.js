@@ -4,6 +4,7 @@ import { Modal } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../../locales';
 import { ModalWindow } from '../../platform/ModalWindow';
+import { onAccessChange } from '../../state/session';
 import { radius, space, useTheme } from '../../theme';
 import { Button } from '../basics/Button';
 import { TapShield } from '../basics/tapShield';
@@ -18,6 +19,9 @@ function answer(value) {
   useQuestion.getState().question?.resolve(value);
   useQuestion.setState({ question: null });
 }
+
+// A question may hold amounts, and was put to someone who could see them.
+onAccessChange(() => answer(null));
 
 /**
  * Asks `{title, message, confirmLabel, cancelLabel, destructive}`. Resolves to true or false for

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { SECOND } from '#domain/time.js';
+import { onAccessChange } from '../../state/session';
 import { column, radius, space, useTheme } from '../../theme';
 import { Notice } from '../display/Notice';
 
@@ -10,6 +11,9 @@ const ABOVE_TABS = 76;
 
 const useToast = create(() => ({ shown: null, footerTop: 0 }));
 const hide = () => useToast.setState({ shown: null });
+
+// It may hold an amount.
+onAccessChange(hide);
 
 /** A passing message. Options: `tone`, `icon`, `action: {label, onPress}`. Gives a way to end it. */
 export function toast(text, { tone = 'good', icon, action } = {}) {

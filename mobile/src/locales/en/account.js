@@ -5,6 +5,7 @@ export default {
   roles: {
     director: 'Director',
     transporter: 'Transporter',
+    dispatcher: 'Dispatcher, without price access',
     staffWithPrices: 'Staff with price access',
     staffWithoutPrices: 'Staff without price access',
   },
@@ -30,6 +31,22 @@ export default {
     hint: 'Use this if a phone is lost. You stay signed in here.',
     confirm: 'Sign them out',
     done: 'Your other phones are signed out.',
+  },
+  phone: {
+    title: 'Change my mobile number',
+    hint: 'A code goes to the new number. From then on you sign in with that one.',
+    label: 'New mobile number',
+    codeHint: 'Enter the code for {{phone}}.',
+    submit: 'Change number',
+    done: 'Your number is now {{phone}}.',
+  },
+  close: {
+    title: 'Close my account',
+    question: 'Close your account for good?',
+    hint: "Your number is removed and you are signed out on every phone. What you did stays in your company's records, under your name.",
+    hint_company:
+      'You are the last person in {{companyName}}, so it closes too, and nobody can open its loads or money again. Save any statements first. The other side keeps its records. Your number is removed, and is free to join another company.',
+    confirm: 'Close account',
   },
   join: {
     title: 'Join another shipper',

@@ -140,7 +140,10 @@ export default {
       edited: '{{actor}} edited the consignee {{subject}}',
       merged: '{{actor}} merged the consignee {{subject}} into {{name}}',
     },
-    company: { renamed: 'A company changed its name: {{subject}}' },
+    company: {
+      renamed: 'A company changed its name: {{subject}}',
+      closed: '{{subject}} closed its account',
+    },
     invite: {
       created: '{{actor}} invited {{subject}} to join',
       revoked: '{{actor}} revoked the invitation for {{subject}}',
@@ -148,6 +151,8 @@ export default {
     user: {
       joined: '{{subject}} joined the team',
       removed: '{{actor}} removed {{subject}} from the team',
+      left: '{{subject}} closed their account',
+      phone_changed: '{{actor}} changed their mobile number',
       profile_changed: '{{actor}} changed their profile',
       prices_granted: '{{actor}} gave {{subject}} price access',
       prices_revoked: '{{actor}} took price access away from {{subject}}',

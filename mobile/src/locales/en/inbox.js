@@ -10,6 +10,7 @@ export default {
     invited: 'New invitation to quote',
     request_changed: "The load's details changed",
     quote_again: 'The load changed: quote again',
+    quote_voided: 'The load changed, and your quote no longer stands',
     deadline_extended: 'More time to quote',
     close_postponed: 'The server was down, so bidding stays open longer',
     deadline_soon: 'Quoting closes soon',

@@ -28,6 +28,7 @@ export default {
     revised: 'This quote was changed from {{was}} to {{amount}} after the opening.',
     notLowest: '{{amount}} is not the lowest: {{name}} quoted {{lowest}}.',
     pastLoadDate: 'The load date, {{day}}, has passed. Choose the new one; delivery moves with it.',
+    blocked: '{{name}} is blocked. Its quote still stands, but be sure that you want it.',
     endsRequote: '{{name}} has until {{time}} to send a new quote. Awarding now ends that.',
     tapAwards: 'Tap a reason to award it. No transporter sees the reason.',
     reasons: {

@@ -62,6 +62,7 @@ export default {
   invitees: {
     title: 'Invited ({{total}})',
     others: 'Also invited ({{total}})',
+    leftOut: 'Blocked, so not asked again',
     notSeen: 'Not opened',
     seen: 'Seen {{time}}',
     quoted: 'Quoted {{time}}',

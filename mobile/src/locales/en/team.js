@@ -3,7 +3,7 @@ export default {
   hint: 'Only Directors publish, award and pay. A change of access holds at once.',
   colleagues: 'Colleagues',
   colleaguesHint:
-    'Everyone here can quote, run trips and see the money. The owner invites and removes them.',
+    'Everyone here runs trips, trucks and papers. Those with price access also quote and see the money.',
   count_one: '{{count}} person',
   count_other: '{{count}} people',
   you: '{{name}} (you)',
@@ -12,11 +12,15 @@ export default {
   priceAccess: 'Price access',
   priceAccessOf: 'Price access for {{name}}',
   seesPrices: 'Sees opened quotes, payments and spend',
+  seesPrices_transporter: 'Quotes, and sees freight and payments',
   seesNoPrices: 'Sees no amounts anywhere',
+  seesNoPrices_transporter: 'Runs trips only, and sees no freight',
   grant: {
     label: 'Give access',
     question: 'Let {{name}} see prices?',
     hint: 'They will see opened quotes, payments and spend, past ones too. Each request shows you who has looked at its prices.',
+    hint_transporter:
+      'They will be able to quote, and will see all freight and payments, past ones too.',
     done: '{{name}} can now see prices.',
   },
   takeAway: { done: '{{name}} can no longer see prices.' },
@@ -32,10 +36,16 @@ export default {
     hint: 'Staff cannot publish, award or pay, and see no prices until a Director gives them access.',
     done: '{{name}} is now Staff.',
   },
+  handOver: {
+    label: 'Make the owner',
+    question: 'Hand the company to {{name}}?',
+    hint: 'They will see all prices, and decide who works here, you included. You stay as a colleague. Only they can hand it back.',
+    done: '{{name}} is now the owner.',
+  },
   remove: {
     label: 'Remove',
     question: 'Remove {{name}}?',
-    hint: 'They are signed out on every phone at once. What they did stays on record.',
+    hint: 'They are signed out on every phone at once. What they did stays on record, and invitations that they sent stop working.',
     done: '{{name}} has been removed.',
   },
   invite: {
@@ -51,7 +61,10 @@ export default {
     },
     colleague: {
       title: 'Invite a colleague',
-      hint: 'They can quote, run trips and see the money, as you do.',
+      hint: 'They can run trips, trucks and papers.',
+      prices: 'Should they see prices?',
+      withPrices: 'Yes, they quote too',
+      withoutPrices: 'No, trips only',
       message: '{{company}} invites you to work with it on Freight Bidding.',
     },
     phone: 'Their mobile number',

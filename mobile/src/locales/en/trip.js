@@ -5,6 +5,7 @@ export default {
   confirm: {
     title: 'You won this load',
     hint: 'Freight {{amount}} · Loading: {{day}}',
+    hint_noAmount: 'Loading: {{day}}',
     action: 'Confirm job',
   },
   assign: {

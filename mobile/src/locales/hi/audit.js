@@ -140,7 +140,10 @@ export default {
       edited: '{{actor}} ने माल पाने वाले की जानकारी बदली: {{subject}}',
       merged: '{{actor}} ने माल पाने वाले {{subject}} को {{name}} में मिलाया',
     },
-    company: { renamed: 'कंपनी का नाम बदला: {{subject}}' },
+    company: {
+      renamed: 'कंपनी का नाम बदला: {{subject}}',
+      closed: '{{subject}} ने अपना खाता बंद किया',
+    },
     invite: {
       created: '{{actor}} ने {{subject}} को जुड़ने का न्योता दिया',
       revoked: '{{actor}} ने {{subject}} का न्योता रद्द किया',
@@ -148,6 +151,8 @@ export default {
     user: {
       joined: '{{subject}} टीम से जुड़े',
       removed: '{{actor}} ने {{subject}} को टीम से हटाया',
+      left: '{{subject}} ने अपना खाता बंद किया',
+      phone_changed: '{{actor}} ने अपना मोबाइल नंबर बदला',
       profile_changed: '{{actor}} ने अपनी प्रोफ़ाइल बदली',
       prices_granted: '{{actor}} ने {{subject}} को भाड़ा देखने की इजाज़त दी',
       prices_revoked: '{{actor}} ने {{subject}} से भाड़ा देखने की इजाज़त वापस ली',

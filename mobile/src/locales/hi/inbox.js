@@ -10,6 +10,7 @@ export default {
     invited: 'नया लोड: भाड़ा बताएँ',
     request_changed: 'लोड की जानकारी बदली है',
     quote_again: 'लोड बदला है: भाड़ा फिर से बताएँ',
+    quote_voided: 'लोड बदला है, आपकी बोली अब चालू नहीं है',
     deadline_extended: 'भाड़ा बताने का समय बढ़ा',
     close_postponed: 'सर्वर बंद था, इसलिए बोली का समय बढ़ा है',
     deadline_soon: 'बोली जल्द बंद होगी',

@@ -62,6 +62,7 @@ export default {
   invitees: {
     title: 'बुलाए गए ({{total}})',
     others: 'बाकी बुलाए गए ({{total}})',
+    leftOut: 'ब्लॉक हैं, इसलिए दोबारा नहीं पूछा',
     notSeen: 'खोला नहीं',
     seen: 'देखा: {{time}}',
     quoted: 'बोली भेजी: {{time}}',

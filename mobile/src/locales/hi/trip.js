@@ -5,6 +5,7 @@ export default {
   confirm: {
     title: 'यह काम आपको मिला',
     hint: 'भाड़ा {{amount}} · लोडिंग {{day}}',
+    hint_noAmount: 'लोडिंग {{day}}',
     action: 'काम पक्का करें',
   },
   assign: {

@@ -3,42 +3,20 @@ import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '#domain/schemas/account.js';
-import { msBetween } from '#domain/time.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import {
-  Button,
   Card,
   FailureNotice,
   FormNotice,
   Notice,
   Screen,
   SubmitButton,
-  Text,
   TextField,
   useSchemaForm,
 } from '../../components';
-import { formatCountdown } from '../../format';
-import { useNow } from '../../hooks';
 import { requestCode, signIn } from '../../services/signIn';
+import { ResendButton } from '../common/ResendButton';
 import { useServerFacts } from './useServerFacts';
-
-function ResendButton({ resendAt, ...button }) {
-  const { t } = useTranslation();
-  const wait = msBetween(useNow(), resendAt);
-  if (wait <= 0) {
-    return (
-      <>
-        <Button variant="text" label={t('auth.resend')} {...button} />
-        <Text tone="muted">{t('auth.noCodeHint')}</Text>
-      </>
-    );
-  }
-  return (
-    <Text tone="muted" align="center">
-      {t('auth.resendIn', { time: formatCountdown(wait) })}
-    </Text>
-  );
-}
 
 /** `lapsed` and `draft` come back from the new-account screen when the code ran out there. */
 export function CodeScreen({ navigation, route }) {

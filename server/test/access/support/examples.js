@@ -50,6 +50,15 @@ async function signUp({ nobody, server }) {
 
 const newMember = async ({ server }, actor) =>
   (await (isShipper(actor) ? addStaff(server, actor) : join(server, actor, 'transporter'))).user;
+
+/** A new member with the actor's role and access, in the cast's company on that side. */
+async function twinOf({ server, director, winner }, actor) {
+  const head = isShipper(actor) ? director : winner;
+  const twin = await join(server, head, isShipper(actor) ? 'staff' : 'transporter');
+  const { role, canSeePrices } = actor.user;
+  await head.patch(`/team/${twin.user.id}`, { canSeePrices, ...(isShipper(actor) && { role }) });
+  return twin;
+}
 const invitation = (phone = newPhone()) => ({ phone, role: 'transporter' });
 
 let trucksMade = 0;
@@ -98,9 +107,15 @@ const EXAMPLES = {
   'POST /auth/sign-out': async (cast, actor) => ({ as: await secondSignIn(cast, actor) }),
   'POST /auth/sign-out-others': (cast, actor) => secondSignIn(cast, actor).then(() => ({})),
   'POST /writes/settle': sending(() => ({ key: 'never-sent' })),
+  'POST /me/phone': sending(signUp),
+  'DELETE /me': async (cast, actor) => ({ as: await twinOf(cast, actor) }),
   'PATCH /me': sending(() => ({ language: 'en' })),
 
   'PATCH /team/:id': on(newMember, (_cast, member) => ({ canSeePrices: !member.canSeePrices })),
+  'POST /team/:id/hand-over': async ({ server, director }) => {
+    const founder = await addTransporter(server, director, 'Sample Carriers');
+    return { as: founder, id: (await newMember({ server }, founder)).id };
+  },
   'DELETE /team/:id': on(newMember),
   'POST /invites': sending(() => invitation()),
   'DELETE /invites/:id': on((_cast, actor) => actor.post('/invites', invitation())),

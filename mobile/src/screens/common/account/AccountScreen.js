@@ -3,6 +3,8 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Screen } from '../../../components';
 import { Bell } from '../Bell';
+import { ChangePhoneRow } from './ChangePhone';
+import { CloseAccountRow } from './CloseAccount';
 import { IdentityCard } from './IdentityCard';
 import { MenuContext } from './MenuContext';
 import { PreferencesCard } from './PreferencesCard';
@@ -39,7 +41,9 @@ export function AccountScreen({ route }) {
           title={t('account.linked.title')}
           onPress={() => navigation.navigate('LinkedData')}
         />
+        <ChangePhoneRow />
         <SignOutOthersRow />
+        <CloseAccountRow />
       </Card>
       <SignOutButton />
     </Screen>

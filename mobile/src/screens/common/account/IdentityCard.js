@@ -42,7 +42,11 @@ export function IdentityCard() {
         <FormSheet
           title={t('account.changeName')}
           schema={profileSchema}
-          defaults={{ name: user.name, ...(namesCompany && { companyName: user.companyName }) }}
+          edits={{
+            record: user,
+            valuesOf: ({ name, companyName }) => ({ name, ...(namesCompany && { companyName }) }),
+            describe: ({ companyName }) => ({ [t('auth.companyName')]: companyName }),
+          }}
           onSubmit={save.send}
           onClose={() => setIsEditing(false)}
         >

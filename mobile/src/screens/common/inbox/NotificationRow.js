@@ -16,6 +16,7 @@ const LOOKS = {
   invited: ['email-outline', 'primary'],
   request_changed: ['pencil-outline', 'info'],
   quote_again: ['pencil-outline', 'amber'],
+  quote_voided: ['pencil-outline', 'amber'],
   deadline_extended: ['clock-plus-outline', 'info'],
   close_postponed: ['clock-plus-outline', 'amber'],
   deadline_soon: ['clock-alert-outline', 'amber'],

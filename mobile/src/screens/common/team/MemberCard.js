@@ -17,9 +17,9 @@ export function MemberCard({ member, team }) {
   const isMe = useUser().id === member.id;
   const canManageTeam = useCan('manageTeam');
   const canManageAccess = useCan('manageAccess');
-  const { changeRole, remove, setPriceAccess } = useMemberActions(member);
+  const { changeRole, handOver, remove, setPriceAccess } = useMemberActions(member);
   const isChangeable = canManageTeam && !isPermanent(member) && !isLastDirector(member, team);
-  const actions = useCan('changeRoles') ? [changeRole, remove] : [remove];
+  const actions = [useCan('changeRoles') ? changeRole : handOver, remove];
   const role = isPermanent(member) ? 'founder' : member.role;
 
   return (
@@ -44,7 +44,9 @@ export function MemberCard({ member, team }) {
           <SwitchRow
             aria-label={t('team.priceAccessOf', { name: member.name })}
             title={t('team.priceAccess')}
-            meta={t(member.canSeePrices ? 'team.seesPrices' : 'team.seesNoPrices')}
+            meta={t(member.canSeePrices ? 'team.seesPrices' : 'team.seesNoPrices', {
+              context: member.role,
+            })}
             value={member.canSeePrices}
             onChange={setPriceAccess}
           />

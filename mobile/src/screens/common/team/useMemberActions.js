@@ -7,6 +7,7 @@ import { toastFailure } from '../toastFailure';
 export function useMemberActions({ id, name, role }) {
   const { t } = useTranslation();
   const change = useWrite('PATCH', `/team/${id}`);
+  const handing = useWrite('POST', `/team/${id}/hand-over`);
   const removal = useWrite('DELETE', `/team/${id}`);
 
   const apply = (words, send) =>
@@ -15,7 +16,7 @@ export function useMemberActions({ id, name, role }) {
   async function askThenApply(words, send, destructive = false) {
     const isSure = await confirm({
       title: t(`team.${words}.question`, { name }),
-      message: t(`team.${words}.hint`),
+      message: t(`team.${words}.hint`, { context: role }),
       confirmLabel: t(`team.${words}.label`),
       destructive,
     });
@@ -29,6 +30,11 @@ export function useMemberActions({ id, name, role }) {
       icon: 'account-switch-outline',
       label: t(`team.${roleWords}.label`),
       onPress: () => askThenApply(roleWords, () => change.send({ role: newRole })),
+    },
+    handOver: {
+      icon: 'account-key-outline',
+      label: t('team.handOver.label'),
+      onPress: () => askThenApply('handOver', () => handing.send()),
     },
     remove: {
       icon: 'account-remove-outline',

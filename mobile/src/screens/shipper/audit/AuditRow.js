@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { auditKindOf } from '#domain/audit.js';
 import { Row, Text } from '../../../components';
 import { dotted, formatTime } from '../../../format';
 import { auditText } from './auditText';
@@ -17,13 +16,13 @@ const LOOKS = {
 
 export function AuditRow({ entry }) {
   const navigation = useNavigation();
-  const { entity, requestId, requestNumber, actorName, at } = entry;
+  const { kind, requestId, requestNumber, actorName, at } = entry;
   const { sentence, detail } = auditText(entry);
   // A transporter's doings are told under its company's name, so the person is named below.
   const unnamedActor = !sentence.includes(actorName) && actorName;
   return (
     <Row
-      {...LOOKS[auditKindOf(entity)]}
+      {...LOOKS[kind]}
       title={<Text>{sentence}</Text>}
       hint={detail}
       meta={dotted(formatTime(at), requestNumber && `#${requestNumber}`, unnamedActor)}

@@ -1,3 +1,4 @@
+import { AUDIT_REASONS } from '#domain/audit.js';
 import { formatRupees, isNegative, negate } from '#domain/money.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
@@ -10,19 +11,6 @@ import {
   formatReason,
 } from '../../../format';
 import { i18n } from '../../../locales';
-
-const REASONS = [
-  'setAsideReason',
-  'voidReason',
-  'answerReason',
-  'endReason',
-  'cancelReason',
-  'undoReason',
-  'removedReason',
-  'declineNote',
-  'note',
-  'reason',
-];
 
 /** Which wording of an action fits. The plain one needs no amount, so it serves every reader. */
 function variantOf(after, amount) {
@@ -49,7 +37,7 @@ function detailOf({ action, entity, before, after }) {
   const wasRenamed = before?.name && before.name !== after.name;
   const closesAt = /extended$|postponed$/.test(action) && (after.auctionEndsAt ?? after.deadline);
   const isDelay = after.status === 'delayed';
-  const reasons = isDelay ? ['note', 'undoReason'] : REASONS;
+  const reasons = isDelay ? ['note', 'undoReason'] : AUDIT_REASONS;
   return dotted(
     after.method && i18n.t(`money.methods.${after.method}`),
     entity === 'bill' && after.number,

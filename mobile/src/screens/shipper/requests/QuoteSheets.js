@@ -55,14 +55,21 @@ function whyAReasonIsAsked(row, lowest, t) {
   return [revised, notLowest, t('ranking.award.tapAwards')].filter(Boolean).join(' ');
 }
 
+export const blockedCautions = (invitees, winners, t) =>
+  invitees
+    .filter(({ isBlocked }) => isBlocked)
+    .filter((one) => winners.some((row) => row.transporterCompanyId === one.transporterCompanyId))
+    .map(({ transporterName: name }) => t('ranking.award.blocked', { name }));
+
 /** What the Director might regret not having noticed. */
-function cautionsOn({ invitees }, t) {
+function cautionsOn({ invitees }, row, t) {
   const now = serverNow();
-  return invitees
+  const requotes = invitees
     .filter(({ quote, requoteUntil }) => quote?.status === 'set_aside' && requoteUntil > now)
     .map(({ transporterName: name, requoteUntil }) =>
       t('ranking.award.endsRequote', { name, time: formatInstant(requoteUntil) }),
     );
+  return [...blockedCautions(invitees, [row], t), ...requotes];
 }
 
 function NewLoadDate({ request, value, onChange }) {
@@ -99,7 +106,7 @@ export function AwardSheet({ request, row, onClose }) {
   // A quote that has left the ranking meanwhile goes to the server, which says so.
   const [lowest = row] = request.ranking;
   const current = request.ranking.find((ranked) => ranked.quoteId === quoteId) ?? row;
-  const cautions = cautionsOn(request, t);
+  const cautions = cautionsOn(request, row, t);
   if (awardNeedsReason(current)) {
     return (
       <ReasonSheet

@@ -63,7 +63,8 @@ function wordsOf(step, request, t) {
     return { title: t('trip.delivered.title'), hint };
   }
   const facts = {
-    amount: formatRupees(award.cost),
+    amount: award.cost && formatRupees(award.cost),
+    context: award.cost ? undefined : 'noAmount',
     day: formatNearDay(request.loadDate),
     weight: formatWeight(request.weightKg),
     truckType: formatTruckType(request.truckType),

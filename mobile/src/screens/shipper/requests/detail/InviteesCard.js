@@ -26,6 +26,7 @@ function setAsideAnswer({ quote, requoteUntil }, t) {
 function answerOf(invitee, awards, t) {
   const { quote, decline, seenAt } = invitee;
   const said = (answer, at) => t(`requests.invitees.${answer}`, { time: at && formatInstant(at) });
+  if (invitee.isLeftOut) return { icon: 'cancel', tone: 'neutral', hint: said('leftOut') };
   if (decline) {
     const reason = formatDecline({ reason: decline.reason });
     const hint = t('requests.invitees.declined', { reason });
