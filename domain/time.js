@@ -48,3 +48,7 @@ export const monthsOfFinancialYear = (year, lastMonth) =>
   Array.from({ length: 12 }, (_, index) => addMonths(`${year}-04`, index)).filter(
     (month) => month <= lastMonth,
   );
+
+/** The days of a month, or else of a financial year: this one unless another is named. */
+export const daysOfPeriod = ({ year, month }, now) =>
+  month ? daysOfMonth(month) : daysOfFinancialYear(year ?? financialYearOf(monthOf(now)));

@@ -57,7 +57,10 @@ test('bid history is searched by town, shipper or number, and filtered by outcom
 
   await phone.tap('Clear filter');
   await phone.tap(/Win rate.*Won 2 of the last 3.*67%/);
-  await phone.page.getByRole('group', { name: 'Vapi → Indore' }).getByText('Won 0 of 1').waitFor();
+  await phone.control(/Vapi → Indore.*Won 0 of 1 · Average rank 2.*Not won yet/).waitFor();
+  await phone.tap(/Vapi → Mumbai.*₹5,000\/tonne/);
+  await phone.see('Won at ₹5,000/tonne');
+  await listed('Mumbai');
 });
 
 test(

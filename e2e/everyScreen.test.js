@@ -37,6 +37,7 @@ const ID_FOR_SCREEN = {
   EditRequest: requests.draft,
   Track: requests.inTransit,
   Transporter: people.transporter.user.companyId,
+  Route: requests.settled,
   ShipperMoney: people.director.user.companyId,
 };
 
@@ -48,6 +49,8 @@ const SHEETS = {
     ['Request quoted', 'Withdraw', 'वापस लें'],
     ['Request liveAuction', 'Other amount', 'दूसरी रकम'],
     ['Request inTransit', 'Add a paper', 'कागज़ जोड़ें'],
+    ['Request inTransit', 'Add your cost', 'खर्च लिखें'],
+    ['Jobs', /papers overdue/, /कागज़ों की तारीख/],
     ['Fleet', 'Add a truck', 'गाड़ी जोड़ें'],
     ['Money', 'Statement', 'स्टेटमेंट'],
   ],

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { COST_PARTS, MARGIN_GROUPS } from '../jobCost.js';
 import { OUTCOMES } from '../outcome.js';
 import { JOB_KINDS } from '../tasks.js';
 import * as field from './fields.js';
@@ -47,6 +48,19 @@ export const earningsFilterSchema = z.object({
   year: field.optional(field.wholeNumber(2000, 2999)),
   month: field.optional(field.month),
 });
+
+export const marginFilterSchema = field.page.extend({
+  ...earningsFilterSchema.shape,
+  by: field.optional(z.enum(MARGIN_GROUPS)),
+});
+
+/** A part that is left out stays as it is, and one that is sent empty is cleared. */
+export const jobCostSchema = z.object({
+  ...Object.fromEntries(COST_PARTS.map((part) => [part, field.optional(field.amount)])),
+  revision: field.revision,
+});
+
+export const routeFilterSchema = inOrder(field.page.extend({ ...days, shipperId }));
 
 export const statementSchema = inOrder(
   z.object({

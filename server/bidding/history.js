@@ -3,13 +3,7 @@ import { stateSeenByTransporter } from '#domain/requests.js';
 import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
 import { searchCondition } from '../search/index.js';
-import {
-  countBids,
-  findBids,
-  findLastQuotes,
-  findRecentWinRate,
-  findWinsByRoute,
-} from './history.sql.js';
+import { countBids, findBids, findLastQuotes, findRecentWinRate } from './history.sql.js';
 
 function bidOf(row, allQuotes) {
   const quotes = allQuotes.filter(({ requestId }) => requestId === row.requestId);
@@ -31,24 +25,18 @@ async function summaryOf({ tx, viewer: { companyId }, input }) {
   return { count, recentWinRate, shippers };
 }
 
-export async function listBids(context) {
-  const { tx, viewer, input } = context;
-  const searched = await searchCondition(context);
+export async function pageOfBids({ tx, viewer, input }, searched) {
   const rows = await findBids(tx, viewer.companyId, { ...input, searched });
   const { items, nextCursor } = pageOf(rows, input.limit, ({ seq }) => seq);
   const requestIds = items.map(({ requestId }) => requestId);
-  const [quotes, summary] = await Promise.all([
-    findLastQuotes(tx, viewer.companyId, requestIds),
-    input.cursor ? undefined : summaryOf(context),
-  ]);
-  return { items: items.map((row) => bidOf(row, quotes)), nextCursor, ...summary };
+  const quotes = await findLastQuotes(tx, viewer.companyId, requestIds);
+  return { items: items.map((row) => bidOf(row, quotes)), nextCursor };
 }
 
-export async function winRates({ tx, viewer, input }) {
-  const [routes, shippers] = await Promise.all([
-    findWinsByRoute(tx, viewer.companyId, input),
-    findPartners(tx, viewer.companyId),
+export async function listBids(context) {
+  const [page, summary] = await Promise.all([
+    pageOfBids(context, await searchCondition(context)),
+    context.input.cursor ? undefined : summaryOf(context),
   ]);
-  const total = (figure) => routes.reduce((count, route) => count + route[figure], 0);
-  return { won: total('won'), decided: total('decided'), routes, shippers };
+  return { ...page, ...summary };
 }

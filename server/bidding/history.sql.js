@@ -1,6 +1,7 @@
 import { addDays, instantOn } from '#domain/time.js';
+import { indianDay, sumOf } from '../db/ledgerParts.js';
 import { NAMES_OF_REQUEST, OWN_JOB } from '../db/requestParts.js';
-import { inSlices, joinSlices, plus } from '../db/slices.js';
+import { inSlices } from '../db/slices.js';
 import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
 
 // Everything here is read from one transporter's own invitations, quotes and awards.
@@ -60,22 +61,47 @@ export const findRecentWinRate = (tx, companyId) =>
     ),
   );
 
-export async function findWinsByRoute(tx, companyId, filter) {
-  const own = invitationsOf(companyId, filter);
-  const slicing = { rows: sql`from invitations i where ${own}`, by: sql`i.seq`, size: 2000 };
-  const rows = await inSlices(tx, slicing, (slice) =>
-    run(
-      tx,
-      sql`select route.*, r.pickup, r.drop from (
-          select r.route_key, min(r.id::text)::uuid as example_id,
-            count(*) filter (where i.outcome = 'won') as won, count(*) as decided
-          from invitations i join requests r on r.id = i.request_id
-          where ${own} and ${slice} and i.outcome in ('won', 'lost')
-          group by r.route_key
-        ) route join requests r on r.id = route.example_id`,
+export const findInvitedRequest = (tx, companyId, id) =>
+  first(
+    tx.query(
+      `select r.pickup, r.drop from invitations i join requests r on r.id = i.request_id
+       where i.request_id = $1 and i.transporter_company_id = $2`,
+      [id, companyId],
     ),
   );
-  return joinSlices(rows, ({ routeKey }) => routeKey, { won: plus, decided: plus }).sort(
-    (a, b) => b.decided - a.decided || b.won - a.won || a.routeKey.localeCompare(b.routeKey),
+
+const GROUPINGS = {
+  route: sql`r.route_key`,
+  month: sql`to_char(${indianDay(sql`i.created_at`)}, 'YYYY-MM')`,
+};
+
+/**
+ * The figures of the loads quoted on, by route or month, in rows to be joined, oldest first. Rates
+ * are per tonne, so that loads of different weights compare.
+ */
+export function findQuoteFigures(tx, companyId, filter, by) {
+  const own = invitationsOf(companyId, filter);
+  const slicing = { rows: sql`from invitations i where ${own}`, by: sql`i.seq`, size: 1500 };
+  return inSlices(tx, slicing, (slice) =>
+    run(
+      tx,
+      sql`select part.*, r.pickup, r.drop from (
+          select key, min(request_id::text)::uuid as request_id, count(*) as quote_count,
+            count(won_rate) as won, count(*) filter (where outcome in ('won', 'lost')) as decided,
+            count(final_rank) as ranked, coalesce(sum(final_rank), 0) as rank_sum,
+            ${sumOf(sql`rate`)} as quoted_sum, ${sumOf(sql`won_rate`)} as won_sum,
+            min(won_rate) as lowest_won, max(won_rate) as highest_won,
+            (array_agg(won_rate order by seq desc) filter (where outcome = 'won'))[1] as last_won
+          from (
+            select ${GROUPINGS[by]} as key, i.seq, i.request_id, i.outcome, i.final_rank,
+              q.rate_per_tonne as rate, case i.outcome when 'won' then q.rate_per_tonne end as won_rate
+            from invitations i join requests r on r.id = i.request_id
+            join quotes q on (q.request_id, q.transporter_company_id) = (i.request_id, i.transporter_company_id)
+              and q.is_latest and not q.outdated
+            where ${own} and ${slice} and i.outcome not in ('set_aside', 'withdrawn', 'declined')
+              ${filter.searched ?? sql``}
+          ) quoted group by key
+        ) part join requests r on r.id = part.request_id`,
+    ),
   );
 }

@@ -1,7 +1,12 @@
-import { bidFilterSchema, winRateFilterSchema } from '#domain/schemas/history.js';
+import {
+  bidFilterSchema,
+  routeFilterSchema,
+  winRateFilterSchema,
+} from '#domain/schemas/history.js';
 import { read } from '../http/declare.js';
 import * as views from '../views/history.js';
-import { listBids, winRates } from './history.js';
+import { listBids } from './history.js';
+import { describeRoute, winRates } from './routeHistory.js';
 
 export const historyRoutes = [
   read('GET /bids', {
@@ -12,11 +17,20 @@ export const historyRoutes = [
     view: views.bids,
   }),
   read('GET /win-rates', {
-    summary: 'How many of its decided bids a transporter won, overall and by route',
+    summary:
+      "A transporter's wins overall, and its quotes, wins, ranks and rates per tonne by route",
     permission: 'quote',
     input: winRateFilterSchema,
     heavy: true,
     run: winRates,
     view: views.winRates,
+  }),
+  read('GET /requests/:id/route', {
+    summary: "A transporter's own quotes, wins, ranks and rates per tonne on that request's route",
+    permission: 'quote',
+    input: routeFilterSchema,
+    heavy: true,
+    run: describeRoute,
+    view: views.route,
   }),
 ];

@@ -88,5 +88,17 @@ create table topics_read (
   primary key (user_id, topic_id)
 );
 
+-- What a job costs its transporter. It is apart from the award, which the shipper reads.
+create table job_costs (
+  id uuid primary key,
+  award_id uuid not null unique references awards initially deferred,
+  hire numeric(14, 2) check (hire > 0),
+  diesel numeric(14, 2) check (diesel > 0),
+  other numeric(14, 2) check (other > 0),
+  -- The sum of the three, or null if all have been cleared.
+  spent numeric(14, 2) check (coalesce(spent, 0) = coalesce(hire, 0) + coalesce(diesel, 0) + coalesce(other, 0)),
+  revision integer not null
+);
+
 -- A restore loads its tables next, in any order.
 set constraints all deferred;

@@ -1,7 +1,7 @@
 import { compare, sum } from '#domain/money.js';
 import {
   daysOfFinancialYear,
-  daysOfMonth,
+  daysOfPeriod,
   financialYearOf,
   monthOf,
   monthsOfFinancialYear,
@@ -57,7 +57,7 @@ export async function describeEarnings({ tx, viewer: { companyId }, input, now }
   const rows = month ? ofMonth(month) : ofYear;
   return {
     ...totalOf(rows),
-    ...(month ? daysOfMonth(month) : daysOfYear),
+    ...daysOfPeriod(input, now),
     year,
     month,
     firstYear: financialYearOf(firstEarned.day ?? thisMonth),

@@ -16,7 +16,7 @@ import {
   withSpares,
   markSeen,
 } from '../bidding/index.js';
-import { findLedgerRecords, payingRecordOf } from '../money/index.js';
+import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
 import { findDocuments, findTripEvents, fleetForJob, isPaperFor } from '../trips/index.js';
 import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
@@ -141,6 +141,7 @@ async function forTransporter(context, award) {
     myQuotes,
     myRank: showsRanks ? liveRank : invitation.finalRank,
     bidderCount: showsRanks ? request.quoteCount : undefined,
+    myCost: await jobCostOf(context, award),
     myDecline: declineOf(invitation),
     outcome: invitation.outcome,
     tasks: invitation.tasks,

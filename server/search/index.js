@@ -10,7 +10,7 @@ import { findCandidates, findNamed, findShipperIds, hasEveryTerm } from './searc
 const MOST_CANDIDATES = 500;
 const NOTHING = sql`and false`;
 const NOT_NAMED = { masterIds: [], partnerIds: [], isInJob: false };
-const KEY_MARKS = { pickup: ['<'], drop: ['>'] };
+const END_MARKS = { pickup: '<', drop: '>' };
 
 /** Another spelling of a town is tried last, or the driver Suraj would find every load to Surat. */
 function placeIdsFor(text, isNamedOtherwise) {
@@ -23,7 +23,7 @@ function placeIdsFor(text, isNamedOtherwise) {
 async function termOf({ tx, viewer }, scope, { text, number, end }) {
   const { masterIds, partnerIds, isInJob } = text ? await findNamed(tx, scope, text) : NOT_NAMED;
   const placeIds = placeIdsFor(text, isInJob || masterIds.length + partnerIds.length > 0);
-  const marks = KEY_MARKS[end] ?? Object.values(KEY_MARKS).flat();
+  const marks = end ? [END_MARKS[end]] : Object.values(END_MARKS);
   return {
     keys: [
       ...(number ? [`#${number}`] : []),
@@ -39,21 +39,17 @@ async function termOf({ tx, viewer }, scope, { text, number, end }) {
 const standsForNothing = ({ keys, winnerIds, jobText }) =>
   keys.length + winnerIds.length === 0 && !jobText;
 
+async function scopeOf({ tx, viewer }) {
+  const { companyId } = viewer;
+  const shipperIds = isShipper(viewer) ? [companyId] : await findShipperIds(tx, companyId);
+  return { companyId, shipperIds };
+}
+
 /**
- * A condition on the request `r` for a list's `where`: every word of `input.q` matches it. It is
- * empty with no search. The list itself must keep to the requests that the viewer may see.
- *
  * The indexes name the few requests that can match. When there are too many, matches are common,
  * and the list soon fills its page by trying its rows in order.
  */
-export async function searchCondition(context) {
-  const { tx, viewer, input } = context;
-  if (!input.q) return sql``;
-  const words = parseSearch(input.q);
-  const { companyId } = viewer;
-  const shipperIds = isShipper(viewer) ? [companyId] : await findShipperIds(tx, companyId);
-  const scope = { companyId, shipperIds };
-  const terms = await Promise.all(words.map((word) => termOf(context, scope, word)));
+async function conditionFor(tx, scope, terms) {
   if (terms.length === 0 || terms.some(standsForNothing)) return NOTHING;
 
   const matches = hasEveryTerm(scope, terms);
@@ -66,4 +62,25 @@ export async function searchCondition(context) {
     if (ids.length < MOST_CANDIDATES) return sql`and r.id = any(${ids}::uuid[]) and ${matches}`;
   }
   return sql`and ${matches}`;
+}
+
+/**
+ * A condition on the request `r` for a list's `where`: every word of `input.q` matches it. It is
+ * empty with no search. The list itself must keep to the requests that the viewer may see.
+ */
+export async function searchCondition(context) {
+  if (!context.input.q) return sql``;
+  const words = parseSearch(context.input.q);
+  const scope = await scopeOf(context);
+  const terms = await Promise.all(words.map((word) => termOf(context, scope, word)));
+  return conditionFor(context.tx, scope, terms);
+}
+
+/** The same for the requests that run between the same towns as this one, in its direction. */
+export async function routeCondition(context, request) {
+  const terms = Object.entries(END_MARKS).map(([end, mark]) => ({
+    keys: [mark + request[end].placeId],
+    winnerIds: [],
+  }));
+  return conditionFor(context.tx, await scopeOf(context), terms);
 }

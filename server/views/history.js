@@ -19,8 +19,17 @@ export const bids = listOf(bid, [
   { recentWinRate: own('won decided'), shippers: partner },
 ]);
 
+const QUOTING = `quoteCount won decided averageRank ₹averageQuoted ₹averageWon ₹lowestWon ₹highestWon
+  ₹lastWon`;
+
+export const route = listOf(bid, [
+  pricedTransporterSide,
+  '',
+  { ...ROUTE, overall: own(QUOTING), months: own(`month ${QUOTING}`) },
+]);
+
 export const winRates = own('won decided', {
-  routes: own('routeKey won decided', ROUTE),
+  routes: own(`routeKey requestId ${QUOTING}`, ROUTE),
   shippers: partner,
 });
 

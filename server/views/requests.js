@@ -12,6 +12,7 @@ import {
 } from './allow.js';
 import { consignee, contact, fleet, group, place, product, transporter } from './company.js';
 import { adjustment, award, claim, fleetUse, paper, payment, task, tripEvent } from './jobs.js';
+import { jobCost } from './margins.js';
 import { decline, invitee, quote, rankingRow } from './quotes.js';
 
 const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
@@ -64,6 +65,7 @@ export const request = allow(
       myQuote: quote,
       myQuotes: quote,
       myDecline: decline,
+      myCost: jobCost,
       lastOnRoute: open(
         'requestId basis ₹amountTotal ₹ratePerTonne ₹ratePerKg weightKg outcome createdAt',
       ),

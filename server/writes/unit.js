@@ -17,6 +17,7 @@ const ENTITY_OF_TABLE = {
   groups: 'group',
   invitations: 'invitation',
   invites: 'invite',
+  job_costs: 'jobCost',
   month_sheets: 'monthSheet',
   payments: 'payment',
   products: 'product',

@@ -133,6 +133,9 @@ POST /claims/:id/withdraw         -  -  -  -  !  !    Y  Y  ?  ?  ?  -
 GET /jobs                         -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 GET /bids                         -  -  -  -  !  !    Y  Y  Y  Y  Y  -
 GET /win-rates                    -  -  -  -  !  !    Y  Y  Y  Y  Y  -
+GET /requests/:id/route           -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+PATCH /requests/:id/cost          -  -  -  -  !  !    Y  Y  ?  ?  ?  -
+GET /margins                      -  -  -  -  !  !    Y  Y  Y  Y  Y  -
 GET /money                        -  -  -  -  !  !    Y  Y  Y  Y  Y  -
 GET /money/adjustments            -  -  -  -  !  !    Y  Y  Y  Y  Y  -
 GET /earnings                     -  -  -  -  !  !    Y  Y  Y  Y  Y  -

@@ -164,3 +164,55 @@ test('the win rate counts won against not won, overall and by route', async () =
   assert.equal((await me.get(`/win-rates?shipperId=${other.director.companyId}`)).decided, 1);
   assert.deepEqual(only(await rival.get('/win-rates'), 'won decided'), { won: 1, decided: 2 });
 });
+
+test("a route gives the company's own quotes, wins, ranks and winning rates, month by month", async () => {
+  server.clock.set(instantOn('2028-01-31', '20:00'));
+  const world = await createWorld(server);
+  const [me, rival] = world.transporters;
+  const lose = async (amount) => {
+    const { id, quotes } = await world.closed([amount, '40111']);
+    await world.director.post(`/requests/${id}/award`, { quoteId: quotes[1].id });
+  };
+  const first = await world.awarded(['54000']);
+  await lose('60000');
+  server.clock.set(instantOn('2028-02-01', '00:10'));
+  await world.awarded(['90000'], { weightKg: 18000 });
+  await world.awarded(['52000']);
+  await lose('57000');
+  const slip = await world.closed(['520']);
+  await world.director.post(`/quotes/${slip.quotes[0].id}/set-aside`, { reason: 'typo' });
+  await world.awarded(['30000'], {
+    pickup: { placeId: 'indore-mp' },
+    drop: { placeId: 'vapi-gj' },
+  });
+
+  const route = await me.get(`/requests/${first.id}/route`);
+  const FIGURES = 'quoteCount won decided averageRank averageWon lowestWon highestWon lastWon';
+  const figuresOf = (row) => Object.values(only(row, FIGURES));
+  assert.deepEqual(figuresOf(route.overall), [
+    5,
+    3,
+    5,
+    1.4,
+    '5200.00',
+    '5000.00',
+    '5400.00',
+    '5200.00',
+  ]);
+  assert.deepEqual(
+    route.months.map((row) => [row.month, row.averageQuoted, ...figuresOf(row).slice(0, 5)]),
+    [
+      ['2028-01', '5700.00', 2, 1, 2, 1.5, '5400.00'],
+      ['2028-02', '5300.00', 3, 2, 3, 1.3, '5100.00'],
+    ],
+  );
+  assert.deepEqual(
+    route.items.map(({ finalRank }) => finalRank),
+    [null, 2, 1, 1, 2, 1],
+  );
+  const { routes } = await me.get('/win-rates');
+  assert.deepEqual(figuresOf(routes[0]), figuresOf(route.overall));
+  assert.doesNotMatch(JSON.stringify([route, routes]), /4011\.10|40111\./);
+  assert.equal((await rival.get(`/requests/${first.id}/route`)).overall.lastWon, '4011.10');
+  assert.equal((await me.get(`/requests/${first.id}/route?to=2028-01-31`)).overall.quoteCount, 2);
+});

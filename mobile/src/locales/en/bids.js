@@ -14,11 +14,8 @@ export default {
   outdated: '{{amount}} was quoted before the load changed',
   emptyTitle: 'No bids yet',
   emptyHint: 'Every invitation stays here, with your quotes and how it ended.',
-  winRate: 'Win rate',
-  winRateRule: 'Counts only bids won or not won',
+  winRate: 'Win rate and routes',
   overall: 'On all routes',
   wonOf: 'Won {{won}} of {{decided}}',
   wonOfLatest: 'Won {{won}} of the last {{decided}}',
-  noRateTitle: 'No bid has been decided yet',
-  noRateHint: 'Your win rate shows once a load that you quoted on is awarded.',
 };

@@ -154,6 +154,8 @@ const EXAMPLES = {
   'POST /requests/:id/decline': on(open, { reason: 'no_truck' }),
   'DELETE /requests/:id/decline': on(declined),
 
+  'GET /requests/:id/route': on(awarded),
+  'PATCH /requests/:id/cost': on(awarded, { hire: '42000' }),
   'POST /requests/:id/confirm': on(awarded),
   'POST /requests/:id/back-out': on(awarded, { reason }),
   'PUT /requests/:id/assignment': on(inTransit, async (cast) => ({

@@ -215,6 +215,9 @@ export async function* playStory(cast, secrets) {
     'winner',
     ...(FOR_THE_ROAD.includes(kind) ? ['dispatcher'] : []),
   ]);
+  const hire = '471926.58';
+  secrets.amount("the winner's own cost", hire, ['winner']);
+  await winner.patch(`/requests/${sealed.id}/cost`, { hire });
   const reference = toPriced('Numbat', 'winner');
   const typo = await world.pay(sealed, money('a payment', '318764.23'), { reference });
   derived('what is owed', subtract(lowest.amountTotal, typo.amount), 'winner');

@@ -65,7 +65,7 @@ export function BidsScreen({ navigation }) {
       />
       <FilterNotice filter={filter} parties={shippers} />
       {!isNarrowed && (
-        <RecentWinRate rate={recentWinRate} onPress={() => navigation.navigate('WinRate')} />
+        <RecentWinRate rate={recentWinRate} onPress={() => navigation.navigate('Routes')} />
       )}
     </>
   );

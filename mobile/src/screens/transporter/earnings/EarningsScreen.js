@@ -8,6 +8,7 @@ import { useLastKnown, useServerData } from '../../../hooks';
 import { yearText } from '../../common/filter/periods';
 import { StatementButton } from '../../common/money/StatementButton';
 import { MonthChart, RankedChart } from './EarningsCharts';
+import { MarginCard } from './MarginCard';
 import { PeriodPicker } from './PeriodPicker';
 
 function Totals({ earnings }) {
@@ -79,6 +80,7 @@ export function EarningsScreen({ navigation }) {
                   rows={earnings.routes}
                   barOf={(route) => ({ label: formatRoute(route) })}
                 />
+                <MarginCard key={earnings.from + earnings.to} period={earnings} />
                 <StatementButton period={earnings} />
               </>
             )}

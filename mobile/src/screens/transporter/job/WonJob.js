@@ -11,6 +11,7 @@ import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
 import { LoadCard } from '../../common/request/LoadCard';
 import { BackOut } from './BackOut';
+import { CostCard } from './CostCard';
 import { NextStep } from './NextStep';
 import { TruckCard } from './TruckCard';
 
@@ -57,6 +58,7 @@ export function WonJob({ query }) {
       <LoadCard request={request} />
       <PapersCard request={saved} />
       {!isDelivered && money}
+      <CostCard request={saved} />
       <TripTimeline request={saved} />
       {canEndAward(request.award) && <BackOut request={request} />}
     </Screen>

@@ -10,6 +10,7 @@ import {
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
 import { LoadCard } from '../../common/request/LoadCard';
+import { CostCard } from '../job/CostCard';
 import { outcomeStatus } from '../outcomeStatus';
 import { CallShipper } from '../quoting/CallShipper';
 import { OwnQuotes } from '../quoting/OwnQuotes';
@@ -65,6 +66,7 @@ export function Outcome({ query, request, sender }) {
       <UnsentNotices requestId={request.id} />
       <Verdict request={request} />
       <MoneyCard request={request} />
+      {request.award?.endKind === 'cancelled' && <CostCard request={request} />}
       <OwnQuotes request={request} />
       <LoadCard request={request} />
       <CallShipper request={request} />

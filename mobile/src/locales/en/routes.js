@@ -1,0 +1,17 @@
+export default {
+  title: 'Routes',
+  ownRecords: 'From your own quotes only',
+  filtered: 'From your own quotes, as filtered in Routes',
+  quotes_one: '{{count}} quote',
+  quotes_other: '{{count}} quotes',
+  averageRank: 'Average rank {{rank}}',
+  lastWon: 'Last winning rate',
+  notWonYet: 'Not won yet',
+  quotedOnAverage: 'Not won yet. Your average quote',
+  wonBetween: 'Won between {{lowest}} and {{highest}}',
+  wonAt: 'Won at {{rate}}',
+  quotedAt: 'Quoted {{rate}}',
+  earlierMonths: 'Earlier months',
+  emptyTitle: 'No routes yet',
+  emptyHint: 'Each route that you quote on shows here, with your ranks and the rates that won.',
+};

@@ -1,0 +1,17 @@
+export default {
+  title: 'रूट',
+  ownRecords: 'सिर्फ़ आपकी अपनी बोलियों से',
+  filtered: 'आपकी बोलियों से, रूट के फ़िल्टर के साथ',
+  quotes_one: '{{count}} बोली',
+  quotes_other: '{{count}} बोलियाँ',
+  averageRank: 'औसत रैंक {{rank}}',
+  lastWon: 'पिछली जीत का रेट',
+  notWonYet: 'अभी काम नहीं मिला',
+  quotedOnAverage: 'अभी काम नहीं मिला। आपका औसत रेट',
+  wonBetween: '{{lowest}} से {{highest}} के बीच काम मिला',
+  wonAt: '{{rate}} पर मिला',
+  quotedAt: '{{rate}} बताया',
+  earlierMonths: 'पिछले महीने देखें',
+  emptyTitle: 'अभी कोई रूट नहीं',
+  emptyHint: 'जिस रूट पर आप भाड़ा बताएँगे, वह आपकी रैंक और जीत के रेट के साथ यहाँ दिखेगा।',
+};
