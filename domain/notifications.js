@@ -48,6 +48,7 @@ export const NOTIFICATION_PARAMS = {
   paper_removed: ['kind', 'reason'],
 
   // To Directors only
+  staff_imported_transporters: ['actorName'],
   staff_invited_transporter: ['actorName', 'phone'],
   staff_blocked_transporter: ['actorName', 'companyName'],
   claim_made: ['amount', 'kind', 'reason'],

@@ -52,6 +52,7 @@ const SHEETS = {
     ['Request inTransit', 'Add your cost', 'खर्च लिखें'],
     ['Jobs', /papers overdue/, /कागज़ों की तारीख/],
     ['Fleet', 'Add a truck', 'गाड़ी जोड़ें'],
+    ['Fleet', 'Import trucks from a file', 'फ़ाइल से गाड़ियाँ लाएँ'],
     ['Money', 'Statement', 'स्टेटमेंट'],
   ],
   director: [
@@ -60,6 +61,7 @@ const SHEETS = {
     ['Request open', 'More actions', 'और विकल्प'],
     ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],
     ['Masters', 'Merge', 'एक करें'],
+    ['Masters', 'Import from Excel or CSV', 'एक्सेल फ़ाइल से लिस्ट लाएँ'],
   ],
 };
 

@@ -35,6 +35,7 @@ export const transporterListSchema = listSchema.extend({
   status: field.optional(z.enum(['active', 'blocked'])),
 });
 export const groupListSchema = listSchema.extend({ brief: z.stringbool().optional() });
+export const importSchema = z.object({ preview: z.stringbool().optional() });
 export const likelySchema = z.object({ name: field.optional(field.name) });
 
 export const mergeSchema = z

@@ -36,8 +36,10 @@ const without = (transporters, others) =>
 const namesOf = (transporters) => transporters.map(({ name }) => name);
 
 function moveMembers({ unit }, group, { joined, left }) {
-  const setGroups = ({ linkId }, groupIds) =>
-    unit.change('transporter_links', { id: linkId }, { groupIds });
+  function setGroups(member, groupIds) {
+    unit.change('transporter_links', { id: member.linkId }, { groupIds });
+    Object.assign(member, { groupIds });
+  }
   const otherGroupsOf = ({ groupIds }) => groupIds.filter((id) => id !== group.id);
   for (const member of joined) setGroups(member, [...otherGroupsOf(member), group.id]);
   for (const member of left) setGroups(member, otherGroupsOf(member));

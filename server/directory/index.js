@@ -1,3 +1,4 @@
+import { importRoutes } from './imports/routes.js';
 import { directoryRoutes } from './routes.js';
 import { transporterRoutes } from './transporterRoutes.js';
 
@@ -6,4 +7,4 @@ export { fleetOf } from './fleet.js';
 export { resolveInvitees, standingGroupIds } from './invitees.js';
 export { consignees, products } from './masters.js';
 
-export const routes = [...directoryRoutes, ...transporterRoutes];
+export const routes = [...directoryRoutes, ...transporterRoutes, ...importRoutes];

@@ -15,6 +15,8 @@ import { nothing } from '#domain/schemas/fields.js';
  *   other calls between its queries, so it is no snapshot. See db/slices.js.
  * - `inTime`: for a write on `/requests/:id` that counts if it arrived before the close. Its
  *   `context.now` is when it arrived, and the close waits for it.
+ * - `inParts(command)`: for a write too long for one transaction. It makes several, the last with
+ *   the command itself.
  * - `about`: for a write on a request, the table that the path's `:id` is in. That request is
  *   locked, and is `context.tender`.
  */

@@ -54,7 +54,7 @@ const RUN = {
     const requestId = route.about && (await requestIdOf(app, route.about, id));
     const sameCall = [route.method, route.path, id, input, call.fileDigest];
     const idempotency = viewer && idempotencyOf(req.headers['idempotency-key'], sameCall);
-    return app.write({ ...call, action: route, requestId, idempotency });
+    return (route.inParts ?? app.write)({ ...call, action: route, requestId, idempotency });
   },
 };
 

@@ -89,7 +89,7 @@ export async function createUploads({ config, db }) {
 
   async function receive({ input: schema, upload: { bytes, prepare } }, call, folder, req, res) {
     await readForm(req, res, { folder, bytes });
-    const input = validate(schema, req.body ?? {});
+    const input = validate(schema, { ...req.query, ...req.body });
     ensure(req.file, 'required', { field: 'file' });
     const file = { path: req.file.path, size: req.file.size, name: req.file.originalname };
     const fileDigest = await digestOf(file.path);

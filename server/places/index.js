@@ -11,10 +11,10 @@ let placeOfId;
 let townsByWord;
 
 /** What a name, a PIN or a whole address says of its town, in English or Hindi. See search.js. */
-export function readTownOf(query) {
+export function readTownOf(query, options) {
   towns ??= readTowns();
   search ??= createSearch(towns);
-  return search(query ?? '');
+  return search(query ?? '', options);
 }
 
 /** The towns that it may mean, best first. One that can be taken without asking `isCertain`. */

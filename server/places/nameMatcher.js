@@ -47,6 +47,13 @@ function scoreLoosely(typed, name) {
   return name.sound.startsWith(typed.sound) ? SCORE.soundPrefix : null;
 }
 
+const matchOf = ({ town, base, isUsual }, score) => ({
+  town,
+  score: score + base,
+  isExact: score === SCORE.exact,
+  isUsual,
+});
+
 // Vowels share a shelf, as 'Erode' is 'इरोड' and 'Ongole' may be typed 'Angole'.
 const shelfOf = ({ sound }) => sound[0]?.replace(/[aiu]/, 'a').replace('v', 'b');
 
@@ -57,6 +64,7 @@ export function createNameMatcher(towns) {
     ...town.otherSpellings.map((spelling) => nameOf(town, spelling, OTHER_SPELLING_COST)),
   ]);
   const bySound = groupBy(names, (name) => [name.sound]);
+  const bySpelling = groupBy(names, (name) => [name.spelling]);
   const byShelf = groupBy(names, (name) => [shelfOf(name)]);
 
   function matches(spelling, candidatesFor, scoreOf) {
@@ -65,15 +73,14 @@ export function createNameMatcher(towns) {
     const found = [];
     for (const name of candidatesFor(typed) ?? []) {
       const score = scoreOf(typed, name);
-      if (score) {
-        const { town, base, isUsual } = name;
-        found.push({ town, score: score + base, isExact: score === SCORE.exact, isUsual });
-      }
+      if (score) found.push(matchOf(name, score));
     }
     return found;
   }
 
   return {
+    /** Towns that are spelt just like this. */
+    spelt: (spelling) => (bySpelling.get(spelling) ?? []).map((name) => matchOf(name, SCORE.exact)),
     /** Towns that are spelt or sound like this. */
     whole: (spelling) => matches(spelling, ({ sound }) => bySound.get(sound), scoreWhole),
     /** Towns that begin like this, or are a slip away from it. */

@@ -24,7 +24,7 @@ const MOST_LOOSE_PHRASES = 4;
 const LEAD_BEYOND_DOUBT = 2;
 const PIN_AGREES_KM = 150;
 
-function matchNames({ phrases }, matcher) {
+function matchNames({ phrases }, matcher, exactly) {
   // 'Abu Road' is a town, but 'Nagpur Road' only sounds like one.
   const scored = (phrase, matches) =>
     matches
@@ -35,6 +35,7 @@ function matchNames({ phrases }, matcher) {
           (phrase.isWhole ? 0 : PART_OF_ADDRESS_COST) + (phrase.isIncidental ? INCIDENTAL_COST : 0);
         return { ...match, phrase, score: match.score + bonus - cost };
       });
+  if (exactly) return phrases.flatMap((phrase) => scored(phrase, matcher.spelt(phrase.spelling)));
   const loose = phrases.filter(
     ({ isWhole, isIncidental, start, end, spelling }) =>
       !isWhole && !isIncidental && end - start === 1 && spelling.length > 3,
@@ -88,7 +89,8 @@ function certainAmong([best, ...others], { state }, pinTown) {
 
 /**
  * A function from a query to `{ places, certain, named, ofPin }`: the towns that it may mean, best
- * first; the one that can be taken without asking; those spelt out in it; and its PIN's.
+ * first; the one that can be taken without asking; those spelt out in it; and its PIN's. With
+ * `exactly` it makes no guess at a misspelling, which is many times quicker.
  */
 export function createSearch(towns) {
   const matcher = createNameMatcher(towns);
@@ -108,11 +110,11 @@ export function createSearch(towns) {
     return townsOfPinsFrom(digits).map((town) => ({ town, score: PIN_PREFIX_SCORE + town.weight }));
   }
 
-  return (query) => {
+  return (query, { exactly = false } = {}) => {
     const address = readAddress(query);
     const pinTown = townOfPin.get(Number(address.pin));
     const matches = [
-      ...weighInContext(matchNames(address, matcher), address, pinTown),
+      ...weighInContext(matchNames(address, matcher, exactly), address, pinTown),
       ...matchPin(address, pinTown),
     ].sort((a, b) => b.score - a.score);
     const placesOf = (some) => [...new Set(some.map(({ town }) => town.place))];

@@ -30,3 +30,10 @@ export async function firstBytesOf({ uri }, count) {
     handle.close();
   }
 }
+
+/** What FormData takes for a picked file. */
+export const formPartOf = async ({ uri }) => ({
+  uri,
+  name: 'file',
+  type: 'application/octet-stream',
+});

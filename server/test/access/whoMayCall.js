@@ -93,6 +93,9 @@ GET /consignees                   Y  Y  Y  Y  !  !    -  -  -  -  -  -
 GET /consignees/likely            Y  Y  Y  Y  !  !    -  -  -  -  -  -
 POST /consignees                  Y  Y  Y  Y  !  !    -  -  -  -  -  -
 PUT /consignees/:id               Y  Y  Y  ?  !  !    -  -  -  -  -  -
+POST /imports/consignees          Y  Y  Y  Y  !  !    -  -  -  -  -  -
+POST /imports/products            Y  Y  Y  Y  !  !    -  -  -  -  -  -
+POST /imports/transporters        Y  Y  Y  Y  !  !    -  -  -  -  -  -
 POST /consignees/merge            Y  Y  Y  ?  !  !    -  -  -  -  -  -
 
 GET /requests                     Y  Y  Y  Y  !  !    Y  Y  Y  Y  Y  Y
@@ -152,6 +155,8 @@ POST /trip-events/:id/undo        Y  -  -  ?  !  !    Y  Y  ?  ?  ?  Y
 
 GET /fleet                        -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 GET /trucks                       -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+POST /imports/trucks              -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
+POST /imports/drivers             -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 POST /trucks                      -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 PUT /trucks/:id                   -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
 DELETE /trucks/:id                -  -  -  -  !  !    Y  Y  ?  ?  ?  Y

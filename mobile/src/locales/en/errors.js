@@ -21,6 +21,19 @@ export default {
   code_expired: 'That code has run out. Ask for a new one.',
   invite_invalid:
     "This invitation doesn't work for your number. It may be mistyped, used or out of date: ask for a new one.",
+  import_unreadable: "This file can't be read. In Excel, save it as an Excel Workbook (.xlsx).",
+  import_open_quote:
+    'A quotation mark in row {{row}} is never closed. Mend it and choose the file again.',
+  import_column_missing: 'No column with this heading was found: {{columns}}.',
+  import_too_many_rows: 'A file can have at most {{limit}} rows. Split it in two.',
+  import_too_large: 'This workbook is too large inside. Copy the list into a new one.',
+  import_extra_cells: 'It has more cells than there are headings. Is there a comma in a name?',
+  import_lost_letters: 'Some letters were lost. Save the file as an Excel Workbook (.xlsx).',
+  import_rounded:
+    'Excel has cut off the last digits. Save the original as an Excel Workbook (.xlsx).',
+  file_changed: 'The file has changed. Choose it again.',
+  town_unclear: 'Which town is it: {{towns}}?',
+  pin_not_understood: 'A PIN has six digits.',
   unknown_place: 'Pick the nearest town from the list.',
   deadline_passed: 'That time has passed. Pick a later deadline.',
   deadline_shortened: 'A deadline can be extended, but not brought forward.',

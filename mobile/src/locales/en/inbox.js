@@ -59,6 +59,7 @@ export default {
     truck_changed: 'The truck or driver changed',
     transporter_joined: '{{companyName}} has joined',
     paper_added: 'A paper was added',
+    staff_imported_transporters: '{{actorName}} invited transporters from a file',
     staff_invited_transporter: '{{actorName}} invited a transporter: {{phone}}',
     staff_blocked_transporter: '{{actorName}} blocked {{companyName}}',
   },

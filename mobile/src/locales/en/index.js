@@ -9,6 +9,7 @@ export { default as common } from './common';
 export { default as earnings } from './earnings';
 export { default as errors } from './errors';
 export { default as fleet } from './fleet';
+export { default as imports } from './imports';
 export { default as inbox } from './inbox';
 export { default as invitation } from './invitation';
 export { default as jobs } from './jobs';

@@ -59,6 +59,7 @@ export default {
     truck_changed: 'गाड़ी या ड्राइवर बदल गया',
     transporter_joined: '{{companyName}} जुड़ गए',
     paper_added: 'नया कागज़ आया',
+    staff_imported_transporters: '{{actorName}} ने फ़ाइल से ट्रांसपोर्टरों के न्योते बनाए',
     staff_invited_transporter: '{{actorName}} ने ट्रांसपोर्टर को न्योता भेजा: {{phone}}',
     staff_blocked_transporter: '{{actorName}} ने {{companyName}} को ब्लॉक किया',
   },

@@ -93,12 +93,24 @@ const listExamples = Object.entries(LISTS).flatMap(([list, [, input]]) => [
   ],
 ]);
 
+const IMPORTS = {
+  consignees: () => `Name,City\nSample Stores ${newPhone()},Indore`,
+  products: () => `Name\nYarn ${newPhone()}`,
+  transporters: () => `Name,Mobile,Group\nSample Cargo,${newPhone()},West`,
+  trucks: () => `Truck,Type,Capacity\n${LISTS.trucks[1]().number},Open,9`,
+  drivers: () => `Name,Mobile\nSample Driver,${newPhone()}`,
+};
+const importExamples = Object.entries(IMPORTS).map(([kind, fileOf]) => [
+  `POST /imports/${kind}`,
+  () => ({ file: fileOf() }),
+]);
+
 const codeForActor = async ({ director }, actor) => ({
   code: (await director.post('/invites', invitation(actor.user.phone))).code,
 });
 
 const EXAMPLES = {
-  ...Object.fromEntries(listExamples),
+  ...Object.fromEntries([...listExamples, ...importExamples]),
   ...moneyExamples,
 
   'POST /auth/otp/request': sending(() => ({ phone: newPhone() })),

@@ -20,15 +20,15 @@ export function pathOf(route, { id, input = {} }) {
   return route.path.replace(':id', id) + (query && `?${query}`);
 }
 
-function bodyOf(route, { input = {} }) {
+function bodyOf(route, { input = {}, file }) {
   if (route.method === 'GET') return undefined;
   if (!route.upload) return input;
-  const form = paperForm({});
+  const form = paperForm({}, file);
   for (const [name, value] of asPairs(input)) form.append(name, value);
   return form;
 }
 
-/** Makes a call, `{ id?, input? }`, on a declared route, and gives `{ status, body }`. */
+/** Makes a call, `{ id?, input?, file? }`, on a declared route, and gives `{ status, body }`. */
 export async function send(client, route, call, headers) {
   const path = pathOf(route, call);
   const { status, body } = await client.call(route.method, path, bodyOf(route, call), headers);

@@ -45,6 +45,7 @@ const LOOKS = {
   truck_changed: ['truck-alert-outline', 'amber'],
   transporter_joined: ['handshake-outline', 'good'],
   paper_added: ['file-document-outline', 'info'],
+  staff_imported_transporters: ['account-plus-outline', 'info'],
   staff_invited_transporter: ['account-plus-outline', 'info'],
   staff_blocked_transporter: ['account-cancel-outline', 'amber'],
 };

@@ -12,9 +12,9 @@ import {
   useAfterPause,
   useField,
 } from '../../../components';
-import { formatTown } from '../../../format';
 import { useServerData } from '../../../hooks';
 import { withFoundTowns, withText } from './townOfAddress';
+import { townWithState } from './townWithState';
 
 const TOWNS_IN_VIEW = 3;
 
@@ -22,12 +22,11 @@ const placesOf = ({ items }) =>
   items.map((town) => ({ ...placeOfTown(town), isCertain: town.isCertain }));
 
 function useTownSearch() {
-  const { i18n } = useTranslation();
   const [text, search] = useState('');
   const query = useServerData('/places', { q: text }, { enabled: text !== '', select: placesOf });
   const optionOf = (place) => ({
     value: place.placeId,
-    label: `${formatTown(place)}, ${(i18n.language === 'hi' && place.stateHi) || place.state}`,
+    label: townWithState(place),
     place,
   });
   return { text, search, query, optionOf };

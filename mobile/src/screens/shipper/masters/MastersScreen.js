@@ -12,6 +12,7 @@ import {
   Segmented,
 } from '../../../components';
 import { useServerData } from '../../../hooks';
+import { ImportButton } from '../../common/imports/ImportButton';
 import { addressOf, countText, LISTS, nameAmong } from '../directory/lists';
 import { useSearchedList } from '../directory/useSearchedList';
 import { ConsigneeSheet } from './ConsigneeSheet';
@@ -64,6 +65,7 @@ export function MastersScreen() {
         onChange={setKind}
       />
       <SearchField onSearch={setSearch} />
+      {!search && <ImportButton kind={kind} FixSheet={EditSheet} />}
       {!search && <LikelyPairs kind={kind} onPick={setPair} />}
     </>
   );

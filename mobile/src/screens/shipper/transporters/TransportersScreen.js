@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { dotted } from '../../../format';
 import { Bell } from '../../common/Bell';
+import { ImportButton } from '../../common/imports/ImportButton';
 import { InviteCodeSheet } from '../../common/team/InviteCodeSheet';
 import { InviteSheet } from '../../common/team/InviteSheet';
 import { countText, LISTS, phoneOf } from '../directory/lists';
@@ -79,6 +80,7 @@ export function TransportersScreen() {
         onChange={setView}
       />
       <SearchField onSearch={setSearch} />
+      {!search && !showsGroups && <ImportButton kind="transporters" />}
     </>
   );
   return (

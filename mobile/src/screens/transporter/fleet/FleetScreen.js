@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, Loaded, Row, Screen, Stack } from '../../../components';
 import { useServerData } from '../../../hooks';
+import { ImportButton } from '../../common/imports/ImportButton';
 import { FLEET_KINDS } from './fleetKinds';
 
 function FleetCard({ noun, fleet }) {
@@ -35,6 +36,7 @@ function FleetCard({ noun, fleet }) {
           <Button variant="outlined" {...add} />
         </>
       )}
+      <ImportButton kind={list} />
       {editing && <Sheet record={editing} onClose={() => setEditing(null)} />}
     </Card>
   );

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { placeOfTown } from '#domain/place.js';
+import { formatPhone } from '#domain/typed/phone.js';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
+import { Button, Card, Notice, Row, Text } from '../../../components';
+import { dotted, errorText, formatTruckType, formatWeight } from '../../../format';
+import { i18n } from '../../../locales';
+import { townWithState } from '../request/townWithState';
+
+const ROWS_AT_A_TIME = 20;
+
+const columnName = (field) => i18n.t(`imports.columns.${field}`, { defaultValue: '' });
+
+/** Why a file or one of its rows was refused. */
+export function faultText({ code, field, params = {} }) {
+  const columns = params.columns?.map(columnName).join(', ');
+  const towns = params.towns?.map((town) => townWithState(placeOfTown(town))).join(' / ');
+  const text = errorText({ code, params: { ...params, columns, towns } });
+  const column = field && !towns && columnName(field);
+  return column ? `${column}: ${text}` : text;
+}
+
+function nameOf({ name, number, phone }) {
+  return name ?? (number ? formatTruckNumber(number) : phone && formatPhone(phone));
+}
+
+const detailsOf = ({ name, phone, groupNames, address, place, type, capacityKg }) =>
+  dotted(
+    name && phone && formatPhone(phone),
+    groupNames?.join(', '),
+    place ? townWithState(place) : address,
+    type && formatTruckType(type),
+    capacityKg && formatWeight(capacityKg),
+  );
+
+function Rows({ sentence, count, rows, renderRow, ...card }) {
+  const { t } = useTranslation();
+  const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
+  if (count === 0) return null;
+  const hasMore = shownCount < rows.length;
+  return (
+    <Card dense title={t(sentence, { count })} {...card}>
+      {rows.slice(0, shownCount).map(renderRow)}
+      {hasMore && (
+        <Button
+          variant="text"
+          label={t('common.loadMore')}
+          onPress={() => setShownCount(shownCount + ROWS_AT_A_TIME)}
+        />
+      )}
+      {!hasMore && count > rows.length && (
+        <Text tone="muted">{t('imports.andMore', { count: count - rows.length })}</Text>
+      )}
+    </Card>
+  );
+}
+
+const soundRow = (record) => (
+  <Row key={record.row} title={nameOf(record)} hint={detailsOf(record)} />
+);
+
+/** What an import will do, faults first. `onFix(row)` is for a row that only lacks its town. */
+export function ImportReport({ report, onFix }) {
+  const { t } = useTranslation();
+  const { addedCount, existingCount, badCount } = report;
+  const badRow = (record) => (
+    <Row
+      key={record.row}
+      title={dotted(t('imports.row', { row: record.row }), record.name)}
+      hint={faultText(record.error)}
+      onPress={onFix && record.error.params?.towns ? () => onFix(record) : undefined}
+    />
+  );
+  return (
+    <>
+      {addedCount === 0 && <Notice text={t('imports.nothingNew')} />}
+      <Rows
+        sentence="imports.bad"
+        tone="amber"
+        icon="alert-outline"
+        count={badCount}
+        rows={report.badRows}
+        renderRow={badRow}
+      />
+      <Rows
+        sentence="imports.new"
+        icon="plus"
+        count={addedCount}
+        rows={report.addedRows}
+        renderRow={soundRow}
+      />
+      <Rows
+        sentence="imports.existing"
+        icon="check"
+        count={existingCount}
+        rows={report.existingRows}
+        renderRow={soundRow}
+      />
+    </>
+  );
+}

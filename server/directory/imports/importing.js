@@ -1,0 +1,94 @@
+import pLimit from 'p-limit';
+import { Refusal } from '#domain/errors.js';
+import { LIMITS, MEGABYTE } from '#domain/limits.js';
+import { placeAt } from '../../places/placeAt.js';
+import { loadReplays } from '../../writes/idempotency.js';
+import { inWorker } from '../worker.js';
+import { KINDS } from './adding.js';
+import { recordSet } from './sameness.js';
+
+// The embedded database runs one transaction at a time, so a quote waits for at most one part.
+const ROWS_IN_A_PART = 100;
+const ROWS_SHOWN = 100;
+
+// A workbook of a few bytes can claim billions of cells, and the thread that reads it then ends.
+export const readFileOf = (kind, { path }) =>
+  inWorker('readImport', { kind, path }).catch((error) => {
+    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    const params = { limit: LIMITS.importUnpackedBytes / MEGABYTE };
+    throw new Refusal('import_too_large', { field: 'file', params });
+  });
+
+/** Gives the records that are `added`, `existing` or `bad`, and with a `unit` stages the first. */
+async function sortOut(context, kind, records) {
+  const { findSaved, add } = KINDS[kind];
+  const readable = records.filter(({ isUnread }) => !isUnread);
+  const saved = recordSet(kind, await findSaved(context, readable));
+  const sorted = { added: [], existing: [], bad: [] };
+  for (const record of records) {
+    const exists = record.isRepeat || (!record.isUnread && saved.find(record));
+    if (exists) sorted.existing.push(record);
+    else sorted[record.fault ? 'bad' : 'added'].push(record);
+  }
+  if (context.unit) await add(context, sorted.added);
+  return sorted;
+}
+
+async function reportOn(records, sortOutPart) {
+  const parts = [];
+  for (let start = 0; start < records.length; start += ROWS_IN_A_PART) {
+    parts.push(await sortOutPart(records.slice(start, start + ROWS_IN_A_PART)));
+  }
+  const [added, existing, bad] = ['added', 'existing', 'bad'].map((name) =>
+    parts.flatMap((part) => part[name]),
+  );
+  const shown = ({ fault: _, ...record }) => ({
+    ...record,
+    place: record.placeId && placeAt({ placeId: record.placeId, text: record.address }),
+  });
+  return {
+    addedCount: added.length,
+    existingCount: existing.length,
+    badCount: bad.length,
+    addedRows: added.slice(0, ROWS_SHOWN).map(shown),
+    existingRows: existing.slice(0, ROWS_SHOWN).map(shown),
+    badRows: bad.map((record) => ({ ...record, error: record.fault })),
+  };
+}
+
+const turns = new Map();
+
+/** A company's imports run one after another, so that each reports what it alone has added. */
+async function inTurn(companyId, task) {
+  if (!turns.has(companyId)) turns.set(companyId, pLimit(1));
+  const turn = turns.get(companyId);
+  return turn(() =>
+    task().finally(() => {
+      if (turn.pendingCount === 0) turns.delete(companyId);
+    }),
+  );
+}
+
+/** Adds the file's rows in many short writes. The route's own write ends it, and keeps the report. */
+export function importInParts(kind, command) {
+  const { app, viewer, input, file: records } = command;
+  if (input.preview) {
+    const context = { tx: app.heavyRead(viewer.companyId), viewer, now: app.clock.now() };
+    return reportOn(records, (part) => sortOut(context, kind, part));
+  }
+  return inTurn(viewer.companyId, async () => {
+    const replay = (await loadReplays(app.db, [command])).find(command);
+    if (replay) return replay.result;
+    const report = await reportOn(records, (part) =>
+      app.write({ app, viewer, action: { run: (context) => sortOut(context, kind, part) } }),
+    );
+    return app.write({ ...command, report });
+  });
+}
+
+export function endImport(kind, { unit, viewer, report }) {
+  if (kind === 'transporters' && viewer.role === 'staff' && report.addedCount > 0) {
+    unit.notify(viewer.companyId, 'staff_imported_transporters', { actorName: viewer.name });
+  }
+  return report;
+}
