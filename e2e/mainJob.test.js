@@ -63,7 +63,7 @@ test('from an empty database: invitation, sealed quotes, award and bid history',
   await director.tap('Create a request');
   await describeLoad(director);
 
-  await director.see('No transporter has joined yet.');
+  await director.see('You have no transporters yet.');
   const phones = [];
   for (const { number, companyName } of TRANSPORTERS) {
     const inviteCode = await invite(director, number);

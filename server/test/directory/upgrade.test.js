@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { migrate } from '../../db/migrate.js';
-import { openDatabase } from '../../db/index.js';
+import { connect } from '../../db/index.js';
 import { afterTest, createStorage } from '../support/processes.js';
 
 const ROWS_OF_THE_FIRST_RELEASE = `
@@ -21,7 +21,7 @@ const ROWS_OF_THE_FIRST_RELEASE = `
     ) number;`;
 
 test('trucks saved in two spellings become one, and open invitations get a stand-in', async (t) => {
-  const db = await openDatabase(await createStorage(t, { isBlank: true }));
+  const db = await connect(await createStorage(t, { isBlank: true }));
   afterTest(t, () => db.close());
   await db.transaction(async (tx) => {
     await migrate(tx, { upTo: 2 });

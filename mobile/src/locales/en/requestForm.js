@@ -48,7 +48,7 @@ export default {
   willBeInvited_one: '{{count}} transporter will be invited.',
   willBeInvited_other: '{{count}} transporters will be invited.',
   noTransporters:
-    'No transporter has joined yet. Invite one: they appear here as soon as they join. Save a draft meanwhile.',
+    'You have no transporters yet. Invite one, and it can be on this load before it joins.',
   saveDraft: 'Save draft',
   publish: 'Publish',
   isPublished: 'Published',
