@@ -1,9 +1,34 @@
 import { lowestFirst, rankQuotes } from './ranking.js';
 import { isRunning } from './trip.js';
 
-// A tender is a request with all that decides its fate: `{ request, seats, awards }`.
-// `seats` maps each invited company's id to `{ invitation, quote, transporterName }`,
-// and `awards` holds every award made, oldest first.
+/**
+ * A request with all that decides its fate. Rows have their table's columns, in camel case.
+ * @typedef {object} Tender
+ * @property {object} request Its row, with `shipperName`. It holds no quoted amount.
+ * @property {Map<string, Seat>} seats By transporter company id, in the order invited.
+ * @property {Award[]} awards Every award made, oldest first. At most one is running.
+ */
+
+/**
+ * One invited transporter's place in a tender.
+ * @typedef {object} Seat
+ * @property {object} invitation Its row, which also stores the outcome and the tasks.
+ * @property {object | null} quote The company's latest, whatever its status.
+ * @property {string} transporterName
+ */
+
+/**
+ * A won job, which carries the truck, the trip and the ledger. Its row's main fields:
+ * @typedef {object} Award
+ * @property {string} transporterCompanyId
+ * @property {string} amount The awarded total. Amounts are text with two places.
+ * @property {string} cost The amount plus the adjustments.
+ * @property {string} paid The valid payments, less refunds.
+ * @property {string | null} confirmedAt Instants are ISO text in UTC.
+ * @property {string | null} tripStatus The latest status that stands.
+ * @property {string | null} deliveredAt
+ * @property {string | null} endedAt Set, with `endKind`, by a back-out, take-back or cancellation.
+ */
 
 export const runningAward = ({ awards }) => awards.find(isRunning);
 

@@ -69,6 +69,13 @@ test('an open tab learns of a new release, and opens it when asked', async () =>
   fs.appendFileSync(page, '<p hidden>A newer release</p>');
   await writeServiceWorker(webDir);
   await phone.returnToApp();
+  // A browser retires an idle worker by itself, but not while a debugger is attached to it.
+  const devTools = await phone.context.newCDPSession(phone.page);
+  devTools.on('ServiceWorker.workerVersionUpdated', ({ versions }) => {
+    if (!versions.some(({ status }) => status === 'installed')) return;
+    devTools.send('ServiceWorker.stopAllWorkers').catch(() => {});
+  });
+  await devTools.send('ServiceWorker.enable');
   await phone.tap('Open it');
   await phone.page.getByText('A newer release').waitFor({ state: 'attached' });
   await phone.see('Vapi → Indore');

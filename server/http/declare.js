@@ -1,6 +1,21 @@
 import { nothing } from '#domain/schemas/fields.js';
 
 /**
+ * What every service receives. A `plain` route's has only the first four.
+ * @typedef {object} Context
+ * @property {object} app The server's parts: `config`, `db`, `clock`, `write` and so on.
+ * @property {object} [viewer] The caller, with `id`, `companyId`, `role` and `canSeePrices`.
+ * @property {string} [id] The path's `:id`.
+ * @property {object} input The query or body, cleaned by the route's schema.
+ * @property {{ query: Function }} tx The transaction. A service never uses `app.db` inside it.
+ * @property {string} now The one instant of this call.
+ * @property {import('../writes/unit.js').Unit} [unit] In a write: stages rows, audit and events.
+ * @property {import('../writes/tender.js').EditableTender} [tender] In a write `about` a request.
+ * @property {Function} [adopt] In a write: makes another locked or new tender editable.
+ * @property {*} [prepared] What the action's `prepare` read for its batch.
+ */
+
+/**
  * A route is data, from which the router, the OpenAPI file and the access tests are all made.
  *
  * - `summary`: one line for the API reference.
