@@ -10,6 +10,9 @@ import { awardNeedsReason } from './ranking.js';
 
 export const isLot = ({ truckCount }) => truckCount > 1;
 
+export const isWantedTogether = (request) =>
+  isLot(request) && ['draft', 'open'].includes(request.state);
+
 /** The trucks that this request stands for. */
 export const trucksOn = ({ truckCount, trucksElsewhere }) => truckCount - trucksElsewhere;
 

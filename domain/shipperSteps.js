@@ -1,6 +1,6 @@
 import { can } from './access.js';
 import { isPositive } from './money.js';
-import { canCancel } from './requests.js';
+import { canCancel, isAuction } from './requests.js';
 
 // A request here is as the API gives it to the shipper's side.
 
@@ -9,6 +9,7 @@ const isIn =
   ({ state }) =>
     states.includes(state);
 const hasQuotes = ({ quoteCount }) => quoteCount > 0;
+const canBeAwarded = (request) => request.state === 'closed' && hasQuotes(request);
 
 function hasPaymentToMake({ state, award }) {
   if (!award?.ledger) return false;
@@ -21,12 +22,14 @@ const STEPS = [
   ['publish', 'manageRequests', isIn('draft')],
   ['watch', 'watchShipments', ({ live }) => live],
   ['share', 'watchShipments', isIn('open')],
-  ['award', 'award', (request) => request.state === 'closed' && hasQuotes(request)],
+  ['awardTrucks', 'award', (request) => canBeAwarded(request) && request.unawardedCount > 1],
+  ['award', 'award', (request) => canBeAwarded(request) && !(request.unawardedCount > 1)],
   ['awardAgain', 'award', (request) => !hasQuotes(request) && request.takenBack?.length > 0],
   ['reopen', 'manageRequests', ({ canReopen }) => canReopen],
   ['call', 'watchShipments', isIn('awarded')],
   ['pay', 'managePayments', hasPaymentToMake],
   ['track', 'watchShipments', isIn('in_transit')],
+  ['console', 'watchShipments', (r) => r.state === 'open' && isAuction(r) && !r.live],
   ['edit', 'manageRequests', isIn('open')],
   ['extend', 'manageRequests', isIn('open')],
   ['invite', 'manageRequests', isIn('open')],

@@ -134,6 +134,19 @@ test('an award that was taken back, or backed out of, is not shown as a withdraw
   await world.transporters[1].post(`${path}/back-out`, { reason: 'No truck' });
 
   const director = await openRequest(request, world.director);
-  await director.see('Invited (2)');
+  await director.see('Also invited (1)');
   assert.match(await pageText(director), /Roadlines A\s+Taken back\s.*Roadlines B\s+Backed out/s);
+});
+
+test('many invitees are counted, and listed only when asked for', async () => {
+  const world = await createWorld(server, { transporters: 8 });
+  const request = await world.publish();
+  await quote(world.transporters[0], request, '50000');
+  await world.detail(request, world.transporters[1]);
+
+  const director = await openRequest(request, world.director);
+  await director.see('1 quoted · 1 seen, no quote · 6 not opened');
+  assert.doesNotMatch(await pageText(director), /Roadlines/);
+  await director.tap('Show all 8');
+  await director.see('Sample Roadlines H');
 });

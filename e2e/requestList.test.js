@@ -37,7 +37,7 @@ test('each card has the key figure of its state, and the list filters and search
 
   await director.tap('Delivered');
   await director.seeNo('Vapi → Gurugram');
-  await director.type('Town, product or number', 'Gurgaon');
+  await director.type('Town, name, truck or number', 'Gurgaon');
   await director.see('Nothing matches');
   await director.tap('All');
   await director.see('Vapi → Gurugram');

@@ -28,7 +28,7 @@ export const quoteSchemaFor = (weightKg) =>
 /** In the app, a unit typed beside the figure moves the form to that basis. */
 export const quoteFormSchemaFor = (weightKg) =>
   z.preprocess(
-    ({ basis, amount }) => ({ basis: basisTypedIn(amount) ?? basis, amount }),
+    (quote) => ({ ...quote, basis: basisTypedIn(quote.amount) ?? quote.basis }),
     quoteSchemaFor(weightKg),
   );
 

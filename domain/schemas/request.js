@@ -30,7 +30,7 @@ const aboutLoad = {
   consigneeId: field.id,
   weightKg: field.typed(parseWeight),
   truckType: field.name,
-  truckCount: field.optional(field.wholeNumber(1, LIMITS.trucksPerRequest)),
+  truckCount: field.wholeNumber(1, LIMITS.trucksPerRequest).optional(),
   loadDate: field.day,
   expectedDelivery: field.optional(field.instantOrDay),
   terms,

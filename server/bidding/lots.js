@@ -18,12 +18,13 @@ const SHARED_BY_LINKED = [
   ...['createdBy', 'createdAt', 'publishedAt', 'openedAt', 'closedAt'],
 ];
 
-/** Ranking rows with the trucks that each offered, and those that it can still be given. */
+/** Ranking rows with the trucks that each offered and can still be given, and its rank among all. */
 export const withSpares = ({ request, seats }, rows, jobs) =>
   rows.map((row) => {
-    const { quote } = seats.get(row.transporterCompanyId);
+    const { quote, invitation } = seats.get(row.transporterCompanyId);
     const offer = { ...row, truckCount: Math.min(quote.truckCount, request.truckCount) };
-    return { ...offer, spareCount: spareOf(offer, jobs) };
+    const lotRank = invitation.finalRank ?? finalRankOf({ seats }, row);
+    return { ...offer, lotRank, spareCount: spareOf(offer, jobs) };
   });
 
 /** A new request for one of the lot's trucks. */
@@ -102,22 +103,16 @@ export async function awardTrucks(context) {
 
   for (const winner of winners) {
     const linked = splitOff(context, lot, company);
-    await awardOne(
-      context,
-      linked,
-      carrySeat(linked, lot.seatOf(winner)),
-      finalRankOf(lot, winner),
-    );
+    await awardOne(context, linked, carrySeat(linked, lot.seatOf(winner)), winner.lotRank);
     jobs.push({ transporterCompanyId: winner.transporterCompanyId });
   }
-  const lastRank = last && finalRankOf(lot, last);
   // Nobody who has won a truck is told that it lost.
   for (const [companyId, seat] of lot.seats) {
     if (!hasActiveQuote(seat) || seat.quote.id === last?.quoteId) continue;
     const isDone = last || spareOf(seat.quote, jobs) === 0;
     if (isDone && trucksUsedBy(jobs, companyId) > 0) lot.changeQuote(seat, { status: 'allotted' });
   }
-  if (last) await awardOne(context, lot, lot.seatOf(last), lastRank);
+  if (last) await awardOne(context, lot, lot.seatOf(last), last.lotRank);
   else winners.forEach((winner) => lot.refresh(lot.seatOf(winner)));
   return shipperRecordOf(lot, now);
 }

@@ -24,7 +24,7 @@ import { ownAwards, ownSeat } from '../writes/ownership.js';
 import { findTender } from '../writes/tenders.sql.js';
 import { findBlockedIds } from './blocked.sql.js';
 import { decisionFacts } from './decision.js';
-import { findOwnTender, findRank } from './detail.sql.js';
+import { findDraftInvitees, findOwnTender, findRank } from './detail.sql.js';
 import { findRequestNames } from './lists.sql.js';
 
 /** Both sides get a job's trip, papers and money from here, so their figures cannot differ. */
@@ -82,7 +82,9 @@ function linkedRequestsOf({ viewer, tender, lotJobs }) {
   }));
   return isShipper(viewer)
     ? linked
-    : linked.filter((job) => job.transporterCompanyId === viewer.companyId);
+    : linked
+        .filter((job) => job.transporterCompanyId === viewer.companyId)
+        .map((job) => ({ ...job, transporterName: undefined }));
 }
 
 async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
@@ -91,10 +93,11 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   const ranked = request.openedAt ? rankingOf(tender) : undefined;
   const ranking = ranked && isLot(request) ? withSpares(tender, ranked, lotJobs) : ranked;
   const takenBack = takenBackOf(tender);
-  const [contact, priceViewers, facts] = await Promise.all([
+  const [contact, priceViewers, facts, draftInvitees] = await Promise.all([
     award && findContact(tx, award.transporterCompanyId, winnerQuote.createdBy),
     can(viewer, 'seePriceViewers') ? findPriceViewers(tx, request.id) : undefined,
     decisionFacts({ tx, tender, now }, [...(ranking ?? []), ...takenBack]),
+    request.state === 'draft' ? findDraftInvitees(tx, request) : undefined,
   ]);
   const blockedIds = await findBlockedIds(tx, tender);
   // By name: while quotes are sealed, even their order would tell.
@@ -106,6 +109,7 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   return {
     ...shipperRecordOf(tender, now),
     ...facts,
+    draftInvitees,
     ranking,
     takenBack,
     invitees,

@@ -20,6 +20,17 @@ export async function findOwnTender(tx, requestId, { companyId, companyName }) {
   return invitation && { request, seats: new Map([[companyId, seat]]), awards };
 }
 
+/** The groups and then the transporters that a draft names, of those that can still be invited. */
+export const findDraftInvitees = (tx, { companyId, draftGroupIds, draftInvitedIds }) =>
+  tx.query(
+    `(select name from groups where id = any($2::uuid[]) and deleted_at is null order by name)
+     union all
+     (select c.name from transporter_links l join companies c on c.id = l.transporter_company_id
+       where l.shipper_company_id = $1 and l.transporter_company_id = any($3::uuid[])
+         and l.status = 'active' order by c.name)`,
+    [companyId, draftGroupIds, draftInvitedIds],
+  );
+
 /** A ranked quote's place, in the order of domain/ranking.js. */
 export async function findRank(tx, { requestId, amountTotal, reachedTurn }) {
   const { rank } = await first(

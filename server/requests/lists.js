@@ -35,6 +35,7 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
     return {
       ...recordOf(request, shownAward, now),
       transporterName,
+      truckNumber: isRunning(award) ? award.truckNumber : undefined,
       whyNoQuote: whyNoQuote(request, award),
     };
   });

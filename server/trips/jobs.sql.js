@@ -3,7 +3,7 @@ import { run, sql } from '../db/sql.js';
 
 // `stamp` changes with whatever makes a phone's saved copy of the load out of date, money aside.
 const LOAD = sql`
-  r.id as request_id, r.number, r.pickup, r.drop, r.weight_kg, r.truck_type, r.load_date, r.mode,
+  r.id as request_id, r.number, r.pickup, r.drop, r.weight_kg, r.truck_type, r.truck_count, r.load_date, r.mode,
   r.expected_delivery, r.auction_starts_at, coalesce(r.auction_ends_at, r.deadline) as closes_at,
   ${NAMES_OF_REQUEST}, i.outcome, job.truck_number, job.driver_name, job.trip_status,
   left(md5(row(r.revision, i.outcome, i.tasks, job.truck_number, job.driver_phone, job.trip_status,

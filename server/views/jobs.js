@@ -104,7 +104,7 @@ export const award = allow(
 
 export const fleetUse = open('truckId driverId number shipperName');
 
-const LOAD = `requestId number shipperName productName weightKg truckType loadDate mode
+const LOAD = `requestId number shipperName productName weightKg truckType truckCount loadDate mode
   auctionStartsAt closesAt expectedDelivery outcome truckNumber driverName tripStatus stamp`;
 
 export const task = open(`${LOAD} type paperKind dueAt`, { pickup: place, drop: place });

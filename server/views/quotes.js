@@ -18,7 +18,7 @@ export const quote = allow(
 export const rankingRow = allow(
   [
     shipperSide,
-    'quoteId transporterCompanyId transporterName rank status revised createdAt truckCount spareCount',
+    'quoteId transporterCompanyId transporterName rank status revised createdAt truckCount spareCount lotRank',
   ],
   [mayReadAmounts, AMOUNTS],
 );

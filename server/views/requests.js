@@ -47,8 +47,14 @@ export const request = allow(
   ],
   [
     shipperSide,
-    'needs revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName whyNoQuote canReopen link',
-    { ranking: rankingRow, takenBack: rankingRow, invitees: invitee, bidders: bidder },
+    'needs revision lotId unawardedCount createdBy invitedIds groupIds quoteCount openedAt transporterName truckNumber whyNoQuote canReopen link',
+    {
+      ranking: rankingRow,
+      takenBack: rankingRow,
+      invitees: invitee,
+      bidders: bidder,
+      draftInvitees: open('name'),
+    },
   ],
   [orAuthor(pricedShipperSide, 'cancelledBy'), 'cancelReason'],
   [pricedShipperSide, '', { usualRate: open('₹amountTotal ₹ratePerTonne loadCount') }],

@@ -1,4 +1,5 @@
 import { LIMITS } from '#domain/limits.js';
+import { isWantedTogether } from '#domain/lots.js';
 import { formatAmount, formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
 import { i18n, LANGUAGE_OPTIONS } from '../locales';
 
@@ -52,8 +53,16 @@ export function formatTruckType(type) {
 }
 
 /** '10 t · 22 ft open · Cotton yarn'. A draft may lack any of them. */
-export const formatLoad = ({ weightKg, truckType, productName }) =>
-  dotted(weightKg && formatWeight(weightKg), formatTruckType(truckType), productName);
+export function formatLoad(request) {
+  const { weightKg, truckType, productName, truckCount: total } = request;
+  const weight = weightKg && formatWeight(weightKg);
+  const isSeveral = weight && isWantedTogether(request);
+  return dotted(
+    isSeveral ? i18n.t('load.trucksOf', { total, weight }) : weight,
+    formatTruckType(truckType),
+    productName,
+  );
+}
 
 export const formatTown = (place) => (i18n.language === 'hi' && place.townHi) || place.town;
 

@@ -13,3 +13,10 @@ export const reasonsOf = (t, group, values) => [
   ...optionsOf(t, group, values),
   { value: 'other', label: t('inbox.declineReasons.other'), needsNote: true },
 ];
+
+/** Each whole number from `least` to `most`. */
+export const countOptions = (least, most) =>
+  Array.from({ length: most - least + 1 }, (_, at) => ({
+    value: least + at,
+    label: `${least + at}`,
+  }));

@@ -15,6 +15,8 @@ export function FormSheet({
   edits,
   onSubmit,
   submitLabel,
+  submitHint,
+  disabled,
   destructive,
   onClose,
   actions,
@@ -34,6 +36,8 @@ export function FormSheet({
         form={form}
         onSubmit={save}
         label={submitLabel}
+        hint={submitHint}
+        disabled={disabled}
         tone={destructive ? 'red' : 'primary'}
       />
       {actions}

@@ -15,6 +15,11 @@ export default {
     kg: 'Your rate for one kg',
   },
   advance: 'advance {{advance}}',
+  trucks: {
+    question: 'How many trucks can you give?',
+    offered_one: 'For {{count}} truck',
+    offered_other: 'Each, for up to {{count}} trucks',
+  },
   sendQuote: 'Send quote',
   sendBid: 'Send bid',
   sendAmount: 'Send {{total}}',

@@ -2,6 +2,7 @@ export default {
   labels: {
     open: 'Open',
     won: 'Won',
+    allotted: 'Won',
     lost: 'Not won',
     set_aside: 'Set aside',
     withdrawn: 'Withdrawn',
@@ -14,6 +15,7 @@ export default {
   waiting: 'Waiting for the award',
   hints: {
     open: 'Quoting has closed. You will be told as soon as the shipper decides.',
+    allotted: 'Each truck that you won is a job of its own.',
     lost: 'The load went to another transporter.',
     set_aside: 'The shipper took your quote out of the ranking.',
     withdrawn: 'You withdrew your quote before the close.',

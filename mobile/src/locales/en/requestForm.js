@@ -14,6 +14,8 @@ export default {
   whichUnit: 'Kg or tonnes?',
   tonnes: '{{value}} tonnes',
   otherTruck: 'Another type',
+  truckCount: 'Number of trucks',
+  truckCountHint: 'The weight and each quote are for one truck. Several trucks go by sealed bid.',
   dates: 'Dates',
   quickDays: 'Usual load dates',
   expectedDelivery: 'Expected delivery',

@@ -5,7 +5,7 @@ export default {
   create: 'Create a request',
   count_one: '{{shown}} request',
   count_other: '{{shown}} requests',
-  search: 'Town, product or number',
+  search: 'Town, name, truck or number',
   filter: 'Filter by state',
   emptyTitle: 'No requests yet',
   emptyHint: 'Describe a load, invite your transporters, and compare their quotes.',
@@ -16,6 +16,22 @@ export default {
   quotesIn_zero: 'No quotes yet',
   quotesIn_one: '{{count}} quote in',
   quotesIn_other: '{{count}} quotes in',
+  trucksToAward: '{{trucks}} trucks to award',
+  needs: {
+    any: 'Needs you',
+    award: 'To award',
+    confirmation: 'Not confirmed',
+    truck: 'Truck not sent',
+    late: 'Late',
+    claim: 'Claim to answer',
+    payment: 'Payment due',
+  },
+  draft: {
+    deadline: 'Deadline: {{time}}',
+    notSet: 'Not chosen yet',
+    others_one: 'and {{count}} more',
+    others_other: 'and {{count}} more',
+  },
   awaitsAward: 'Waiting for the award',
   noQuote: {
     none_sent: 'Closed with no quotes',
@@ -38,6 +54,8 @@ export default {
     watch: 'Watch the live auction',
     share: 'Share on WhatsApp',
     award: 'Award the lowest',
+    awardTrucks: 'Award {{trucks}} trucks',
+    console: 'Open the auction console',
     awardAgain: 'Award again',
     reopen: 'Set a new deadline',
     call: 'Call the transporter',
@@ -63,11 +81,18 @@ export default {
     title: 'Invited ({{total}})',
     others: 'Also invited ({{total}})',
     leftOut: 'Blocked, so not asked again',
+    counts: {
+      quoted: '{{total}} quoted',
+      declined: '{{total}} declined',
+      seen: '{{total}} seen, no quote',
+      notSeen: '{{total}} not opened',
+    },
     notSeen: 'Not opened',
     seen: 'Seen {{time}}',
     quoted: 'Quoted {{time}}',
     declined: 'Declined: {{reason}}',
     withdrawn: 'Quote withdrawn',
+    allotted: 'Won other trucks of this load',
     askedAgain: 'Asked to quote again',
     setAside: 'Set aside',
     mayRequote: 'May send one new quote until {{time}}',
@@ -99,6 +124,8 @@ export default {
     ofDraft: "Nobody was invited yet. Tap a reason to cancel it; this can't be undone.",
     ofQuoting:
       "Those invited see the reason that you tap, but not one that you type. This can't be undone.",
+    ofRest:
+      "Only what is still to award here is cancelled; the other trucks stay. Tap a reason; this can't be undone.",
     ofAward:
       "{{name}} loses the job, and sees the reason that you tap, but not one that you type. This can't be undone.",
     reasons: {

@@ -15,6 +15,11 @@ export default {
     kg: 'एक किलो का भाड़ा लिखें',
   },
   advance: 'एडवांस {{advance}}',
+  trucks: {
+    question: 'कितनी गाड़ियाँ दे सकते हैं?',
+    offered_one: '{{count}} गाड़ी के लिए',
+    offered_other: 'हर गाड़ी का, {{count}} गाड़ियों तक',
+  },
   sendQuote: 'भाड़ा भेजें',
   sendBid: 'बोली भेजें',
   sendAmount: '{{total}} भेजें',

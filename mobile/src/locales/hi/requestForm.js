@@ -14,6 +14,8 @@ export default {
   whichUnit: 'किलो या टन?',
   tonnes: '{{value}} टन',
   otherTruck: 'दूसरी तरह की गाड़ी',
+  truckCount: 'कितनी गाड़ियाँ',
+  truckCountHint: 'वज़न और हर बोली एक गाड़ी की है। कई गाड़ियों के लिए सीलबंद बोली होती है।',
   dates: 'तारीखें',
   quickDays: 'लोडिंग के आम दिन',
   expectedDelivery: 'कब तक पहुँचे',

@@ -1,6 +1,7 @@
 const LOOKS = {
   open: { tone: 'info', icon: 'timer-sand' },
   won: { tone: 'good', icon: 'trophy-outline' },
+  allotted: { tone: 'good', icon: 'trophy-outline' },
   lost: { tone: 'neutral', icon: 'flag-checkered' },
   set_aside: { tone: 'amber', icon: 'alert-outline' },
   withdrawn: { tone: 'neutral', icon: 'undo-variant' },

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isWantedTogether } from '#domain/lots.js';
 import { hasTerms } from '#domain/requests.js';
 import { Card, Divider, IconLine, LabelValue, Stack, Text } from '../../../components';
 import {
@@ -54,6 +55,12 @@ export function LoadCard({ request }) {
         value={dotted(request.productName, weightKg && formatWeight(weightKg))}
       />
       <LabelValue label={t('load.truck')} value={formatTruckType(request.truckType)} />
+      <LabelValue
+        label={t('load.trucksWanted')}
+        value={
+          isWantedTogether(request) ? t('load.trucksEach', { total: request.truckCount }) : null
+        }
+      />
       <LabelValue label={t('load.loadDate')} value={loadDate && formatDay(loadDate)} />
       <LabelValue
         label={t('load.deliverBy')}

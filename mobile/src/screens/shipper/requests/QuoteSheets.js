@@ -17,7 +17,7 @@ import {
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
 
-const AWARD_REASONS = ['reliable', 'truck', 'route'];
+export const AWARD_REASONS = ['reliable', 'truck', 'route'];
 const REVISED_REASONS = ['typo', 'agreed'];
 
 export function SetAsideSheet({ request, row, onClose }) {
@@ -62,14 +62,14 @@ export const blockedCautions = (invitees, winners, t) =>
     .map(({ transporterName: name }) => t('ranking.award.blocked', { name }));
 
 /** What the Director might regret not having noticed. */
-function cautionsOn({ invitees }, row, t) {
+export function cautionsOn({ invitees }, winners, t) {
   const now = serverNow();
   const requotes = invitees
     .filter(({ quote, requoteUntil }) => quote?.status === 'set_aside' && requoteUntil > now)
     .map(({ transporterName: name, requoteUntil }) =>
       t('ranking.award.endsRequote', { name, time: formatInstant(requoteUntil) }),
     );
-  return [...blockedCautions(invitees, [row], t), ...requotes];
+  return [...blockedCautions(invitees, winners, t), ...requotes];
 }
 
 function NewLoadDate({ request, value, onChange }) {
@@ -85,17 +85,23 @@ function NewLoadDate({ request, value, onChange }) {
   );
 }
 
-export function AwardSheet({ request, row, onClose }) {
-  const { t } = useTranslation();
-  const { quoteId, transporterName: name } = row;
+/** Once the load date has passed: the field for a new one, and `withDate(body)` to send it. */
+export function useNewLoadDate(request) {
   const today = dayOf(serverNow());
   const [loadDate, setLoadDate] = useState(today);
   const hasPassed = request.loadDate < today;
   const newDate = hasPassed && (
     <NewLoadDate request={request} value={loadDate} onChange={setLoadDate} />
   );
+  return { newDate, withDate: (body) => (hasPassed ? { ...body, loadDate } : body) };
+}
+
+export function AwardSheet({ request, row, onClose }) {
+  const { t } = useTranslation();
+  const { quoteId, transporterName: name } = row;
+  const { newDate, withDate } = useNewLoadDate(request);
   const award = useWrite('POST', `/requests/${request.id}/award`, {
-    body: (values) => (hasPassed ? { ...values, loadDate } : values),
+    body: withDate,
     onSuccess: () => toast(t('ranking.award.done', { name })),
   });
   const sheet = {
@@ -106,7 +112,7 @@ export function AwardSheet({ request, row, onClose }) {
   // A quote that has left the ranking meanwhile goes to the server, which says so.
   const [lowest = row] = request.ranking;
   const current = request.ranking.find((ranked) => ranked.quoteId === quoteId) ?? row;
-  const cautions = cautionsOn(request, row, t);
+  const cautions = cautionsOn(request, [row], t);
   if (awardNeedsReason(current)) {
     return (
       <ReasonSheet

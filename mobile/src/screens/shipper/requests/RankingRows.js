@@ -2,14 +2,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '#domain/money.js';
 import { canSetAside } from '#domain/quoting.js';
-import { Button, Divider, IconLine, Inline, Stack, StatusPill, Text } from '../../../components';
-import { dotted, formatInstant, formatRateOf } from '../../../format';
+import {
+  Button,
+  Divider,
+  IconButton,
+  IconLine,
+  Inline,
+  Stack,
+  StatusPill,
+  Text,
+} from '../../../components';
+import { dotted, formatInstant, formatPerTonne, formatRateOf } from '../../../format';
 import { useCan } from '../../../hooks';
+import { callPhone } from '../../common/contact';
 import { AwardSheet, SetAsideSheet } from './QuoteSheets';
+import { bidderOf, recordTextOf } from './requestWords';
 
 function standingOf(row, { awardedQuoteId, ranking: [lowest] }, t) {
   if (row.quoteId === awardedQuoteId) return { text: t('ranking.winner'), tone: 'good' };
-  if (row.rank === 1) return { text: t('ranking.lowest'), tone: 'primary' };
+  if (row.rank === 1) {
+    return { text: t(row.lotRank > 1 ? 'ranking.lowestLeft' : 'ranking.lowest'), tone: 'primary' };
+  }
   if (!row.amountTotal) {
     return {
       text: t('requests.invitees.quoted', { time: formatInstant(row.createdAt) }),
@@ -19,6 +32,47 @@ function standingOf(row, { awardedQuoteId, ranking: [lowest] }, t) {
   const gap = subtract(row.amountTotal, lowest.amountTotal);
   const text = isPositive(gap) ? t('ranking.more', { gap: formatRupees(gap) }) : t('ranking.tied');
   return { text, tone: 'muted' };
+}
+
+const trucksTextOf = ({ spareCount: count, truckCount }, t) =>
+  t(count < truckCount ? 'ranking.trucks.canGiveMore' : 'ranking.trucks.canGive', { count });
+
+/** What helps to choose, while there is a choice to make. */
+function Facts({ request, row }) {
+  const { t } = useTranslation();
+  const bidder = bidderOf(request, row);
+  if (!bidder) return null;
+  return (
+    <Inline>
+      <Stack gap="none" grow>
+        {row.truckCount ? <Text bold>{trucksTextOf(row, t)}</Text> : null}
+        <Text variant="meta" tone={bidder.backOutCount > 0 ? 'amber' : 'muted'}>
+          {recordTextOf(request, row, t)}
+        </Text>
+      </Stack>
+      {bidder.contactPhone && (
+        <IconButton
+          icon="phone-outline"
+          label={t('ranking.call', { name: row.transporterName })}
+          onPress={() => callPhone(bidder.contactPhone)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+function UsualRate({ request: { usualRate } }) {
+  const { t } = useTranslation();
+  if (!usualRate) return null;
+  return (
+    <IconLine icon="chart-line" tone="muted">
+      {t('ranking.usualRate', {
+        total: formatRupees(usualRate.amountTotal),
+        rate: formatPerTonne(usualRate.ratePerTonne),
+        count: usualRate.loadCount,
+      })}
+    </IconLine>
+  );
 }
 
 function QuoteRow({ row, request, ruled, children }) {
@@ -32,7 +86,7 @@ function QuoteRow({ row, request, ruled, children }) {
         <StatusPill
           soft={tone === 'muted'}
           tone={tone === 'good' ? tone : 'primary'}
-          label={`#${row.rank}`}
+          label={`#${row.lotRank ?? row.rank}`}
         />
         <Stack gap="none" grow>
           <Text bold>{row.transporterName}</Text>
@@ -49,6 +103,7 @@ function QuoteRow({ row, request, ruled, children }) {
           </Stack>
         )}
       </Inline>
+      <Facts request={request} row={row} />
       {row.revised && (
         <IconLine icon="history" tone="amber">
           {dotted(t('ranking.revised'), was)}
@@ -58,6 +113,10 @@ function QuoteRow({ row, request, ruled, children }) {
     </Stack>
   );
 }
+
+/** Several trucks are awarded together, in a sheet of their own. */
+const isAwardedAlone = ({ state, unawardedCount }, { spareCount }) =>
+  state === 'closed' && !(unawardedCount > 1) && spareCount !== 0;
 
 /** The quotes, lowest first. With `actions` the Director can set one aside or, once closed, award it. */
 export function RankingRows({ request, rows = request.ranking, actions = false }) {
@@ -72,6 +131,7 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
   });
   return (
     <>
+      <UsualRate request={request} />
       <Stack gap="sm" role="list" aria-label={t('ranking.title')}>
         {rows.map((row, index) => (
           <QuoteRow key={row.transporterCompanyId} row={row} request={request} ruled={index > 0}>
@@ -82,7 +142,7 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
                   tone="neutral"
                   {...buttonFor(SetAsideSheet, 'setAside', row)}
                 />
-                {request.state === 'closed' && (
+                {isAwardedAlone(request, row) && (
                   <Button variant="tonal" {...buttonFor(AwardSheet, 'award', row)} />
                 )}
               </Inline>

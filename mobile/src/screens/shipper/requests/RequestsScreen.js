@@ -1,28 +1,39 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REQUEST_STATES } from '#domain/requests.js';
-import { Chips, IconButton, PagedList, RecordCard, Screen, SearchField } from '../../../components';
-import { dotted, filterOptionsOf, formatCount, formatLoad, formatNearDay } from '../../../format';
-import { useCan, useServerList, useUser } from '../../../hooks';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
+import { IconButton, PagedList, RecordCard, Screen } from '../../../components';
+import { dotted, formatCount, formatLoad, formatNearDay } from '../../../format';
+import { useCan, useLastKnown, useServerList, useUser } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { requestStatus } from '../../common/request/requestStatus';
 import { MonthPrompt } from '../payments/MonthPrompt';
-import { keyFigureOf, titleOf } from './requestWords';
+import { RequestFilters } from './RequestFilters';
+import { captionOf, keyFigureOf, titleOf } from './requestWords';
 
 function RequestCard({ request, onPress }) {
   const { t } = useTranslation();
-  const { loadDate, transporterName, mode } = request;
+  const { loadDate, transporterName, truckNumber, needs = [] } = request;
+  // The card's figure already says that it waits for the award, or is late.
+  const unsaid = needs.filter((need) => !['award', 'late'].includes(need));
   const rows = [
+    {
+      icon: 'alert-outline',
+      tone: 'amber',
+      text: dotted(...unsaid.map((need) => t(`requests.needs.${need}`))),
+    },
+    {
+      icon: 'domain',
+      text: dotted(transporterName, truckNumber && formatTruckNumber(truckNumber)),
+    },
     { icon: 'truck-outline', text: formatLoad(request) },
     {
       icon: 'calendar-outline',
       text: loadDate && t('load.loadingOn', { day: formatNearDay(loadDate) }),
     },
-    { icon: 'domain', text: transporterName },
   ];
   return (
     <RecordCard
-      number={dotted(`#${request.number}`, mode && t(`requests.modes.${mode}`))}
+      number={captionOf(request, t)}
       status={requestStatus(request, t)}
       title={titleOf(request, t)}
       rows={rows}
@@ -37,24 +48,20 @@ export function RequestsScreen({ navigation }) {
   const { companyName } = useUser();
   const mayCreate = useCan('manageRequests');
   const [q, setSearch] = useState('');
-  const [state, setState] = useState('');
-  const list = useServerList('/requests', { q, state });
+  const [filter, setFilter] = useState({ state: '' });
+  const list = useServerList('/requests', { q, ...filter });
+  const needCounts = useLastKnown(list.summary?.needCounts);
   const count = list.summary?.count;
-  const filtered = Boolean(q || state);
+  const filtered = Boolean(q || filter.state || filter.need);
 
   const create = () => navigation.navigate('NewRequest');
-  const states = filterOptionsOf(t, 'load.states', REQUEST_STATES);
   const filters = (
-    <>
-      <SearchField label={t('requests.search')} onSearch={setSearch} />
-      <Chips
-        scroll
-        label={t('requests.filter')}
-        options={states}
-        value={state}
-        onChange={setState}
-      />
-    </>
+    <RequestFilters
+      filter={filter}
+      needCounts={needCounts}
+      onSearch={setSearch}
+      onChange={setFilter}
+    />
   );
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { priceOf } from '#domain/money.js';
 import { hasRoute } from '#domain/requests.js';
 import { TimeLeft } from '../../../components';
-import { formatInstant, formatPrice, formatRoute } from '../../../format';
+import { dotted, formatInstant, formatPrice, formatRoute, wholePercent } from '../../../format';
 
 export const titleOf = (request, t) =>
   hasRoute(request) ? formatRoute(request) : t('requests.noRoute');
@@ -21,18 +21,48 @@ function jobFigure(request, t) {
   return { figure: formatPrice(price), note: timing, noteTone: tone };
 }
 
+const awaitedOf = ({ unawardedCount: trucks }, t) =>
+  trucks > 1 ? t('requests.trucksToAward', { trucks }) : t('requests.awaitsAward');
+
+/** '#1042 · Sealed bid', or for one of several trucks '#1043 · One of 5 trucks'. */
+export function captionOf({ number, mode, lotId, unawardedCount, truckCount: total }, t) {
+  const isOneOfLot = lotId && unawardedCount <= 1;
+  const kind = isOneOfLot ? t('load.oneOfTrucks', { total }) : mode && t(`requests.modes.${mode}`);
+  return dotted(`#${number}`, kind);
+}
+
+export const bidderOf = ({ bidders }, row) =>
+  bidders?.find(({ transporterCompanyId }) => transporterCompanyId === row.transporterCompanyId);
+
+/** How a bidder's latest jobs for this shipper went: '90% on time (9 of 10) · 1 back-out'. */
+export function recordTextOf(request, row, t) {
+  const bidder = bidderOf(request, row);
+  if (!bidder) return null;
+  const { onTimeCount: part, deliveredCount: whole, backOutCount: count } = bidder;
+  const onTime =
+    whole > 0
+      ? t('ranking.record.onTime', { percent: wholePercent(part, whole), part, whole })
+      : t('ranking.record.none');
+  return dotted(onTime, count + whole > 0 && t('ranking.record.backOuts', { count }));
+}
+
 /** The one thing to read first in each state, as a RecordCard's props. */
 export function keyFigureOf(request, t) {
   const { state, quoteCount: count } = request;
   const quotesIn = t('requests.quotesIn', { count });
   switch (state) {
     case 'draft':
-      return { figure: t('requests.notSent') };
+      return {
+        figure: t('requests.notSent'),
+        note:
+          request.deadline &&
+          t('requests.draft.deadline', { time: formatInstant(request.deadline) }),
+      };
     case 'open':
       return { figure: quotesIn, note: <TimeLeft until={request.closesAt} /> };
     case 'closed':
       return count > 0
-        ? { figure: quotesIn, note: t('requests.awaitsAward'), noteTone: 'amber' }
+        ? { figure: quotesIn, note: awaitedOf(request, t), noteTone: 'amber' }
         : {
             figure: t(`requests.noQuote.${request.whyNoQuote ?? 'none_sent'}`),
             figureTone: 'amber',

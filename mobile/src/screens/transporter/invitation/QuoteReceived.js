@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isLot } from '#domain/lots.js';
 import { formatRupees } from '#domain/money.js';
 import { canWithdraw } from '#domain/quoting.js';
 import { isAuction } from '#domain/requests.js';
@@ -100,6 +101,9 @@ export function QuoteReceived({ query, request, sender, queue, setTyping }) {
           <Text variant="hero">{total}</Text>
           <Text>{formatRateOf(myQuote)}</Text>
         </Inline>
+        {isLot(request) && (
+          <Text bold>{t('invitation.trucks.offered', { count: myQuote.truckCount })}</Text>
+        )}
         <Text variant="meta">{totalInWords(myQuote.amountTotal, terms)}</Text>
       </Card>
       <WhatNext request={request} />

@@ -9,6 +9,7 @@ import { PapersCard } from '../../common/job/PapersCard';
 import { TripTimeline } from '../../common/job/TripTimeline';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
+import { LinkedRequests } from '../../common/request/LinkedRequests';
 import { LoadCard } from '../../common/request/LoadCard';
 import { BackOut } from './BackOut';
 import { CostCard } from './CostCard';
@@ -60,6 +61,7 @@ export function WonJob({ query }) {
       {!isDelivered && money}
       <CostCard request={saved} />
       <TripTimeline request={saved} />
+      <LinkedRequests request={saved} />
       {canEndAward(request.award) && <BackOut request={request} />}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isLot } from '#domain/lots.js';
 import { hasAuctionStarted, isAuction } from '#domain/requests.js';
 import { HOUR, msBetween } from '#domain/time.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
@@ -58,6 +59,7 @@ export function JobRow({ job, now, opensGroup }) {
   const [timing, timingTone] = timingOf(job, now, t);
   const isBidding = isAuction(job) && ['quote', 'auction'].includes(job.type);
   const tone = isBidding && hasAuctionStarted(job, now) ? 'red' : 'primary';
+  const times = job.type === 'quote' && isLot(job) ? `${job.truckCount} × ` : '';
   const truck = job.truckNumber
     ? formatTruckNumber(job.truckNumber)
     : formatTruckType(job.truckType);
@@ -71,7 +73,7 @@ export function JobRow({ job, now, opensGroup }) {
       <Touchable style={ROW} onPress={() => navigation.navigate('Request', { id: job.requestId })}>
         <Line>
           <Text bold lines={lines}>
-            {dotted(formatRoute(job), formatWeight(job.weightKg))}
+            {dotted(formatRoute(job), times + formatWeight(job.weightKg))}
           </Text>
           <Text variant="meta" tone={timingTone}>
             {timing}

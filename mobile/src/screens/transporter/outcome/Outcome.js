@@ -9,6 +9,7 @@ import {
 } from '../../../format';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
 import { MoneyCard } from '../../common/money/MoneyCard';
+import { LinkedRequests } from '../../common/request/LinkedRequests';
 import { LoadCard } from '../../common/request/LoadCard';
 import { CostCard } from '../job/CostCard';
 import { outcomeStatus } from '../outcomeStatus';
@@ -55,6 +56,7 @@ function Verdict({ request }) {
 
 /** An invitation that is over, or that waits for the award. */
 export function Outcome({ query, request, sender }) {
+  const { t } = useTranslation();
   return (
     <Screen
       title={formatRoute(request)}
@@ -65,6 +67,7 @@ export function Outcome({ query, request, sender }) {
       <SendNotice news={sender.news} />
       <UnsentNotices requestId={request.id} />
       <Verdict request={request} />
+      <LinkedRequests request={request} title={t('load.trucksWon')} />
       <MoneyCard request={request} />
       {request.award?.endKind === 'cancelled' && <CostCard request={request} />}
       <OwnQuotes request={request} />

@@ -7,6 +7,7 @@ import { basisTypedIn } from '#domain/typed/amount.js';
 import { Button, failureOf, Inline, Segmented, Stack, TextField } from '../../../components';
 import { formatPerKg, formatPerTonne, optionsOf } from '../../../format';
 import { totalInWords } from './totalInWords';
+import { TrucksField } from './TrucksField';
 
 /** Whole truck, per tonne or per kg, with the other figure beside it. `quoteForm` is from useQuoteForm, and `offer` a button for the empty field. */
 export function QuoteFields({ request, quoteForm, autoFocus, offer }) {
@@ -43,6 +44,7 @@ export function QuoteFields({ request, quoteForm, autoFocus, offer }) {
 
   return (
     <Stack gap="sm">
+      <TrucksField form={form} request={request} />
       <Segmented
         label={t('invitation.basis')}
         options={optionsOf(t, 'invitation.bases', BASES)}

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { isLot } from '#domain/lots.js';
 import { formatAmount, formatRate, formatRupees, priceOf, typedFigureOf } from '#domain/money.js';
 import { quoteFormSchemaFor } from '#domain/schemas/quote.js';
 import { likelySlip } from '#domain/slips.js';
@@ -49,9 +50,12 @@ export function useQuoteForm({ request, sender, onSent, onDone }) {
       id: myQuote?.id,
       basis: again?.basis ?? usualBasis,
       amount: again ? asTyped(again) : '',
+      trucks: isLot(request) && {
+        truckCount: Math.min((again ?? myQuote)?.truckCount ?? 1, request.truckCount),
+      },
     };
   });
-  const form = useSchemaForm(schema, { basis: start.basis, amount: start.amount });
+  const form = useSchemaForm(schema, { basis: start.basis, amount: start.amount, ...start.trucks });
   const values = useWatch({ control: form.control });
   const typed = schema.safeParse(values).data;
 

@@ -97,8 +97,8 @@ export function useQuoteSender(id, request) {
   );
   useSettling(place, last, isOvertaken);
 
-  const isRetry = ({ basis, amount }) =>
-    news?.retry?.basis === basis && news.retry.amount === amount;
+  const isRetry = (quote) =>
+    ['basis', 'amount', 'truckCount'].every((name) => news?.retry?.[name] === quote[name]);
 
   async function outcomeOf(reply, attempt) {
     try {

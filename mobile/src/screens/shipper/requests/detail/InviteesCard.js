@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { isRanked } from '#domain/ranking.js';
-import { Button, Card, Row } from '../../../../components';
+import { Button, Card, Row, Text } from '../../../../components';
 import { dotted, formatDecline, formatInstant, formatReason } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';
 
-const MOST_AT_FIRST = 6;
+const MOST_AT_FIRST = 5;
 
 function setAsideAnswer({ quote, requoteUntil }, t) {
   const mayRequote = requoteUntil > serverNow();
@@ -34,6 +34,10 @@ function answerOf(invitee, awards, t) {
   }
   if (isRanked(quote))
     return { icon: 'check', tone: 'good', hint: said('quoted', quote.createdAt) };
+  if (quote?.status === 'allotted') {
+    const hint = dotted(said('allotted'), quote.amountTotal && formatRupees(quote.amountTotal));
+    return { icon: 'trophy-outline', tone: 'good', hint };
+  }
   if (quote?.status === 'set_aside') return setAsideAnswer(invitee, t);
   if (quote) {
     const { endKind } = awards.findLast((award) => award?.quoteId === quote.id) ?? {};
@@ -46,7 +50,23 @@ function answerOf(invitee, awards, t) {
     : { icon: 'eye-off-outline', tone: 'neutral', hint: said('notSeen') };
 }
 
-/** Who has seen, quoted or declined. Those in the ranking are not listed twice. */
+function groupOf({ quote, decline, seenAt }) {
+  if (decline) return 'declined';
+  if (isRanked(quote) || quote?.status === 'allotted') return 'quoted';
+  return seenAt ? 'seen' : 'notSeen';
+}
+
+/** '12 quoted · 3 declined · 16 not opened' */
+function summaryOf(invitees, t) {
+  const groups = invitees.map(groupOf);
+  const parts = ['quoted', 'declined', 'seen', 'notSeen'].map((group) => {
+    const total = groups.filter((one) => one === group).length;
+    return total > 0 && t(`requests.invitees.counts.${group}`, { total });
+  });
+  return dotted(...parts);
+}
+
+/** Who has seen, quoted or declined: many are counted first. Those in the ranking are not listed twice. */
 export function InviteesCard({ request }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
@@ -56,10 +76,11 @@ export function InviteesCard({ request }) {
   if (invitees.length === 0) return null;
 
   const awards = [...request.earlierAwards, request.award];
-  const shown = showsAll ? invitees : invitees.slice(0, MOST_AT_FIRST);
+  const shown = showsAll || invitees.length <= MOST_AT_FIRST ? invitees : [];
   const title = rankedIds.length > 0 ? 'requests.invitees.others' : 'requests.invitees.title';
   return (
     <Card title={t(title, { total: invitees.length })} icon="account-multiple-outline" gap="xs">
+      {invitees.length > MOST_AT_FIRST && <Text tone="muted">{summaryOf(invitees, t)}</Text>}
       {shown.map((invitee) => (
         <Row
           key={invitee.transporterCompanyId}

@@ -7,6 +7,7 @@ import { RankingRows } from '../RankingRows';
 import { TakenBackRows } from './TakenBackRows';
 
 const RUNNERS_UP = 2;
+const MOST_TO_CHOOSE_FROM = 5;
 
 function Sealed({ request }) {
   const { t } = useTranslation();
@@ -26,7 +27,8 @@ function Ranking({ request }) {
   const { ranking, award } = request;
   const winner = ranking.find(({ quoteId }) => quoteId === request.awardedQuoteId);
   const others = ranking.filter((row) => row !== winner);
-  const rows = winner ? [winner, ...others.slice(0, showsAll ? undefined : RUNNERS_UP)] : ranking;
+  const most = winner ? RUNNERS_UP : MOST_TO_CHOOSE_FROM;
+  const rows = [winner, ...(showsAll ? others : others.slice(0, most))].filter(Boolean);
   return (
     <>
       {rows.length > 0 && <RankingRows request={request} rows={rows} actions />}

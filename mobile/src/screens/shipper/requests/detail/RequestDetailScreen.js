@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, Button, dataOf, Loaded, Screen } from '../../../../components';
-import { dotted } from '../../../../format';
 import { useServerData } from '../../../../hooks';
 import { useNewsRead } from '../../../common/inbox/useNewsRead';
 import { PapersCard } from '../../../common/job/PapersCard';
 import { TripTimeline } from '../../../common/job/TripTimeline';
 import { MoneyCard } from '../../../common/money/MoneyCard';
+import { LinkedRequests } from '../../../common/request/LinkedRequests';
 import { LoadCard } from '../../../common/request/LoadCard';
-import { titleOf } from '../requestWords';
+import { captionOf, titleOf } from '../requestWords';
+import { DraftCard } from './DraftCard';
 import { InviteesCard } from './InviteesCard';
 import { PriceViewersCard } from './PriceViewersCard';
 import { QuotesCard } from './QuotesCard';
@@ -17,11 +18,7 @@ import { useSteps } from './useSteps';
 
 function headerOf(request, t) {
   if (!request) return { title: t('requests.one') };
-  const { number, mode } = request;
-  return {
-    title: titleOf(request, t),
-    subtitle: dotted(`#${number}`, mode && t(`requests.modes.${mode}`)),
-  };
+  return { title: titleOf(request, t), subtitle: captionOf(request, t) };
 }
 
 export function RequestDetailScreen({ route, navigation }) {
@@ -42,12 +39,15 @@ export function RequestDetailScreen({ route, navigation }) {
           <>
             <Standing request={request} />
             <LoadCard request={request} />
+            <DraftCard request={request} />
             <QuotesCard request={request} />
             <TransporterCard request={request} />
-            <InviteesCard request={request} />
+            {!request.awardedQuoteId && <InviteesCard request={request} />}
             <PapersCard request={request} />
             <MoneyCard request={request} />
             <TripTimeline request={request} />
+            <LinkedRequests request={request} />
+            {request.awardedQuoteId && <InviteesCard request={request} />}
             <PriceViewersCard request={request} />
             <Button
               variant="text"

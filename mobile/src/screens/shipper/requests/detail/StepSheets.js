@@ -78,13 +78,17 @@ function EndingSheet({ request, route, words, message, reasons, bodyOf, ...sheet
   );
 }
 
+function cancelMessageOf({ state, lotId }) {
+  return { draft: 'ofDraft', awarded: 'ofAward' }[state] ?? (lotId ? 'ofRest' : 'ofQuoting');
+}
+
 export const CancelSheet = (sheet) => (
   <EndingSheet
     route="cancel"
     words="requests.cancelSheet"
     reasons={CANCEL_CAUSES}
     bodyOf={(cause) => CANCEL_CAUSES.includes(cause) && { cause }}
-    message={{ draft: 'ofDraft', awarded: 'ofAward' }[sheet.request.state] ?? 'ofQuoting'}
+    message={cancelMessageOf(sheet.request)}
     {...sheet}
   />
 );
@@ -99,8 +103,12 @@ export const TakeBackSheet = (sheet) => (
   />
 );
 
+/** On one of several trucks, the lowest may have given all that it offered. */
+export const lowestToAward = ({ ranking }) =>
+  ranking.find(({ spareCount }) => spareCount !== 0) ?? ranking[0];
+
 export const AwardLowestSheet = ({ request, opened, onClose }) => (
-  <AwardSheet request={request} row={opened.ranking[0]} onClose={onClose} />
+  <AwardSheet request={request} row={lowestToAward(opened)} onClose={onClose} />
 );
 
 export const lastTakenBack = ({ takenBack, award }) =>

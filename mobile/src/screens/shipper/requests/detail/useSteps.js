@@ -6,6 +6,7 @@ import { mayTakeStep, stepsOn } from '#domain/shipperSteps.js';
 import { dotted } from '../../../../format';
 import { useUser } from '../../../../hooks';
 import { callPhone, shareOnWhatsApp } from '../../../common/contact';
+import { TrucksAwardSheet } from '../TrucksAwardSheet';
 import { invitationText } from './invitationText';
 import {
   AwardAgainSheet,
@@ -13,6 +14,7 @@ import {
   CancelSheet,
   DeadlineSheet,
   lastTakenBack,
+  lowestToAward,
   MoreInviteesSheet,
   PaySheet,
   TakeBackSheet,
@@ -23,15 +25,19 @@ const goTo =
   ({ navigation, request }) =>
     navigation.navigate(screen, { id: request.id });
 
-const lowestOf = ({ ranking: [{ transporterName, amountTotal }] }) =>
-  dotted(transporterName, formatRupees(amountTotal));
+function lowestOf(request) {
+  const { transporterName, amountTotal } = lowestToAward(request);
+  return dotted(transporterName, amountTotal && formatRupees(amountTotal));
+}
 
 // A step either opens a `Sheet` or is `run` at once.
 const STEPS = {
   publish: { icon: 'send-outline', run: goTo('EditRequest') },
   watch: { icon: 'gavel', run: goTo('Console') },
+  console: { icon: 'gavel', run: goTo('Console') },
   share: { icon: 'whatsapp', run: ({ request, t }) => shareOnWhatsApp(invitationText(request, t)) },
   award: { icon: 'trophy-outline', Sheet: AwardLowestSheet, hintOf: lowestOf },
+  awardTrucks: { icon: 'trophy-outline', Sheet: TrucksAwardSheet },
   awardAgain: {
     icon: 'trophy-outline',
     Sheet: AwardAgainSheet,
@@ -46,7 +52,8 @@ const STEPS = {
   invite: { icon: 'account-plus-outline', Sheet: MoreInviteesSheet },
   repeat: {
     icon: 'content-copy',
-    run: ({ navigation, request }) => navigation.navigate('NewRequest', { repeat: request.id }),
+    run: ({ navigation, request }) =>
+      navigation.navigate('NewRequest', { repeat: request.lotId ?? request.id }),
   },
   takeBack: { icon: 'undo-variant', tone: 'red', Sheet: TakeBackSheet },
   cancel: { icon: 'close-circle-outline', tone: 'red', Sheet: CancelSheet },
@@ -61,7 +68,7 @@ export function useSteps(request) {
 
   const steps = (request ? stepsOn(request, user) : []).map((name) => {
     const { icon, tone, run, Sheet, hintOf } = STEPS[name];
-    const label = t(`requests.steps.${name}`);
+    const label = t(`requests.steps.${name}`, { trucks: request.unawardedCount });
     // A sheet acts on what was in view at the tap, even if a quote arrives while it is open.
     const onPress = () => (run ? run(context) : setOpen({ name, Sheet, label, request }));
     return { icon, tone, label, hint: hintOf?.(request), onPress };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isLot } from '#domain/lots.js';
 import { requestSchema } from '#domain/schemas/request.js';
 import { weightMayBeTonnes } from '#domain/typed/weight.js';
 import {
@@ -105,6 +106,21 @@ function TruckTypeField({ form, used }) {
   );
 }
 
+function TruckCountField({ form }) {
+  const { t } = useTranslation();
+  const typed = useWatch({ control: form.control, name: 'truckCount' });
+  const truckCount = requestSchema.shape.truckCount.safeParse(typed).data;
+  return (
+    <TextField
+      form={form}
+      name="truckCount"
+      kind="number"
+      label={t('requestForm.truckCount')}
+      hint={isLot({ truckCount }) ? t('requestForm.truckCountHint') : null}
+    />
+  );
+}
+
 export function GoodsFields({ form, choices }) {
   const { t } = useTranslation();
   return (
@@ -112,6 +128,7 @@ export function GoodsFields({ form, choices }) {
       <ProductField form={form} choices={choices} />
       <WeightField form={form} />
       <TruckTypeField form={form} used={choices.truckTypes} />
+      <TruckCountField form={form} />
     </Card>
   );
 }

@@ -25,6 +25,7 @@ export function describeRequest(request, t) {
     [t('requestForm.product')]: request.productName,
     [t('requestForm.weight')]: weightKg && formatWeight(weightKg),
     [t('load.truckType')]: formatTruckType(request.truckType),
+    [t('requestForm.truckCount')]: `${request.truckCount}`,
     [t('load.loadDate')]: loadDate && formatDay(loadDate),
     [t('requestForm.expectedDelivery')]: expectedDelivery && formatInstant(expectedDelivery),
     [t('requestForm.mode')]: mode && t(`requests.modes.${mode}`),

@@ -8,6 +8,7 @@ import { formatKg } from '../../../../format';
 const STARTS_AS = {
   pickup: null,
   drop: null,
+  truckCount: 1,
   mode: 'sealed',
   auctionMinutes: DEFAULT_AUCTION_MINUTES,
   minStep: DEFAULT_MIN_STEP,
