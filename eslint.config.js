@@ -68,7 +68,10 @@ export default defineConfig([
     ignores: ['mobile/**', 'domain/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['e2e/**', 'bench/**', '**/driverPage/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['mobile/serviceWorker.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['mobile/*.js', 'mobile/test/**'], languageOptions: { globals: globals.node } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },

@@ -7,6 +7,8 @@ import { ensure } from './errors.js';
 const isDirector = (user) => user.role === 'director';
 export const isTransporter = (user) => user.role === 'transporter';
 export const isShipper = (user) => isDirector(user) || user.role === 'staff';
+/** Not a user: whoever holds the link of one job. */
+export const isDriver = (viewer) => viewer.role === 'driver';
 const isFounder = (user) => isTransporter(user) && user.isFounder === true;
 /** A transporter's colleague without price access: it runs trips, trucks and papers. */
 export const isDispatcher = (user) => isTransporter(user) && user.canSeePrices !== true;
@@ -58,6 +60,8 @@ const POLICY = {
   readEarnings: isPricedTransporter,
   billAndClaim: isPricedTransporter,
   joinShippers: isTransporter,
+
+  drive: isDriver,
 };
 
 export const can = (user, permission) => POLICY[permission](user);

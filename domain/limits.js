@@ -15,6 +15,7 @@ export const LIMITS = {
   importUnpackedBytes: 40 * MEGABYTE,
   importRows: 10_000,
   papersPerRequest: 100,
+  papersPerDriver: 10,
   socketMessageBytes: 4 * 1024,
   socketMessagesPerMinute: 120,
   socketsNotSignedIn: 1000,

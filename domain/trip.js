@@ -1,9 +1,10 @@
-import { earliest, latest, MINUTE, msBetween } from './time.js';
+import { DAY, earliest, latest, MINUTE, msBetween } from './time.js';
 
 export const TRIP_STATUSES = ['loaded', 'on_way', 'reached', 'delayed'];
 export const DELAY_REASONS = ['traffic', 'breakdown', 'checkpost', 'queue'];
 export const TRIP_STEPS = ['confirm', 'assign', 'load', 'travel', 'delivered'];
 const UNDO_WINDOW = 10 * MINUTE;
+const DRIVER_LINK_OUTLASTS_TRIP = 3 * DAY;
 
 /** An award stands until it is backed out of, taken back or cancelled, also after delivery. */
 export const isRunning = (award) => Boolean(award) && !award.endedAt;
@@ -31,6 +32,12 @@ export const statusesOffered = (award) =>
 
 export const isUnderWay = (award) => tripStep(award) in STATUSES_AT_STEP;
 export const canEndAward = (award) => ['confirm', 'assign', 'load'].includes(tripStep(award));
+
+/** A driver's link outlasts the trip by as long as the proof of delivery may take. */
+export const canHaveDriverLink = (award, now) =>
+  isRunning(award) &&
+  Boolean(award.driverId) &&
+  !(award.deliveredAt && msBetween(award.deliveredAt, now) >= DRIVER_LINK_OUTLASTS_TRIP);
 
 export const standingOf = (events) => events.filter((event) => !event.undoneAt);
 

@@ -8,6 +8,7 @@ import { serveMapData } from './map/index.js';
 import { answerErrors } from './middleware/errors.js';
 import { serveWebApp } from './middleware/webApp.js';
 import { routes } from './routes.js';
+import { serveDriverPage } from './trips/index.js';
 
 function neverCache(_req, res, next) {
   res.setHeader('Cache-Control', 'no-store');
@@ -38,6 +39,7 @@ function createExpressApp(app) {
     .use('/api', anyOrigin, neverCache, apiRouter(app, routes))
     .use(pageHeaders)
     .use('/map', serveMapData())
+    .use('/driver', serveDriverPage())
     .use(serveWebApp(app.config))
     .use(answerErrors(app));
 }

@@ -11,12 +11,14 @@ const at = field.optional(field.instant);
 /** Shown again to the sender alone, whose phone can then tell what arrived when a reply is lost. */
 const senderRef = field.optional(field.textUpTo(LIMITS.idempotencyKeyLength));
 
+const delayReason = field.optional(z.enum([...DELAY_REASONS, 'other']));
+
 export const assignmentSchema = z.object({ truckId: field.id, driverId: field.id });
 
 export const tripEventSchema = z
   .object({
     status: z.enum(TRIP_STATUSES),
-    reason: field.optional(z.enum([...DELAY_REASONS, 'other'])),
+    reason: delayReason,
     note: field.note,
     at,
     senderRef,
@@ -27,6 +29,16 @@ export const tripEventSchema = z
     path: ['note'],
     message: 'required',
   });
+
+/** A driver types nothing. */
+export const driverEventSchema = z
+  .object({ status: z.enum(TRIP_STATUSES), reason: delayReason, at })
+  .refine(({ status, reason }) => status !== 'delayed' || reason, {
+    path: ['reason'],
+    message: 'required',
+  });
+export const driverUndoSchema = z.object({ eventId: field.id });
+export const driverProofSchema = z.object({ at });
 
 export const positionSchema = z.object({ lat: field.lat, lon: field.lon, at });
 export const undoStatusSchema = z.object({ reason: field.note });

@@ -59,6 +59,14 @@ const PAYMENTS = `select 'payment ' || p.id as fault
       <> (a.request_id, a.shipper_company_id, a.transporter_company_id)
     or original.state = 'valid' or original.award_id <> p.award_id`;
 
+const unknownSender = (table, column) => `select '${table} ' || row.id as fault from ${table} row
+  left join users u on u.id = row.${column} and not row.is_by_driver
+  left join drivers d on d.id = row.${column} and row.is_by_driver
+  where u.id is null and d.id is null`;
+
+const SENDERS = `${unknownSender('trip_events', 'created_by')}
+  union all ${unknownSender('documents', 'uploaded_by')}`;
+
 /** `row` is the record, and `entry` an audit entry about it. */
 const unaudited = (table, { when = 'true', entryShows = 'true' } = {}) =>
   `select '${table} ' || row.id as fault from ${table} row
@@ -105,5 +113,6 @@ export const RULES = {
   'Ledgers add up': LEDGERS,
   'Payments match their award, and a corrected one is voided': PAYMENTS,
   ...MONEY_RULES,
+  'Each status and paper was sent by a user or a driver': SENDERS,
   'Each change has its audit entry': AUDIT_TRAIL,
 };

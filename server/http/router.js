@@ -16,7 +16,8 @@ const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => t
 
 async function identify({ admission }, route, req) {
   if (route.permission === 'public') return undefined;
-  const viewer = await admission.admitUser(/^Bearer (.+)$/i.exec(req.headers.authorization)?.[1]);
+  const admit = route.permission === 'drive' ? admission.admitDriver : admission.admitUser;
+  const viewer = await admit(/^Bearer (.+)$/i.exec(req.headers.authorization)?.[1]);
   ensure(can(viewer, route.permission), 'forbidden');
   return viewer;
 }
@@ -62,7 +63,8 @@ const RUN = {
 async function answer(app, route, req, res, { body, arrivedAt } = {}) {
   const viewer = await identify(app, route, req);
   const input = route.upload ? undefined : await readInput(route, req, res, body);
-  const id = req.params.id && found(idSchema.safeParse(req.params.id).data);
+  // A driver's routes name no record: its link does.
+  const id = req.params.id ? found(idSchema.safeParse(req.params.id).data) : viewer?.requestId;
   const call = { app, viewer, id, input, arrivedAt };
   const run = (whole) => RUN[route.kind](app, route, whole, req);
   const record = await (route.upload ? app.withUpload(route, call, { req, res }, run) : run(call));

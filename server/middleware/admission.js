@@ -1,6 +1,7 @@
 import { Refusal } from '#domain/errors.js';
 import { HOUR, later, MINUTE, msBetween, SECOND } from '#domain/time.js';
 import { findViewers } from '../accounts/index.js';
+import { findDriver } from '../trips/index.js';
 import { fulfilled, inBatches, rejected } from '../writes/batches.js';
 import { countCalls } from './callCounts.sql.js';
 
@@ -49,6 +50,13 @@ export function createAdmission({ db, clock, config, tokens }) {
 
   return {
     admitUser: (accessToken) => admit(tokens.readAccess(accessToken)),
+    async admitDriver(linkCode) {
+      const driver = await findDriver(db, linkCode, clock.now());
+      if (!driver) throw new Refusal('unauthenticated');
+      const [refusal] = await refusalsFor([driver.id], config.rateLimitPerMinute, MINUTE);
+      if (refusal) throw refusal;
+      return driver;
+    },
     /** Counts a sign-in call under `key`, and gives a refusal if it is over the hour's limit. */
     countSignIn: async (key, limit) => (await refusalsFor([key], limit, HOUR))[0],
   };

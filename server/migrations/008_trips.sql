@@ -48,3 +48,21 @@ create index documents_by_uploader on documents (uploader_company_id, received_a
 create index awards_with_truck on awards (transporter_company_id, seq) where truck_id is not null;
 create index awards_under_way on awards (transporter_company_id, seq)
   where truck_id is not null and delivered_at is null and ended_at is null;
+
+-- The link by which a driver, who has no account, reports on one job.
+alter table awards
+  add driver_link_code text,
+  add driver_link_by uuid references users initially deferred;
+create unique index awards_by_driver_link on awards (driver_link_code)
+  where driver_link_code is not null;
+
+-- These now name a user or a driver, which `check` holds them to.
+alter table trip_events
+  drop constraint trip_events_created_by_fkey,
+  drop constraint trip_events_undone_by_fkey,
+  add is_by_driver boolean not null default false;
+alter table documents
+  drop constraint documents_uploaded_by_fkey,
+  add is_by_driver boolean not null default false;
+create index audit_driver_renamings on audit_entries (entity_id, seq)
+  where action = 'driver.edited' and before ->> 'name' is not null;

@@ -14,11 +14,14 @@ function conditions(companyId, { actorId, requestId, number, from, to, cursor })
 
 const INVITED_ROLE = sql`(select role from invites where entity = 'invite' and id = entity_id)`;
 
+const nameBefore = (renaming) => sql`(select before ->> 'name' from audit_entries
+    where action = ${renaming} and before ->> 'name' is not null
+      and entity_id = e.actor_id and seq >= e.seq order by seq limit 1)`;
+
+/** An actor is a user, or a driver by its link. */
 const NAME_OF_THE_TIME = sql`coalesce(
-  (select before ->> 'name' from audit_entries
-    where action = 'user.profile_changed' and before ->> 'name' is not null
-      and entity_id = e.actor_id and seq >= e.seq order by seq limit 1),
-  (select name from users where id = e.actor_id))`;
+  ${nameBefore(sql`'user.profile_changed'`)}, (select name from users where id = e.actor_id),
+  ${nameBefore(sql`'driver.edited'`)}, (select name from drivers where id = e.actor_id))`;
 
 /** `sealed` is the quote's state now, not when the entry was written. */
 export function findAuditEntries(tx, companyId, filter) {

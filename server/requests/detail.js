@@ -17,7 +17,13 @@ import {
   markSeen,
 } from '../bidding/index.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
-import { findDocuments, findTripEvents, fleetForJob, isPaperFor } from '../trips/index.js';
+import {
+  driverLinkOf,
+  findDocuments,
+  findTripEvents,
+  fleetForJob,
+  isPaperFor,
+} from '../trips/index.js';
 import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownSeat } from '../writes/ownership.js';
@@ -156,6 +162,7 @@ async function forTransporter(context, award) {
     lastOnRoute,
     daysToPay,
     ...fleet,
+    driverUrl: award && (await driverLinkOf(context, award)),
   };
 }
 

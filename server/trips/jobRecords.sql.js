@@ -2,16 +2,20 @@
 
 const nameOf = (column) => `(select name from users where id = ${column})`;
 
+/** A status or a paper may also be a driver's. */
+const senderOf = (column) =>
+  `coalesce(${nameOf(column)}, (select name from drivers where id = ${column}))`;
+
 export const findTripEvents = (tx, requestId) =>
   tx.query(
-    `select e.*, ${nameOf('e.created_by')} as created_by_name, ${nameOf('e.undone_by')} as undone_by_name
+    `select e.*, ${senderOf('e.created_by')} as created_by_name, ${senderOf('e.undone_by')} as undone_by_name
      from trip_events e where request_id = $1 order by seq`,
     [requestId],
   );
 
 export const findDocuments = (tx, requestId) =>
   tx.query(
-    `select d.*, ${nameOf('d.uploaded_by')} as uploaded_by_name,
+    `select d.*, ${senderOf('d.uploaded_by')} as uploaded_by_name,
        ${nameOf('d.removed_by')} as removed_by_name
      from documents d where request_id = $1 order by created_at, id`,
     [requestId],

@@ -1,4 +1,4 @@
-import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '#domain/access.js';
+import { canMarkPaper, canOpenPaper, canRemovePaper, isDriver, isShipper } from '#domain/access.js';
 import { ensure, found } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
 import {
@@ -71,6 +71,7 @@ export async function addPaper(context) {
     lrNumber: (kind === 'lr' && input.lrNumber) || null,
     showsPrice: travelsWithTruck(kind) || (input.showsPrice ?? showsPriceByDefault(kind)),
     uploadedBy: viewer.id,
+    isByDriver: isDriver(viewer),
     uploaderCompanyId: viewer.companyId,
     senderRef: input.senderRef ?? null,
     createdAt: clampTripTime(input.at, award?.awardedAt ?? tender.request.createdAt, now),

@@ -1,4 +1,4 @@
-import { isShipper } from '#domain/access.js';
+import { isDriver, isShipper } from '#domain/access.js';
 import { ensure, Refusal } from '#domain/errors.js';
 import { earnedOn } from '#domain/ledger.js';
 import { latenessHours } from '#domain/requests.js';
@@ -16,6 +16,7 @@ import {
 import { runningJob } from '../bidding/index.js';
 import { findRecord } from '../db/records.js';
 import { findOwn, ownAwardRecord } from '../writes/ownership.js';
+import { NO_DRIVER_LINK } from './driverLinks.js';
 import { findTripEvents } from './jobRecords.sql.js';
 
 /** Positions come two minutes apart. One after this long a silence starts the sharing anew. */
@@ -71,6 +72,7 @@ async function addTripEvent(context, job, report, action) {
     receivedAt: now,
     senderRef: senderRef ?? null,
     byShipper: isShipper(viewer),
+    isByDriver: isDriver(viewer),
     createdBy: viewer.id,
   };
   const event = tender.create('trip_events', tender.seatOf(job), values, action);
@@ -100,7 +102,9 @@ export async function assignTruck(context) {
     driverPhone: driver.phone,
   };
   const differs = (field) => patch[field] !== job[field];
-  if (job.truckId && ['truckNumber', 'driverId', 'driverPhone'].some(differs)) {
+  const isOtherDriver = ['driverId', 'driverPhone'].some(differs);
+  if (isOtherDriver) tender.changeAward(job, NO_DRIVER_LINK);
+  if (job.truckId && (isOtherDriver || differs('truckNumber'))) {
     tender.tellShipper('truck_changed', tender.seatOf(job));
   }
   return tender.changeAward(job, patch, 'award.assigned');

@@ -26,7 +26,7 @@ const TYPES = [
   [words('\\w+(Kg|Pct) lat lon quotesPerRequest'), { type: 'number' }],
   // A request's is a whole number, and a truck's is its plate.
   [words('number requestNumber'), { type: ['integer', 'string'] }],
-  [words('alerts changed needs truckTypes'), listOf(text)],
+  [words('alerts changed needs nextStatuses truckTypes'), listOf(text)],
   [words('route'), listOf(listOf({ type: 'number' }))],
   [
     words(`\\w+(Name|Hi|Reason|Note|Type|Kind|Status|Phone|Number|Token|Url|Key|Ref|Cursor)

@@ -19,7 +19,7 @@ const typedBy = (field) => orAuthor(priceAccess, field);
 export const tripEvent = allow(
   [
     everyone,
-    `id requestId awardId status reason lat lon at receivedAt byShipper createdByName
+    `id requestId awardId status reason lat lon at receivedAt byShipper isByDriver createdByName
      undoneAt undoneByName`,
   ],
   // On a status that the Director set, the note is the Director's reason.
@@ -32,7 +32,7 @@ const paperFields = allow(
   [
     everyone,
     `id requestId awardId kind contentType size showsPrice lrNumber uploadedBy uploadedByName
-     uploaderCompanyId createdAt removed removedByName removedAt`,
+     uploaderCompanyId isByDriver createdAt removed removedByName removedAt`,
   ],
   [typedBy('removedBy'), 'removedReason'],
   [canOpenPaper, 'fileUrl fileName'],

@@ -63,7 +63,11 @@ export const request = allow(
     '',
     { priceViewers: open('userId name role firstAt') },
   ],
-  [transporterSide, 'outcome', { tasks: task, fleet, otherJobs: fleetUse, lastPairs: fleetUse }],
+  [
+    transporterSide,
+    'outcome driverUrl',
+    { tasks: task, fleet, otherJobs: fleetUse, lastPairs: fleetUse },
+  ],
   [
     pricedTransporterSide,
     'myRank bidderCount changed quoteUntil',

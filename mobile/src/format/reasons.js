@@ -24,6 +24,10 @@ const KEY_OF_SENTENCE = new Map(
   ),
 );
 
+/** Who sent a status or a paper. */
+export const formatSender = (name, { isByDriver }) =>
+  isByDriver ? i18n.t('trip.byDriver', { name }) : name;
+
 /** A delay's one-tap reason, which everyone sees, and the typed note if the reader was sent it. */
 export function formatDelay({ reason, note }) {
   const label = reason === 'other' ? 'inbox.declineReasons.other' : `trip.delay.reasons.${reason}`;

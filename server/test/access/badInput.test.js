@@ -14,6 +14,7 @@ import { ownersOn } from './whoMayCall.js';
 const server = await startTestServer();
 after(() => server.close());
 const cast = await createCast(server);
+await cast.linkDriver();
 
 // Setting a request up again is the slow part, so a field gets this many fresh ones at most.
 const FRESH_STARTS = 2;

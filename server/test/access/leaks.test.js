@@ -31,7 +31,7 @@ test('at no stage does anything planted reach someone who may not know it', asyn
       assert.deepEqual(secrets.leaksIn(sources), []);
       const stillSealed = stage === 'sealed' ? ['director', 'staffWithPrices'] : [];
       assert.deepEqual(
-        amountsSentTo(['staff', 'dispatcher', 'uninvited', ...stillSealed], sources),
+        amountsSentTo(['staff', 'dispatcher', 'driver', 'uninvited', ...stillSealed], sources),
         [],
       );
     });

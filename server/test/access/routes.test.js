@@ -12,6 +12,7 @@ import { NOT_AUDITED, ONCE_ONLY, ownersOn, SIDES, WHO_MAY_CALL } from './whoMayC
 const server = await startTestServer();
 after(() => server.close());
 const cast = await createCast(server);
+await cast.linkDriver();
 const strangers = await createCast(server);
 const storedNow = await changeDetector(server.db);
 

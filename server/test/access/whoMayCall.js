@@ -6,7 +6,8 @@ import { nameOf } from './support/routes.js';
 //
 //   Y  succeeds      -  403      ?  404, exactly as for a record that does not exist      !  401
 //
-// A record in the call belongs to the Director's company, or to the winner's.
+// A record in the call belongs to the Director's company, or to the winner's. Where the last column
+// is blank, the driver's link gets what nobody (No) gets.
 
 /** The table's columns, under the one who owns the records on their side. */
 export const SIDES = {
@@ -25,11 +26,12 @@ export const SIDES = {
     Bl: 'blocked',
     Un: 'uninvited',
     'D-': 'dispatcher',
+    Dr: 'driver',
   },
 };
 
 const TABLE = `
-                                  Di S+ S- Ot Re No   Wi Co Lo Bl Un D-
+                                  Di S+ S- Ot Re No   Wi Co Lo Bl Un D- Dr
 GET /health                       Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
 GET /openapi.json                 Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
 POST /auth/otp/request            Y  Y  Y  Y  Y  Y    Y  Y  Y  Y  Y  Y
@@ -153,6 +155,14 @@ POST /requests/:id/trip-events    -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
 PUT /requests/:id/position        -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
 POST /trip-events/:id/undo        Y  -  -  ?  !  !    Y  Y  ?  ?  ?  Y
 
+PUT /requests/:id/driver-link     -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+DELETE /requests/:id/driver-link  -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
+GET /driver/trip                  !  !  !  !  !  !    !  !  !  !  !  !  Y
+POST /driver/trip-events          !  !  !  !  !  !    !  !  !  !  !  !  Y
+POST /driver/undo                 !  !  !  !  !  !    !  !  !  !  !  !  Y
+PUT /driver/position              !  !  !  !  !  !    !  !  !  !  !  !  Y
+POST /driver/proof                !  !  !  !  !  !    !  !  !  !  !  !  Y
+
 GET /fleet                        -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 GET /trucks                       -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
 POST /imports/trucks              -  -  -  -  !  !    Y  Y  Y  Y  Y  Y
@@ -178,14 +188,20 @@ export const WHO_MAY_CALL = new Map(
   rows.map(([method, path, ...marks]) => [
     `${method} ${path}`,
     Object.fromEntries(
-      columns.map((one, at) => [VIEWER_OF_COLUMN[one], STATUS_OF_MARK[marks[at]]]),
+      columns.map((one, at) => [
+        VIEWER_OF_COLUMN[one],
+        STATUS_OF_MARK[marks[at] ?? marks[columns.indexOf('No')]],
+      ]),
     ),
   ]),
 );
 
-/** Which of the Director and the winner may call the route. */
-export const ownersOn = (route) =>
-  Object.keys(SIDES).filter((name) => WHO_MAY_CALL.get(nameOf(route))?.[name] === 200);
+/** Which of the Director and the winner may call the route, or else the driver. */
+export function ownersOn(route) {
+  const mayCall = (name) => WHO_MAY_CALL.get(nameOf(route))?.[name] === 200;
+  const owners = Object.keys(SIDES).filter(mayCall);
+  return owners.length > 0 ? owners : ['driver'].filter(mayCall);
+}
 
 /** The caller's access ends with these, so sending one again is refused. */
 export const ONCE_ONLY = ['DELETE /me', 'POST /team/:id/hand-over'];

@@ -19,6 +19,10 @@ export const quote = (transporter, request, amount, extra) =>
 export const report = (transporter, request, status, extra) =>
   transporter.post(`/requests/${request.id}/trip-events`, { status, ...extra });
 
+/** Makes the job's driver link, and gives the code that the driver calls with. */
+export const driverCode = async (transporter, request) =>
+  (await transporter.put(`/requests/${request.id}/driver-link`)).driverUrl.split('#')[1];
+
 let trucksMade = 0;
 
 /** Confirms a won job and gives it a new truck and driver. */

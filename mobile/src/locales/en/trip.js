@@ -67,6 +67,17 @@ export default {
     lost: "The phone can't tell where it is. Check that location is on.",
   },
   whatsApp: 'About load #{{number}}, {{route}}',
+  byDriver: '{{name}} (driver)',
+  driverLink: {
+    send: 'Send the driver a link',
+    sendAgain: 'Send the link again',
+    hint: 'With it the driver sends statuses, position and the proof of delivery. It shows no price.',
+    message:
+      'Load #{{number}} · {{truck}}\n\nLoad on {{day}} at:\n{{from}}\n\nDeliver by {{time}} to:\n{{to}}\n\nReport the trip and send the proof of delivery here:\n{{url}}',
+    end: 'End the link',
+    endTitle: "End the driver's link?",
+    endHint: 'It stops working at once. You can send a new one.',
+  },
   timeline: {
     title: 'Timeline',
     published: 'Request published',

@@ -1,11 +1,11 @@
 import { createClient } from '../../support/client.js';
 import { addDispatcher, addStaff, join } from '../../support/people.js';
-import { createWorld } from '../../support/world.js';
+import { createWorld, driverCode } from '../../support/world.js';
 
 /**
  * One of every kind of viewer around one shipper. The winner, the loser and the blocked transporter
  * are invited to its loads; `colleague` works for the winner, as does `dispatcher`, who has no
- * price access. `removed` was a Director.
+ * price access. `removed` was a Director. `driver` holds the link last given by `linkDriver`.
  */
 export async function createCast(server) {
   const world = await createWorld(server, { transporters: 4 });
@@ -28,6 +28,7 @@ export async function createCast(server) {
     winner,
     colleague: await join(server, winner, 'transporter', { name: 'Sample Colleague' }),
     dispatcher: await addDispatcher(server, winner),
+    driver: createClient(server.url),
     loser,
     blocked,
     uninvited,
@@ -43,6 +44,13 @@ export async function createCast(server) {
     return made;
   }
 
+  async function linkDriver(request) {
+    viewers.driver.accessToken = await driverCode(
+      winner,
+      request ?? (await beforeBlocking(world.inTransit)),
+    );
+  }
+
   await setStatus('blocked');
-  return { ...viewers, viewers, server, world, otherWorld, beforeBlocking };
+  return { ...viewers, viewers, server, world, otherWorld, beforeBlocking, linkDriver };
 }

@@ -1,6 +1,6 @@
 import { HOUR } from '#domain/time.js';
 import { addStaff, addTransporter, join, newPhone, signIn } from '../../support/people.js';
-import { paperForm, report } from '../../support/world.js';
+import { driverCode, paperForm, report } from '../../support/world.js';
 import { moneyExamples } from './moneyExamples.js';
 import { nameOf } from './routes.js';
 
@@ -35,6 +35,11 @@ const paper = after(awarded, ({ id }, actor) =>
 const firstQuote = after(closed, ({ quotes }) => quotes[0]);
 const payment = after(awarded, (request, _actor, { world }) => world.pay(request, '1000'));
 const status = after(inTransit, (request, _actor, { winner }) => report(winner, request, 'on_way'));
+const linked = after(inTransit, async (request, _actor, { winner }) => {
+  await driverCode(winner, request);
+  return request;
+});
+const byDriver = (input) => sending((cast) => cast.linkDriver().then(() => input(cast)));
 const entry = ({ world }) => ({ amount: '2000', paidOn: world.today() });
 
 async function secondSignIn({ server }, actor) {
@@ -178,6 +183,16 @@ const EXAMPLES = {
   'PUT /requests/:id/position': on(inTransit, { lat: 21, lon: 73 }),
   'POST /trip-events/:id/undo': on(status, { reason }),
   'POST /requests/:id/deliver': on(awarded, { reason }),
+
+  'PUT /requests/:id/driver-link': on(inTransit),
+  'DELETE /requests/:id/driver-link': on(linked),
+  'GET /driver/trip': byDriver(() => ({})),
+  'POST /driver/trip-events': byDriver(() => ({ status: 'delayed', reason: 'traffic' })),
+  'POST /driver/undo': byDriver(async ({ driver }) => ({
+    eventId: (await driver.post('/driver/trip-events', { status: 'on_way' })).id,
+  })),
+  'PUT /driver/position': byDriver(() => ({ lat: 21, lon: 73 })),
+  'POST /driver/proof': byDriver(() => ({})),
 
   'POST /requests/:id/documents': on(awarded, { kind: 'photo' }),
   'GET /documents/:id/file': on(paper),

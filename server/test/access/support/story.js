@@ -18,7 +18,14 @@ import { dispatch, paperForm, quote, report, SAMPLE_PNG } from '../../support/wo
 const PRICED = ['director', 'staffWithPrices'];
 const SHIPPER = [...PRICED, 'staff'];
 const BIDDERS = ['winner', 'loser', 'blocked'];
-export const WATCHED = [...SHIPPER, ...BIDDERS, 'dispatcher', 'uninvited', 'otherShipper'];
+export const WATCHED = [
+  ...SHIPPER,
+  ...BIDDERS,
+  'dispatcher',
+  'driver',
+  'uninvited',
+  'otherShipper',
+];
 
 // Light enough that a rate per kg has five digits, and can be searched for.
 const WEIGHT = 1370;
@@ -125,8 +132,12 @@ export async function* playStory(cast, secrets) {
   for (const name of ['director', 'otherShipper']) {
     const own = name === 'director' ? WATCHED.filter((one) => one !== 'otherShipper') : [name];
     const { companyName, companyId } = cast[name].user;
-    for (const words of [companyName, companyId])
-      secrets.words(words, [...own, 'winner', 'dispatcher']);
+    const knownTo = [...own, 'winner', 'dispatcher'];
+    secrets.words(companyName, knownTo);
+    secrets.words(
+      companyId,
+      knownTo.filter((one) => one !== 'driver'),
+    );
   }
   await link(otherWorld.director, winner);
   otherWorld.transporters.push(winner);
@@ -205,8 +216,13 @@ export async function* playStory(cast, secrets) {
     ...SHIPPER,
     'winner',
     'dispatcher',
+    'driver',
   ]);
-  await report(winner, sealed, 'loaded', { lat: 20.5, lon: 73.1 });
+  await cast.linkDriver(sealed);
+  secrets.words(cast.driver.accessToken, ['winner', 'dispatcher']);
+  await cast.driver.post('/driver/trip-events', { status: 'loaded' });
+  await cast.driver.put('/driver/position', { lat: 20.5, lon: 73.1 });
+  await cast.driver.post('/driver/proof', paperForm({}));
   await report(winner, sealed, 'delayed', {
     reason: 'checkpost',
     note: `${toPriced('Walrus', 'winner')} ${money('an advance in a note', '357182.44')}`,

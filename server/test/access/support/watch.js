@@ -49,6 +49,8 @@ export async function watch(cast, names) {
       kept.push({ viewer, where, text: textOf(answer) });
       return answer;
     };
+    // A link opens no socket: see trips/driverLink.test.js.
+    if (viewer === 'driver') continue;
     const { socket } = await client.connect();
     socket.on('message', (data) => kept.push({ viewer, where: 'a socket', text: String(data) }));
   }

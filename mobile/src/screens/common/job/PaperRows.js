@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { canOpenPaper } from '#domain/access.js';
 import { isPhoto } from '#domain/papers.js';
 import { confirm, IconButton, ProgressBar, Row, Stack } from '../../../components';
-import { dotted, formatInstant, formatReason } from '../../../format';
+import { dotted, formatInstant, formatReason, formatSender } from '../../../format';
 import { useUser } from '../../../hooks';
 import { changeEntry } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
 import { useSending } from './useSending';
 
-export const addedText = (paper) => dotted(formatInstant(paper.createdAt), paper.uploadedByName);
+export const addedText = (paper) =>
+  dotted(formatInstant(paper.createdAt), formatSender(paper.uploadedByName, paper));
 
 function lookOf(paper, user, t) {
   if (paper.removed) {

@@ -1,5 +1,5 @@
 import { inTimeOrder } from '#domain/trip.js';
-import { dotted, formatDelay, formatReason } from '../../../format';
+import { dotted, formatDelay, formatReason, formatSender } from '../../../format';
 import { STATUS_LOOKS, WAITING_LOOK } from './looks';
 
 function statusStep(event, t) {
@@ -10,7 +10,7 @@ function statusStep(event, t) {
     title: t(event.byShipper ? 'trip.timeline.markedDelivered' : `trip.status.${status}`),
     note: dotted(formatDelay(event), undoing, formatReason(undoReason)),
     at,
-    who: waiting ? t('outbox.waiting') : createdByName,
+    who: waiting ? t('outbox.waiting') : formatSender(createdByName, event),
     struck: Boolean(undoneAt),
     endsTrip: status === 'reached',
   };

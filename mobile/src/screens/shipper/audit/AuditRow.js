@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row, Text } from '../../../components';
-import { dotted, formatTime } from '../../../format';
+import { dotted, formatSender, formatTime } from '../../../format';
 import { auditText } from './auditText';
 
 const LOOKS = {
@@ -19,7 +19,8 @@ export function AuditRow({ entry }) {
   const { kind, requestId, requestNumber, actorName, at } = entry;
   const { sentence, detail } = auditText(entry);
   // A transporter's doings are told under its company's name, so the person is named below.
-  const unnamedActor = !sentence.includes(actorName) && actorName;
+  const actor = formatSender(actorName, entry.after ?? {});
+  const unnamedActor = !sentence.includes(actor) && actor;
   return (
     <Row
       {...LOOKS[kind]}

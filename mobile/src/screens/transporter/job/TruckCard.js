@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assignmentSchema } from '#domain/schemas/trip.js';
-import { isUnderWay } from '#domain/trip.js';
+import { canHaveDriverLink, isUnderWay } from '#domain/trip.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Button, Card, Divider, FormSheet, Row } from '../../../components';
+import { serverNow } from '../../../state/serverClock';
 import { callPhone } from '../../common/contact';
 import { assignmentDefaults } from './assignmentChoices';
 import { AssignmentFields } from './AssignmentFields';
+import { DriverLink } from './DriverLink';
 import { useAwardWrite } from './useAwardWrite';
 import { WithTruckSwitch } from './WithTruckSwitch';
 
@@ -42,6 +44,7 @@ export function TruckCard({ request }) {
         label={t('trip.assign.callDriver')}
         onPress={() => callPhone(award.driverPhone)}
       />
+      {canHaveDriverLink(award, serverNow()) && <DriverLink request={request} />}
       {isUnderWay(award) && (
         <>
           <Divider />
