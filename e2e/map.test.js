@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { later, MINUTE } from '#domain/time.js';
 import { addStaff } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
-import { createWorld } from '../server/test/support/world.js';
+import { createWorld, report } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
 const { server, open } = await startApp();
@@ -91,6 +91,32 @@ test('a tap on a route opens its request, which can be followed alone', async ()
   await phone.page.waitForURL(`/requests/${request.id}`);
   await phone.tap('Back');
   await untilDrawn(phone);
+});
+
+test('trucks at one plant share a flag that lists them, and a followed one says that it has reached', async () => {
+  const { director, transporters, request, move, inTransit } = await worldWithTruck();
+  const [owner] = transporters;
+  const others = [await inTransit(), await inTransit(), await inTransit()];
+  await move(NEAR_VAPI);
+  for (const [index, place] of [NEAR_VAPI, { lat: 20.91, lon: 73.52 }, NEAR_INDORE].entries()) {
+    await owner.put(`/requests/${others[index].id}/position`, place);
+  }
+  const phone = await open('/map', { as: director });
+  await phone.control(/#1004/).waitFor();
+  await phone.screenshot('map-shared-flag');
+  await phone.tap(/3 trucks/);
+  for (const number of ['#1001', '#1002', '#1003']) await phone.see(number);
+  await phone.screenshot('map-trucks-at-one-place');
+  await phone.tap(/#1001/);
+  await phone.page.waitForURL(`/requests/${request.id}`);
+
+  await phone.tap('Follow on the map');
+  await phone.control(/#1001/).waitFor();
+  await report(owner, request, 'reached');
+  await phone.see('The truck has reached Indore');
+  await phone.screenshot('map-followed-truck-reached');
+  await phone.tap('Open the load');
+  await phone.page.waitForURL(`/requests/${request.id}`);
 });
 
 test('without WebGL the same shipments show as a list, and the map is not downloaded', async () => {

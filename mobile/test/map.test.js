@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TurboModuleRegistry } from 'react-native';
+import { flagGroups } from '../src/screens/shipper/map/geometry';
 import { withRealServer } from './support/realServer';
 import { renderApp, untilLive } from './support/renderApp';
 
@@ -47,4 +48,12 @@ test('with MapLibre the route is in the style, a truck moves, and a failure leav
 
   fireEvent(map, 'didFailLoadingMap');
   expect(await screen.findByText('Position sent just now')).toBeTruthy();
+});
+
+test('flags that would cover each other are one, until the map is zoomed in far enough', () => {
+  const trucks = [73, 73, 73.5].map((lon, id) => ({ id, position: { lat: 21, lon } }));
+  const idsAt = (zoom) =>
+    flagGroups([...trucks, { id: 3 }], zoom).map((group) => group.map(({ id }) => id));
+  expect(idsAt(5)).toEqual([[0, 1, 2]]);
+  expect(idsAt(9)).toEqual([[0, 1], [2]]);
 });

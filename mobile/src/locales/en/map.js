@@ -13,4 +13,10 @@ export default {
   emptyTitle: 'No trucks on the road',
   emptyHint: 'A shipment shows here once its transporter marks it Loaded.',
   seeRequests: 'See requests',
+  trucks_one: '{{count}} truck',
+  trucks_other: '{{count}} trucks',
+  seeTrucks: 'Tap to see',
+  reached: 'The truck has reached {{town}}',
+  offTheRoad: "This load's truck is not on the road",
+  seeRequest: 'Open the load',
 };

@@ -13,4 +13,10 @@ export default {
   emptyTitle: 'कोई गाड़ी रास्ते में नहीं',
   emptyHint: 'ट्रांसपोर्टर के "लोड हो गई" दबाते ही गाड़ी यहाँ दिखेगी।',
   seeRequests: 'लोड देखें',
+  trucks_one: '{{count}} गाड़ी',
+  trucks_other: '{{count}} गाड़ियाँ',
+  seeTrucks: 'दबाकर देखें',
+  reached: 'गाड़ी {{town}} पहुँच गई',
+  offTheRoad: 'इस लोड की गाड़ी अभी रास्ते में नहीं है',
+  seeRequest: 'लोड खोलें',
 };

@@ -1,19 +1,20 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { TurboModuleRegistry } from 'react-native';
 import { MAP_BOUNDS } from '#domain/mapExtent.js';
-import { boundsOf, boxAround, lonLatOf } from './geometry';
+import { boundsOf, boxAround, flagGroups, lonLatOf } from './geometry';
 import { FIT_PADDING, ROUTE_LAYER, useMapStyle, ZOOMS } from './mapStyle';
 import { TruckMarker } from './TruckMarker';
 
 /** Expo Go has no MapLibre, and there even a guarded import of it is fatal. */
 export const canDrawMap = () => Boolean(TurboModuleRegistry.get('MLRNMapViewModule'));
 
-export function MapCanvas({ ref, shipments, onOpen, onFail }) {
+export function MapCanvas({ ref, shipments, onOpen, onOpenTrucks, onFail }) {
   // Required here, so that it loads only once canDrawMap() has said yes.
   const { Camera, Map, Marker } = require('@maplibre/maplibre-react-native');
   const map = useRef(null);
   const camera = useRef(null);
   const [firstView] = useState(() => ({ bounds: boundsOf(shipments), padding: FIT_PADDING }));
+  const [zoom, setZoom] = useState(ZOOMS.min);
   // Drawn from glyph files, Devanagari letters would not join.
   const mapStyle = useMapStyle(shipments, 'en');
 
@@ -40,6 +41,7 @@ export function MapCanvas({ ref, shipments, onOpen, onFail }) {
       touchRotate={false}
       touchPitch={false}
       onPress={openRouteAt}
+      onRegionDidChange={({ nativeEvent }) => setZoom(nativeEvent.zoom)}
       onDidFailLoadingMap={onFail}
     >
       <Camera
@@ -49,21 +51,19 @@ export function MapCanvas({ ref, shipments, onOpen, onFail }) {
         maxZoom={ZOOMS.max}
         maxBounds={MAP_BOUNDS}
       />
-      {shipments
-        .filter(({ position }) => position)
-        .map((shipment) => (
-          <Marker
-            key={shipment.id}
-            anchor="bottom"
-            lngLat={lonLatOf(shipment.position)}
-            onPress={(event) => {
-              event.stopPropagation();
-              onOpen(shipment.id);
-            }}
-          >
-            <TruckMarker shipment={shipment} />
-          </Marker>
-        ))}
+      {flagGroups(shipments, zoom).map((trucks) => (
+        <Marker
+          key={trucks[0].id}
+          anchor="bottom"
+          lngLat={lonLatOf(trucks[0].position)}
+          onPress={(event) => {
+            event.stopPropagation();
+            onOpenTrucks(trucks);
+          }}
+        >
+          <TruckMarker trucks={trucks} />
+        </Marker>
+      ))}
     </Map>
   );
 }

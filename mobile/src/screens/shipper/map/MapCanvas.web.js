@@ -3,7 +3,7 @@ import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components';
-import { boundsOf } from './geometry';
+import { boundsOf, flagGroups } from './geometry';
 import { useMapStyle } from './mapStyle';
 import { TruckMarker } from './TruckMarker';
 
@@ -23,10 +23,11 @@ function Pin({ map, position: { lon, lat }, children }) {
   return createPortal(children, element);
 }
 
-export function MapCanvas({ ref, shipments, onOpen, onFail }) {
+export function MapCanvas({ ref, shipments, onOpen, onOpenTrucks, onFail }) {
   const { t, i18n } = useTranslation();
   const container = useRef(null);
   const [map, setMap] = useState(null);
+  const [zoom, setZoom] = useState(0);
   const style = useMapStyle(shipments, i18n.language);
   const onRoutePress = useEffectEvent(onOpen);
   const fail = useEffectEvent(onFail);
@@ -42,6 +43,7 @@ export function MapCanvas({ ref, shipments, onOpen, onFail }) {
       ...firstView(),
       container: container.current,
       onRoutePress: (id) => onRoutePress(id),
+      onZoom: setZoom,
     };
     const opening = import('./browserMap')
       .then(({ openMap }) => openMap(options))
@@ -56,14 +58,14 @@ export function MapCanvas({ ref, shipments, onOpen, onFail }) {
   useEffect(() => void map?.setStyle(style), [map, style]);
   useImperativeHandle(ref, () => ({ showAll: () => map?.show(boundsOf(shipments)) }));
 
-  const trucks = map ? shipments.filter(({ position }) => position) : [];
+  const groups = map ? flagGroups(shipments, zoom) : [];
   return (
     <>
       <View ref={container} testID="map" style={styles.map} />
-      {trucks.map((shipment) => (
-        <Pin key={shipment.id} map={map} position={shipment.position}>
-          <Touchable onPress={() => onOpen(shipment.id)}>
-            <TruckMarker shipment={shipment} />
+      {groups.map((trucks) => (
+        <Pin key={trucks[0].id} map={map} position={trucks[0].position}>
+          <Touchable onPress={() => onOpenTrucks(trucks)}>
+            <TruckMarker trucks={trucks} />
           </Touchable>
         </Pin>
       ))}

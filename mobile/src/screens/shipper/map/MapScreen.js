@@ -10,7 +10,8 @@ import {
   Stack,
   StaleNotice,
 } from '../../../components';
-import { dotted, formatRoute } from '../../../format';
+import { dotted, formatInstant, formatRoute, formatTown } from '../../../format';
+import { useServerData } from '../../../hooks';
 import { column, space } from '../../../theme';
 import { Bell } from '../../common/Bell';
 import { canDrawMap } from './MapCanvas';
@@ -19,6 +20,18 @@ import { ShipmentMap } from './ShipmentMap';
 import { useShipments } from './useShipments';
 
 const VIEWS = { map: 'map-outline', list: 'format-list-bulleted' };
+
+/** What to say of a followed load that has left the map. */
+function useWhyOffTheRoad(id, isOff) {
+  const { t } = useTranslation();
+  const { data } = useServerData(`/requests/${id}`, {}, { enabled: Boolean(id) && isOff });
+  if (!data?.deliveredAt) return { icon: 'truck-outline', title: t('map.offTheRoad') };
+  return {
+    icon: 'flag-checkered',
+    title: t('map.reached', { town: formatTown(data.drop) }),
+    hint: formatInstant(data.deliveredAt),
+  };
+}
 
 /** Every load on the road or, opened from a request, that one. */
 export function MapScreen({ navigation, route }) {
@@ -41,6 +54,16 @@ export function MapScreen({ navigation, route }) {
     unplaced > 0 && t('map.unplaced', { count: unplaced }),
   );
   const retry = isSupported && { label: t('common.retry'), onPress: () => setView('map') };
+  const noTrucks = {
+    icon: 'truck-outline',
+    title: t('map.emptyTitle'),
+    hint: t('map.emptyHint'),
+    action: { label: t('map.seeRequests'), onPress: () => linkTo('/requests') },
+  };
+  const offTheRoad = {
+    ...useWhyOffTheRoad(onlyId, Boolean(dataOf(query)) && !hasShipments),
+    action: { label: t('map.seeRequest'), onPress: () => open(onlyId) },
+  };
 
   return (
     <Screen
@@ -78,12 +101,7 @@ export function MapScreen({ navigation, route }) {
           list={query}
           items={shipments}
           renderItem={(shipment) => <ShipmentCard shipment={shipment} onOpen={open} />}
-          empty={{
-            icon: 'truck-outline',
-            title: t('map.emptyTitle'),
-            hint: t('map.emptyHint'),
-            action: { label: t('map.seeRequests'), onPress: () => linkTo('/requests') },
-          }}
+          empty={onlyId ? offTheRoad : noTrucks}
         />
       )}
     </Screen>

@@ -1,18 +1,28 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from '../../../components';
+import { IconButton, Sheet, Text } from '../../../components';
 import { radius, space, useTheme } from '../../../theme';
 import { MapCanvas } from './MapCanvas';
+import { ShipmentCard } from './ShipmentCard';
 
 export function ShipmentMap(props) {
   const { t } = useTranslation();
   const { colors, elevation } = useTheme();
   const canvas = useRef(null);
+  const [listedIds, setListedIds] = useState([]);
+  const listed = props.shipments.filter(({ id }) => listedIds.includes(id));
   const ground = { backgroundColor: colors.raised };
+
+  function open(id) {
+    setListedIds([]);
+    props.onOpen(id);
+  }
+  const openTrucks = (trucks) =>
+    trucks.length === 1 ? open(trucks[0].id) : setListedIds(trucks.map(({ id }) => id));
   return (
     <View style={styles.frame}>
-      <MapCanvas ref={canvas} {...props} />
+      <MapCanvas ref={canvas} {...props} onOpenTrucks={openTrucks} />
       <View style={[styles.showAll, ground, elevation]}>
         <IconButton
           icon="fit-to-screen-outline"
@@ -28,6 +38,13 @@ export function ShipmentMap(props) {
       >
         {t('map.credits')}
       </Text>
+      {listed.length > 0 && (
+        <Sheet title={t('map.trucks', { count: listed.length })} onClose={() => setListedIds([])}>
+          {listed.map((shipment) => (
+            <ShipmentCard key={shipment.id} shipment={shipment} onOpen={open} />
+          ))}
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -1,11 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Age, Icon, Text } from '../../../components';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../../theme';
 
-/** A flag whose foot stands on the truck's last position. */
-export function TruckMarker({ shipment: { number, tripStatus, position } }) {
+/** A flag whose foot stands on a truck's last position. It counts any others that stand close by. */
+export function TruckMarker({ trucks }) {
+  const { t } = useTranslation();
+  const [{ number, position }] = trucks;
+  const { length: count } = trucks;
   const { tones, colors, elevation } = useTheme();
-  const isDelayed = tripStatus === 'delayed';
+  const isDelayed = trucks.some(({ tripStatus }) => tripStatus === 'delayed');
   const { color, onColor } = tones[isDelayed ? 'amber' : 'primary'];
   const ink = { color: onColor };
   return (
@@ -16,10 +20,10 @@ export function TruckMarker({ shipment: { number, tripStatus, position } }) {
         <Icon name={isDelayed ? 'truck-alert' : 'truck'} color={onColor} />
         <View>
           <Text variant="meta" bold style={ink}>
-            #{number}
+            {count > 1 ? t('map.trucks', { count }) : `#${number}`}
           </Text>
           <Text variant="meta" style={ink}>
-            <Age since={position.at} />
+            {count > 1 ? t('map.seeTrucks') : <Age since={position.at} />}
           </Text>
         </View>
       </View>

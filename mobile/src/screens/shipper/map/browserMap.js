@@ -16,7 +16,7 @@ const styled = new Promise((resolve) =>
 document.head.prepend(styleSheet);
 
 /** Everything that touches maplibre-gl, in a file loaded only when a map is shown. */
-export async function openMap({ container, style, bounds, label, onRoutePress }) {
+export async function openMap({ container, style, bounds, label, onRoutePress, onZoom }) {
   await styled;
   const map = new Map({
     container,
@@ -35,6 +35,8 @@ export async function openMap({ container, style, bounds, label, onRoutePress })
   map.keyboard.disableRotation();
   await map.once('style.load');
 
+  onZoom(map.getZoom());
+  map.on('zoomend', () => onZoom(map.getZoom()));
   map.on('click', ({ point: { x, y }, originalEvent }) => {
     if (originalEvent.target !== map.getCanvas()) return;
     const [route] = map.queryRenderedFeatures(boxAround([x, y]), { layers: [ROUTE_LAYER] });

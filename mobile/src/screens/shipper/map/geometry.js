@@ -37,6 +37,30 @@ export function boundsOf(shipments) {
   ];
 }
 
+const WORLD_PIXELS = 512;
+const FLAG = { width: 112, height: 48 };
+
+/** Where a position lies on the whole map at that zoom, in pixels (Web Mercator). */
+function pixelOf({ lon, lat }, zoom) {
+  const perRadian = (WORLD_PIXELS * 2 ** zoom) / (2 * Math.PI);
+  const radians = (degrees) => (degrees * Math.PI) / 180;
+  return { x: radians(lon) * perRadian, y: Math.asinh(Math.tan(radians(lat))) * perRadian };
+}
+
+/** The shipments with a position, in lists of those whose flags would cover each other. */
+export function flagGroups(shipments, zoom) {
+  const groups = [];
+  for (const shipment of shipments.filter(({ position }) => position)) {
+    const { x, y } = pixelOf(shipment.position, zoom);
+    const near = groups.find(
+      (group) => Math.abs(group.x - x) < FLAG.width && Math.abs(group.y - y) < FLAG.height,
+    );
+    if (near) near.trucks.push(shipment);
+    else groups.push({ x, y, trucks: [shipment] });
+  }
+  return groups.map(({ trucks }) => trucks);
+}
+
 const THUMB_REACH = 16;
 
 /** The box of pixels in which a tap counts as being on a line. */
