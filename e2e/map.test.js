@@ -101,7 +101,7 @@ test('trucks at one plant share a flag that lists them, and a followed one says 
   for (const [index, place] of [NEAR_VAPI, { lat: 20.91, lon: 73.52 }, NEAR_INDORE].entries()) {
     await owner.put(`/requests/${others[index].id}/position`, place);
   }
-  const phone = await open('/map', { as: director });
+  const phone = await open('/map', { as: await addStaff(server, director) });
   await phone.control(/#1004/).waitFor();
   await phone.screenshot('map-shared-flag');
   await phone.tap(/3 trucks/);

@@ -37,7 +37,6 @@ export const driverEventSchema = z
     path: ['reason'],
     message: 'required',
   });
-export const driverUndoSchema = z.object({ eventId: field.id });
 export const driverProofSchema = z.object({ at });
 
 export const positionSchema = z.object({ lat: field.lat, lon: field.lon, at });

@@ -53,9 +53,9 @@ export const driverRoutes = [
     run: reportStatus,
     view: views.event,
   }),
-  byLink('POST /driver/undo', {
+  byLink('POST /driver/trip-events/:id/undo', {
     summary: "Take back the driver's own last status",
-    input: schemas.driverUndoSchema,
+    about: 'trip_events',
     run: undoOwnStatus,
     view: views.event,
   }),

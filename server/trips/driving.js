@@ -12,7 +12,7 @@ import { undoStatus } from './trips.js';
 
 /** The link is checked again, since it may have ended while the call waited or its photo came. */
 function jobOfLink(tender, viewer) {
-  const job = runningAward(tender);
+  const job = runningAward(found(tender?.request.id === viewer.requestId && tender));
   ensure(job?.driverLinkCode === viewer.linkCode, 'unauthenticated');
   return job;
 }
@@ -52,10 +52,10 @@ export async function describeTrip(context) {
 }
 
 export async function undoOwnStatus(context, job) {
-  const { tx, viewer, input } = context;
-  const event = await findRecord(tx, 'trip_events', input.eventId);
-  found(event?.awardId === job.id && event.createdBy === viewer.id, 'eventId');
-  return undoStatus({ ...context, id: event.id });
+  const { tx, viewer, id } = context;
+  const event = await findRecord(tx, 'trip_events', id);
+  found(event.awardId === job.id && event.createdBy === viewer.id);
+  return undoStatus(context);
 }
 
 export async function addProof(context, job) {

@@ -159,7 +159,7 @@ PUT /requests/:id/driver-link     -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
 DELETE /requests/:id/driver-link  -  -  -  -  !  !    Y  Y  ?  ?  ?  Y
 GET /driver/trip                  !  !  !  !  !  !    !  !  !  !  !  !  Y
 POST /driver/trip-events          !  !  !  !  !  !    !  !  !  !  !  !  Y
-POST /driver/undo                 !  !  !  !  !  !    !  !  !  !  !  !  Y
+POST /driver/trip-events/:id/undo !  !  !  !  !  !    !  !  !  !  !  !  Y
 PUT /driver/position              !  !  !  !  !  !    !  !  !  !  !  !  Y
 POST /driver/proof                !  !  !  !  !  !    !  !  !  !  !  !  Y
 

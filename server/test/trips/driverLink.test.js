@@ -71,7 +71,7 @@ test("a driver takes a load from loading to its proof, and the log says that it 
 
 test("a driver undoes its own last status for ten minutes, and nobody else's", async () => {
   const { world, winner, request, driver } = await onTheRoad();
-  const undo = ({ id }) => driver.post('/driver/undo', { eventId: id });
+  const undo = ({ id }) => driver.post(`/driver/trip-events/${id}/undo`);
   await refused(undo(await report(winner, request, 'on_way')), 'not_found');
   assert.equal((await driver.get('/driver/trip')).canUndo, false);
   await undo(await tap(driver, 'reached'));
@@ -88,7 +88,7 @@ test('a link is for one job, though its driver has another', async () => {
   const second = await world.inTransit();
   await winner.put(`/requests/${second.id}/assignment`, { truckId, driverId });
   const onSecond = await tap(await driverOf(winner, second), 'on_way');
-  await refused(driver.post('/driver/undo', { eventId: onSecond.id }), 'not_found');
+  await refused(driver.post(`/driver/trip-events/${onSecond.id}/undo`), 'not_found');
   assert.equal((await driver.get('/driver/trip')).number, request.number);
   await assert.rejects(driver.connect(), /socket closed/);
 });

@@ -143,12 +143,12 @@ function delayCard() {
 }
 
 function receipt({ lastEvent, canUndo }) {
-  const { id: eventId, status, at } = lastEvent;
+  const { id, status, at } = lastEvent;
   return element(
     'div',
     { className: 'row' },
     line('good', say('received', { what: say(status), time: timeText(at, TIME) })),
-    canUndo && button(say('undo'), () => send('undo', 'undo', { eventId })),
+    canUndo && button(say('undo'), () => send(`trip-events/${id}/undo`, 'undo', {})),
   );
 }
 

@@ -188,9 +188,10 @@ const EXAMPLES = {
   'DELETE /requests/:id/driver-link': on(linked),
   'GET /driver/trip': byDriver(() => ({})),
   'POST /driver/trip-events': byDriver(() => ({ status: 'delayed', reason: 'traffic' })),
-  'POST /driver/undo': byDriver(async ({ driver }) => ({
-    eventId: (await driver.post('/driver/trip-events', { status: 'on_way' })).id,
-  })),
+  'POST /driver/trip-events/:id/undo': on(async ({ driver, linkDriver }) => {
+    await linkDriver();
+    return driver.post('/driver/trip-events', { status: 'on_way' });
+  }),
   'PUT /driver/position': byDriver(() => ({ lat: 21, lon: 73 })),
   'POST /driver/proof': byDriver(() => ({})),
 
