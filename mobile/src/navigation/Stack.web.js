@@ -3,9 +3,7 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MenuContext } from '../screens/common/account/MenuContext';
 import { PaneContext, useIsWide, useTheme } from '../theme';
 import { SideBar } from './SideBar';
 
@@ -14,7 +12,7 @@ const DETAIL_WIDTH = 480;
 /** Where each route stands. On a desk, the list that a record was opened from stays beside it. */
 function panesOf(routes, isDesk, opensWhole) {
   const top = routes.length - 1;
-  const list = routes.findLastIndex(({ name }, index) => index === 0 || opensWhole(name));
+  const list = routes.findLastIndex(({ name }, index) => index === 0 || opensWhole?.(name));
   return routes.map((_, index) => {
     if (!isDesk) return index === top ? 'phone' : 'covered';
     if (index === list) return index === top ? 'whole' : 'beside';
@@ -22,16 +20,18 @@ function panesOf(routes, isDesk, opensWhole) {
   });
 }
 
-/** One navigator serves every width, so that a resized window loses nothing that was typed. */
+/**
+ * One navigator serves every width, so that a resized window loses nothing that was typed. It has a
+ * desk's layout only with `opensWhole(name)`, which tells the lists from the records.
+ */
 function Navigator({ opensWhole, ...options }) {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(
     StackRouter,
     options,
   );
   const { colors } = useTheme();
-  const isSignedIn = Boolean(useContext(MenuContext));
-  const isDesk = useIsWide() && isSignedIn;
-  const panes = panesOf(state.routes, isDesk, opensWhole ?? (() => false));
+  const isDesk = useIsWide() && Boolean(opensWhole);
+  const panes = panesOf(state.routes, isDesk, opensWhole);
   return (
     <NavigationContent>
       <View style={styles.window}>
