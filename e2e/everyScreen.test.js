@@ -12,7 +12,7 @@ import { SIGN_IN_WORDS } from './support/signIn.js';
 const { server, open } = await startApp({ demo: true });
 const requests = await seedDemo(server);
 const people = {};
-for (const who of ['transporter', 'director', 'staffWithPrices', 'staff']) {
+for (const who of ['transporter', 'director', 'staffWithPrices', 'staff', 'dispatcher']) {
   people[who] = await signInAs(server, who);
 }
 await people.director.put('/month-sheet', { choice: 'carry' });
@@ -53,8 +53,11 @@ const SHEETS = {
     ['Jobs', /papers overdue/, /कागज़ों की तारीख/],
     ['Fleet', 'Add a truck', 'गाड़ी जोड़ें'],
     ['Fleet', 'Import trucks from a file', 'फ़ाइल से गाड़ियाँ लाएँ'],
+    ['Colleagues', 'Invite a colleague', 'साथी को न्योता दें'],
+    ['Profile', 'Change my mobile number', 'मेरा मोबाइल नंबर बदलें'],
     ['Money', 'Statement', 'स्टेटमेंट'],
   ],
+  dispatcher: [['Profile', 'Close my account', 'मेरा खाता बंद करें']],
   director: [
     ['Request closed', /^Set aside the quote/, /की बोली अलग रखें$/],
     ['Request closed', /^Award to/, /^Sample.* को काम दें$/],
@@ -68,6 +71,7 @@ const SHEETS = {
 // A transporter gets no draft, and a shipper none of another's requests. One is tried all the same.
 const DENIED = {
   transporter: ['draft'],
+  dispatcher: ['draft'],
   shipper: ['owedBySecondShipper', 'withdrawn', 'toDispatch', 'quoted'],
 };
 

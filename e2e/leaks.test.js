@@ -78,11 +78,11 @@ test("before the deadline no amount is on a Director's screens or phone", async 
   assertOnScreenAndStored(/Quokka/, seen);
 });
 
-test('after an award, Staff without prices see no amount anywhere, and a loser only its own', async () => {
+test('after an award, Staff without prices and a dispatcher see no amount anywhere, and a loser only its own', async () => {
   await playUntil('in transit');
-  const [staff, loser] = await Promise.all([tour('staff'), tour('loser')]);
-  assert.deepEqual(secrets.leaksIn([...staff, ...loser]), []);
-  assert.deepEqual(placesWith(RUPEES, staff), []);
+  const [staff, dispatcher, loser] = await Promise.all(['staff', 'dispatcher', 'loser'].map(tour));
+  assert.deepEqual(secrets.leaksIn([...staff, ...dispatcher, ...loser]), []);
+  assert.deepEqual(placesWith(RUPEES, [...staff, ...dispatcher]), []);
   assertOnScreenAndStored(/Sample Roadlines A/, staff);
   assertOnScreenAndStored(/7,?51,?278/, loser);
 });

@@ -38,6 +38,8 @@ export const inviteSchema = z.object({
   name: optional(name),
   canSeePrices: flag.optional(),
 });
+/** The app has a founder answer this each time. */
+export const colleagueInviteSchema = inviteSchema.extend({ canSeePrices: flag });
 export const acceptInviteSchema = z.object({ code: inviteCode });
 
 export const accessSchema = z.object({

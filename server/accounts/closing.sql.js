@@ -22,10 +22,14 @@ export const findNumberUnderWay = async (tx, { id, type }, today) =>
 export const findLinksToShippers = (tx, transporterId) =>
   tx.query('select * from transporter_links where transporter_company_id = $1', [transporterId]);
 
-/** Of where a number is kept beside its user: spent invitations, codes and stored replies. */
+/** Of where a number is kept beside its user: spent invitations and stand-ins, codes and stored replies. */
 export const forgetPhone = (tx, { id, phone }) =>
   Promise.all([
     tx.query('update invites set phone = null where phone = $1 and used_at is not null', [phone]),
+    tx.query(
+      `update companies set invited_phone = '' where invited_phone = $1 and joined_as is not null`,
+      [phone],
+    ),
     tx.query('delete from sign_in_codes where phone = $1', [phone]),
     tx.query('delete from idempotency_records where user_id = $1', [id]),
   ]);

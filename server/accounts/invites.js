@@ -4,7 +4,7 @@ import { ensure, found } from '#domain/errors.js';
 import { DAY, later } from '#domain/time.js';
 import { inviteCodeFromBytes } from '#domain/typed/inviteCode.js';
 import { findOwn } from '../writes/ownership.js';
-import { findPendingInvites, findUsableInvites } from './invites.sql.js';
+import { findAwaitedInvites, findCopiesOf, findUsableInvites } from './invites.sql.js';
 import { standInFor } from './standIns.js';
 import { findTransportersByPhone } from './standIns.sql.js';
 
@@ -49,11 +49,17 @@ export async function invite(context) {
   const { app, unit, tx, viewer, input } = context;
   const { phone, role } = input;
   ensure(canInvite(viewer, role), 'forbidden');
+  ensure(phone !== viewer.phone, 'own_number', { field: 'phone' });
   const [known] = await findTransportersByPhone(tx, viewer.companyId, [phone]);
   if (viewer.role === 'staff') {
     unit.notify(viewer.companyId, 'staff_invited_transporter', { actorName: viewer.name, phone });
   }
-  return withLink(app, makeInvite(context, input, known));
+  const made = makeInvite(context, input, known);
+  // An earlier code still works, unless it would give other access than is meant now.
+  for (const earlier of await findCopiesOf(tx, made)) {
+    if (earlier.canSeePrices !== made.canSeePrices) revoke(context, earlier);
+  }
+  return withLink(app, made);
 }
 
 function revoke({ unit, now }, pending) {
@@ -61,13 +67,19 @@ function revoke({ unit, now }, pending) {
   return unit.change('invites', pending, { revokedAt: now }, audit);
 }
 
+/** A phone that was invited twice has two codes, and both end together. */
+export async function endCopiesOf({ unit, tx }, invitation, patch) {
+  for (const copy of await findCopiesOf(tx, invitation)) unit.change('invites', copy, patch);
+}
+
 export async function revokeInvite(context) {
-  const { unit, viewer } = context;
+  const { unit, tx, viewer, now } = context;
   const pending = await findOwn(context, 'invites');
   ensure(canInvite(viewer, pending.role), 'forbidden');
   found(!pending.revokedAt);
   ensure(!pending.usedAt, 'invite_used');
   unit.companyChanged(listChangedBy(viewer, pending));
+  await endCopiesOf({ unit, tx }, pending, { revokedAt: now });
   return revoke(context, pending);
 }
 
@@ -88,8 +100,8 @@ export const revokeInvitesOf = (context, member) =>
 export const revokeInvitesBeyond = (context, member) =>
   revokeInvites(context, (one) => one.createdBy === member.id && !canInvite(member, one.role));
 
-export async function pendingInvites({ app, tx, viewer, now }, role) {
+export async function pendingInvites({ app, tx, viewer, now }, role, limit) {
   if (!canInvite(viewer, role)) return undefined;
-  const pending = await findPendingInvites(tx, viewer.companyId, role, now);
+  const pending = await findAwaitedInvites(tx, viewer.companyId, { role, now, limit });
   return pending.map((one) => withLink(app, one));
 }

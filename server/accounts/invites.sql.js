@@ -15,12 +15,37 @@ export const findInvitesTo = (tx, phone) =>
     phone,
   ]);
 
-export const findPendingInvites = (tx, companyId, role, now) =>
+/**
+ * The company's invitations of one role that someone is still expected to use: each phone's newest,
+ * unless that phone is in the team, or at a linked transporter, already.
+ */
+export const findAwaitedInvites = (tx, companyId, { role, now, limit = null }) =>
+  tx.query(
+    `select * from invites i
+     where company_id = $1 and role = $2 and used_at is null and revoked_at is null and expires_at > $3
+       and not exists (
+         select from invites newer
+         where phone = i.phone and company_id = $1 and role = $2 and used_at is null
+           and revoked_at is null and (created_at, id) > (i.created_at, i.id)
+       )
+       and not exists (
+         select from users u
+         where phone = i.phone and removed_at is null and (role = 'transporter') = ($2 = 'transporter')
+           and (company_id = $1 or exists (
+             select from transporter_links
+             where shipper_company_id = $1 and transporter_company_id = u.company_id
+           ))
+       )
+     order by created_at desc limit $4`,
+    [companyId, role, now, limit],
+  );
+
+/** This company's unused invitations to the same phone and role, the given one included. */
+export const findCopiesOf = (tx, { companyId, phone, role }) =>
   tx.query(
     `select * from invites
-     where company_id = $1 and role = $2 and used_at is null and revoked_at is null and expires_at > $3
-     order by created_at desc`,
-    [companyId, role, now],
+     where phone = $1 and company_id = $2 and role = $3 and used_at is null and revoked_at is null`,
+    [phone, companyId, role],
   );
 
 export const findUsableInvites = (tx, companyId, now) =>

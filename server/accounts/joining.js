@@ -3,6 +3,7 @@ import { ensure, Refusal } from '#domain/errors.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { findNewestSeq } from '../notices/index.js';
 import { isFirstCompany } from './companies.sql.js';
+import { endCopiesOf } from './invites.js';
 import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
 import { findLink } from './links.sql.js';
 import { takeOverStandIn } from './standIns.js';
@@ -44,8 +45,9 @@ async function linkToShipper(context, user, invite) {
   const { companyId: transporterCompanyId, companyName } = user;
   const audit = { action: 'link.joined', companyId: shipperCompanyId, subject: companyName };
   unit.companyChanged('transporters', shipperCompanyId);
-  // A blocked transporter stays blocked: a second invitation must not get around that.
   const standing = await findLink(tx, shipperCompanyId, transporterCompanyId);
+  // A second invitation must not get around a block.
+  ensure(standing?.status !== 'blocked', 'blocked_by_shipper');
   if (standing) {
     unit.audit('invites', invite.id, audit);
     await takeOverStandIn(context, user, invite, standing);
@@ -75,7 +77,7 @@ async function signUpRequired(context) {
 }
 
 export async function signUp(context) {
-  const { unit, tx, input, now } = context;
+  const { tx, input, now } = context;
   if (!input.inviteCode && !input.companyName) throw await signUpRequired(context);
   if (!input.inviteCode) {
     ensure(await mayFoundShipper(context), 'sign_up_closed');
@@ -84,7 +86,7 @@ export async function signUp(context) {
 
   const invite = await lockInvite(tx, input.inviteCode, input.phone);
   ensure(isUsable(invite, now), 'invite_invalid', { field: 'inviteCode' });
-  unit.change('invites', invite, { usedAt: now });
+  await endCopiesOf(context, invite, { usedAt: now });
   if (!linksCompanies(invite)) {
     const company = {
       id: invite.companyId,
@@ -109,7 +111,7 @@ async function joinAnotherShipper(context, user, invite, field) {
   ensure(isUsable(invite, context.now), 'invite_invalid', { field });
   ensure(isTransporter(user) && linksCompanies(invite), 'already_in_company', { field });
   await linkToShipper(context, user, invite);
-  context.unit.change('invites', invite, { usedAt: context.now });
+  await endCopiesOf(context, invite, { usedAt: context.now });
 }
 
 export async function joinAtSignIn(context, user) {

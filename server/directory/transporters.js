@@ -1,10 +1,10 @@
-import { found } from '#domain/errors.js';
-import { findContact, withLink } from '../accounts/index.js';
+import { ensure, found } from '#domain/errors.js';
+import { findContact, pendingInvites, withLink } from '../accounts/index.js';
+import { findRecord } from '../db/records.js';
 import { listGroups } from './groups.js';
 import { findGroupsById } from './groups.sql.js';
 import {
   findInvitesToPhones,
-  findNewestInvites,
   findTransporterRecord,
   findTransporters,
   findTransportersById,
@@ -32,13 +32,13 @@ async function described({ app, tx, viewer, now }, transporters) {
 
 /** Beside the first page of those who have joined come those of the groups and the invitations. */
 async function besideTransporters(context) {
-  const { app, tx, viewer, input, now } = context;
+  const { input } = context;
   if (input.all || input.cursor) return {};
   const [groups, invites] = await Promise.all([
     listGroups({ ...context, input: { limit: input.limit } }),
-    findNewestInvites(tx, viewer.companyId, { now, limit: input.limit }),
+    pendingInvites(context, 'transporter', input.limit),
   ]);
-  return { groups: groups.items, invites: invites.map((invite) => withLink(app, invite)) };
+  return { groups: groups.items, invites };
 }
 
 export async function listTransporters(context) {
@@ -69,6 +69,8 @@ export async function setTransporterStatus(context) {
   const { status } = context.input;
   const transporter = await findJoined(context);
   if (transporter.status === status) return transporter;
+  const { closedAt } = await findRecord(context.tx, 'companies', transporter.id);
+  ensure(!closedAt, 'company_closed');
   const action = status === 'blocked' ? 'link.blocked' : 'link.unblocked';
   const audit = { action, subject: transporter.name };
   unit.change('transporter_links', { ...transporter, id: transporter.linkId }, { status }, audit);

@@ -77,12 +77,6 @@ export const findInvitesToPhones = (tx, shipperId, phones, now) =>
         ) found`,
   );
 
-export const findNewestInvites = (tx, shipperId, { now, limit }) =>
-  run(
-    tx,
-    sql`select i.* ${usableInvites(shipperId, now)} order by i.created_at desc limit ${limit}`,
-  );
-
 /** A transporter's record with one shipper. Nothing of its work for others is read. */
 export async function findTransporterRecord(tx, shipperId, transporterId) {
   const pair = sql`x.transporter_company_id = ${transporterId} and x.shipper_company_id = ${shipperId}`;

@@ -53,3 +53,11 @@ alter table users
   alter column phone drop not null,
   add constraint members_have_phones check (phone is not null or removed_at is not null);
 alter table invites alter column phone drop not null;
+
+-- Spare codes of those who have joined, and the codes of those who were removed.
+update invites i set used_at = used.used_at from invites used
+  where i.used_at is null and i.revoked_at is null and used.used_at >= i.created_at
+    and (used.company_id, used.phone, used.role) = (i.company_id, i.phone, i.role);
+update invites i set revoked_at = u.removed_at from users u
+  where i.used_at is null and i.revoked_at is null and u.removed_at >= i.created_at
+    and u.company_id = i.company_id and (u.id = i.created_by or u.phone = i.phone);

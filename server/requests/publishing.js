@@ -19,9 +19,14 @@ export async function addInvitees(context, tender, choice) {
   const total = tender.seats.size + added.length;
   ensure(total > 0, 'no_invitees', { field });
   ensure(total <= LIMITS.invitees, 'too_many', { field, params: { limit: LIMITS.invitees } });
+  const blocked = added.filter(({ status }) => status !== 'active');
+  const params = {
+    name: blocked.map(({ name }) => name).join(', '),
+    ids: blocked.map(({ id }) => id),
+  };
+  ensure(blocked.length === 0, 'transporter_blocked', { field, params });
 
-  for (const { transporterCompanyId, name, status } of added) {
-    ensure(status === 'active', 'transporter_blocked', { field, params: { name } });
+  for (const { transporterCompanyId, name } of added) {
     const seat = tender.addSeat(name, { transporterCompanyId, createdAt: context.now });
     tender.tell(seat, 'invited');
   }

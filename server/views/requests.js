@@ -1,5 +1,7 @@
 import { can } from '#domain/access.js';
+import { hideAmounts } from '#domain/typed/hideAmounts.js';
 import {
+  after,
   allow,
   everyone,
   open,
@@ -20,7 +22,7 @@ const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note'])
 const bidder = open('transporterCompanyId deliveredCount onTimeCount backOutCount contactPhone');
 
 // A transporter's record is built from its own seat and awards alone; see requestRecord.js.
-export const request = allow(
+const requestFields = allow(
   [
     everyone,
     `id companyId shipperName number state mode live version
@@ -83,6 +85,13 @@ export const request = allow(
     },
   ],
 );
+
+const withoutTypedAmounts = (record, viewer) =>
+  record.instructions && !priceAccess(viewer)
+    ? { ...record, instructions: hideAmounts(record.instructions) }
+    : record;
+
+export const request = after(withoutTypedAmounts, requestFields);
 
 export const requestChoices = open(
   'truckTypes goneIds productCount consigneeCount transporterCount groupCount',

@@ -109,6 +109,8 @@ test("closing an account takes its number and sign-ins, and leaves the other sid
     assert.ok(!JSON.stringify(rows).includes(phone), table);
   }
   await refused(world.publish(), 'transporter_blocked');
+  const unblock = director.patch(`/transporters/${owner.companyId}`, { status: 'active' });
+  await refused(unblock, 'company_closed');
   assert.equal((await director.get('/audit')).items[0].action, 'company.closed');
 });
 

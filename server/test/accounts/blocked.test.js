@@ -61,3 +61,13 @@ test('the Director is shown that a quote is from a blocked transporter', async (
     [true, false],
   );
 });
+
+test('a new invitation does not tell a blocked transporter that it has joined', async () => {
+  const { director, blocked, setStatus } = await withOneToBlock();
+  await setStatus('blocked');
+  const invitation = { phone: blocked.user.phone, role: 'transporter' };
+  const { code } = await director.post('/invites', invitation);
+  await refused(blocked.post('/invites/accept', { code }), 'blocked_by_shipper');
+  await setStatus('active');
+  await blocked.post('/invites/accept', { code });
+});

@@ -40,6 +40,41 @@ test('an invitation is for one phone, one use and fourteen days, and can be revo
   await refused(accept(old), 'invite_invalid');
 });
 
+test('only those still expected are listed as invited, once each, and nobody invites themselves', async () => {
+  const director = await signUpDirector(server);
+  for (const [role, list] of [
+    ['staff', '/team'],
+    ['transporter', '/transporters'],
+  ]) {
+    const invite = (phone) => director.post('/invites', { phone, role });
+    const listed = async () => (await director.get(list)).invites.map(({ phone }) => phone).sort();
+    await refused(invite(director.user.phone), 'own_number', { field: 'phone' });
+    const [joins, revoked, expires] = [newPhone(), newPhone(), newPhone()];
+    const first = await Promise.all([joins, revoked, expires].map(invite));
+    const second = await Promise.all([joins, revoked].map(invite));
+    assert.deepEqual(await listed(), [joins, revoked, expires]);
+
+    await signIn(server, { phone: joins, inviteCode: first[0].code });
+    await invite(joins);
+    await director.delete(`/invites/${second[1].id}`);
+    await refused(signIn(server, { phone: revoked, inviteCode: first[1].code }), 'invite_invalid');
+    assert.deepEqual(await listed(), [expires]);
+    server.clock.advance(14 * DAY);
+    assert.deepEqual(await listed(), []);
+  }
+});
+
+test('inviting a colleague again without prices ends the code that gave them', async () => {
+  const founder = await addTransporter(server, await signUpDirector(server));
+  const invitation = { phone: newPhone(), role: 'transporter' };
+  const use = ({ phone, code }) => signIn(server, { phone, inviteCode: code });
+  const priced = await founder.post('/invites', invitation);
+  const unpriced = await founder.post('/invites', { ...invitation, canSeePrices: false });
+  await refused(use(priced), 'invite_invalid');
+  server.clock.advance(MINUTE);
+  assert.equal((await use(unpriced)).user.canSeePrices, false);
+});
+
 test('a new phone learns that it is invited but not by whom, and starts with nothing unread', async () => {
   const director = await signUpDirector(server);
   await addTransporter(server, director);
@@ -233,7 +268,9 @@ test('blocking stops invitations and nothing else, and Directors hear what Staff
   await staff.patch(`/transporters/${blocked.companyId}`, { status: 'blocked' });
 
   assert.equal((await quote(blocked, earlier, '50000')).status, 'active');
-  await refused(world.publish(), 'transporter_blocked', { params: { name: 'Sample Roadlines A' } });
+  await refused(world.publish(), 'transporter_blocked', {
+    params: { name: 'Sample Roadlines A', ids: [blocked.companyId] },
+  });
   assert.deepEqual((await world.publish({ invitedIds: [], groupIds: [group.id] })).invitedIds, [
     other.companyId,
   ]);

@@ -41,6 +41,7 @@ test('the demo offers one sample account for each kind of user', async () => {
       ['director', true, 'Sample Mills'],
       ['staff', true, 'Sample Mills'],
       ['staff', false, 'Sample Mills'],
+      ['transporter', false, 'Sample Roadlines'],
     ],
   );
 });

@@ -2,6 +2,7 @@ export default {
   status: { loaded: 'Loaded', on_way: 'On the way', reached: 'Reached', delayed: 'Delayed' },
   next: 'Next step',
   stepOf: 'Step {{number}} of {{total}}',
+  notAJob: 'This is not one of your jobs. Quotes are for colleagues with price access.',
   confirm: {
     title: 'You won this load',
     hint: 'Freight {{amount}} · Loading: {{day}}',

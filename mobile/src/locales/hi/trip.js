@@ -2,6 +2,7 @@ export default {
   status: { loaded: 'लोड हो गई', on_way: 'रास्ते में', reached: 'पहुँच गई', delayed: 'लेट है' },
   next: 'अगला कदम',
   stepOf: '{{total}} में से {{number}}',
+  notAJob: 'यह लोड आपके काम में नहीं है। बोली वही साथी लगाते हैं जिन्हें भाड़ा देखने की इजाज़त है।',
   confirm: {
     title: 'यह काम आपको मिला',
     hint: 'भाड़ा {{amount}} · लोडिंग {{day}}',

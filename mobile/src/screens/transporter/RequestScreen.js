@@ -3,18 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { isRunning } from '#domain/trip.js';
 import { dataOf, Loaded, Screen } from '../../components';
-import { useServerData } from '../../hooks';
+import { useCan, useServerData } from '../../hooks';
 import { serverNow } from '../../state/serverClock';
 import { useNewsRead } from '../common/inbox/useNewsRead';
 import { LiveAuction } from './auction/LiveAuction';
 import { Invitation } from './invitation/Invitation';
 import { useQueue } from './invitation/useQueue';
+import { NotAJob } from './job/NotAJob';
 import { WonJob } from './job/WonJob';
 import { Outcome } from './outcome/Outcome';
 import { useQuoteSender } from './quoting/useQuoteSender';
 
-function viewOf({ award, state, live, myQuote, quoteUntil }, isTyping) {
+function viewOf({ award, state, live, myQuote, quoteUntil }, isTyping, mayQuote) {
   if (isRunning(award)) return WonJob;
+  if (!mayQuote) return NotAJob;
   if (live && !isTyping && hasActiveQuote({ quote: myQuote })) return LiveAuction;
   const mayQuoteAgain = quoteUntil && serverNow() < quoteUntil;
   return state === 'open' || mayQuoteAgain ? Invitation : Outcome;
@@ -27,6 +29,7 @@ export function RequestScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useServerData(`/requests/${id}`);
   const request = dataOf(query);
+  const mayQuote = useCan('quote');
   useNewsRead(id);
   // It lives here so that a quote refused at the close is still reported by the view that follows.
   const sender = useQuoteSender(id, request);
@@ -40,5 +43,5 @@ export function RequestScreen({ route, navigation }) {
     );
   }
   const props = { query, request, sender, queue, isTyping, setTyping };
-  return createElement(viewOf(request, isTyping), props);
+  return createElement(viewOf(request, isTyping, mayQuote), props);
 }

@@ -110,8 +110,8 @@ const importExamples = Object.entries(IMPORTS).map(([kind, fileOf]) => [
   () => ({ file: fileOf() }),
 ]);
 
-const codeForActor = async ({ director }, actor) => ({
-  code: (await director.post('/invites', invitation(actor.user.phone))).code,
+const codeForActor = async ({ otherShipper }, actor) => ({
+  code: (await otherShipper.post('/invites', invitation(actor.user.phone))).code,
 });
 
 const EXAMPLES = {

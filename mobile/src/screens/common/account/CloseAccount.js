@@ -28,6 +28,7 @@ export function CloseAccountRow() {
   const { mutate, error, isPending } = useMutation({ mutationFn: askThenClose });
   return (
     <>
+      <FailureNotice failure={error} />
       <Row
         icon="account-cancel-outline"
         tone="red"
@@ -35,7 +36,6 @@ export function CloseAccountRow() {
         disabled={isPending}
         onPress={() => mutate()}
       />
-      <FailureNotice failure={error} />
     </>
   );
 }

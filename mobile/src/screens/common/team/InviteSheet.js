@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { isShipper } from '#domain/access.js';
-import { inviteSchema } from '#domain/schemas/account.js';
-import { FormSheet, Text, TextField } from '../../../components';
+import { isShipper, isTransporter } from '#domain/access.js';
+import { colleagueInviteSchema, inviteSchema } from '#domain/schemas/account.js';
+import { ChoiceField, FormSheet, Text, TextField } from '../../../components';
 import { useUser, useWrite } from '../../../hooks';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { inviteWords } from './inviteWords';
@@ -16,7 +16,7 @@ export function InviteSheet({ role, onInvited, onClose }) {
   return (
     <FormSheet
       title={t(`${words}.title`)}
-      schema={inviteSchema}
+      schema={isTransporter(user) ? colleagueInviteSchema : inviteSchema}
       defaults={{ phone: '', name: '', role }}
       submitLabel={t('team.invite.makeCode')}
       onSubmit={(values) => invite.send(values).then(() => false)}
@@ -32,6 +32,17 @@ export function InviteSheet({ role, onInvited, onClose }) {
             label={t('team.invite.phone')}
             autoFocus
           />
+          {isTransporter(user) && (
+            <ChoiceField
+              form={form}
+              name="canSeePrices"
+              label={t(`${words}.prices`)}
+              options={[
+                { value: true, label: t(`${words}.withPrices`) },
+                { value: false, label: t(`${words}.withoutPrices`) },
+              ]}
+            />
+          )}
           {isShipper(user) && role === 'transporter' && (
             <TextField form={form} name="name" kind="name" label={t('transporters.inviteName')} />
           )}

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MINUTE } from '#domain/time.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { Card, Row } from '../../../components';
 import { dotted, formatDay } from '../../../format';
+import { useNow } from '../../../hooks';
 import { InviteCodeSheet } from './InviteCodeSheet';
 
 export function PendingInvites({ invites = [] }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState(null);
-  if (invites.length === 0) return null;
+  const now = useNow(MINUTE);
+  const usable = invites.filter(({ expiresAt }) => expiresAt > now);
+  if (usable.length === 0) return null;
   return (
     <Card title={t('team.invite.pending')} gap="xs">
-      {invites.map((invite) => (
+      {usable.map((invite) => (
         <Row
           key={invite.id}
           icon="account-clock-outline"

@@ -1,9 +1,16 @@
 import { useMutation, useQueries } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/limits.js';
-import { Button, ChoiceField, FailureNotice, Inline, Notice } from '../../../../components';
+import {
+  Button,
+  ChoiceField,
+  FailureNotice,
+  failureOf,
+  Inline,
+  Notice,
+} from '../../../../components';
 import { call } from '../../../../services/api';
 import { InviteSheet } from '../../../common/team/InviteSheet';
 import { LISTS, nameAmong } from '../../directory/lists';
@@ -29,6 +36,17 @@ function useMemberIds(groupIds) {
   });
   const members = groups.flatMap(({ data }) => data?.members ?? []);
   return members.filter(({ status }) => status === 'active').map(({ id }) => id);
+}
+
+/** One that was blocked after it was chosen is no longer in the list, where it could be unticked. */
+function useDropBlocked({ control, getValues, setValue }) {
+  const { invitedIds: error } = useFormState({ control, name: 'invitedIds' }).errors;
+  useEffect(() => {
+    const { code, params } = failureOf(error) ?? {};
+    if (code !== 'transporter_blocked') return;
+    const others = getValues('invitedIds').filter((id) => !params.ids.includes(id));
+    setValue('invitedIds', others, { shouldDirty: true });
+  }, [error, getValues, setValue]);
 }
 
 function GroupField({ form, choices: { groups, groupCount }, chosenIds }) {
@@ -58,6 +76,7 @@ export function InviteeFields({ form, choices, alreadyInvited = NOBODY, noneText
     control: form.control,
     name: ['invitedIds', 'groupIds'],
   });
+  useDropBlocked(form);
   const isNew = (id) => !alreadyInvited.includes(id);
   const count = [...new Set([...invitedIds, ...useMemberIds(groupIds)])].filter(isNew).length;
   const { transporters, transporterCount } = choices;
