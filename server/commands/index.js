@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { parseArgs } from 'node:util';
 
 import { exitOnStartupError, StartupError } from '../config/startupError.js';
 
@@ -11,9 +12,9 @@ const USAGE = `Usage: freight-bidding [command]
   check          Verify the stored records and papers.
   unlock PHONE   Lift the day's limits on a phone's sign-in codes.
 
-Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY,
-JWT_SECRET, OTP_SENDER_URL, SIGN_UP, NEW_NUMBER_CODES_PER_DAY, RATE_LIMIT_PER_MINUTE and
-SIGN_IN_LIMIT_PER_HOUR.`;
+Settings come from the environment: PORT, HOST, DATA_DIR, FREE_SPACE_FLOOR_MB, DATABASE_URL,
+PUBLIC_URL, TRUST_PROXY, JWT_SECRET, OTP_SENDER_URL, SIGN_UP, NEW_NUMBER_CODES_PER_DAY,
+RATE_LIMIT_PER_MINUTE and SIGN_IN_LIMIT_PER_HOUR.`;
 
 // Loaded on demand: the server's modules take a second, and most commands need few of them.
 const COMMANDS = {
@@ -28,16 +29,26 @@ const COMMANDS = {
 const version = () =>
   JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url), 'utf8')).version;
 
-async function dispatch(words) {
-  if (words.some((word) => ['help', '--help', '-h'].includes(word))) return console.log(USAGE);
-  if (words.includes('--version')) return console.log(version());
+function parse(args) {
+  const options = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean' } };
+  try {
+    return parseArgs({ args, options, allowPositionals: true });
+  } catch (error) {
+    throw new StartupError(`${error.message.split('. ')[0]}. See freight-bidding --help.`);
+  }
+}
 
-  const [name = 'serve', ...rest] = words;
+async function dispatch(words) {
+  const { values, positionals } = parse(words);
+  const [name = 'serve', ...rest] = positionals;
+  if (values.help || name === 'help') return console.log(USAGE);
+  if (values.version) return console.log(version());
+
   if (!Object.hasOwn(COMMANDS, name)) {
     throw new StartupError(`There is no command "${name}". See freight-bidding --help.`);
   }
   const { load, takes } = COMMANDS[name];
-  if (rest.length !== (takes ? 1 : 0) || rest[0]?.startsWith('-')) {
+  if (rest.length !== (takes ? 1 : 0)) {
     throw new StartupError(`Usage: freight-bidding ${name}${takes ? ` ${takes}` : ''}`);
   }
   return (await load())[name](process.env, ...rest);

@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import pino from 'pino';
-
 import { OUTAGE } from '#domain/outage.js';
 import { later, MINUTE, msBetween, SECOND } from '#domain/time.js';
-import { startServer } from '../../index.js';
 import { refused } from '../support/client.js';
 import { TEST_DATABASE_URL } from '../support/database.js';
 import { freePort, startPostgresCluster } from '../support/postgresCluster.js';
@@ -49,12 +46,11 @@ const closingSoon = (world) =>
 const until = (world, instant) => eventually(() => assert.ok(world.now() > instant));
 
 test('an outage moves the closes that it spoiled, and no others', async (t) => {
-  const port = String(await freePort());
-  const server = await startTestServer({ env: { PORT: port } });
+  const env = { PORT: String(await freePort()) };
+  const server = await startTestServer({ env });
   afterTest(t, server.close);
-  const { clock, config, databaseUrl } = server;
   const world = await createWorld(server);
-  const stopAt = later(clock.now(), 60 * MINUTE);
+  const stopAt = later(world.now(), 60 * MINUTE);
   const returnAt = later(stopAt, 2 * MINUTE);
   const closing = async (from, ms, open = world.publish) => {
     const request = await open({ deadline: later(from, ms) });
@@ -69,16 +65,16 @@ test('an outage moves the closes that it spoiled, and no others', async (t) => {
   ];
   const barelyTouched = await closing(returnAt, 4.5 * MINUTE);
 
-  clock.set(stopAt);
+  server.clock.set(stopAt);
   await world.director.get('/health');
-  await server.stop();
-  clock.set(returnAt);
-  const logger = pino({ level: 'silent' });
-  const again = await startServer({ ...config, databaseUrl }, { clock, logger });
+  const again = await startTestServer({ env, storage: await server.stop(), startsAt: returnAt });
   afterTest(t, again.close);
+  const { clock, config } = again;
   const backAt = clock.now();
+  server.clock = clock;
 
-  await eventually(() => again.app.scheduler.waitFor([], backAt).then(() => world.detail(before)));
+  await again.app.scheduler.waitFor([], backAt);
+  await eventually(() => world.director.get('/me'));
   for (const request of spoiled) await assertMoved(world, request, [returnAt, backAt]);
   const publishedSince = await closing(clock.now(), MINUTE);
   clock.set(barelyTouched.deadline);

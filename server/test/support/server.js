@@ -13,10 +13,11 @@ export const GENEROUS_LIMITS = {
 
 /**
  * The real server on a database of its own. `codeFor(phone)` is the last sign-in code that it sent,
- * and `logs` its log lines. With `OTP_SENDER_URL` in `env`, codes go there instead.
+ * and `logs` its log lines. With `OTP_SENDER_URL` in `env`, codes go there instead. It can be given
+ * the `storage` of an earlier one, and the instant at which its clock `startsAt`.
  */
-export async function startTestServer({ env = {}, demo = false, webDir } = {}) {
-  const { storage, remove } = await makeStorage();
+export async function startTestServer({ env = {}, demo = false, webDir, startsAt, ...given } = {}) {
+  const { storage, remove } = given.storage ? given : await makeStorage();
   const settings = { PORT: '0', DATA_DIR: storage.dataDir, ...GENEROUS_LIMITS, ...env };
   // Tiny slices, so that every test of a report also tests how its slices are joined.
   const config = { ...readConfig(settings, { demo }), rowsPerSlice: 2, ...(webDir && { webDir }) };
@@ -24,6 +25,7 @@ export async function startTestServer({ env = {}, demo = false, webDir } = {}) {
   // It never crashes, so it need not wait for the disk. The fault tests run servers that do.
   if (db.engine === 'embedded') await db.query('set synchronous_commit = off');
   const clock = movableClock();
+  if (startsAt) clock.set(startsAt);
   const codes = new Map();
   const logs = [];
   const server = await startServer(config, {
@@ -43,7 +45,7 @@ export async function startTestServer({ env = {}, demo = false, webDir } = {}) {
     codeFor: (phone) => codes.get(phone),
     async close() {
       await server.close();
-      await remove();
+      await remove?.();
     },
   };
 }
