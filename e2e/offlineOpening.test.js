@@ -68,14 +68,19 @@ test('an open tab learns of a new release, and opens it when asked', async () =>
   const page = path.join(webDir, 'index.html');
   fs.appendFileSync(page, '<p hidden>A newer release</p>');
   await writeServiceWorker(webDir);
-  await phone.returnToApp();
   // A browser retires an idle worker by itself, but not while a debugger is attached to it.
   const devTools = await phone.context.newCDPSession(phone.page);
-  devTools.on('ServiceWorker.workerVersionUpdated', ({ versions }) => {
-    if (!versions.some(({ status }) => status === 'installed')) return;
-    devTools.send('ServiceWorker.stopAllWorkers').catch(() => {});
-  });
   await devTools.send('ServiceWorker.enable');
+  await phone.page.exposeFunction('stopWorkers', () =>
+    devTools.send('ServiceWorker.stopAllWorkers'),
+  );
+  await phone.returnToApp();
+  await phone.page.evaluate(async () => {
+    const kept = await navigator.serviceWorker.ready;
+    while (performance.now() < 60_000 && !document.body.innerText.includes('Open it')) {
+      await (kept.waiting ? window.stopWorkers() : new Promise(requestAnimationFrame));
+    }
+  });
   await phone.tap('Open it');
   await phone.page.getByText('A newer release').waitFor({ state: 'attached' });
   await phone.see('Vapi → Indore');
