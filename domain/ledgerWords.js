@@ -1,6 +1,12 @@
 /** The names of a ledger's entries, which the app's screens and the server's statements share. */
 export const LEDGER_WORDS = {
   en: {
+    undoReasons: {
+      twice: 'Entered twice',
+      wrongLoad: 'Entered on the wrong load',
+      bounced: 'The payment did not go through',
+      returned: 'The money was returned',
+    },
     methods: {
       bank: 'Bank',
       upi: 'UPI',
@@ -20,6 +26,12 @@ export const LEDGER_WORDS = {
     },
   },
   hi: {
+    undoReasons: {
+      twice: 'दो बार दर्ज हो गया',
+      wrongLoad: 'गलत लोड पर दर्ज हो गया',
+      bounced: 'पेमेंट पहुँचा नहीं',
+      returned: 'रकम वापस मिल गई',
+    },
     methods: {
       bank: 'बैंक',
       upi: 'UPI',
@@ -39,3 +51,12 @@ export const LEDGER_WORDS = {
     },
   },
 };
+
+/** A payment's reason for being undone: a one-tap one in that language, a typed one as it is. */
+export function undoReasonIn(language, reason) {
+  const tapped = Object.values(LEDGER_WORDS).flatMap(({ undoReasons }) =>
+    Object.entries(undoReasons),
+  );
+  const [name] = tapped.find(([, sentence]) => sentence === reason) ?? [];
+  return LEDGER_WORDS[language].undoReasons[name] ?? reason;
+}

@@ -59,7 +59,7 @@ const SHEETS = {
   ],
   dispatcher: [['Profile', 'Close my account', 'मेरा खाता बंद करें']],
   director: [
-    ['Request closed', /^Set aside the quote/, /की बोली अलग रखें$/],
+    ['Request closed', /^Set aside the quote/, /की बोली हटाएँ$/],
     ['Request closed', /^Award to/, /^Sample.* को काम दें$/],
     ['Request open', 'More actions', 'और विकल्प'],
     ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],

@@ -78,5 +78,5 @@ test('a transporter goes from invitation to settled earnings in Hindi, with the 
   await phone.see(/की कमाई/);
   await phone.see(/मिल गया\s*₹50,000|₹50,000\s*मिल गया/);
   await phone.see('₹500 TDS मिलाकर');
-  await phone.see(/बाकी\s*₹0|₹0\s*बाकी/);
+  await phone.see(/लेना है\s*₹0|₹0\s*लेना है/);
 });

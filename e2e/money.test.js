@@ -80,7 +80,7 @@ test('a transporter reminds a late shipper, takes its statement and reads its ea
   await world.pay(await world.delivered(['50000']), '500', { method: 'tds' });
   server.clock.advance(20 * DAY);
   const phone = await open('/money', { as: world.transporters[0], language: 'hi' });
-  await phone.tap(/₹49,500 लेट.*Sample Mills.*20 दिन/);
+  await phone.tap(/₹49,500 की तारीख निकल गई.*Sample Mills.*20 दिन/);
   await phone.see('₹50,000 में से ₹500 जमा');
 
   const link = await linkOpenedBy(phone, 'याद दिलाएँ');
@@ -97,5 +97,5 @@ test('a transporter reminds a late shipper, takes its statement and reads its ea
   await phone.tap('कमाई');
   await phone.page.getByRole('button', { name: /₹50 हज़ार/ }).click();
   await phone.see('₹500 TDS मिलाकर');
-  await phone.see('1 काम · ₹49,500 बाकी');
+  await phone.see('1 काम · ₹49,500 लेना है');
 });

@@ -8,6 +8,7 @@ import {
   formatInstant,
   formatNearDay,
   formatReason,
+  formatTruckType,
   formatRoute,
   formatShortRupees,
   formatWeight,
@@ -86,6 +87,9 @@ test("a one-tap reason is shown in the reader's language, and a typed one as it 
   await i18n.changeLanguage('hi');
   expect(formatReason('Looks like a typo')).toBe(i18n.t('ranking.setAside.reasons.typo'));
   expect(formatReason('typo')).toBe('typo');
+  expect(formatReason('Entered twice')).toBe(i18n.t('money.undoReasons.twice'));
+  expect(formatTruckType('32FT Container')).toBe(i18n.t('load.truckTypes.6'));
+  expect(formatTruckType('Own design')).toBe('Own design');
 });
 
 test('a code from a newer server still gives a sentence', () => {

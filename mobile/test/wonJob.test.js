@@ -151,7 +151,7 @@ test('a photo taken while the system had closed the app is offered for its job, 
 
   getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///camera.jpg' }] });
   await start();
-  await screen.findByText(/You took this photo for load #\d+ before the app closed/);
+  await screen.findByText(/You took this photo for load #\d+ · Sample Mills before the app closed/);
   await press('Send');
   await untilSent(detail, { kind: 'lr', size: JPEG.length });
   expect(await AsyncStorage.getItem('awaitedPhoto')).toBeNull();

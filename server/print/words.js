@@ -1,4 +1,4 @@
-import { LEDGER_WORDS } from '#domain/ledgerWords.js';
+import { LEDGER_WORDS, undoReasonIn } from '#domain/ledgerWords.js';
 
 // The labels before a reference, an LR and a bill also stop a spreadsheet from reading one as a
 // number or a date.
@@ -63,7 +63,8 @@ export const WORDS = {
     inWords: (label, words) => `${label} in words: ${words} only`,
     signedFor: (name) => `For ${name}`,
     cancelled: (day, reason) => `CANCELLED on ${day}: ${reason}`,
-    voided: (amount, name, reason) => `${amount} crossed out by ${name}: ${reason}`,
+    voided: (amount, name, reason) =>
+      `${amount} crossed out by ${name}: ${undoReasonIn('en', reason)}`,
     footer: (day, page) => `Amounts in rupees, as recorded on ${day} · Page ${page}`,
   },
   hi: {
@@ -125,7 +126,8 @@ export const WORDS = {
     inWords: (label, words) => `${label} शब्दों में: ${words} मात्र`,
     signedFor: (name) => `${name} की ओर से`,
     cancelled: (day, reason) => `${day} को रद्द: ${reason}`,
-    voided: (amount, name, reason) => `${amount} की एंट्री ${name} ने काटी: ${reason}`,
+    voided: (amount, name, reason) =>
+      `${amount} की एंट्री ${name} ने काटी: ${undoReasonIn('hi', reason)}`,
     footer: (day, page) => `रकम रुपयों में, ${day} तक दर्ज · पन्ना ${page}`,
   },
 };

@@ -1,7 +1,8 @@
 import { LIMITS } from '#domain/limits.js';
 import { isWantedTogether } from '#domain/lots.js';
 import { formatAmount, formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
-import { i18n, LANGUAGE_OPTIONS } from '../locales';
+import { simplify } from '#domain/typed/plain.js';
+import { i18n, SENTENCES } from '../locales';
 
 /** '10,000 kg' */
 export const formatKg = (kg) => i18n.t('common.units.kg', { value: groupDigits(kg) });
@@ -45,11 +46,19 @@ export function formatShortRupees(amount) {
   return i18n.t(`common.units.${unit}`, { value: Number((amount / size).toFixed(1)) });
 }
 
+// '32FT Container' from an office's sheet is the same type as '32 ft container'.
+const plainType = (type) => simplify(type).replace(/[ .-]/g, '');
+
+const USUAL_TRUCK_TYPES = new Map(
+  Object.values(SENTENCES).flatMap(({ load }) =>
+    load.truckTypes.map((type, index) => [plainType(type), index]),
+  ),
+);
+
 /** A truck type is free text. The usual ones are shown in the reader's language, whoever chose them. */
 export function formatTruckType(type) {
-  const usualIn = (lng) => i18n.t('load.truckTypes', { lng, returnObjects: true });
-  const index = Math.max(...LANGUAGE_OPTIONS.map(({ value }) => usualIn(value).indexOf(type)));
-  return usualIn(i18n.language)[index] ?? type;
+  const usual = SENTENCES[i18n.language].load.truckTypes;
+  return usual[USUAL_TRUCK_TYPES.get(plainType(type ?? ''))] ?? type;
 }
 
 /** '10 t · 22 ft open · Cotton yarn'. A draft may lack any of them. */

@@ -1,27 +1,15 @@
-import { i18n, LANGUAGE_OPTIONS } from '../locales';
+import { i18n, SENTENCES } from '../locales';
 
-const ONE_TAP_GROUPS = [
-  'money.undoReasons',
-  'papers.reasons',
-  'ranking.award.reasons',
-  'ranking.setAside.reasons',
-  'requests.cancelSheet.reasons',
-  'requests.takeBackSheet.reasons',
-  'trip.backOut.reasons',
-  'trip.correct.reasons',
-  'trip.delay.reasons',
-];
-
-const keysBySentence = (group, lng) =>
-  Object.entries(i18n.t(group, { lng, returnObjects: true })).map(([name, sentence]) => [
-    sentence,
-    `${group}.${name}`,
-  ]);
+/** `[sentence, key]` for each one-tap reason: those in any group named `reasons` or `…Reasons`. */
+const oneTapReasonsIn = (group, path) =>
+  Object.entries(group).flatMap(([name, inner]) => {
+    const key = [...path, name];
+    if (typeof inner !== 'string') return oneTapReasonsIn(inner, key);
+    return /reasons$/i.test(path.at(-1)) ? [[inner, key.join('.')]] : [];
+  });
 
 const KEY_OF_SENTENCE = new Map(
-  ONE_TAP_GROUPS.flatMap((group) =>
-    LANGUAGE_OPTIONS.flatMap(({ value }) => keysBySentence(group, value)),
-  ),
+  Object.values(SENTENCES).flatMap((all) => oneTapReasonsIn(all, [])),
 );
 
 /** Who sent a status or a paper. */

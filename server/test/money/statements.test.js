@@ -49,6 +49,13 @@ test("a period's statement runs from its opening balance to its closing one, ali
   assert.equal((await statementLines(world.transporters[1], world.director)).length, 2);
 });
 
+test("a one-tap reason for undoing a payment prints in the statement's language", async () => {
+  const world = await createWorld(server);
+  await voidPayment(world, await world.pay(await world.awarded(), '20000'), 'Entered twice');
+  const path = `/statements/${world.director.companyId}?format=csv&language=hi`;
+  assert.match(String(await world.transporters[0].get(path)), /ने काटी: दो बार दर्ज हो गया/);
+});
+
 test('in the CSV, formulas and long references stay text and amounts stay numbers', async () => {
   const world = await createWorld(server, { companyName: '=1+1' });
   const [me] = world.transporters;

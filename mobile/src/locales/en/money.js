@@ -43,12 +43,6 @@ export default {
   undoAmount: 'Undo {{amount}}',
   undone: 'Payment undone',
   undoneBy: 'Undone by {{name}}: {{reason}}',
-  undoReasons: {
-    twice: 'Entered twice',
-    wrongLoad: 'Entered on the wrong load',
-    bounced: 'The payment did not go through',
-    returned: 'The money was returned',
-  },
   staysCrossedOut: 'The wrong entry stays, crossed out. The transporter sees who and why.',
   adjust: 'Adjust freight',
   adjusted: 'Freight adjusted',

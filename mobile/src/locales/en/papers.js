@@ -18,7 +18,7 @@ export default {
   another: 'Use another',
   preview: 'The photo to send',
   enlarge: 'Open full screen: {{label}}',
-  recovered: 'You took this photo for load #{{number}} before the app closed.',
+  recovered: 'You took this photo for load {{load}} before the app closed.',
   lrNumber: 'LR number',
   lrNumberHint: 'It goes on the freight bill, and finds this load in a search.',
   addLrNumber: 'Add number',

@@ -53,7 +53,7 @@ export default {
       withdrawn: '{{subject}} ने अपनी बोली वापस ली',
       carried: '{{subject}} की बोली इस गाड़ी पर लाई गई',
       outdated: '{{actor}} के बदलाव से {{subject}} की बोली हट गई',
-      set_aside: '{{actor}} ने {{subject}} की बोली अलग रखी',
+      set_aside: '{{actor}} ने {{subject}} की बोली हटाई',
     },
     award: {
       made: '{{actor}} ने {{subject}} को काम दिया',

@@ -24,7 +24,7 @@ export default {
   sendBid: 'बोली भेजें',
   sendAmount: '{{total}} भेजें',
   sendAndNext: 'भेजें और अगला',
-  skip: 'छोड़ें',
+  skip: 'बाद में',
   next: 'अगला',
   position: '{{total}} में से {{position}}',
   sent: {

@@ -22,7 +22,7 @@ export default {
   },
   groups: {
     live: 'अभी लाइव',
-    overdue: 'लेट हो चुके',
+    overdue: 'समय निकल गया',
     today: 'आज',
     later: 'बाद में',
     underWay: 'चल रहे हैं',
@@ -32,7 +32,7 @@ export default {
     confirm: 'काम पक्का करें',
     dispatch: 'गाड़ी भेजें',
     auction: 'अपनी बोली देखें',
-    trip: 'गाड़ी की स्थिति बताएँ',
+    trip: 'गाड़ी की खबर दें',
   },
   bid: 'बोली लगाएँ',
   sent: { sending: 'जा रहा है', unconfirmed: 'पक्का नहीं', notSent: 'नहीं गया' },

@@ -94,7 +94,7 @@ export default {
     withdrawn: 'बोली वापस हुई',
     allotted: 'इसी लोड की दूसरी गाड़ियों का काम मिला',
     askedAgain: 'फिर से भाड़ा पूछा है',
-    setAside: 'अलग रखी गई',
+    setAside: 'बोली हटाई गई',
     mayRequote: '{{time}} तक एक नई बोली भेज सकते हैं',
   },
   job: {

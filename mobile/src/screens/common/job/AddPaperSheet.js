@@ -15,7 +15,7 @@ import {
   useField,
   useSchemaForm,
 } from '../../../components';
-import { optionsOf } from '../../../format';
+import { formatLoadName, optionsOf } from '../../../format';
 import { choosePaper, choosePhoto, keepsPhotosApart } from '../../../platform/pickPaper';
 import { photographFor } from '../../../services/awaitedPhoto';
 import { queuePaper } from '../../../services/outbox/entries';
@@ -91,7 +91,9 @@ export function AddPaperSheet({ request, kind: given, file: recovered = null, on
       footer={footer}
       onClose={onClose}
     >
-      {recovered && <Text tone="muted">{t('papers.recovered', { number: request.number })}</Text>}
+      {recovered && (
+        <Text tone="muted">{t('papers.recovered', { load: formatLoadName(request) })}</Text>
+      )}
       {!given && (
         <ChoiceField
           form={form}

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { BarChart, Button, Card, Hero, PagedList, Screen } from '../../../components';
-import { dotted, formatMonth, formatPerTonne, formatRoute } from '../../../format';
+import { dotted, formatMonth, formatRoute } from '../../../format';
 import { useServerList } from '../../../hooks';
 import { BidCard } from './BidCard';
-import { averageRank, winCount } from './winRate';
+import { averageRank, roundRate, winCount } from './winRate';
 
 const MONTHS_AT_FIRST = 4;
 
@@ -21,11 +21,14 @@ function Overall({ overall }) {
   const { won, lastWon, lowestWon, highestWon, averageQuoted } = overall;
   const range =
     lowestWon !== highestWon &&
-    t('routes.wonBetween', { lowest: formatRupees(lowestWon), highest: formatRupees(highestWon) });
+    t('routes.wonBetween', {
+      lowest: formatRupees(Math.round(lowestWon)),
+      highest: formatRupees(Math.round(highestWon)),
+    });
   return (
     <Hero
       label={t(won > 0 ? 'routes.lastWon' : 'routes.quotedOnAverage')}
-      value={formatPerTonne(lastWon ?? averageQuoted)}
+      value={roundRate(lastWon ?? averageQuoted)}
       hint={[range, standingOf(overall, t)].filter(Boolean).join('\n')}
     />
   );
@@ -38,7 +41,7 @@ function Months({ months }) {
   const title = t('earnings.byMonth');
   const bars = [...months].reverse().map((figures) => {
     const { month, averageWon, averageQuoted } = figures;
-    const rate = formatPerTonne(averageWon ?? averageQuoted);
+    const rate = roundRate(averageWon ?? averageQuoted);
     return {
       label: formatMonth(month),
       value: averageWon ?? averageQuoted,

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { dataOf, Hero, PagedList, RecordCard, Screen } from '../../../components';
-import { dotted, formatPerTonne, formatRoute } from '../../../format';
+import { dotted, formatRoute } from '../../../format';
 import { useLastKnown, useServerData } from '../../../hooks';
 import { FilterNotice, useFilter } from '../../common/filter/Filter';
 import { ShipperFilterButton } from './ShipperFilterButton';
-import { averageRank, winCount, winShare } from './winRate';
+import { averageRank, roundRate, winCount, winShare } from './winRate';
 
 function RouteCard({ route, onPress }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ function RouteCard({ route, onPress }) {
           text: decided > 0 && dotted(winCount(route, t), averageRank(route, t)),
         },
       ]}
-      figure={lastWon ? formatPerTonne(lastWon) : t('routes.notWonYet')}
+      figure={lastWon ? roundRate(lastWon) : t('routes.notWonYet')}
       figureTone={lastWon ? undefined : 'muted'}
       note={lastWon && t('routes.lastWon')}
       onPress={onPress}

@@ -1,5 +1,5 @@
 import { groupDigits } from '#domain/money.js';
-import { wholePercent } from '../../../format';
+import { formatPerTonne, wholePercent } from '../../../format';
 
 export const winShare = ({ won, decided }) => wholePercent(won, decided);
 
@@ -7,3 +7,6 @@ export const winCount = ({ won, decided }, t) =>
   t('bids.wonOf', { won: groupDigits(won), decided: groupDigits(decided) });
 
 export const averageRank = ({ averageRank: rank }, t) => rank && t('routes.averageRank', { rank });
+
+/** A rate to compare by, where paise would only be noise. */
+export const roundRate = (rate) => formatPerTonne(Math.round(rate));

@@ -5,6 +5,7 @@ import { groupDigits } from '#domain/money.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Chips, FormSheet, Stack, TextField } from '../../../components';
+import { formatTruckType } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { DeleteButton } from '../../common/DeleteButton';
 import { truckTypesAfter } from '../../common/request/truckTypes';
@@ -61,7 +62,7 @@ function TruckTypeField({ form, used }) {
 
 const truckValuesOf = ({ number = '', type = '', capacityKg }) => ({
   number: formatTruckNumber(number),
-  type,
+  type: formatTruckType(type),
   capacityKg: capacityKg ? `${groupDigits(capacityKg)} kg` : '',
 });
 
@@ -93,7 +94,7 @@ export function TruckSheet({ record, ...sheet }) {
             label={labels.number}
             hint={t('fleet.truck.numberHint')}
           />
-          <TruckTypeField form={form} used={record.type} />
+          <TruckTypeField form={form} used={formatTruckType(record.type)} />
           <TextField
             form={form}
             name="capacityKg"
