@@ -37,7 +37,8 @@ export const AUDIT_REASONS = [
 const VERBS_IN_A_SHIPPERS_LOG = {
   request:
     'created split edited published extended auction_extended postponed reminded opened closed cancelled',
-  invitation: 'sent seen declined decline_taken_back',
+  invitation:
+    'sent seen declined decline_taken_back offered offer_withdrawn offer_accepted offer_declined',
   quote: 'sent bid carried withdrawn outdated set_aside',
   award: 'made confirmed assigned backed_out taken_back cancelled',
   trip: 'reported marked_delivered undone',

@@ -30,6 +30,8 @@ export const LIMITS = {
   maxAmount: '100000000.00',
   maxWeightKg: 1_000_000,
   trucksPerRequest: 20,
+  /** Steps from a bid down to its auto-bid's floor. */
+  autoBidTaps: 100_000,
   invitees: 500,
   groups: 100,
   balanceDays: 365,

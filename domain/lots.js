@@ -41,9 +41,9 @@ export function downTheRanking(rows, wanted) {
 /** As for one truck: passing over a lower quote that has one to spare, or taking a revised one. */
 export function linesNeedReason(rows, lines) {
   let passedOver = 0;
-  for (const { quoteId, spareCount, revised } of rows) {
+  for (const { quoteId, spareCount, ...row } of rows) {
     const given = trucksIn(lines.filter((line) => line.quoteId === quoteId));
-    if (given > 0 && awardNeedsReason({ rank: passedOver + 1, revised })) return true;
+    if (given > 0 && awardNeedsReason({ ...row, rank: passedOver + 1 })) return true;
     if (given < spareCount) passedOver += 1;
   }
   return false;

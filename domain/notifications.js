@@ -12,6 +12,9 @@ export const NOTIFICATION_PARAMS = {
   deadline_soon: [],
   auction_live: [],
   outbid: [],
+  auto_bid_at_floor: [],
+  auto_bid_stopped: [],
+  offer_made: ['amount'],
   set_aside: ['reason'],
   won: ['changed'],
   lost: ['rank'],
@@ -34,6 +37,8 @@ export const NOTIFICATION_PARAMS = {
   // To a shipper
   quote_received: [],
   declined: ['declineReason'],
+  offer_accepted: ['amount'],
+  offer_declined: ['amount'],
   request_closed: ['quoteCount'],
   job_confirmed: [],
   backed_out: ['reason'],
@@ -79,6 +84,6 @@ export const topicOf = ({ id, requestId }) => requestId ?? id;
 export const BELL = {
   never: ['lost', 'requote_ended'],
   onceAnswered: ['invited', 'quote_again', 'set_aside', 'deadline_extended', 'deadline_soon'],
-  onceOver: ['auction_live', 'outbid'],
+  onceOver: ['auction_live', 'outbid', 'auto_bid_at_floor', 'auto_bid_stopped'],
   afterDays: 7,
 };

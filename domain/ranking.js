@@ -11,6 +11,12 @@ export function lowestFirst(a, b) {
 /** Lowest total first; of equal totals, whoever reached that total first. */
 export const rankQuotes = (quotes) => quotes.filter(isRanked).sort(lowestFirst);
 
+/** The place that transporters are told of. An accepted offer never moves it, so no rival learns of one. */
+export const standingOf = (quote) =>
+  quote.turnBeforeOffer
+    ? { amountTotal: quote.revisedFrom, reachedTurn: quote.turnBeforeOffer }
+    : quote;
+
 /** Sending the same total again keeps the place that it had among equals. */
 export const reachedTurnOf = ({ amountTotal, turn }, previous) =>
   previous?.status === 'active' && previous.amountTotal === amountTotal
@@ -18,4 +24,5 @@ export const reachedTurnOf = ({ amountTotal, turn }, previous) =>
     : turn;
 
 /** Passing over the lowest, or taking a quote revised after the opening, must be explained. */
-export const awardNeedsReason = ({ rank, revised }) => rank !== 1 || revised;
+export const awardNeedsReason = ({ rank, revised, isLowestAnyway }) =>
+  rank !== 1 || (revised && !isLowestAnyway);

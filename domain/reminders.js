@@ -4,6 +4,7 @@ const before = (instant, ...leads) => leads.map((lead) => later(instant, -lead))
 
 const TIMES = {
   quote: ({ dueAt }) => before(dueAt, HOUR, 10 * MINUTE),
+  offer: () => [],
   confirm: ({ dueAt }) => before(dueAt, 30 * MINUTE),
   dispatch: ({ loadDate }) => [instantOn(loadDate, '08:00')],
   upload: ({ dueAt }) => before(dueAt, 3 * HOUR),

@@ -1,15 +1,16 @@
 import { owedOn } from './ledger.js';
 import { isPositive } from './money.js';
+import { openOfferOf } from './offers.js';
 import { hasActiveQuote, quoteOpenUntil } from './quoting.js';
 import { isAuction } from './requests.js';
 import { DAY, dayOf, endOfDay, HOUR, later } from './time.js';
 import { isRunning } from './trip.js';
 
-export const TASK_TYPES = ['quote', 'confirm', 'dispatch', 'upload'];
+export const TASK_TYPES = ['quote', 'offer', 'confirm', 'dispatch', 'upload'];
 
 /** The kinds of work, each with its types of task and of what is under way. */
 export const JOB_KINDS = {
-  quotes: ['quote', 'auction'],
+  quotes: ['quote', 'offer', 'auction'],
   trips: ['confirm', 'dispatch', 'trip'],
   papers: ['upload'],
 };
@@ -17,7 +18,7 @@ export const JOB_KINDS = {
 export const kindOf = ({ type }) =>
   Object.keys(JOB_KINDS).find((kind) => JOB_KINDS[kind].includes(type));
 
-const CONFIRM_WITHIN = 2 * HOUR;
+const ANSWER_WITHIN = 2 * HOUR;
 const PAPERS_OWED = [
   { paperKind: 'lr', from: 'loadedAt', within: DAY },
   { paperKind: 'pod', from: 'deliveredAt', within: 3 * DAY },
@@ -27,7 +28,7 @@ function jobTasks(request, award) {
   if (!award.loadedAt && !award.deliveredAt) {
     return award.confirmedAt
       ? [{ type: 'dispatch', dueAt: endOfDay(request.loadDate) }]
-      : [{ type: 'confirm', dueAt: later(award.awardedAt, CONFIRM_WITHIN) }];
+      : [{ type: 'confirm', dueAt: later(award.awardedAt, ANSWER_WITHIN) }];
   }
   // The papers are chased for the balance, so nothing waits on them once it is paid.
   return award.deliveredAt && !isPositive(owedOn(award)) ? [] : paperTasks(award);
@@ -46,6 +47,8 @@ export function paperTasks(award) {
 /** What a transporter still has to do. A quote task lapses when it falls due; others go overdue. */
 export function tasksOf(request, seat, award) {
   if (isRunning(award)) return jobTasks(request, award);
+  const offer = openOfferOf(request, seat);
+  if (offer) return [{ type: 'offer', dueAt: later(offer.madeAt, ANSWER_WITHIN) }];
   const dueAt = quoteOpenUntil(request, seat);
   const answered = hasActiveQuote(seat) || seat.invitation.declineReason;
   return dueAt && !answered ? [{ type: 'quote', dueAt }] : [];

@@ -1,4 +1,4 @@
-import { lowestFirst, rankQuotes } from './ranking.js';
+import { isRanked, lowestFirst, rankQuotes, standingOf } from './ranking.js';
 import { isRunning } from './trip.js';
 
 /**
@@ -52,13 +52,18 @@ export const rankingOf = (tender) =>
     revised: quote.revisedFrom !== null,
     revisedFrom: quote.revisedFrom,
     createdAt: quote.createdAt,
+    ...(quote.turnBeforeOffer && {
+      isOffer: true,
+      isLowestAnyway: finalRankOf(tender, quote) === 1,
+    }),
   }));
 
-/** On a lot, those whose trucks went to linked requests still count as ahead. */
-export function finalRankOf({ seats }, row) {
-  const { quote } = seats.get(row.transporterCompanyId);
-  const isAhead = (other) => other?.status === 'allotted' && lowestFirst(other, quote) < 0;
-  return row.rank + [...seats.values()].filter((seat) => isAhead(seat.quote)).length;
+/** The rank that a transporter is told. On a lot, those whose trucks went to linked requests count. */
+export function finalRankOf({ seats }, { transporterCompanyId }) {
+  const own = standingOf(seats.get(transporterCompanyId).quote);
+  const counts = (other) => isRanked(other) || other?.status === 'allotted';
+  const isAhead = ({ quote }) => counts(quote) && lowestFirst(standingOf(quote), own) < 0;
+  return 1 + [...seats.values()].filter(isAhead).length;
 }
 
 /** The quotes whose award was taken back, each with the rank that it has if it is awarded again. */

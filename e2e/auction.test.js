@@ -104,6 +104,29 @@ test('a price being typed survives the start, and a change to the load is read b
   await phone.control('Lower by 1,000 to ₹48,000').waitFor();
 });
 
+test('auto-bid takes first place, holds it with the app closed, and says when it cannot', async () => {
+  const { world, request, rival, phone } = await secondOfTwo();
+  await phone.tap('Auto-bid');
+  await phone.type('Your floor, for the whole truck', '4,500');
+  await phone.tap('Start auto-bid');
+  await phone.see('Go as low as ₹4,500?');
+  await phone.tap('Cancel');
+  await phone.type('Your floor, for the whole truck', '45,000');
+  await phone.screenshot('auto-bid-sheet');
+  await phone.tap('Start auto-bid');
+  await seeRank(phone, 'You are #1 of 2');
+  await phone.see('Auto-bid is on, down to ₹45,000');
+  await phone.screenshot('auto-bid-on');
+
+  await phone.goOffline();
+  await quote(rival, request, '46100');
+  assert.deepEqual((await quotesOf(world, request)).at(-1), ['46000.00', 'active']);
+  await quote(rival, request, '44000');
+  await phone.goOnline();
+  await phone.see('Auto-bid has reached your floor of ₹45,000');
+  await phone.control('Lower by 500 to ₹44,500').waitFor();
+});
+
 test('Retry after a lost reply never lowers twice', async () => {
   const { world, request, phone } = await secondOfTwo();
   await loseQuoteReply(phone, request);

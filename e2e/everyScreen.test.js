@@ -48,6 +48,7 @@ const SHEETS = {
     ['Request open', "Can't do", 'मना करें'],
     ['Request quoted', 'Withdraw', 'वापस लें'],
     ['Request liveAuction', 'Other amount', 'दूसरी रकम'],
+    ['Request liveAuction', 'Auto-bid', 'ऑटो-बोली'],
     ['Request inTransit', 'Add a paper', 'कागज़ जोड़ें'],
     ['Request inTransit', 'Add your cost', 'खर्च लिखें'],
     ['Jobs', /papers overdue/, /कागज़ों की तारीख/],
@@ -60,6 +61,7 @@ const SHEETS = {
   dispatcher: [['Profile', 'Close my account', 'मेरा खाता बंद करें']],
   director: [
     ['Request closed', /^Set aside the quote/, /की बोली हटाएँ$/],
+    ['Request closed', /^Offer .* a lower price$/, /का ऑफ़र दें$/],
     ['Request closed', /^Award to/, /^Sample.* को काम दें$/],
     ['Request open', 'More actions', 'और विकल्प'],
     ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY, later } from '#domain/time.js';
+import { DAY, HOUR, later } from '#domain/time.js';
+import { join } from '../server/test/support/people.js';
 import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 import { giveRouteAHistory, loseQuoteReply, quotesOf, sendQuote } from './support/quoting.js';
@@ -208,6 +209,11 @@ test('the invitation fits 360 × 640 in both languages, with long names and ever
   };
   const earlier = await world.delivered(['148000'], { ...route, weightKg: 12500 });
   await world.pay(earlier, '148000');
+  await world.delivered(['182000'], { terms: { advancePct: 0, balanceDays: 0 } });
+  server.clock.advance(3 * DAY);
+  const expectedDelivery = later(world.now(), 2.5 * DAY);
+  await world.inTransit(['90000'], { drop: route.pickup, expectedDelivery });
+  await world.publish({ deadline: later(world.now(), 2 * DAY) });
   const product = await world.director.post('/products', { name: long('Combed cotton yarn') });
   const request = await world.publish({
     ...route,
@@ -236,6 +242,8 @@ test('the invitation fits 360 × 640 in both languages, with long names and ever
   ]) {
     const phone = await open(`/requests/${request.id}`, { as, language });
     await phone.see('₹1,48,000');
+    await phone.see('₹1,82,000');
+    await phone.see(/MH 12 AB/);
     await phone.untilLive();
     await assertFits(phone, `empty-${language}`);
     await phone.type(label, '177777');
@@ -256,4 +264,87 @@ test('the invitation fits 360 × 640 in both languages, with long names and ever
     await phone.type(label, '177777');
     await assertFits(phone, `set-aside-${language}`);
   }
+});
+
+test('twenty invitations take a tap each, in Hindi, by the tonne once that has been chosen', async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [me] = world.transporters;
+  const requests = [];
+  for (let count = 1; count <= 23; count += 1) {
+    requests.push(
+      await world.publish({ weightKg: 18000, deadline: later(world.now(), count * HOUR) }),
+    );
+  }
+  const phone = await open('/jobs', { as: me, language: 'hi' });
+  await phone
+    .control(/भाड़ा बताएँ/)
+    .first()
+    .waitFor();
+  await phone.page.evaluate(() => {
+    window.taps = 0;
+    document.addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  const isAt = (position) => phone.see(new RegExp(`^23 में से ${position}$`));
+
+  await phone.control(new RegExp(`#${requests[0].number}`)).click();
+  await phone.field('आपका भाड़ा').click();
+  for (let position = 1; position <= 20; position += 1) {
+    await isAt(position);
+    await phone.page.keyboard.type(position === 1 ? '2601/टन' : String(2600 + position));
+    await phone.tap('भेजें और अगला');
+  }
+  await isAt(21);
+  assert.equal(await phone.page.evaluate(() => window.taps), 22);
+  assert.deepEqual(await quotesOf(world, requests[19]), [['47160.00', 'active']]);
+
+  await phone.screenshot('quote-after-quote');
+  await phone.tap('छोड़ें');
+  await isAt(22);
+  await phone.tap('मना करें');
+  await phone.tap('गाड़ी नहीं है');
+  await isAt(23);
+  await phone.tap(/पिछली बार/);
+  await phone.tap('भाड़ा भेजें');
+  await phone.see('भाड़ा बदलें');
+  assert.equal((await world.detail(requests[22], me)).myQuote.basis, 'tonne');
+  assert.deepEqual(await quotesOf(world, requests[20]), []);
+});
+
+test("a colleague's quote is named, keeps what is being typed, and is replaced only after asking", async () => {
+  const { world, request, phone } = await invited();
+  const colleague = await join(server, world.transporters[0], 'transporter', {
+    name: 'Sample Munim',
+  });
+  await phone.type('Your price', '50000');
+  await phone.untilLive();
+  await quote(colleague, request, '52000');
+  await phone.see('₹52,000 stands');
+  await phone.tap('Send quote');
+  await phone.see('Sample Munim has sent ₹52,000');
+  await phone.tap('Send ₹50,000');
+  await phone.see(/^Received [\d:]+$/);
+  await quote(colleague, request, '51000');
+  await phone.see('sent by Sample Munim');
+});
+
+test("the Director's offer is accepted in one tap, and shows in the ranking", async () => {
+  const world = await createWorld(server);
+  const request = await world.closed(['50000', '52000']);
+  const [director, phone] = await Promise.all([
+    open(`/requests/${request.id}`, { as: world.director }),
+    open('/jobs', { as: world.transporters[1] }),
+  ]);
+  await director.tap('Offer Sample Roadlines B a lower price');
+  await director.type('Your offer', '49,000');
+  await director.screenshot('offer-sheet');
+  await director.tap('Send offer');
+  await director.see('Offered ₹49,000: waiting for an answer');
+  await director.screenshot('offer-waiting');
+
+  await phone.tap(/Answer offer/);
+  await phone.see('Your quote of ₹52,000 stands');
+  await phone.screenshot('offer');
+  await phone.tap('Accept ₹49,000');
+  await phone.see('You accepted the offer of ₹49,000.');
+  await director.see('Accepted an offer');
 });

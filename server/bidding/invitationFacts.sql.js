@@ -14,6 +14,17 @@ export const findOwnQuotes = (tx, requestId, companyId) =>
     [requestId, companyId],
   );
 
+/** Each truck's last job, among those that are under way or were delivered since that day. */
+export const findLastTrips = (tx, companyId, since) =>
+  tx.query(
+    `select distinct on (a.truck_number) a.truck_number, a.delivered_at, r.drop, r.expected_delivery
+     from awards a join requests r on r.id = a.request_id
+     where a.transporter_company_id = $1 and (a.earned_on is null or a.earned_on >= $2)
+       and a.ended_at is null and a.truck_number is not null
+     order by a.truck_number, a.delivered_at desc nulls first, r.expected_delivery desc`,
+    [companyId, since],
+  );
+
 export const findLastQuoteOnRoute = (tx, companyId, request) =>
   first(
     tx.query(

@@ -15,6 +15,7 @@ import { isAuction, isLive, pricedOnOf } from '#domain/requests.js';
 import { later } from '#domain/time.js';
 import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownSeat, ownTender } from '../writes/ownership.js';
+import { stopAutoBid } from './autoBids.js';
 import { lowQuoteQuestion } from './lowQuote.js';
 import { extendIfLate, recordQuote } from './recordQuote.js';
 
@@ -71,8 +72,9 @@ export function placeQuote(context) {
 }
 
 /** Keeps the names of the details that changed, to be shown beside the transporter's quote. */
-export function noteLoadChanged(tender, seat, changed) {
-  tender.changeInvitation(seat, {
+export function noteLoadChanged(context, seat, changed) {
+  stopAutoBid(context, seat);
+  context.tender.changeInvitation(seat, {
     changed: [...new Set([...seat.invitation.changed, ...changed])],
   });
 }

@@ -8,7 +8,6 @@ export function recordQuote(tender, seat, values, { senderId, now }) {
   const { quote: previous } = seat;
   const turn = request.lastTurn + 1;
   const quote = {
-    ...values,
     status: 'active',
     setAsideReason: null,
     sealed: !request.openedAt,
@@ -18,6 +17,7 @@ export function recordQuote(tender, seat, values, { senderId, now }) {
     reachedTurn: reachedTurnOf({ amountTotal: values.amountTotal, turn }, previous),
     createdBy: senderId,
     createdAt: now,
+    ...values,
   };
   return tender.replaceQuote(seat, quote, isAuction(request) ? 'quote.bid' : 'quote.sent');
 }

@@ -1,9 +1,17 @@
 import { withReason } from '#domain/schemas/fields.js';
-import { declineSchema, quoteSchemaFor } from '#domain/schemas/quote.js';
+import {
+  autoBidSchema,
+  declineSchema,
+  offerAnswerSchema,
+  offerSchema,
+  quoteSchemaFor,
+} from '#domain/schemas/quote.js';
 import { write } from '../http/declare.js';
 import { done } from '../views/allow.js';
 import * as views from '../views/quotes.js';
+import { setAutoBid, turnOffAutoBid } from './autoBids.js';
 import { loadMedians } from './lowQuote.js';
+import { answerOffer, makeOffer, withdrawOffer } from './offers.js';
 import { decline, placeQuote, setAside, takeBackDecline, withdrawQuote } from './quotes.js';
 
 export const quoteRoutes = [
@@ -42,6 +50,46 @@ export const quoteRoutes = [
     inTime: true,
     run: takeBackDecline,
     view: done,
+  }),
+  write('PUT /requests/:id/auto-bid', {
+    summary: 'Have your bid lowered by a step, down to a private floor, whenever it is not first',
+    permission: 'quote',
+    about: 'requests',
+    input: autoBidSchema,
+    inTime: true,
+    run: setAutoBid,
+    view: views.autoBid,
+  }),
+  write('DELETE /requests/:id/auto-bid', {
+    summary: 'Turn your auto-bid off',
+    permission: 'quote',
+    about: 'requests',
+    inTime: true,
+    run: turnOffAutoBid,
+    view: done,
+  }),
+  write('PUT /quotes/:id/offer', {
+    summary: 'After the close, offer one transporter a lower price than its quote',
+    permission: 'award',
+    about: 'quotes',
+    input: offerSchema,
+    run: makeOffer,
+    view: views.offer,
+  }),
+  write('DELETE /quotes/:id/offer', {
+    summary: 'Withdraw an offer that has not been answered',
+    permission: 'award',
+    about: 'quotes',
+    run: withdrawOffer,
+    view: views.offer,
+  }),
+  write('POST /requests/:id/answer-offer', {
+    summary: "Accept the shipper's offer, which revises your quote, or decline it",
+    permission: 'quote',
+    about: 'requests',
+    input: offerAnswerSchema,
+    run: answerOffer,
+    view: views.offer,
   }),
   write('POST /quotes/:id/set-aside', {
     summary: 'Take a quote out of the ranking',

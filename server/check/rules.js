@@ -26,6 +26,7 @@ const FALLING_BIDS = `select 'quote ' || id as fault from (
 const NONE_AFTER_THE_CLOSE = `select 'quote ' || q.id as fault
   from quotes q join requests r on r.id = q.request_id
   where q.created_at >= coalesce(r.auction_ends_at, r.deadline) and coalesce(r.lot_id, r.id) = r.id
+    and not (q.turn_before_offer is not null and q.amount_total < q.revised_from)
     and (q.revised_from is null or not exists (
       select from quotes earlier
       where (earlier.request_id, earlier.transporter_company_id) = (q.request_id, q.transporter_company_id)
@@ -107,7 +108,8 @@ const AUDIT_TRAIL = [
 export const RULES = {
   'An awarded request has one winner, and no other request has any': ONE_WINNER,
   "Each auction bid is lower than its bidder's last": FALLING_BIDS,
-  'No quote came after the close, but for a set-aside one revised': NONE_AFTER_THE_CLOSE,
+  'No quote came after the close, but for a set-aside one revised or an accepted offer':
+    NONE_AFTER_THE_CLOSE,
   'Quote counts match the rankings': QUOTE_COUNTS,
   'A request for several trucks accounts for each': LOTS,
   'Ledgers add up': LEDGERS,

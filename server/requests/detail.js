@@ -1,6 +1,7 @@
 import { can, isShipper } from '#domain/access.js';
 import { ledgerOf } from '#domain/ledger.js';
 import { isLot } from '#domain/lots.js';
+import { shownOfferOf } from '#domain/offers.js';
 import { quoteOpenUntil } from '#domain/quoting.js';
 import { isRanked } from '#domain/ranking.js';
 import { isLive } from '#domain/requests.js';
@@ -9,8 +10,7 @@ import { dayOf } from '#domain/time.js';
 import { isRunning } from '#domain/trip.js';
 import { findContact } from '../accounts/index.js';
 import {
-  findLastQuoteOnRoute,
-  findOwnQuotes,
+  invitationFactsOf,
   declineOf,
   findLotJobs,
   withSpares,
@@ -110,6 +110,7 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   const invitees = [...seats].map(([id, seat]) => ({
     ...inviteeOf(seat),
     isBlocked: blockedIds.has(id),
+    offer: shownOfferOf(request, seat) ?? undefined,
   }));
   invitees.sort((a, b) => a.transporterName.localeCompare(b.transporterName));
   return {
@@ -127,16 +128,15 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
 }
 
 async function forTransporter(context, award) {
-  const { tx, viewer, tender, now } = context;
+  const { tx, tender, now } = context;
   const seat = ownSeat(context);
   const { invitation } = seat;
   const isClosedToIt = invitation.isLeftOut && tender.request.state === 'open';
   const request = isClosedToIt ? { ...tender.request, state: 'closed' } : tender.request;
   const quoteUntil = quoteOpenUntil(request, seat);
-  const [myQuotes, contact, lastOnRoute, daysToPay, fleet] = await Promise.all([
-    findOwnQuotes(tx, request.id, viewer.companyId),
+  const [facts, contact, daysToPay, fleet] = await Promise.all([
+    invitationFactsOf(context, seat),
     findContact(tx, request.companyId, request.createdBy),
-    quoteUntil ? findLastQuoteOnRoute(tx, viewer.companyId, request) : undefined,
     quoteUntil ? payingRecordOf(context, request.companyId) : undefined,
     isRunning(award) && !award.deliveredAt ? fleetForJob(context, award) : undefined,
   ]);
@@ -147,8 +147,7 @@ async function forTransporter(context, award) {
   const liveRank = showsRanks && isRanked(seat.quote) ? await findRank(tx, seat.quote) : null;
   return {
     ...transporterRecordOf(request, award, now),
-    myQuote: myQuotes.at(-1) ?? null,
-    myQuotes,
+    ...facts,
     myRank: showsRanks ? liveRank : invitation.finalRank,
     bidderCount: showsRanks ? request.quoteCount : undefined,
     myCost: await jobCostOf(context, award),
@@ -159,7 +158,6 @@ async function forTransporter(context, award) {
     seenAt: invitation.seenAt,
     quoteUntil,
     contact,
-    lastOnRoute,
     daysToPay,
     ...fleet,
     driverUrl: award && (await driverLinkOf(context, award)),

@@ -1,3 +1,4 @@
+import { standingOf } from '#domain/ranking.js';
 import { findRecord } from '../db/records.js';
 import { first } from '../db/sql.js';
 
@@ -32,13 +33,15 @@ export const findDraftInvitees = (tx, { companyId, draftGroupIds, draftInvitedId
   );
 
 /** A ranked quote's place, in the order of domain/ranking.js. */
-export async function findRank(tx, { requestId, amountTotal, reachedTurn }) {
+export async function findRank(tx, quote) {
+  const { amountTotal, reachedTurn } = standingOf(quote);
   const { rank } = await first(
     tx.query(
       `select count(*) + 1 as rank from quotes
        where request_id = $1 and is_latest and status in ('active', 'won', 'lost')
-         and (amount_total, reached_turn) < ($2::numeric, $3::int)`,
-      [requestId, amountTotal, reachedTurn],
+         and (case when turn_before_offer is null then amount_total else revised_from end,
+           coalesce(turn_before_offer, reached_turn)) < ($2::numeric, $3::int)`,
+      [quote.requestId, amountTotal, reachedTurn],
     ),
   );
   return rank;

@@ -1,4 +1,11 @@
-import { allow, everyone, orAuthor, priceAccess, shipperSide } from './allow.js';
+import {
+  allow,
+  everyone,
+  orAuthor,
+  priceAccess,
+  pricedTransporterSide,
+  shipperSide,
+} from './allow.js';
 
 const isOwn = (viewer, quote) => quote.transporterCompanyId === viewer.companyId;
 
@@ -18,9 +25,17 @@ export const quote = allow(
 export const rankingRow = allow(
   [
     shipperSide,
-    'quoteId transporterCompanyId transporterName rank status revised createdAt truckCount spareCount lotRank',
+    `quoteId transporterCompanyId transporterName rank status revised isOffer isLowestAnyway
+     createdAt truckCount spareCount lotRank`,
   ],
   [mayReadAmounts, AMOUNTS],
+);
+
+export const autoBid = allow([pricedTransporterSide, 'requestId ₹floor ₹step state']);
+
+export const offer = allow(
+  [everyone, 'requestId quoteId state madeAt'],
+  [priceAccess, 'basis ₹amountTotal ₹ratePerTonne ₹ratePerKg'],
 );
 
 export const decline = allow(
@@ -31,10 +46,10 @@ export const decline = allow(
 export const invitee = allow([
   shipperSide,
   'transporterCompanyId transporterName isBlocked isLeftOut seenAt requoteUntil',
-  { decline, quote },
+  { decline, quote, offer },
 ]);
 
 export const invitation = allow(
-  [everyone, 'transporterCompanyId seenAt declineReason'],
+  [everyone, 'transporterCompanyId seenAt declineReason', { offer }],
   [priceAccess, 'declineNote'],
 );

@@ -4,6 +4,7 @@ import { trucksOn } from '#domain/lots.js';
 import {
   closesAt,
   hasRoute,
+  isAuction,
   isLive,
   latenessHours,
   roadKm,
@@ -23,6 +24,7 @@ export function requestRecordOf(request, award, now) {
     unawardedCount: job ? 0 : trucksOn(request),
     closesAt: closesAt(request),
     live: isLive(request),
+    minStep: request.publishedAt && !isAuction(request) ? undefined : request.minStep,
     distanceKm: hasRoute(request) ? roadKm(pickup, drop) : null,
     awardedQuoteId: job?.quoteId,
     tripStatus: job?.tripStatus,

@@ -15,7 +15,7 @@ import {
 import { consignee, contact, fleet, group, place, product, transporter } from './company.js';
 import { adjustment, award, claim, fleetUse, paper, payment, task, tripEvent } from './jobs.js';
 import { jobCost } from './margins.js';
-import { decline, invitee, quote, rankingRow } from './quotes.js';
+import { autoBid, decline, invitee, offer, quote, rankingRow } from './quotes.js';
 
 const terms = allow([everyone, 'advancePct balanceDays'], [priceAccess, 'note']);
 
@@ -78,6 +78,11 @@ const requestFields = allow(
       myQuotes: quote,
       myDecline: decline,
       myCost: jobCost,
+      autoBid,
+      offer,
+      returnTruck: open('truckNumber unloadsOn hasArrived distanceKm', {
+        drop: open('town townHi'),
+      }),
       lastOnRoute: open(
         'requestId basis ₹amountTotal ₹ratePerTonne ₹ratePerKg weightKg outcome createdAt',
       ),

@@ -20,12 +20,13 @@ export class EditableTender {
   #isOneOfMany;
 
   /** `isOneOfMany`: it holds one transporter's seat alone, and its write tells each side once. */
-  constructor(unit, { request, seats, awards, isOneOfMany = false }) {
+  constructor(unit, { request, seats, awards, autoBids = [], isOneOfMany = false }) {
     this.#unit = unit;
     this.#isOneOfMany = isOneOfMany;
     this.request = request;
     this.seats = seats;
     this.awards = awards;
+    this.autoBids = autoBids;
     this.#before = {
       state: request.state,
       quotes: isLive(request) ? rankedQuotes(this) : [],

@@ -9,10 +9,16 @@ const NOT_AT_KNOWN_VERSION = `request_id = any(array(
   where version is distinct from (select version from requests where id = known.id)
 ))`;
 
+// Setting one moves no version, so these are always read.
+const RUNNING_AUTO_BIDS = `
+  select a.*, u.name as set_by_name, u.removed_at is null and u.can_see_prices as owner_may_quote
+  from auto_bids a join users u on u.id = a.set_by
+  where a.request_id = any($1::uuid[]) and a.state = 'on'`;
+
 // The lock is taken in a statement of its own: one that also read the quotes would see stale ones.
 async function assemble(tx, requestsSql, ids, knownVersions) {
   const wanted = [ids, knownVersions];
-  const [requests, invitations, quotes, awards] = await Promise.all([
+  const [requests, invitations, quotes, awards, autoBids] = await Promise.all([
     tx.query(requestsSql, [ids]),
     tx.query(
       `select i.*, (select name from companies where id = i.transporter_company_id) as transporter_name
@@ -21,9 +27,13 @@ async function assemble(tx, requestsSql, ids, knownVersions) {
     ),
     tx.query(`select * from quotes where ${NOT_AT_KNOWN_VERSION} and is_latest`, wanted),
     tx.query(`select * from awards where ${NOT_AT_KNOWN_VERSION} order by seq`, wanted),
+    tx.query(RUNNING_AUTO_BIDS, [ids]),
   ]);
   const tenders = new Map(
-    requests.map((request) => [request.id, { request, seats: new Map(), awards: [] }]),
+    requests.map((request) => [
+      request.id,
+      { request, seats: new Map(), awards: [], autoBids: [] },
+    ]),
   );
   for (const { transporterName, ...invitation } of invitations) {
     const seat = { invitation, transporterName, quote: null };
@@ -34,6 +44,7 @@ async function assemble(tx, requestsSql, ids, knownVersions) {
     if (seat) seat.quote = quote;
   }
   for (const award of awards) tenders.get(award.requestId)?.awards.push(award);
+  for (const autoBid of autoBids) tenders.get(autoBid.requestId)?.autoBids.push(autoBid);
   return [...tenders.values()];
 }
 

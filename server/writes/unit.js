@@ -6,6 +6,7 @@ import { publish } from '../realtime/channel.js';
 /** The audit log's name for a row of each table. */
 const ENTITY_OF_TABLE = {
   adjustments: 'adjustment',
+  auto_bids: 'autoBid',
   awards: 'award',
   billing_details: 'billing',
   bills: 'bill',

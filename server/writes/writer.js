@@ -1,5 +1,6 @@
 import { ensure, Refusal } from '#domain/errors.js';
 import { lockCompany } from '../accounts/index.js';
+import { runAutoBids } from '../bidding/index.js';
 import { isRetryable, isUnavailable } from '../db/index.js';
 import { createAuctionCache } from './auctionCache.js';
 import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
@@ -58,6 +59,7 @@ export function createWriter(app) {
       }
     }
     Object.assign(unit, { actor: null, now: lockedAt });
+    for (const tender of tenders.values()) runAutoBids({ unit, tender, now: unit.now });
     for (const tender of tenders.values()) tender.finish();
     await unit.flush();
     return { results, tenders };

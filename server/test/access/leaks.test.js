@@ -16,7 +16,8 @@ const cast = await createCast(server);
 const secrets = createSecrets();
 const { gather } = await watch(cast, WATCHED);
 
-const ANY_AMOUNT = /"-?(?!0\.00")\d+\.\d\d"/;
+// An auction's smallest step is the shipper's own setting, and tells of no bid.
+const ANY_AMOUNT = /(?<!"minStep":)"-?(?!0\.00")\d+\.\d\d"/;
 
 /** Catches what the story did not plant: any figure worked out from a price. */
 const amountsSentTo = (viewers, sources) =>

@@ -54,6 +54,8 @@ POST /requests                    Y  -  -  ?  !  !    -  -  -  -  -  -
 PATCH /requests/:id               Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/cancel         Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /quotes/:id/set-aside        Y  -  -  ?  !  !    -  -  -  -  -  -
+PUT /quotes/:id/offer             Y  -  -  ?  !  !    -  -  -  -  -  -
+DELETE /quotes/:id/offer          Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/award          Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/award-trucks   Y  -  -  ?  !  !    -  -  -  -  -  -
 POST /requests/:id/take-back      Y  -  -  ?  !  !    -  -  -  -  -  -
@@ -146,6 +148,9 @@ GET /money/adjustments            -  -  -  -  !  !    Y  Y  Y  Y  Y  -
 GET /earnings                     -  -  -  -  !  !    Y  Y  Y  Y  Y  -
 POST /requests/:id/quotes         -  -  -  -  !  !    Y  Y  Y  Y  ?  -
 POST /requests/:id/withdraw       -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+PUT /requests/:id/auto-bid        -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+DELETE /requests/:id/auto-bid     -  -  -  -  !  !    Y  Y  Y  Y  ?  -
+POST /requests/:id/answer-offer   -  -  -  -  !  !    Y  Y  Y  Y  ?  -
 POST /requests/:id/decline        -  -  -  -  !  !    Y  Y  Y  Y  ?  -
 DELETE /requests/:id/decline      -  -  -  -  !  !    Y  Y  Y  Y  ?  -
 POST /requests/:id/confirm        -  -  -  -  !  !    Y  Y  ?  ?  ?  Y

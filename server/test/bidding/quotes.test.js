@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, later, MINUTE } from '#domain/time.js';
+import { addDays, DAY, dayOf, HOUR, later, MINUTE } from '#domain/time.js';
 import { statementLines } from '../support/accounts.js';
 import { refused } from '../support/client.js';
 import { join } from '../support/people.js';
@@ -67,6 +67,35 @@ test('a quote replaces only the one that its sender had in view, and names who s
   await quote(me, request, '54000', { replacesId: first.id });
   await refused(quote(colleague, request, '53000', { replacesId: first.id }), 'changed_meanwhile');
   await quote(colleague, request, '53000');
+});
+
+test("an invitation names the transporter's own truck that unloads near the pickup in time", async () => {
+  const world = await createWorld(server);
+  const [me, rival] = world.transporters;
+  const at = (placeId) => ({ text: 'Gate 1', placeId });
+  const trip = await world.inTransit(['50000'], { pickup: at('indore-mp'), drop: at('valsad-gj') });
+  const { award, expectedDelivery } = await world.detail(trip);
+  const unloadsOn = dayOf(expectedDelivery);
+  const truckFor = async (days, changes, who = me) =>
+    (
+      await world.detail(
+        await world.publish({ loadDate: addDays(unloadsOn, days), ...changes }),
+        who,
+      )
+    ).returnTruck;
+
+  const truck = await truckFor(1);
+  assert.deepEqual(
+    [truck.truckNumber, truck.drop.town, truck.unloadsOn],
+    [award.truckNumber, 'Valsad', unloadsOn],
+  );
+  const others = [
+    truckFor(4),
+    truckFor(-2),
+    truckFor(1, { pickup: at('pune-mh') }),
+    truckFor(1, {}, rival),
+  ];
+  assert.deepEqual(await Promise.all(others), [null, null, null, null]);
 });
 
 test('of equal totals, whoever reached it first ranks first, even after sending it again', async () => {

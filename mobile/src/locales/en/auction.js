@@ -20,6 +20,23 @@ export default {
   goOnBidding: 'Seen: go on bidding',
   extensionRule: 'A bid in the last {{duration}} adds {{duration}}.',
   extended: 'Time extended: now ends at {{time}}',
+  auto: {
+    title: 'Auto-bid',
+    how: 'While the auction is live, your bid is lowered step by step until you are first, and never below your floor. It works with the app closed. Nobody outside your company sees it.',
+    floor: 'Your floor, for the whole truck',
+    floorHint: 'Your bid now is {{total}}',
+    start: 'Start auto-bid',
+    turnOff: 'Turn off',
+    low: {
+      title: 'Go as low as {{floor}}?',
+      message: 'That is far below your bid of {{total}}. Each bid on the way binds you.',
+    },
+    states: {
+      on: 'Auto-bid is on, down to {{floor}}',
+      at_floor: 'Auto-bid has reached your floor of {{floor}}',
+      stopped: 'Auto-bid has stopped. Check the load, then start it again.',
+    },
+  },
   console: {
     bidders_zero: 'No bids yet',
     bidders_one: '{{count}} of {{invited}} has bid',

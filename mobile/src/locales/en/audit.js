@@ -43,6 +43,10 @@ export default {
       sent: '{{actor}} invited {{subject}} to quote',
       seen: '{{subject}} opened the invitation',
       declined: '{{subject}} declined the load',
+      offered: '{{actor}} offered {{subject}} a lower price',
+      offer_withdrawn: '{{actor}} withdrew the offer to {{subject}}',
+      offer_accepted: '{{subject}} accepted the offer',
+      offer_declined: '{{subject}} declined the offer',
       decline_taken_back: '{{subject}} took back its decline',
     },
     quote: {

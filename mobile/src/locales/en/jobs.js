@@ -29,6 +29,7 @@ export default {
   },
   actions: {
     quote: 'Send quote',
+    offer: 'Answer offer',
     confirm: 'Confirm the job',
     dispatch: 'Send the truck',
     auction: 'See your bid',

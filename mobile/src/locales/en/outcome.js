@@ -27,6 +27,15 @@ export default {
   },
   finalRank: 'Your final rank: #{{rank}}',
   closingRank: 'Your rank at the close: #{{rank}} of {{bidders}}',
+  offer: {
+    title: 'The shipper offers',
+    stands:
+      'Your quote of {{total}} stands unless you accept. Accepting does not yet win the load.',
+    accept: 'Accept {{total}}',
+    decline: 'Decline',
+    accepted: 'You accepted the offer of {{total}}.',
+    declined: 'You declined the offer of {{total}}. Your quote stands.',
+  },
   yourQuotes: 'Your quotes',
   quoteStatus: {
     active: 'In the running',

@@ -35,6 +35,18 @@ export default {
     done_one: '{{count}} truck awarded',
     done_other: '{{count}} trucks awarded',
   },
+  offer: {
+    button: 'Offer less',
+    named: 'Offer {{name}} a lower price',
+    how: 'Their quote of {{price}} stands until they accept. No other transporter is told.',
+    amount: 'Your offer',
+    send: 'Send offer',
+    done: 'Offer sent to {{name}}',
+    withdraw: 'Withdraw the offer',
+    open: 'Offered {{amount}}: waiting for an answer',
+    declined: 'Declined an offer of {{amount}}',
+    agreed: 'Accepted an offer',
+  },
   setAside: {
     button: 'Set aside',
     named: 'Set aside the quote of {{name}}',

@@ -43,6 +43,10 @@ export default {
       sent: '{{actor}} ने {{subject}} से भाड़ा माँगा',
       seen: '{{subject}} ने न्योता खोला',
       declined: '{{subject}} ने लोड के लिए मना किया',
+      offered: '{{actor}} ने {{subject}} को कम भाड़े का ऑफ़र दिया',
+      offer_withdrawn: '{{actor}} ने {{subject}} को दिया ऑफ़र वापस लिया',
+      offer_accepted: '{{subject}} ने ऑफ़र मान लिया',
+      offer_declined: '{{subject}} ने ऑफ़र नहीं माना',
       decline_taken_back: '{{subject}} ने अपनी ना वापस ली',
     },
     quote: {

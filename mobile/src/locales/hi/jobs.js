@@ -29,6 +29,7 @@ export default {
   },
   actions: {
     quote: 'भाड़ा बताएँ',
+    offer: 'ऑफ़र देखें',
     confirm: 'काम पक्का करें',
     dispatch: 'गाड़ी भेजें',
     auction: 'अपनी बोली देखें',

@@ -27,6 +27,14 @@ export default {
   },
   finalRank: 'आपकी रैंक {{rank}} रही',
   closingRank: 'बंद होने पर आपकी रैंक: {{bidders}} में से #{{rank}}',
+  offer: {
+    title: 'पार्टी का ऑफ़र',
+    stands: 'ऑफ़र न मानें तो आपकी {{total}} की बोली बनी रहेगी। मानने से अभी काम पक्का नहीं होता।',
+    accept: '{{total}} मंज़ूर',
+    decline: 'मना करें',
+    accepted: 'आपने {{total}} का ऑफ़र मान लिया।',
+    declined: 'आपने {{total}} का ऑफ़र मना किया। आपकी बोली बनी हुई है।',
+  },
   yourQuotes: 'आपकी बोलियाँ',
   quoteStatus: {
     active: 'मुकाबले में है',

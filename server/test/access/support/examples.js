@@ -33,6 +33,22 @@ const paper = after(awarded, ({ id }, actor) =>
   actor.post(`/requests/${id}/documents`, paperForm({ kind: 'photo' })),
 );
 const firstQuote = after(closed, ({ quotes }) => quotes[0]);
+const autoBid = { floor: '40000', step: '500' };
+async function bidOn({ world, beforeBlocking }, actor) {
+  const auction = await beforeBlocking(() => world.auction());
+  await actor.post(`/requests/${auction.id}/quotes`, { basis: 'truck', amount: '50000' });
+  return auction;
+}
+const autoBidding = async (cast, actor) => {
+  const auction = await bidOn(cast, actor);
+  await actor.put(`/requests/${auction.id}/auto-bid`, autoBid);
+  return auction;
+};
+const offered = after(closed, async (request, _actor, { director }) => {
+  for (const { id } of request.quotes)
+    await director.put(`/quotes/${id}/offer`, { amount: '45000' });
+  return request;
+});
 const payment = after(awarded, (request, _actor, { world }) => world.pay(request, '1000'));
 const status = after(inTransit, (request, _actor, { winner }) => report(winner, request, 'on_way'));
 const linked = after(inTransit, async (request, _actor, { winner }) => {
@@ -167,6 +183,11 @@ const EXAMPLES = {
   'POST /requests/:id/take-back': on(awarded, { reason }),
 
   'POST /requests/:id/quotes': on(open, { basis: 'truck', amount: '50000' }),
+  'PUT /requests/:id/auto-bid': on(bidOn, autoBid),
+  'DELETE /requests/:id/auto-bid': on(autoBidding),
+  'PUT /quotes/:id/offer': on(firstQuote, { amount: '45000' }),
+  'DELETE /quotes/:id/offer': on(after(offered, ({ quotes }) => quotes[0])),
+  'POST /requests/:id/answer-offer': on(offered, { accept: true, amountTotal: '45000' }),
   'POST /requests/:id/withdraw': on(quoted),
   'POST /requests/:id/decline': on(open, { reason: 'no_truck' }),
   'DELETE /requests/:id/decline': on(declined),

@@ -190,6 +190,9 @@ export async function* playStory(cast, secrets) {
   server.clock.set(later(auction.deadline, -MINUTE));
   const lastBid = await bid('winner', auction, '896152.31', PRICED);
   derived('the gap', subtract('912647.77', lastBid.amountTotal));
+  const floor = '874319.57';
+  secrets.amount("the winner's floor", floor, ['winner']);
+  await winner.put(`/requests/${auction.id}/auto-bid`, { floor, step: '500' });
   yield 'live';
 
   server.clock.set(sealed.deadline);
@@ -197,6 +200,8 @@ export async function* playStory(cast, secrets) {
   await setAside(mistaken, 'Tapir');
   const revised = await bid('loser', sealed, '751278.63', PRICED);
   derived('the gap', subtract(revised.amountTotal, lowest.amountTotal));
+  plantPrice('an offer', '741836.91', [...PRICED, 'loser']);
+  await director.put(`/quotes/${revised.id}/offer`, { amount: '741836.91' });
   yield 'closed';
 
   await award(lot, forLot[0], 'Oryx');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive, subtract } from '#domain/money.js';
+import { canOffer } from '#domain/offers.js';
 import { canSetAside } from '#domain/quoting.js';
 import {
   Button,
@@ -15,6 +16,7 @@ import {
 import { dotted, formatInstant, formatPerTonne, formatRateOf } from '../../../format';
 import { useCan } from '../../../hooks';
 import { callPhone } from '../../common/contact';
+import { OfferLine, OfferSheet } from './OfferSheet';
 import { AwardSheet, SetAsideSheet } from './QuoteSheets';
 import { bidderOf, recordTextOf } from './requestWords';
 
@@ -106,9 +108,10 @@ function QuoteRow({ row, request, ruled, children }) {
       <Facts request={request} row={row} />
       {row.revised && (
         <IconLine icon="history" tone="amber">
-          {dotted(t('ranking.revised'), was)}
+          {dotted(t(row.isOffer ? 'ranking.offer.agreed' : 'ranking.revised'), was)}
         </IconLine>
       )}
+      <OfferLine request={request} row={row} />
       {children}
     </Stack>
   );
@@ -136,12 +139,15 @@ export function RankingRows({ request, rows = request.ranking, actions = false }
         {rows.map((row, index) => (
           <QuoteRow key={row.transporterCompanyId} row={row} request={request} ruled={index > 0}>
             {mayAct && (
-              <Inline justify="flex-end">
+              <Inline wrap justify="flex-end">
                 <Button
                   variant="text"
                   tone="neutral"
                   {...buttonFor(SetAsideSheet, 'setAside', row)}
                 />
+                {canOffer(request, row) && (
+                  <Button variant="text" {...buttonFor(OfferSheet, 'offer', row)} />
+                )}
                 {isAwardedAlone(request, row) && (
                   <Button variant="tonal" {...buttonFor(AwardSheet, 'award', row)} />
                 )}

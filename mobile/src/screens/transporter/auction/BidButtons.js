@@ -7,6 +7,7 @@ import { Button, Inline, Sheet, SubmitButton, Text } from '../../../components';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { SendNotice } from '../quoting/SendNotice';
 import { useQuoteForm } from '../quoting/useQuoteForm';
+import { AutoBidButton } from './AutoBid';
 
 function OtherAmountSheet({ request, sender, onClose }) {
   const { t } = useTranslation();
@@ -74,12 +75,16 @@ export function BidButtons({ request, sender }) {
           />
         ))}
       </Inline>
-      <Button
-        variant="outlined"
-        label={t(isSending ? 'auction.sending' : 'auction.otherAmount')}
-        busy={isSending}
-        onPress={() => setTyping(true)}
-      />
+      <Inline align="stretch">
+        <Button
+          grow
+          variant="outlined"
+          label={t(isSending ? 'auction.sending' : 'auction.otherAmount')}
+          busy={isSending}
+          onPress={() => setTyping(true)}
+        />
+        <AutoBidButton grow request={request} />
+      </Inline>
       {isTyping && (
         <OtherAmountSheet request={request} sender={sender} onClose={() => setTyping(false)} />
       )}

@@ -21,6 +21,7 @@ import { DetailsSheet } from '../quoting/DetailsSheet';
 import { changedText, LoadChanged } from '../quoting/LoadChanged';
 import { receivedText } from '../quoting/receivedText';
 import { useUsualBasis } from '../quoting/usualBasis';
+import { AutoBidState } from './AutoBid';
 import { BidButtons } from './BidButtons';
 import { useAuctionAlerts } from './useAuctionAlerts';
 
@@ -115,6 +116,7 @@ export function LiveAuction({ query, request, sender }) {
         </Stack>
       </Inline>
       <OwnBid request={request} onPress={() => setShowsDetails(true)} />
+      <AutoBidState request={request} />
       {isStale ? (
         <Notice tone="amber" icon="cloud-off-outline" text={t('auction.stale')} />
       ) : (

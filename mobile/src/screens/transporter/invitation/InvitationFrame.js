@@ -6,7 +6,7 @@ import { Screen, StaleNotice, Text, TimeLeft } from '../../../components';
 import { ClockPill } from '../../common/auction/AuctionClock';
 import { DetailsSheet } from '../quoting/DetailsSheet';
 import { OwnQuotes } from '../quoting/OwnQuotes';
-import { LoadSummary, TermsSummary } from './Summaries';
+import { LoadSummary, ReturnTruck, TermsSummary } from './Summaries';
 
 const ROOMY_HEIGHT = 760;
 
@@ -55,6 +55,7 @@ export function InvitationFrame({ query, request, queue, footer, crowded, childr
       <StaleNotice query={query} />
       {showsDetails && (
         <DetailsSheet request={request} onClose={() => setShowsDetails(false)}>
+          <ReturnTruck request={request} />
           <OwnQuotes request={request} />
         </DetailsSheet>
       )}

@@ -16,6 +16,7 @@ import {
 import { formatInstant, formatRateOf } from '../../../format';
 import { REPEATABLE, useUser, useWrite } from '../../../hooks';
 import { toastFailure } from '../../common/toastFailure';
+import { AutoBidButton, AutoBidState } from '../auction/AutoBid';
 import { LoadChanged } from '../quoting/LoadChanged';
 import { receivedText } from '../quoting/receivedText';
 import { SendNotice } from '../quoting/SendNotice';
@@ -64,6 +65,7 @@ export function QuoteReceived({ query, request, sender, queue, setTyping }) {
       <SendNotice news={sender.news} onRetry={sender.sendQuietly} />
       <FailureNotice failure={withdraw.error} />
       <Inline align="stretch">
+        {isAuction(request) && <AutoBidButton grow={2} request={request} />}
         {canWithdraw(request, { quote: myQuote }) && (
           <Button
             grow={2}
@@ -106,6 +108,7 @@ export function QuoteReceived({ query, request, sender, queue, setTyping }) {
         )}
         <Text variant="meta">{totalInWords(myQuote.amountTotal, terms)}</Text>
       </Card>
+      <AutoBidState request={request} />
       <WhatNext request={request} />
     </InvitationFrame>
   );

@@ -16,6 +16,7 @@ import { outcomeStatus } from '../outcomeStatus';
 import { CallShipper } from '../quoting/CallShipper';
 import { OwnQuotes } from '../quoting/OwnQuotes';
 import { SendNotice } from '../quoting/SendNotice';
+import { OfferCard } from './OfferCard';
 
 function reasonOf({ outcome, myDecline, myQuote, award, cancelCause }) {
   if (outcome === 'cancelled') return formatCancelCause(cancelCause);
@@ -66,6 +67,7 @@ export function Outcome({ query, request, sender }) {
       <StaleNotice query={query} />
       <SendNotice news={sender.news} />
       <UnsentNotices requestId={request.id} />
+      <OfferCard request={request} />
       <Verdict request={request} />
       <LinkedRequests request={request} title={t('load.trucksWon')} />
       <MoneyCard request={request} />
