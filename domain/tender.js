@@ -58,11 +58,14 @@ export const rankingOf = (tender) =>
     }),
   }));
 
-/** The rank that a transporter is told. On a lot, those whose trucks went to linked requests count. */
-export function finalRankOf({ seats }, { transporterCompanyId }) {
-  const own = standingOf(seats.get(transporterCompanyId).quote);
+/**
+ * The rank that a transporter is told, unless `placeOf` places the quotes otherwise. On a lot, those
+ * whose trucks went to linked requests count.
+ */
+export function finalRankOf({ seats }, { transporterCompanyId }, placeOf = standingOf) {
+  const own = placeOf(seats.get(transporterCompanyId).quote);
   const counts = (other) => isRanked(other) || other?.status === 'allotted';
-  const isAhead = ({ quote }) => counts(quote) && lowestFirst(standingOf(quote), own) < 0;
+  const isAhead = ({ quote }) => counts(quote) && lowestFirst(placeOf(quote), own) < 0;
   return 1 + [...seats.values()].filter(isAhead).length;
 }
 

@@ -23,8 +23,11 @@ export const withSpares = ({ request, seats }, rows, jobs) =>
   rows.map((row) => {
     const { quote, invitation } = seats.get(row.transporterCompanyId);
     const offer = { ...row, truckCount: Math.min(quote.truckCount, request.truckCount) };
-    const lotRank = invitation.finalRank ?? finalRankOf({ seats }, row);
-    return { ...offer, lotRank, spareCount: spareOf(offer, jobs) };
+    const toldRank = invitation.finalRank ?? finalRankOf({ seats }, row);
+    // An accepted offer moves the ranking that the shipper sees, and no rank that is told.
+    const hasOffers = rows.some(({ isOffer }) => isOffer);
+    const lotRank = hasOffers ? finalRankOf({ seats }, row, (one) => one) : toldRank;
+    return { ...offer, lotRank, toldRank, spareCount: spareOf(offer, jobs) };
   });
 
 /** A new request for one of the lot's trucks. */
@@ -103,7 +106,7 @@ export async function awardTrucks(context) {
 
   for (const winner of winners) {
     const linked = splitOff(context, lot, company);
-    await awardOne(context, linked, carrySeat(linked, lot.seatOf(winner)), winner.lotRank);
+    await awardOne(context, linked, carrySeat(linked, lot.seatOf(winner)), winner.toldRank);
     jobs.push({ transporterCompanyId: winner.transporterCompanyId });
   }
   // Nobody who has won a truck is told that it lost.
@@ -112,7 +115,7 @@ export async function awardTrucks(context) {
     const isDone = last || spareOf(seat.quote, jobs) === 0;
     if (isDone && trucksUsedBy(jobs, companyId) > 0) lot.changeQuote(seat, { status: 'allotted' });
   }
-  if (last) await awardOne(context, lot, lot.seatOf(last), last.lotRank);
+  if (last) await awardOne(context, lot, lot.seatOf(last), last.toldRank);
   else winners.forEach((winner) => lot.refresh(lot.seatOf(winner)));
   return shipperRecordOf(lot, now);
 }

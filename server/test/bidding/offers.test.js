@@ -46,6 +46,7 @@ test('an accepted offer is a revised quote that no rival learns of, and passing 
     [first.transporterCompanyId, first.ratePerTonne, first.revised, first.revisedFrom],
     [b.companyId, '4900.00', true, '52000.00'],
   );
+  assert.equal(first.lotRank ?? first.rank, 1);
   assert.deepEqual(await tasksOf(b, request), []);
   assert.deepEqual(await rivalSees(), before);
   assert.equal(rival.events.length, heard);

@@ -45,7 +45,8 @@ export function sendNewsOf({ myQuote, last, attempt, failure }) {
     const { quote, price } = unsent.attempt;
     news.received ??= newerThan(unsent.attempt, myQuote)?.amountTotal;
     // The same amount, typed again, shares the fate of the first.
-    if (![news.received, news.unconfirmed].includes(price.amountTotal)) {
+    const hasSameTrucks = !last || last.input.quote.truckCount === quote.truckCount;
+    if (!hasSameTrucks || ![news.received, news.unconfirmed].includes(price.amountTotal)) {
       const retry = canRetry(unsent.failure) ? quote : undefined;
       return { ...news, unsent: price.amountTotal, failure: unsent.failure, retry };
     }

@@ -62,7 +62,10 @@ export function useQuoteForm({ request, sender, onSent, onDone }) {
   const isOwnAndNew =
     myQuote?.id !== start.id && myQuote?.status === 'active' && myQuote.createdBy === user.id;
   const stands =
-    isOwnAndNew && typed?.basis === myQuote.basis && typed.amount === typedFigureOf(myQuote);
+    isOwnAndNew &&
+    typed?.basis === myQuote.basis &&
+    typed.amount === typedFigureOf(myQuote) &&
+    (typed.truckCount ?? myQuote.truckCount) === myQuote.truckCount;
   useEffect(() => {
     if (stands) onDone();
   }, [stands, onDone]);
