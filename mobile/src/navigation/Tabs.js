@@ -1,12 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Count, Icon, Text } from '../components';
 import { useFontScale } from '../platform/textSize';
-import { useIsOnScreen } from '../hooks';
 import { PaneContext, useIsWide, useTheme } from '../theme';
 import { labelOfTab, TabsContext } from './TabsContext';
 
@@ -38,7 +37,8 @@ function TabLabel({ focused, color, count, children }) {
 
 /** The first tab lies under whatever a link opens. Drawing its list would hold that screen up. */
 function OnceSeen({ children }) {
-  const isOnScreen = useIsOnScreen();
+  const isBeside = useContext(PaneContext) === 'beside';
+  const isOnScreen = useIsFocused() || isBeside;
   const [isSeen, setSeen] = useState(isOnScreen);
   if (isOnScreen && !isSeen) setSeen(true);
   return isSeen ? children : null;

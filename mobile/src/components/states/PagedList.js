@@ -10,6 +10,7 @@ import { Stack } from '../layout/Stack';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 import { EmptyState } from './EmptyState';
 import { dataOf, NoData, StaleNotice } from './Loaded';
+import { SteadyRow } from './SteadyRow';
 
 const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
 const AT_ONCE = { minimumViewTime: 0 };
@@ -58,7 +59,9 @@ export function PagedList({
     return (
       <Stack gap="sm" style={[inset, { paddingBottom: rowGap }]}>
         {opensSection ? <SectionTitle title={section} /> : null}
-        <AsRowContext value={asRows}>{renderItem(item, index)}</AsRowContext>
+        <AsRowContext value={asRows}>
+          <SteadyRow>{renderItem(item, index)}</SteadyRow>
+        </AsRowContext>
       </Stack>
     );
   }

@@ -66,7 +66,8 @@ function emptyOf({ kind, shippers, navigation }, t) {
 export function JobsScreen({ navigation }) {
   const { t } = useTranslation();
   const { list, jobs } = useJobs();
-  const now = useNow(15 * SECOND);
+  // To the minute, so that rows are not drawn again for nothing.
+  const now = `${useNow(15 * SECOND).slice(0, 16)}:00.000Z`;
   const [kind, setKind] = useState('');
   const all = jobs ? arrange(jobs, now) : [];
   const counts = jobs && countsOf(all, list, now);
