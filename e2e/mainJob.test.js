@@ -71,8 +71,9 @@ test('from an empty database: invitation, sealed quotes, award and bid history',
     await signUp(phone, server, { number, name: 'Sample Owner', companyName, inviteCode });
     phones.push(phone);
   }
-  await director.see('Choose all 2');
-  await fillTheRest(director);
+  await director.control(/^Transporters: .*Sample Carriers/).waitFor();
+  await director.see('2 transporters will be invited.');
+  await fillTheRest(director, { invitesAll: false });
   await director.tap('Publish');
   await director.see('No quotes yet');
 

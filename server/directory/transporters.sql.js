@@ -10,9 +10,12 @@ const PHONE = sql`coalesce(c.invited_phone, (
 ))`;
 
 const COLUMNS = sql`c.id, r.id as link_id, r.transporter_company_id, r.name, r.status, r.group_ids,
-  r.created_at, c.invited_phone is null as has_joined, ${PHONE} as phone`;
+  r.stand_in_id, r.created_at, c.invited_phone is null as has_joined, ${PHONE} as phone`;
 
-const usableInvites = (shipperId, now) => sql`from invites i
+// `offset 0` keeps the planner from a shipper's index, which looks as good until its lists are long.
+const invitesTo = (phone) => sql`(select * from invites where phone = ${phone} offset 0)`;
+
+const usableInvites = (shipperId, now, invites = sql`invites`) => sql`from ${invites} i
   where i.company_id = ${shipperId} and i.role = 'transporter'
     and i.used_at is null and i.revoked_at is null and i.expires_at > ${now}`;
 
@@ -24,7 +27,7 @@ const LINKS = sql`from transporter_links r, lateral (
 const listed = (shipperId, now) => sql`${LINKS}
   where r.shipper_company_id = ${shipperId} and (
     c.invited_phone is null
-    or exists (select ${usableInvites(shipperId, now)} and i.phone = c.invited_phone offset 0)
+    or exists (select ${usableInvites(shipperId, now, invitesTo(sql`c.invited_phone`))})
   )`;
 
 export function findTransporters(tx, shipperId, { q, all, status, now, ...page }) {
@@ -47,11 +50,13 @@ export const findTransportersById = (tx, shipperId, ids, { hold = false } = {}) 
     tx,
     sql`select asked.id as asked_id, found.*
         from unnest(${ids}::uuid[]) with ordinality asked (id, place), lateral (
-          select ${COLUMNS} ${LINKS}
-          where r.shipper_company_id = ${shipperId} and r.transporter_company_id =
-            (select coalesce(joined_as, id) from companies where id = asked.id)
+          select id, shipper_company_id from transporter_links where transporter_company_id =
+            (select coalesce(joined_as, id) from companies where id = asked.id) offset 0
+        ) link, lateral (
+          select ${COLUMNS} ${LINKS} where r.id = link.id
           offset 0 ${when(hold, sql`for key share of r`)}
-        ) found order by asked.place`,
+        ) found
+        where link.shipper_company_id = ${shipperId} order by asked.place`,
   );
 
 /** A `from` clause whose rows are the groups' members. */
@@ -72,7 +77,7 @@ export const findInvitesToPhones = (tx, shipperId, phones, now) =>
   run(
     tx,
     sql`select found.* from unnest(${phones}::text[]) wanted (phone), lateral (
-          select i.* ${usableInvites(shipperId, now)} and i.phone = wanted.phone
+          select i.* ${usableInvites(shipperId, now, invitesTo(sql`wanted.phone`))}
           order by i.expires_at desc limit 1
         ) found`,
   );

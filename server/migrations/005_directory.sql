@@ -50,8 +50,8 @@ alter table companies
   add column invited_phone text,
   add column joined_as uuid references companies initially deferred;
 create index companies_standing_in on companies (invited_phone) where invited_phone is not null;
-create index companies_joined on companies (joined_as) where joined_as is not null;
 alter table invites add column name text;
+alter table transporter_links add column stand_in_id uuid references companies initially deferred;
 
 -- A copy of the transporter's name, so that a page of the list needs no sorting.
 alter table transporter_links add column name text not null default '';

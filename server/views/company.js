@@ -25,7 +25,7 @@ export const group = open(
   { members: open(TRANSPORTER) },
 );
 export const transporter = open(
-  `${TRANSPORTER} askedId groupIds createdAt
+  `${TRANSPORTER} standInId groupIds createdAt
    invitedCount quoteCount winCount deliveredCount onTimeCount`,
   { contact, invite, groups: open('id name') },
 );

@@ -49,6 +49,15 @@ function useDropBlocked({ control, getValues, setValue }) {
   }, [error, getValues, setValue]);
 }
 
+/** One that was chosen before it joined has another id afterwards. */
+function useIdsOfJoined({ setValue }, invitedIds, transporters) {
+  useEffect(() => {
+    const joinedAs = (id) => transporters.find(({ standInId }) => standInId === id)?.id;
+    if (!invitedIds.some(joinedAs)) return;
+    setValue('invitedIds', [...new Set(invitedIds.map((id) => joinedAs(id) ?? id))]);
+  }, [setValue, invitedIds, transporters]);
+}
+
 function GroupField({ form, choices: { groups, groupCount }, chosenIds }) {
   const { t } = useTranslation();
   const field = { form, name: 'groupIds', label: t('transporters.groups.title'), multiple: true };
@@ -80,6 +89,7 @@ export function InviteeFields({ form, choices, alreadyInvited = NOBODY, noneText
   const isNew = (id) => !alreadyInvited.includes(id);
   const count = [...new Set([...invitedIds, ...useMemberIds(groupIds)])].filter(isNew).length;
   const { transporters, transporterCount } = choices;
+  useIdsOfJoined(form, invitedIds, transporters);
   const total = transporterCount - transporters.filter(({ id }) => !isNew(id)).length;
 
   const everyone = useMutation({

@@ -17,14 +17,9 @@ const STARTS_AS = {
 const blankOf = (name) => (name in STARTS_AS ? STARTS_AS[name] : '');
 
 /** Those who were blocked, and groups that were deleted, since the request was saved drop out. */
-function inviteesStillOffered({ invitedIds = [], groupIds = [] }, { transporters, goneIds }) {
+function inviteesStillOffered({ invitedIds = [], groupIds = [] }, { goneIds }) {
   const isThere = (id) => !goneIds.includes(id);
-  // One that was invited before it joined has another id now.
-  const currentId = (id) => transporters.find(({ askedId }) => askedId === id)?.id ?? id;
-  return {
-    invitedIds: [...new Set(invitedIds.filter(isThere).map(currentId))],
-    groupIds: groupIds.filter(isThere),
-  };
+  return { invitedIds: invitedIds.filter(isThere), groupIds: groupIds.filter(isThere) };
 }
 
 /** The form's starting values from a request, or for a new one from the last pickup and terms. */
