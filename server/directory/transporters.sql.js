@@ -15,7 +15,7 @@ const COLUMNS = sql`c.id, r.id as link_id, r.transporter_company_id, r.name, r.s
 // `offset 0` keeps the planner from a shipper's index, which looks as good until its lists are long.
 const invitesTo = (phone) => sql`(select * from invites where phone = ${phone} offset 0)`;
 
-const usableInvites = (shipperId, now, invites = sql`invites`) => sql`from ${invites} i
+const usableInvites = (shipperId, now, phone) => sql`from ${invitesTo(phone)} i
   where i.company_id = ${shipperId} and i.role = 'transporter'
     and i.used_at is null and i.revoked_at is null and i.expires_at > ${now}`;
 
@@ -27,7 +27,7 @@ const LINKS = sql`from transporter_links r, lateral (
 const listed = (shipperId, now) => sql`${LINKS}
   where r.shipper_company_id = ${shipperId} and (
     c.invited_phone is null
-    or exists (select ${usableInvites(shipperId, now, invitesTo(sql`c.invited_phone`))})
+    or exists (select ${usableInvites(shipperId, now, sql`c.invited_phone`)})
   )`;
 
 export function findTransporters(tx, shipperId, { q, all, status, now, ...page }) {
@@ -73,11 +73,14 @@ export const membersOf = (shipperId, groupIds, { now, columns = COLUMNS, hold })
 export const findMembers = (tx, shipperId, groupIds, options) =>
   run(tx, sql`select * ${membersOf(shipperId, groupIds, options)} order by lower(name), id`);
 
+export const findPhones = (tx, ids) =>
+  run(tx, sql`select c.id, ${PHONE} as phone from companies c where c.id = any(${ids}::uuid[])`);
+
 export const findInvitesToPhones = (tx, shipperId, phones, now) =>
   run(
     tx,
     sql`select found.* from unnest(${phones}::text[]) wanted (phone), lateral (
-          select i.* ${usableInvites(shipperId, now, invitesTo(sql`wanted.phone`))}
+          select i.* ${usableInvites(shipperId, now, sql`wanted.phone`)}
           order by i.expires_at desc limit 1
         ) found`,
   );

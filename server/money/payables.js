@@ -1,6 +1,7 @@
 import { compare } from '#domain/money.js';
 import { dayOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
+import { withNamesakesApart } from '../directory/index.js';
 import { pageOf } from '../db/sql.js';
 import { withLedgers } from './bothSides.js';
 import { countOpenClaims } from './claims.sql.js';
@@ -20,7 +21,7 @@ export async function totalPayables({ tx, viewer, now }) {
   const account = accountOf(viewer);
   const [awards, partners, openClaimCount, missingTransfers] = await Promise.all([
     findUnsettledLedgers(tx, account),
-    findPartners(tx, viewer.companyId),
+    findPartners(tx, viewer.companyId).then((all) => withNamesakesApart(tx, all)),
     countOpenClaims(tx, account),
     findNotReceived(tx, account),
   ]);

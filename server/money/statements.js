@@ -4,6 +4,7 @@ import { sum } from '#domain/money.js';
 import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
 import { wholeList } from '../db/sql.js';
+import { withNamesakesApart } from '../directory/index.js';
 import { partnerOf } from './bothSides.js';
 import { accountOf } from './parts.sql.js';
 import {
@@ -13,8 +14,10 @@ import {
   findTransferEntries,
 } from './statements.sql.js';
 
-export const listPartners = async ({ tx, viewer }) =>
-  wholeList(await findPartners(tx, viewer.companyId));
+export async function listPartners({ tx, viewer }) {
+  const partners = await findPartners(tx, viewer.companyId);
+  return wholeList(isShipper(viewer) ? await withNamesakesApart(tx, partners) : partners);
+}
 
 /** Left out, the period ends today and starts with that day's financial year. */
 function periodOf(input, now) {

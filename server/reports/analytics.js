@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { sum, toMoney } from '#domain/money.js';
 import { addMonths, instantOn, monthOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
+import { withNamesakesApart } from '../directory/index.js';
 import * as queries from './analytics.sql.js';
 
 const COUNTS = [
@@ -35,7 +36,7 @@ export async function describeAnalytics({ tx, viewer: { companyId }, input, now 
     queries.findDeliveries(tx, companyId, starts),
     queries.findQuoteCountsByMonth(tx, companyId, starts),
     queries.findRatesByRoute(tx, companyId, starts),
-    findPartners(tx, companyId),
+    findPartners(tx, companyId).then((all) => withNamesakesApart(tx, all)),
   ]);
   const rows = [...spend, ...deliveries, ...quotes];
   const transporters = partners.map((partner) => ({

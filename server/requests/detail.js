@@ -16,6 +16,7 @@ import {
   withSpares,
   markSeen,
 } from '../bidding/index.js';
+import { tellSeatsApart } from '../directory/index.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
 import {
   driverLinkOf,
@@ -171,6 +172,7 @@ export async function describeRequest(call) {
     tender: await (isShipper(viewer) ? findTender(tx, id) : findOwnTender(tx, id, viewer)),
   };
   const awards = ownAwards(context);
+  await tellSeatsApart(tx, context.tender);
   context.lotJobs = await findLotJobs(tx, context.tender.request.lotId);
   const [record, records, names] = await Promise.all([
     (isShipper(viewer) ? forShipper : forTransporter)(context, awards.at(-1)),

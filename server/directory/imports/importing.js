@@ -12,8 +12,8 @@ const ROWS_IN_A_PART = 100;
 const ROWS_SHOWN = 100;
 
 // A workbook of a few bytes can claim billions of cells, and the thread that reads it then ends.
-export const readFileOf = (kind, { path }) =>
-  inWorker('readImport', { kind, path }).catch((error) => {
+export const readFileOf = (kind, { viewer, file }) =>
+  inWorker('readImport', { kind, path: file.path, ownPhone: viewer.phone }).catch((error) => {
     if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     const params = { limit: LIMITS.importUnpackedBytes / MEGABYTE };
     throw new Refusal('import_too_large', { field: 'file', params });

@@ -85,7 +85,7 @@ function markRepeats(kind, records) {
 }
 
 /** The file's records, each with its `row` number, and with its `fault` if it has one. */
-export async function readImport({ kind, path }) {
+export async function readImport({ kind, path, ownPhone }) {
   const {
     sheet,
     places,
@@ -112,7 +112,7 @@ export async function readImport({ kind, path }) {
     params: { limit: LIMITS.importRows },
   });
 
-  const context = { headings, width, readTown: remembering(readTownOf) };
+  const context = { headings, width, ownPhone, readTown: remembering(readTownOf) };
   return markRepeats(
     kind,
     rows.map((row) => ({ row: row.number, ...recordOf(kind, row, context) })),

@@ -50,13 +50,12 @@ function consigneeOf(row, { readTown }) {
   };
 }
 
-function transporterOf(row) {
+function transporterOf(row, { ownPhone }) {
   const phone = asDigits(row.phone, 'phone');
+  const invitation = validate(inviteSchema, { name: row.name, phone, role: 'transporter' });
+  ensure(invitation.phone !== ownPhone, 'own_number', { field: 'phone' });
   const groups = row.groups.split(/[,;|]/).map((name) => name.trim());
-  return {
-    ...validate(inviteSchema, { name: row.name, phone, role: 'transporter' }),
-    groupNames: validate(groupNames, groups.filter(Boolean)),
-  };
+  return { ...invitation, groupNames: validate(groupNames, groups.filter(Boolean)) };
 }
 
 /** A bare figure is in its heading's unit. With none, no truck carries as little as 100 kg. */

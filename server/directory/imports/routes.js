@@ -17,7 +17,7 @@ export const importRoutes = Object.entries(PERMISSIONS).map(([kind, permission])
     summary: `Add the sound, new ${kind} of a CSV or Excel file; \`?preview=true\` stores nothing`,
     permission,
     input: importSchema,
-    upload: { bytes: LIMITS.importBytes, prepare: ({ file }) => readFileOf(kind, file) },
+    upload: { bytes: LIMITS.importBytes, prepare: (call) => readFileOf(kind, call) },
     inParts: (command) => importInParts(kind, command),
     run: (context) => endImport(kind, context),
     // Each record that it adds has an entry of its own.

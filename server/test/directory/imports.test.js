@@ -100,7 +100,12 @@ test('transporters are invited into their group, and find its open loads on join
   await importFile(
     staff,
     'transporters',
-    lines('Mobile,Group', '9811100023,"NORTH, East"', '9811100023,South'),
+    lines(
+      'Mobile,Group',
+      '9811100023,"NORTH, East"',
+      '9811100023,South',
+      `${staff.user.phone},Mine`,
+    ),
   );
   assert.deepEqual(columns(await director.all('/groups'), 'name memberCount'), [
     ['East', 1],

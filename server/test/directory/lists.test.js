@@ -145,6 +145,25 @@ test('likely duplicates are found in the whole list, and branches are none', asy
   ]);
 });
 
+test('two transporters of one name are told apart where one is awarded or paid', async () => {
+  const world = await createWorld(server, { transporters: 3 });
+  const { director, transporters } = world;
+  await transporters[1].patch('/me', { companyName: 'SAMPLE Roadlines A' });
+  const [a, b] = transporters.map(({ user }) => user.phone.slice(-5));
+  const names = [`Sample Roadlines A (${a})`, `SAMPLE Roadlines A (${b})`, 'Sample Roadlines C'];
+  const request = await world.awarded(['50000', '51000', '52000']);
+  const { ranking } = await world.detail(request);
+  assert.deepEqual(
+    ranking.map(({ transporterName }) => transporterName),
+    names,
+  );
+  assert.deepEqual(namesOf(await director.all('/statements')).sort(), names.toSorted());
+  assert.equal(
+    (await world.detail(request, transporters[0])).award.transporterName,
+    'Sample Roadlines A',
+  );
+});
+
 test('the audit log names who joined and left a group', async () => {
   const { director, transporters } = await createWorld(server);
   const [a, b] = transporters.map(({ companyId }) => companyId);
