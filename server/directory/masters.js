@@ -35,9 +35,10 @@ function mastersIn(table, entity, { columnsOf, takenOver, describe, townsMeantBy
 
     /** Those that are probably `name` written another way, or else each other. */
     async likely({ app, viewer, input: { name } }) {
-      const records = await findMasterNames(app.db, table, viewer.companyId);
+      const tx = app.heavyRead(viewer.companyId);
+      const records = await findMasterNames(tx, table, viewer.companyId);
       const likely = await inWorker('likelyAmong', { records, name });
-      const whole = await withIds({ tx: app.db, viewer }, likely.flat());
+      const whole = await withIds({ tx, viewer }, likely.flat());
       const items = likely
         .map((ids) => ids.map((id) => whole.find((record) => record.id === id)))
         .filter((pair) => pair.every(Boolean))

@@ -8,7 +8,8 @@ import { ensure, Refusal } from '#domain/errors.js';
 import { LIMITS, MEGABYTE } from '#domain/limits.js';
 
 // A sheet is `{ name, top, readRows }`, with its first few rows and a way to get them all. A row is
-// `{ number, cells }`: its number in a spreadsheet, and its cells as text. Empty rows are left out.
+// `{ number, cells }`: its number in a spreadsheet, and its cells as text. Empty rows and ruled
+// lines are left out.
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Titles and notes may take this many rows above the headings. */
@@ -16,7 +17,7 @@ const MOST_ROWS_ABOVE = 30;
 
 const rowOf = (cells, number) => {
   const texts = cells.map((cell) => String(cell ?? '').trim());
-  return texts.some(Boolean) ? { number, cells: texts } : null;
+  return texts.some((text) => /[\p{L}\d]/u.test(text)) ? { number, cells: texts } : null;
 };
 
 const unreadable = (params) => new Refusal('import_unreadable', { field: 'file', params });

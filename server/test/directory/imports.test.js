@@ -128,7 +128,7 @@ test('however a list is saved, it gives what the clean one does', async () => {
     clean: csv(','),
     semicolons: `sep=;\r\n${csv(';', '\r\n')}`,
     unicodeText: Buffer.from(`\ufeff${csv('\t', '\r\n')}`, 'utf16le'),
-    titled: `\ufeffDrivers\nAs on 1 April, 2027\n\n${csv(',', '\n\n,\n')}\nDriver name,Mobile\n`,
+    titled: `\ufeffDrivers\nAs on 1 April, 2027\n\n${csv(',', '\n\n,\n')}\nDriver name,Mobile\n-----,-----\n`,
     hindi: csv(' , ').replace('Driver name', 'ड्राइवर का नाम').replace('Mobile', 'मोबाइल नं.'),
     quantities: csv(',')
       .replace('9811100031', '9.811100031E+09')
