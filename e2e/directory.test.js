@@ -7,15 +7,10 @@ import {
 } from '../server/test/support/importFiles.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { chooseFile } from './support/outside.js';
+import { startImport } from './support/outside.js';
 import { pick } from './support/requestForm.js';
 
 const { server, open } = await startApp();
-
-async function startImport(phone, name, buffer) {
-  await phone.tap('Import from Excel or CSV');
-  await chooseFile(phone, 'Choose a file', { name, mimeType: '', buffer });
-}
 
 test("an office's files are imported, and one who has not joined is put on a load", async () => {
   const world = await createWorld(server, { transporters: 0 });

@@ -16,6 +16,13 @@ for (const who of ['transporter', 'director', 'staffWithPrices', 'staff', 'dispa
   people[who] = await signInAs(server, who);
 }
 await people.director.put('/month-sheet', { choice: 'carry' });
+requests.trucksWanted = (
+  await people.director.post('/requests', {
+    ...(await people.director.get(`/requests/${requests.open}`)),
+    truckCount: 12,
+    publish: true,
+  })
+).id;
 
 const PHONE = { width: 360, height: 640 };
 const DESKTOP = { width: 1280, height: 800 };
@@ -63,6 +70,7 @@ const SHEETS = {
     ['Request closed', /^Set aside the quote/, /की बोली हटाएँ$/],
     ['Request closed', /^Offer .* a lower price$/, /का ऑफ़र दें$/],
     ['Request closed', /^Award to/, /^Sample.* को काम दें$/],
+    ['Request severalTrucks', 'Award 5 trucks', '5 गाड़ियों का काम दें'],
     ['Request open', 'More actions', 'और विकल्प'],
     ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],
     ['Masters', 'Merge', 'एक करें'],

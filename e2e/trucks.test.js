@@ -1,14 +1,71 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { formatTruckNumber } from '#domain/typed/truckNumber.js';
+import { CONSIGNEES_CSV, TRANSPORTERS_XLSX } from '../server/test/support/importFiles.js';
 import { awardTrucks, closedLot, requestsOf } from '../server/test/support/lots.js';
-import { createWorld } from '../server/test/support/world.js';
+import { signIn } from '../server/test/support/people.js';
+import { createWorld, dispatch, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { takeStep } from './support/requestForm.js';
+import { startImport } from './support/outside.js';
+import { pick, takeStep } from './support/requestForm.js';
 
 const { server, open } = await startApp();
 
 const choose = (phone, group, name) =>
   phone.page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click();
+
+test('a desk imports its lists, publishes five trucks, awards them to two and finds one by its truck', async () => {
+  const world = await createWorld(server, { transporters: 0 });
+  const { director } = world;
+  const desk = await open('/masters', { as: director, viewport: { width: 1280, height: 800 } });
+  await startImport(desk, 'buyers.csv', CONSIGNEES_CSV);
+  await desk.tap('Add 2');
+  await desk.see('3 consignees');
+  await desk.tap('Transporters');
+  await startImport(desk, 'transporters.xlsx', TRANSPORTERS_XLSX);
+  await desk.tap('Invite 2');
+  await desk.control(/Sample Cargo.*Not joined/).waitFor();
+
+  await desk.tap('Requests');
+  await desk.tap('New request');
+  await desk.type('Pickup', 'Plot 12, Vapi');
+  await pick(desk, 'Consignee', /Sample Stores/);
+  await pick(desk, 'Product', 'Cotton');
+  await desk.type('Weight', '10 MT');
+  await pick(desk, 'Truck type', '22 ft open');
+  await desk.type('Number of trucks', '5');
+  for (const choice of ['Tomorrow', 'In 2 h', 'North', 'Publish']) await desk.tap(choice);
+  await desk.see('Invited (2)');
+  const {
+    items: [lot, ...others],
+  } = await director.get('/requests');
+  assert.deepEqual([lot.truckCount, lot.drop.town, others], [5, 'Gurugram', []]);
+
+  const joined = [];
+  for (const { invite } of (await director.get('/transporters?all=true')).items) {
+    const transporter = await signIn(server, { phone: invite.phone, inviteCode: invite.code });
+    await quote(transporter, lot, `${50000 + joined.length * 1000}`, { truckCount: 3 });
+    joined.push(transporter);
+  }
+  await world.close(lot);
+  await desk.returnToApp();
+  await desk.tap('Award 5 trucks');
+  await desk.tap(/^Award 5 of 5/);
+  await desk.see('5 trucks awarded');
+  const requests = await requestsOf(world, lot);
+  const countOf = ({ companyId }) =>
+    requests.filter(({ award }) => award.transporterCompanyId === companyId).length;
+  assert.deepEqual(joined.map(countOf), [3, 2]);
+
+  await dispatch(joined[0], requests[2]);
+  const { truckNumber } = (await world.detail(requests[2])).award;
+  await desk.type('Town, name, truck or number', truckNumber.slice(-6).toLowerCase());
+  await desk.see('1 request');
+  await desk.tap(new RegExp(`^#${requests[2].number} · One of 5 trucks`));
+  await desk.page.waitForURL(`**/requests/${requests[2].id}`);
+  await desk.see('The truck is named, and has yet to load');
+  await desk.see(formatTruckNumber(truckNumber));
+});
 
 test('a transporter quotes once for several trucks, and finds a job for each that it wins', async () => {
   const world = await createWorld(server, { transporters: 1 });

@@ -26,3 +26,8 @@ export async function fileSavedBy({ page, tap }, button) {
   const [file] = await Promise.all([page.waitForEvent('download'), tap(button)]);
   return file;
 }
+
+export async function startImport(phone, name, buffer) {
+  await phone.tap('Import from Excel or CSV');
+  await chooseFile(phone, 'Choose a file', { name, mimeType: '', buffer });
+}
