@@ -5,6 +5,7 @@ import { refused } from '../support/client.js';
 import { startTestServer } from '../support/server.js';
 import { quote } from '../support/world.js';
 import { createCast } from './support/cast.js';
+import { freeTextsIn } from './support/freeText.js';
 import { nameOf } from './support/routes.js';
 import { createSecrets } from './support/secrets.js';
 import { playStory, WATCHED } from './support/story.js';
@@ -14,7 +15,7 @@ const server = await startTestServer();
 after(() => server.close());
 const cast = await createCast(server);
 const secrets = createSecrets();
-const { gather } = await watch(cast, WATCHED);
+const { gather, sent } = await watch(cast, WATCHED);
 
 // An auction's smallest step is the shipper's own setting, and tells of no bid.
 const ANY_AMOUNT = /(?<!"minStep":)"-?(?!0\.00")\d+\.\d\d"/;
@@ -54,6 +55,15 @@ test('the search finds each secret with those who may know it, and in every chan
   const found = secrets.sightings().filter(({ what }) => /\d\.\d\d\)$|Dugong/.test(what));
   assert.deepEqual(
     channels.filter((channel) => !found.some(({ where }) => channel.test(where))),
+    [],
+  );
+});
+
+test('the story types an amount into every free text of every route', () => {
+  const texts = freeTextsIn(sent, secrets.isTyped);
+  assert.ok(texts.length >= 25);
+  assert.deepEqual(
+    texts.filter(({ wasSent }) => !wasSent).map(({ name }) => name),
     [],
   );
 });

@@ -1,3 +1,5 @@
+import { formatAmount } from '#domain/money.js';
+
 // Random digits in these could be mistaken for an amount.
 const NOISE = /[\da-f]{8}-[\da-f-]{27}|T\d\d:\d\d:[\d.]+Z|\/\/[\d.]+:\d+/g;
 
@@ -22,6 +24,8 @@ export function createSecrets() {
     return (...viewers) => viewers.forEach((viewer) => secret.knownTo.add(viewer));
   }
 
+  const typed = new Set();
+
   return {
     /** Gives a function that lets further viewers know the amount. */
     amount(what, amount, knownTo, options) {
@@ -34,6 +38,17 @@ export function createSecrets() {
       plant(words, ({ text }) => text.includes(words), knownTo, options);
       return words;
     },
+
+    /** Free text as people write it, with an amount that `amountKnownTo` may know. */
+    typed(words, knownTo, amountKnownTo = knownTo) {
+      const amount = `${261703 + 211 * typed.size}.00`;
+      this.amount(`the amount beside ${words}`, amount, amountKnownTo);
+      const text = `${this.words(words, knownTo)} advance ${formatAmount(amount)}`;
+      typed.add(text);
+      return text;
+    },
+
+    isTyped: (text) => [...typed].some((one) => text?.includes(one)),
 
     /** A sentence for each secret that reached someone who may not know it. */
     leaksIn(sources) {

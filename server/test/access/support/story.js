@@ -9,7 +9,6 @@ import {
   refund,
   SAMPLE_BILLING,
   transfer,
-  voidPayment,
 } from '../../support/accounts.js';
 import { refused } from '../../support/client.js';
 import { link } from '../../support/people.js';
@@ -40,7 +39,7 @@ const MAYBE_SHOWN = { isShown: false };
 export async function* playStory(cast, secrets) {
   const { server, world, otherWorld, director, staff, winner, blocked } = cast;
   const act = (who, { id }, action, body) => who.post(`/requests/${id}/${action}`, body);
-  const toPriced = (words, ...others) => secrets.words(words, [...PRICED, ...others]);
+  const toPriced = (words, ...others) => secrets.typed(words, [...PRICED, ...others]);
 
   function plantPrice(what, amount, knownTo) {
     const { ratePerKg } = priceOf({ basis: 'truck', amount }, WEIGHT);
@@ -58,10 +57,15 @@ export async function* playStory(cast, secrets) {
     return amount;
   }
 
-  async function award(request, { id, name, amountTotal }, reason) {
+  async function award(
+    request,
+    { id, name, amountTotal },
+    reason,
+    { action = 'award', lines } = {},
+  ) {
     const advance = derived('an advance', percentOf(amountTotal, ADVANCE_PCT), name);
     derived('a balance', subtract(amountTotal, advance), name);
-    await act(director, request, 'award', { quoteId: id, reason: toPriced(reason) });
+    await act(director, request, action, { quoteId: id, lines, reason: toPriced(reason) });
   }
 
   function money(what, amount, name = 'winner') {
@@ -76,15 +80,19 @@ export async function* playStory(cast, secrets) {
       const amount = `${animal.length}${index}6429.58`;
       secrets.amount(`an amount in a paper (${kind})`, amount, knownTo);
       const text = ` ${secrets.words(`${animal}-${kind}`, knownTo)} ${amount}`;
+      // Only a PDF keeps its name.
+      const isPdf = ['eway_bill', 'other'].includes(kind);
+      const start = isPdf ? Buffer.from('%PDF-1.4\n') : SAMPLE_PNG;
       const fields = {
         kind,
+        ...(isPdf && { fileName: `${secrets.typed(`${kind}-of-${animal}`, knownTo)}.pdf` }),
         ...(['pod', 'photo'].includes(kind) && { showsPrice: true }),
         ...(uploader === winner &&
           kind === 'lr' && {
             lrNumber: secrets.words('LR-YAK', [...SHIPPER, 'winner', 'dispatcher']),
           }),
       };
-      const form = paperForm(fields, Buffer.concat([SAMPLE_PNG, Buffer.from(text)]));
+      const form = paperForm(fields, Buffer.concat([start, Buffer.from(text)]));
       await act(uploader, request, 'documents', form);
     }
   }
@@ -100,7 +108,7 @@ export async function* playStory(cast, secrets) {
     const open = await claim(winner, request, money('an open claim', '27164.39'));
     const bank = {
       ...SAMPLE_BILLING.bank,
-      accountNumber: toPriced('839201746553', 'winner', 'otherShipper'),
+      accountNumber: secrets.words('839201746553', [...PRICED, 'winner', 'otherShipper']),
     };
     await winner.put('/billing', { ...SAMPLE_BILLING, bank });
     const { id } = await issueBill(winner, [request]);
@@ -112,7 +120,17 @@ export async function* playStory(cast, secrets) {
     });
     for (const figure of [sent.net, sent.tds]) money('a part of a transfer', figure);
     await winner.post(`/transfers/${sent.id}/not-received`);
-    await director.post(`/transfers/${sent.id}/void`, { reason: toPriced('Takin', 'winner') });
+    const { replacement } = await director.post(`/transfers/${sent.id}/void`, {
+      reason: toPriced('Takin', 'winner'),
+      replacement: {
+        amount: sent.amount,
+        paidOn: sent.paidOn,
+        reference: toPriced('Dhole', 'winner'),
+      },
+    });
+    await director.post(`/transfers/${replacement.id}/void`, {
+      reason: toPriced('Nilgai', 'winner'),
+    });
     const back = money('a refund', '41287.93', 'blocked');
     await refund(world, request, back, { reason: toPriced('Gharial', 'blocked') });
     return open;
@@ -150,10 +168,17 @@ export async function* playStory(cast, secrets) {
     terms,
     deadline: later(world.now(), hours * HOUR),
   });
-  await world.publish({ publish: false, instructions: secrets.words('Marmot', SHIPPER) });
+  const instructions = secrets.typed('Marmot', SHIPPER, PRICED);
+  const draft = await world.publish({ publish: false, instructions });
+  await director.patch(`/requests/${draft.id}`, {
+    instructions: secrets.typed('Agouti', SHIPPER, PRICED),
+    terms: { ...terms, note: toPriced('Binturong') },
+  });
+  const invited = [...BIDDERS, 'dispatcher'];
+  const forAll = secrets.typed('Fossa', [...SHIPPER, ...invited], [...PRICED, ...BIDDERS]);
   const [lot, sealed, dropped, auction] = await cast.beforeBlocking(async () => [
     await world.publish({ ...inHours(3), truckCount: 2 }),
-    await world.publish(inHours(3)),
+    await world.publish({ ...inHours(3), instructions: forAll }),
     await world.publish(inHours(3)),
     await world.auction({ ...inHours(2), auctionMinutes: 60 }),
   ]);
@@ -205,7 +230,8 @@ export async function* playStory(cast, secrets) {
   yield 'closed';
 
   await award(lot, forLot[0], 'Oryx');
-  await award(lot, forLot[1], 'Serval');
+  const lines = [{ quoteId: forLot[1].id, truckCount: 1 }];
+  await award(lot, forLot[1], 'Serval', { action: 'award-trucks', lines });
   await award(auction, lastBid, 'Okapi');
   await award(sealed, highest, 'Wombat');
   await world.pay(sealed, money('a payment', '216843.71', 'blocked'));
@@ -230,7 +256,10 @@ export async function* playStory(cast, secrets) {
   await cast.driver.post('/driver/proof', paperForm({}));
   await report(winner, sealed, 'delayed', {
     reason: 'checkpost',
-    note: `${toPriced('Walrus', 'winner')} ${money('an advance in a note', '357182.44')}`,
+    note: toPriced('Walrus', 'winner'),
+  });
+  await report(cast.dispatcher, sealed, 'delayed', {
+    note: toPriced('Chital', 'winner', 'dispatcher'),
   });
   await addEveryPaper(winner, sealed, 'Dugong', (kind) => [
     'winner',
@@ -245,7 +274,10 @@ export async function* playStory(cast, secrets) {
   yield 'in transit';
 
   const paid = money('a corrected payment', '381467.89');
-  await voidPayment(world, typo, toPriced('Jerboa', 'winner'), paid);
+  await director.post(`/payments/${typo.id}/void`, {
+    reason: toPriced('Jerboa', 'winner'),
+    replacement: { amount: paid, paidOn: typo.paidOn, reference: toPriced('Sambar', 'winner') },
+  });
   const detention = money('an adjustment', '14937.61');
   await adjust(world, sealed, 'detention', detention, { reason: toPriced('Kudu', 'winner') });
   const cost = money('the cost', sum([lowest.amountTotal, detention]));
@@ -256,7 +288,8 @@ export async function* playStory(cast, secrets) {
   await act(director, sealed, 'deliver', { reason: toPriced('Civet', 'winner') });
   for (const remover of [staff, director]) {
     const photo = await act(staff, sealed, 'documents', paperForm({ kind: 'photo' }));
-    const reason = remover === director ? toPriced('Vicuna', 'winner') : 'Wrong load';
+    const reason =
+      remover === director ? toPriced('Vicuna', 'winner') : toPriced('Langur', 'winner', 'staff');
     await remover.post(`/documents/${photo.id}/remove`, { reason });
   }
   const openClaim = await billAndSettle(sealed);

@@ -7,7 +7,7 @@ const reads = routes.filter(({ method }) => method === 'GET');
 
 function textOf({ headers, body }) {
   if (!Buffer.isBuffer(body)) return JSON.stringify(body);
-  return headers.get('content-type') === 'application/pdf' ? pdfText(body) : body.toString();
+  return (headers.get('content-type') === 'application/pdf' && pdfText(body)) || body.toString();
 }
 
 /** Each listed value of each filter, and each company and request for a filter that takes an id. */
@@ -36,15 +36,18 @@ async function readPages(client, route, id, filter) {
 /**
  * Keeps all that reaches the named viewers from now on: replies, refusals, files and socket frames.
  * `gather` has each of them read all that the declared routes offer, then hands over what was kept.
+ * `sent` holds their writes.
  */
 export async function watch(cast, names) {
   const { server } = cast;
   const kept = [];
+  const sent = [];
   for (const viewer of names) {
     const client = cast[viewer];
     const { call } = client;
     client.call = async (method, path, ...rest) => {
       const answer = await call(method, path, ...rest);
+      if (method !== 'GET' && answer.status === 200) sent.push({ method, path, body: rest[0] });
       const where = `${method} ${path} (${answer.status} ${answer.headers.get('content-type')})`;
       kept.push({ viewer, where, text: textOf(answer) });
       return answer;
@@ -90,5 +93,5 @@ export async function watch(cast, names) {
     return [...kept.splice(0), ...logs];
   }
 
-  return { gather };
+  return { gather, sent };
 }
