@@ -1,3 +1,6 @@
+-- A table cannot be altered while checks of its changed rows are waiting.
+set constraints all immediate;
+
 -- A transporter's colleague may be without price access. Its founder never is.
 alter table users drop constraint users_check;
 alter table users add constraint heads_see_prices
@@ -61,3 +64,5 @@ update invites i set used_at = used.used_at from invites used
 update invites i set revoked_at = u.removed_at from users u
   where i.used_at is null and i.revoked_at is null and u.removed_at >= i.created_at
     and u.company_id = i.company_id and (u.id = i.created_by or u.phone = i.phone);
+
+set constraints all deferred;
