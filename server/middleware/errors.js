@@ -1,5 +1,6 @@
 import { Refusal } from '#domain/errors.js';
 import { isUnavailable } from '../db/index.js';
+import { discardBody } from '../http/paced.js';
 import { loggable } from '../logging.js';
 import { stampTime } from './serverTime.js';
 
@@ -21,6 +22,7 @@ export const answerErrors = (app) => (error, req, res, next) => {
     );
   }
   if (refusal.status === 429 && refusal.params) res.set('Retry-After', refusal.params.seconds);
+  if (!req.complete && !req.destroyed) discardBody(req);
   stampTime(app, res);
   return res.status(refusal.status).json({ error: refusal });
 };

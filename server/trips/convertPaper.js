@@ -16,13 +16,18 @@ const limitInputPixels = LIMITS.paperPixels;
 sharp.concurrency(1);
 sharp.cache(false);
 
-const jpegOf = (image) =>
-  image
+function pageOf(image, { isBlackAndWhite = false } = {}) {
+  const { pixels } = LONGEST_SIDE;
+  const page = image
     .autoOrient()
     .flatten({ background: 'white' })
-    .resize(LONGEST_SIDE.pixels, LONGEST_SIDE.pixels, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 80 })
-    .toBuffer({ resolveWithObject: true });
+    .resize(pixels, pixels, { fit: 'inside', withoutEnlargement: true });
+  // As a JPEG, a page of print takes several times the room.
+  const encoded = isBlackAndWhite
+    ? page.png({ colours: 4, effort: 1, dither: 0 })
+    : page.jpeg({ quality: 80 });
+  return encoded.toBuffer({ resolveWithObject: true });
+}
 
 async function heicPages(path) {
   const images = await decodeHeic.all({ buffer: await readFile(path) });
@@ -30,7 +35,7 @@ async function heicPages(path) {
     const [{ width, height, decode }] = images;
     ensure(width * height <= limitInputPixels, 'unsupported_file');
     const { data } = await decode();
-    return [await jpegOf(sharp(data, { raw: { width, height, channels: 4 } }))];
+    return [await pageOf(sharp(data, { raw: { width, height, channels: 4 } }))];
   } finally {
     images.dispose();
   }
@@ -43,7 +48,9 @@ async function tiffPages(path) {
   const pages = [];
   for (let page = 0; page < count; page += 1) {
     // Scanners write tags of their own, of which the library warns.
-    pages.push(await jpegOf(sharp(path, { page, limitInputPixels, failOn: 'error' })));
+    const image = sharp(path, { page, limitInputPixels, failOn: 'error' });
+    const { bitsPerSample } = await image.metadata();
+    pages.push(await pageOf(image, { isBlackAndWhite: bitsPerSample === 1 }));
   }
   return pages;
 }
@@ -59,7 +66,7 @@ function writePdf(path, pages) {
   return pipeline(pdf, createWriteStream(path));
 }
 
-/** Writes a HEIC or TIFF as a JPEG, or as a PDF if it has several pages. Gives the new type. */
+/** Writes a HEIC or TIFF as a JPEG or PNG, or as a PDF if it has several pages. Gives the new type. */
 export async function convert({ from, to, type }) {
   const pages = await (type === 'image/tiff' ? tiffPages : heicPages)(from).catch((error) => {
     throw error.code === 'too_many_pages'
@@ -67,5 +74,5 @@ export async function convert({ from, to, type }) {
       : new Refusal('unsupported_file', { field: 'file' });
   });
   await (pages.length > 1 ? writePdf(to, pages) : writeFile(to, pages[0].data));
-  return pages.length > 1 ? 'application/pdf' : 'image/jpeg';
+  return pages.length > 1 ? 'application/pdf' : `image/${pages[0].info.format}`;
 }

@@ -21,6 +21,12 @@ export const findDocuments = (tx, requestId) =>
     [requestId],
   );
 
+export const findAwardsTo = (tx, requestId, companyId) =>
+  tx.query('select * from awards where request_id = $1 and transporter_company_id = $2', [
+    requestId,
+    companyId,
+  ]);
+
 /** Whether the company is the request's shipper, or has ever won it. */
 export async function takesPapersFrom(tx, requestId, companyId) {
   const rows = await tx.query(

@@ -14,8 +14,7 @@ import { runningJob } from '../bidding/index.js';
 import { paperFile } from '../config/dataFolder.js';
 import { findRecord } from '../db/records.js';
 import { ownAwards, ownTender } from '../writes/ownership.js';
-import { findTender } from '../writes/tenders.sql.js';
-import { findDocuments, takesPapersFrom } from './jobRecords.sql.js';
+import { findAwardsTo, findDocuments, takesPapersFrom } from './jobRecords.sql.js';
 import { extensionOf, keepPaper, preparePaper } from './paperFiles.js';
 import { ensureWithinQuota } from './paperQuota.js';
 
@@ -123,12 +122,15 @@ export async function removePaper(context) {
 export async function openPaper(context) {
   const { app, tx, viewer, id } = context;
   const paper = found(await findRecord(tx, 'documents', id));
-  const tender = await findTender(tx, paper.requestId);
-  found(isPaperFor(viewer, ownAwards({ viewer, tender }), paper));
+  const [request, awards] = await Promise.all([
+    findRecord(tx, 'requests', paper.requestId),
+    isShipper(viewer) ? [] : findAwardsTo(tx, paper.requestId, viewer.companyId),
+  ]);
+  found(request.companyId === viewer.companyId || isTransportersPaper(awards, paper));
   ensure(
     canOpenPaper(viewer, paper),
     paper.removed && !isShipper(viewer) ? 'not_found' : 'forbidden',
   );
-  const name = `${tender.request.number}-${paper.kind}.${extensionOf(paper.contentType)}`;
+  const name = `${request.number}-${paper.kind}.${extensionOf(paper.contentType)}`;
   return { paper, name, path: paperFile(app.config.dataDir, paper.id) };
 }

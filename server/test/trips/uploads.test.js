@@ -57,6 +57,7 @@ test('an upload to no record, or of a stated size past the limit, is refused unr
   const world = await createWorld(server);
   const [winner, loser] = world.transporters;
   const request = await world.awarded(['50000', '52000']);
+  await refused(upload(winner, { id: randomUUID() }, ofSize(15 * MEGABYTE)), 'not_found');
   for (const [code, call] of [
     ['not_found', beginUpload(world.director, { id: randomUUID() })],
     ['not_found', beginUpload(loser, request)],
@@ -82,6 +83,7 @@ test("a company's uploads stream to disk four at a time, and hold up no other's"
   await eventually(() => upload(busy.director, request));
   await eventually(() => assert.deepEqual(incoming(), []));
   assert.equal((await busy.detail(request)).documents.length, 1);
+  assert.doesNotMatch(server.logs.join(), /internal/);
 });
 
 test('a refused or repeated upload leaves no file behind', async () => {
@@ -192,6 +194,12 @@ test("an iPhone's photo and a scanner's pages become what any browser shows", as
   assert.deepEqual([photoType, await coloursOf(photo)], ['image/jpeg', ['red', 'blue']]);
   const [pageType, page] = await asShipperGetsIt(await scanOf(['blue'], 'jpeg'));
   assert.deepEqual([pageType, await coloursOf(page)], ['image/jpeg', ['blue', 'blue']]);
+
+  const fax = sharp(await scanOf(['white'])).toColourspace('b-w');
+  const [faxType, faxed] = await asShipperGetsIt(
+    await fax.tiff({ compression: 'ccittfax4', bitdepth: 1 }).toBuffer(),
+  );
+  assert.deepEqual([faxType, await coloursOf(faxed)], ['image/png', ['white', 'white']]);
 
   const [type, pdf] = await asShipperGetsIt(await scanOf(['red', 'white', 'blue']));
   const pictures = [...pdf.toString('latin1').matchAll(/\xff\xd8\xff.*?\xff\xd9\nendstream/gs)];
