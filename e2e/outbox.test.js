@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import { test } from 'node:test';
 import { MINUTE, msBetween } from '#domain/time.js';
 import { join } from '../server/test/support/people.js';
@@ -145,6 +146,23 @@ test("a removed colleague's unsent paper leaves the phone", async () => {
   await phone.field('Mobile number').waitFor();
   await untilAllSent(phone);
   await eventually(async () => assert.equal(await keptFileCount(phone), 0));
+});
+
+test('a paper that finds the server full says so, and goes once there is room', async (t) => {
+  const { world, request, phone } = await readyToLoad();
+  const { statfs } = fs.promises;
+  const full = t.mock.method(fs.promises, 'statfs', async (folder) => ({
+    ...(await statfs(folder)),
+    bavail: 9,
+  }));
+  await phone.tap('Loaded');
+  await phone.tap('Send the LR (bilty)');
+  await chooseFile(phone, 'Choose a file');
+  await phone.tap('Send');
+  await phone.see('The server has no room for it now.');
+  full.mock.restore();
+  await untilAllSent(phone);
+  assert.equal((await world.detail(request)).documents.length, 1);
 });
 
 test('a status leaves the outbox only once the stored job has it', async () => {

@@ -123,7 +123,7 @@ export default {
   body_too_large: 'That is too much to send at once.',
   file_too_large: 'A file can be at most {{limit}} MB.',
   paper_quota: 'Papers can take {{limit}} MB in all until you award your first load.',
-  daily_paper_quota: "Your company has sent today's 2 GB of papers. Send this one tomorrow.",
+  daily_paper_quota: "Your company has sent today's 2 GB of papers. More can go tomorrow.",
   rate_limited: 'Too many tries in a short time. Wait a little, then try again.',
   code_too_soon: 'A code was just sent. Ask again in {{seconds}} s.',
   too_many_codes:

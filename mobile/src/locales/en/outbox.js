@@ -1,5 +1,6 @@
 export default {
   waiting: 'Waiting to send',
+  noRoom: 'The server has no room for it now. It will go by itself.',
   noSignal: 'Waiting to send. It goes by itself once there is a signal.',
   hint: 'Saved on this phone. It goes by itself when the app is open and has a signal.',
   count_one: '{{count}} update is waiting to send',

@@ -121,7 +121,7 @@ export default {
   body_too_large: 'एक बार में इतना नहीं भेजा जा सकता।',
   file_too_large: 'फ़ाइल {{limit}} MB से बड़ी नहीं हो सकती।',
   paper_quota: 'पहला काम देने तक कुल {{limit}} MB के कागज़ ही रख सकते हैं।',
-  daily_paper_quota: 'आपकी कंपनी आज 2 GB के कागज़ भेज चुकी है। इसे कल भेजें।',
+  daily_paper_quota: 'आपकी कंपनी आज 2 GB के कागज़ भेज चुकी है। बाकी कल जाएँगे।',
   rate_limited: 'कम समय में बहुत बार कोशिश हुई। थोड़ा रुककर फिर करें।',
   code_too_soon: 'कोड अभी भेजा है। {{seconds}} सेकंड बाद फिर मँगाएँ।',
   too_many_codes:

@@ -7,7 +7,7 @@ import { newIdempotencyKey } from '../idempotencyKey';
 
 /**
  * The signed-in user's statuses and papers that the server has not yet taken, oldest first. An
- * entry is `{id, userId, order, type, requestId, number, shipperName, body}`, and may gain `refusal` or
+ * entry is `{id, userId, order, type, requestId, number, shipperName, body}`, and may gain `refusal`, `isHeld` or
  * `isTakenBack`. `progress` holds, by id, how much of each call under way has gone.
  */
 export const useOutbox = create(() => ({ entries: [], progress: {} }));

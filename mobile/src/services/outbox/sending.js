@@ -21,6 +21,9 @@ const LONGEST_PAUSE = MINUTE;
 /** Anything else (no answer, a busy server, an expired token) may pass on another try. */
 const isRefusal = ({ status }) => [400, 403, 404, 409, 413].includes(status);
 
+/** These pass too, but not soon, so the paper says why it waits. */
+const NO_ROOM = ['disk_full', 'daily_paper_quota'];
+
 const setProgress = ({ id }, share) =>
   useOutbox.setState(({ progress }) => ({ progress: { ...progress, [id]: share } }));
 
@@ -35,6 +38,8 @@ async function attempt(entry, signal) {
     if (!wasTakenBackMeanwhile()) await dropEntry(entry);
   } catch (failure) {
     if (wasTakenBackMeanwhile()) return true;
+    const isHeld = NO_ROOM.includes(failure.code);
+    if (isHeld && !entry.isHeld) await changeEntry(entry, { isHeld });
     if (!isRefusal(failure)) return false;
     await changeEntry(entry, { refusal: { code: failure.code, params: failure.params } });
   } finally {
