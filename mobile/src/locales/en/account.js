@@ -44,7 +44,7 @@ export default {
     title: 'Close my account',
     question: 'Close your account for good?',
     hint: "Your number is removed and you are signed out on every phone. What you did stays in your company's records, under your name.",
-    hint_company:
+    withCompany:
       'You are the last person in {{companyName}}, so it closes too, and nobody can open its loads or money again. Save any statements first. The other side keeps its records. Your number is removed, and is free to join another company.',
     confirm: 'Close account',
   },

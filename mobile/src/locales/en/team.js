@@ -12,14 +12,14 @@ export default {
   priceAccess: 'Price access',
   priceAccessOf: 'Price access for {{name}}',
   seesPrices: 'Sees opened quotes, payments and spend',
-  seesPrices_transporter: 'Quotes, and sees freight and payments',
+  quotesAndSees: 'Quotes, and sees freight and payments',
   seesNoPrices: 'Sees no amounts anywhere',
-  seesNoPrices_transporter: 'Runs trips only, and sees no freight',
+  tripsOnly: 'Runs trips only, and sees no freight',
   grant: {
     label: 'Give access',
     question: 'Let {{name}} see prices?',
     hint: 'They will see opened quotes, payments and spend, past ones too. Each request shows you who has looked at its prices.',
-    hint_transporter:
+    colleagueHint:
       'They will be able to quote, and will see all freight and payments, past ones too.',
     done: '{{name}} can now see prices.',
   },

@@ -6,7 +6,7 @@ export default {
   confirm: {
     title: 'You won this load',
     hint: 'Freight {{amount}} · Loading: {{day}}',
-    hint_noAmount: 'Loading: {{day}}',
+    withoutAmount: 'Loading: {{day}}',
     action: 'Confirm job',
   },
   assign: {

@@ -6,7 +6,7 @@ export default {
   confirm: {
     title: 'यह काम आपको मिला',
     hint: 'भाड़ा {{amount}} · लोडिंग {{day}}',
-    hint_noAmount: 'लोडिंग {{day}}',
+    withoutAmount: 'लोडिंग {{day}}',
     action: 'काम पक्का करें',
   },
   assign: {

@@ -16,7 +16,9 @@ export function CloseAccountRow() {
     const isAlone = team.length === 1;
     if (!isAlone) ensureMayLeave(user, team);
     const { companyName } = user;
-    const hint = t('account.close.hint', { companyName, context: isAlone ? 'company' : undefined });
+    const hint = isAlone
+      ? t('account.close.withCompany', { companyName })
+      : t('account.close.hint');
     const isSure = await confirm({
       title: t('account.close.question'),
       message: [hint, ...signOutWarnings()].join('\n'),

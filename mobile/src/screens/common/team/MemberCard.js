@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isLastDirector, isPermanent, needsPriceGrant } from '#domain/access.js';
+import { isLastDirector, isPermanent, isShipper, needsPriceGrant } from '#domain/access.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { ActionMenu, Card, Divider, Row, SwitchRow } from '../../../components';
 import { dotted } from '../../../format';
@@ -21,6 +21,9 @@ export function MemberCard({ member, team }) {
   const isChangeable = canManageTeam && !isPermanent(member) && !isLastDirector(member, team);
   const actions = [useCan('changeRoles') ? changeRole : handOver, remove];
   const role = isPermanent(member) ? 'founder' : member.role;
+  const [withPrices, withoutPrices] = isShipper(member)
+    ? ['team.seesPrices', 'team.seesNoPrices']
+    : ['team.quotesAndSees', 'team.tripsOnly'];
 
   return (
     <Card dense gap="xs">
@@ -44,9 +47,7 @@ export function MemberCard({ member, team }) {
           <SwitchRow
             aria-label={t('team.priceAccessOf', { name: member.name })}
             title={t('team.priceAccess')}
-            meta={t(member.canSeePrices ? 'team.seesPrices' : 'team.seesNoPrices', {
-              context: member.role,
-            })}
+            meta={t(member.canSeePrices ? withPrices : withoutPrices)}
             value={member.canSeePrices}
             onChange={setPriceAccess}
           />

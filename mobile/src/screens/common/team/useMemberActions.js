@@ -16,7 +16,11 @@ export function useMemberActions({ id, name, role }) {
   async function askThenApply(words, send, destructive = false) {
     const isSure = await confirm({
       title: t(`team.${words}.question`, { name }),
-      message: t(`team.${words}.hint`, { context: role }),
+      message: t(
+        words === 'grant' && role === 'transporter'
+          ? 'team.grant.colleagueHint'
+          : `team.${words}.hint`,
+      ),
       confirmLabel: t(`team.${words}.label`),
       destructive,
     });

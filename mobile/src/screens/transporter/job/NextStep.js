@@ -64,14 +64,15 @@ function wordsOf(step, request, t) {
   }
   const facts = {
     amount: award.cost && formatRupees(award.cost),
-    context: award.cost ? undefined : 'noAmount',
     day: formatNearDay(request.loadDate),
     weight: formatWeight(request.weightKg),
     truckType: formatTruckType(request.truckType),
     town: formatTown(step === 'load' ? request.pickup : request.drop),
     time: formatInstant(expectedDelivery),
   };
-  return { title: t(`trip.${step}.title`, facts), hint: t(`trip.${step}.hint`, facts) };
+  const hint =
+    step === 'confirm' && !award.cost ? 'trip.confirm.withoutAmount' : `trip.${step}.hint`;
+  return { title: t(`trip.${step}.title`, facts), hint: t(hint, facts) };
 }
 
 /** `request` includes what waits in the outbox, so the step moves on with no signal. */
