@@ -65,7 +65,9 @@ export async function listRequests(context) {
     ),
   ]);
   for (const item of page.items) {
-    item.needs = needs.filter(({ id }) => id === item.id).map(({ need }) => need);
+    item.needs = desk.needs.filter((need) =>
+      needs.some((one) => one.id === item.id && one.need === need),
+    );
   }
   return { ...page, count, ...unread, monthToChoose: month, needCounts };
 }

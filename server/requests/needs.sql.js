@@ -6,7 +6,7 @@ import { run, sql } from '../db/sql.js';
 
 // A `desk` is `{ companyId, needs, now }`: one shipper, and the needs that the viewer attends to.
 
-/** The ids of the requests with each need. Each starts from an index of what is unfinished. */
+/** The ids of the requests with each need. Each starts from an index of what is unfinished, and may repeat an id. */
 function idsByNeed({ companyId, now }) {
   const today = dayOf(now);
   const inState = (state) =>
@@ -20,9 +20,9 @@ function idsByNeed({ companyId, now }) {
     confirmation: sql`${inState('awarded')} and not ${isConfirmed}`,
     truck: sql`${inState('awarded')} and r.load_date <= ${today}::date and ${isConfirmed}`,
     late: sql`${inState('awarded')} and ${isLate} union all ${inState('in_transit')} and ${isLate}`,
-    claim: sql`select distinct request_id from claims
+    claim: sql`select request_id from claims
       where shipper_company_id = ${companyId} and state = 'open'`,
-    payment: sql`select distinct a.request_id from awards a
+    payment: sql`select a.request_id from awards a
       where a.shipper_company_id = ${companyId} and ${isDueBy(today)}`,
   };
 }

@@ -166,6 +166,11 @@ const STEPS = {
     director.post(`${path}/award`, { quoteId: row?.quoteId, reason }),
   setAside: ({ director, row }) => director.post(`/quotes/${row?.quoteId}/set-aside`, { reason }),
   revise: ({ who, seen }, n) => quote(who, seen, 47000 + n, { confirmLow: true }),
+  async agreeLess({ director, path, row, bidder }, n) {
+    const offer = { basis: 'truck', amount: `${46000 - n}` };
+    const { amountTotal } = await director.put(`/quotes/${row?.quoteId}/offer`, offer);
+    return bidder.post(`${path}/answer-offer`, { accept: true, amountTotal });
+  },
   takeBack: ({ director, path }) => director.post(`${path}/take-back`, { reason }),
   backOut: ({ winner, path }) => winner?.post(`${path}/back-out`, { reason }),
   load: ({ winner, seen }) =>
@@ -202,12 +207,14 @@ test('whatever is done to a lot, no truck is lost or doubled and nobody gets mor
     let requests = await requestsOf(world, lot);
     for (const [name, n] of steps) {
       const closed = requests.filter(({ state }) => state === 'closed');
-      const among = /^(award|revise)/.test(name) && closed.length > 0 ? closed : requests;
+      const among = /^(award|revise|agree)/.test(name) && closed.length > 0 ? closed : requests;
       const seen = among[n % among.length];
       const rows = [...seen.ranking, ...seen.takenBack];
+      const row = rows[n % rows.length];
       const scene = {
         ...{ director: world.director, path: `/requests/${seen.id}`, seen, rows },
-        row: rows[n % rows.length],
+        row,
+        bidder: transporters.find(({ companyId }) => companyId === row?.transporterCompanyId),
         who: transporters[
           Math.max(
             0,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#domain/time.js';
+import { claim } from '../support/accounts.js';
 import { addStaff } from '../support/people.js';
 import { serverForFile } from '../support/suite.js';
 import { createWorld, dispatch, quote, report } from '../support/world.js';
@@ -41,6 +42,14 @@ test('a request needs the shipper at each step where it waits, and at no other',
   server.clock.advance(5 * DAY);
   assert.deepEqual(await needsNow(), ['late']);
   await report(winner, request, 'reached');
+  assert.deepEqual(await needsNow(), []);
+
+  const claims = [await claim(winner, request, '2000'), await claim(winner, request, '500')];
+  assert.deepEqual(await deskOf(director), {
+    counts: { any: 1, claim: 1 },
+    needs: { [request.number]: ['claim'] },
+  });
+  for (const { id } of claims) await director.post(`/claims/${id}/answer`, { accept: true });
   assert.deepEqual(await needsNow(), []);
 });
 
