@@ -39,7 +39,8 @@ test("an office's files are imported, and one who has not joined is put on a loa
   await phone.see(/^2 .*invit/);
   await phone.tap('Publish');
   await phone.see('Invited (2)');
-  await phone.screenshot('import-published');
+  await phone.tap(/^Sample Cargo.*Not joined/);
+  await phone.see(/Invitation for \+91 98111 00021/);
 });
 
 test('a long list is searched on the server, and the drop follows the consignee', async () => {

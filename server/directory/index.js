@@ -7,5 +7,6 @@ export { fleetOf } from './fleet.js';
 export { tellSeatsApart, withNamesakesApart } from './namesakes.js';
 export { resolveInvitees, standingGroupIds } from './invitees.js';
 export { consignees, products } from './masters.js';
+export { notJoinedAmong } from './transporters.js';
 
 export const routes = [...directoryRoutes, ...transporterRoutes, ...importRoutes];

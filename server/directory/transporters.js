@@ -5,6 +5,7 @@ import { listGroups } from './groups.js';
 import { findGroupsById } from './groups.sql.js';
 import {
   findInvitesToPhones,
+  findStandIns,
   findTransporterRecord,
   findTransporters,
   findTransportersById,
@@ -46,6 +47,20 @@ export async function listTransporters(context) {
   const page = await findTransporters(tx, viewer.companyId, { ...input, now });
   const items = await described(context, page.items);
   return { ...page, items, ...(await besideTransporters(context)) };
+}
+
+/** By id, those of the transporters that have not joined, with their invitation while it works. */
+export async function notJoinedAmong({ app, tx, viewer, now }, ids) {
+  const standIns = await findStandIns(tx, ids);
+  const phones = standIns.map(({ invitedPhone }) => invitedPhone);
+  const invites =
+    phones.length > 0 ? await findInvitesToPhones(tx, viewer.companyId, phones, now) : [];
+  return new Map(
+    standIns.map(({ id, invitedPhone }) => {
+      const invite = invites.find(({ phone }) => phone === invitedPhone);
+      return [id, { hasJoined: false, invite: invite && withLink(app, invite) }];
+    }),
+  );
 }
 
 async function findJoined({ tx, viewer, id }) {

@@ -73,6 +73,12 @@ export const membersOf = (shipperId, groupIds, { now, columns = COLUMNS, hold })
 export const findMembers = (tx, shipperId, groupIds, options) =>
   run(tx, sql`select * ${membersOf(shipperId, groupIds, options)} order by lower(name), id`);
 
+export const findStandIns = (tx, ids) =>
+  tx.query(
+    'select id, invited_phone from companies where id = any($1::uuid[]) and invited_phone is not null and joined_as is null',
+    [ids],
+  );
+
 export const findPhones = (tx, ids) =>
   run(tx, sql`select c.id, ${PHONE} as phone from companies c where c.id = any(${ids}::uuid[])`);
 

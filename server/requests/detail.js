@@ -16,7 +16,7 @@ import {
   withSpares,
   markSeen,
 } from '../bidding/index.js';
-import { tellSeatsApart } from '../directory/index.js';
+import { notJoinedAmong, tellSeatsApart } from '../directory/index.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
 import {
   driverLinkOf,
@@ -107,9 +107,11 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
     request.state === 'draft' ? findDraftInvitees(tx, request) : undefined,
   ]);
   const blockedIds = await findBlockedIds(tx, tender);
+  const notJoined = await notJoinedAmong({ app, tx, viewer, now }, [...seats.keys()]);
   // By name: while quotes are sealed, even their order would tell.
   const invitees = [...seats].map(([id, seat]) => ({
     ...inviteeOf(seat),
+    ...notJoined.get(id),
     isBlocked: blockedIds.has(id),
     offer: shownOfferOf(request, seat) ?? undefined,
   }));

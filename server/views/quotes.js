@@ -6,6 +6,7 @@ import {
   pricedTransporterSide,
   shipperSide,
 } from './allow.js';
+import { invite } from './company.js';
 
 const isOwn = (viewer, quote) => quote.transporterCompanyId === viewer.companyId;
 
@@ -45,8 +46,8 @@ export const decline = allow(
 
 export const invitee = allow([
   shipperSide,
-  'transporterCompanyId transporterName isBlocked isLeftOut seenAt requoteUntil',
-  { decline, quote, offer },
+  'transporterCompanyId transporterName hasJoined isBlocked isLeftOut seenAt requoteUntil',
+  { decline, quote, offer, invite },
 ]);
 
 export const invitation = allow(

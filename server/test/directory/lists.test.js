@@ -221,6 +221,8 @@ test("another shipper's transporter takes over its place when it accepts", async
   );
   assert.notEqual(transporterCompanyId, carrier.companyId);
   const request = await world.publish({ invitedIds: [transporterCompanyId] });
+  const [waiting] = (await world.detail(request)).invitees;
+  assert.deepEqual([waiting.hasJoined, waiting.invite.code], [false, code]);
   await refused(world.detail(request, carrier), 'not_found');
   await carrier.post('/invites/accept', { code });
   assert.deepEqual(types(await tasksOf(carrier, request)), ['quote']);

@@ -5,6 +5,7 @@ import { isRanked } from '#domain/ranking.js';
 import { Button, Card, Row, Text } from '../../../../components';
 import { dotted, formatDecline, formatInstant, formatReason } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';
+import { InviteCodeSheet } from '../../../common/team/InviteCodeSheet';
 
 const MOST_AT_FIRST = 5;
 
@@ -27,6 +28,9 @@ function answerOf(invitee, awards, t) {
   const { quote, decline, seenAt } = invitee;
   const said = (answer, at) => t(`requests.invitees.${answer}`, { time: at && formatInstant(at) });
   if (invitee.isLeftOut) return { icon: 'cancel', tone: 'neutral', hint: said('leftOut') };
+  if (invitee.hasJoined === false) {
+    return { icon: 'account-clock-outline', tone: 'amber', hint: t('transporters.notJoined') };
+  }
   if (decline) {
     const reason = formatDecline({ reason: decline.reason });
     const hint = t('requests.invitees.declined', { reason });
@@ -70,6 +74,7 @@ function summaryOf(invitees, t) {
 export function InviteesCard({ request }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
+  const [invite, setInvite] = useState(null);
   const { ranking = [], takenBack = [] } = request;
   const rankedIds = [...ranking, ...takenBack].map((row) => row.transporterCompanyId);
   const invitees = request.invitees.filter((one) => !rankedIds.includes(one.transporterCompanyId));
@@ -85,6 +90,7 @@ export function InviteesCard({ request }) {
         <Row
           key={invitee.transporterCompanyId}
           title={invitee.transporterName}
+          onPress={invitee.invite && (() => setInvite(invitee.invite))}
           {...answerOf(invitee, awards, t)}
         />
       ))}
@@ -95,6 +101,7 @@ export function InviteesCard({ request }) {
           onPress={() => setShowsAll(true)}
         />
       )}
+      {invite && <InviteCodeSheet invite={invite} onClose={() => setInvite(null)} />}
     </Card>
   );
 }
