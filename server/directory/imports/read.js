@@ -5,14 +5,14 @@ import { readTownOf } from '../../places/index.js';
 import { fieldsOf, readHeadings, wordsOfHeading } from './headings.js';
 import { RECORD_OF_ROW } from './records.js';
 import { recordSet } from './sameness.js';
-import { sheetsOf } from './sheets.js';
+import { MOST_ROWS_READ, sheetsOf } from './sheets.js';
 
 const TOTAL = /^((grand )?total|कुल|कुल योग|योग)( \d+)?$/;
 // Not UTF-8, or letters that Excel lost when it saved plain CSV.
 const LOST_LETTERS = /\ufffd|\?\?/;
 const NOTHING = /^(-+|n\/?a|n\.a\.?|nil|null|#n\/a)$/i;
 
-/** The row of headings that fits best, in any sheet. Of two in a row, the first is a title. */
+/** The row of headings that fits best, in any sheet. A row of one cell is more likely a title. */
 function findHeadings(kind, sheets) {
   const candidates = sheets.flatMap((sheet) => {
     const isNamedSo = wordsOfHeading(sheet.name).includes(kind.slice(0, -1));
@@ -102,12 +102,12 @@ export async function readImport({ kind, path, ownPhone }) {
     const isHeadings = mayBeHeadings && readHeadings(kind, cells).missing.length === 0;
     return Object.values(fields).some(Boolean) && !isHeadings && !TOTAL.test(first);
   };
-  const rows = sheet
-    .readRows()
-    .slice(at + 1, LIMITS.importRows * 2)
+  const all = sheet.readRows();
+  const rows = all
+    .slice(at + 1, MOST_ROWS_READ)
     .map((row) => ({ ...row, fields: fieldsOfRow(kind, places, row.cells) }))
     .filter(isRecord);
-  ensure(rows.length <= LIMITS.importRows, 'import_too_many_rows', {
+  ensure(rows.length <= LIMITS.importRows && all.length < MOST_ROWS_READ, 'import_too_many_rows', {
     field: 'file',
     params: { limit: LIMITS.importRows },
   });

@@ -14,6 +14,8 @@ import { LIMITS, MEGABYTE } from '#domain/limits.js';
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Titles and notes may take this many rows above the headings. */
 const MOST_ROWS_ABOVE = 30;
+/** Leaves room for titles, totals and repeated headings. A file that reaches it must be refused. */
+export const MOST_ROWS_READ = LIMITS.importRows * 2;
 
 const rowOf = (cells, number) => {
   const texts = cells.map((cell) => String(cell ?? '').trim());
@@ -52,7 +54,7 @@ function sheetsOfText(text) {
     name: '',
     top: rowsOfText(text, separator, MOST_ROWS_ABOVE).rows,
     readRows() {
-      const { rows, brokenAt } = rowsOfText(text, separator, LIMITS.importRows * 2);
+      const { rows, brokenAt } = rowsOfText(text, separator, MOST_ROWS_READ);
       ensure(!brokenAt, 'import_open_quote', { field: 'file', params: { row: brokenAt } });
       return rows;
     },

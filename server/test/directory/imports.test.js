@@ -216,6 +216,7 @@ test('a file that is too large or no list is refused whole, with its cause', asy
   for (const [content, code, params] of [
     [Buffer.alloc(5 * 1024 * 1024 + 1, 'a'), 'file_too_large', { limit: 5 }],
     [`Name\n${'Yarn\n'.repeat(10_001)}`, 'import_too_many_rows', { limit: 10_000 }],
+    [`Name\n${'Total\n'.repeat(20_000)}Yarn`, 'import_too_many_rows', { limit: 10_000 }],
     [workbookOf({ Sheet1: ' '.repeat(41 * 1024 * 1024) }), 'import_too_large', { limit: 40 }],
     [workbookOf({ Sheet1: farCell }), 'import_too_large', { limit: 40 }],
     [TRANSPORTERS_XLSX.subarray(0, 400), 'import_unreadable'],
