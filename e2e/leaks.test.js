@@ -25,6 +25,7 @@ async function linksFor(viewer) {
   const requests = await viewer.all('/requests');
   const idsUnder = {
     requests: requests.map(({ id }) => id),
+    routes: requests.slice(0, 1).map(({ id }) => id),
     transporters: [cast.winner.companyId],
     money: [cast.director.companyId],
   };

@@ -156,7 +156,7 @@ async function forTransporter(context, award) {
     myCost: await jobCostOf(context, award),
     myDecline: declineOf(invitation),
     outcome: invitation.outcome,
-    tasks: invitation.tasks,
+    tasks: invitation.tasks.filter(({ type }) => type !== 'quote' || can(context.viewer, 'quote')),
     changed: invitation.changed,
     seenAt: invitation.seenAt,
     quoteUntil,

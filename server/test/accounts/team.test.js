@@ -212,6 +212,37 @@ test('a change of access holds from the next call and on an open socket', async 
   assert.equal((await world.detail(auction, member)).ranking[0].amountTotal, '49000.00');
 });
 
+test('a colleague whose price access is taken hears nothing more of the bidding', async () => {
+  const world = await createWorld(server);
+  const [founder, rival] = world.transporters;
+  const colleague = await join(server, founder, 'transporter');
+  const socket = await colleague.connect();
+  const auction = await world.auction();
+  const bid = await quote(colleague, auction, '50000');
+  await socket.next('rank.updated');
+  await founder.patch(`/team/${colleague.user.id}`, { canSeePrices: false });
+  await socket.next('access.changed');
+  const heardBefore = socket.events.length;
+
+  await refused(quote(colleague, auction, '49000'), 'forbidden');
+  await quote(rival, auction, '49000');
+  const invitation = await world.publish();
+  assert.deepEqual((await world.detail(invitation, colleague)).tasks, []);
+  assert.deepEqual(await colleague.all('/jobs'), []);
+  const { myQuote, myRank } = await world.detail(auction, colleague);
+  assert.deepEqual([myQuote, myRank], [undefined, undefined]);
+
+  await world.close(auction);
+  await world.director.post(`/requests/${auction.id}/award`, { quoteId: bid.id, reason: 'Known' });
+  assert.equal(
+    (await socket.next('notification.new', (e) => e.notification.type === 'won')).requestId,
+    auction.id,
+  );
+  assert.deepEqual(types(await colleague.all('/notifications')), ['won']);
+  const heard = JSON.stringify(socket.events.slice(heardBefore));
+  assert.doesNotMatch(heard, /rank\.updated|outbid|invited|\d\.00"/);
+});
+
 test('the Director sees who has looked at prices, by whichever screen', async () => {
   const world = await createWorld(server);
   const { director } = world;

@@ -140,7 +140,10 @@ const EXAMPLES = {
   'POST /auth/sign-out': async (cast, actor) => ({ as: await secondSignIn(cast, actor) }),
   'POST /auth/sign-out-others': (cast, actor) => secondSignIn(cast, actor).then(() => ({})),
   'POST /writes/settle': sending(() => ({ key: 'never-sent' })),
-  'POST /me/phone': sending(signUp),
+  'POST /me/phone': async (cast, actor) => ({
+    as: await twinOf(cast, actor),
+    input: await signUp(cast),
+  }),
   'DELETE /me': async (cast, actor) => ({ as: await twinOf(cast, actor) }),
   'PATCH /me': sending(() => ({ language: 'en' })),
 
