@@ -22,6 +22,12 @@ function viewOf({ award, state, live, myQuote, quoteUntil }, isTyping, mayQuote)
   return state === 'open' || mayQuoteAgain ? Invitation : Outcome;
 }
 
+// Apart from the screen, so that clearing the bell does not draw a new invitation a second time.
+function NewsRead({ id }) {
+  useNewsRead(id);
+  return null;
+}
+
 /** One load as its transporter sees it, from the invitation to the job or the outcome. */
 export function RequestScreen({ route, navigation }) {
   const { id } = route.params;
@@ -30,7 +36,6 @@ export function RequestScreen({ route, navigation }) {
   const query = useServerData(`/requests/${id}`);
   const request = dataOf(query);
   const mayQuote = useCan('quote');
-  useNewsRead(id);
   // It lives here so that a quote refused at the close is still reported by the view that follows.
   const sender = useQuoteSender(id, request);
   // Whatever happens to the load meanwhile, a price that is being typed stays in view.
@@ -43,5 +48,10 @@ export function RequestScreen({ route, navigation }) {
     );
   }
   const props = { query, request, sender, queue, isTyping, setTyping };
-  return createElement(viewOf(request, isTyping, mayQuote), props);
+  return (
+    <>
+      {createElement(viewOf(request, isTyping, mayQuote), props)}
+      <NewsRead id={id} />
+    </>
+  );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { isAuction } from '#domain/requests.js';
@@ -32,13 +32,23 @@ function Position({ queue: { position, total } }) {
   );
 }
 
+// The frame is drawn again at every key and every step of a send, and these need not be.
+const Summaries = memo(function Summaries({ setShowsDetails, ...summary }) {
+  const onPress = () => setShowsDetails(true);
+  return (
+    <>
+      <LoadSummary {...summary} onPress={onPress} />
+      <TermsSummary {...summary} onPress={onPress} />
+    </>
+  );
+});
+
 /**
  * The load and its terms, above whatever the transporter can do next. It fits 360 × 640: when a
  * notice makes it `crowded`, long texts are cut to a line. A taller phone also gets the addresses.
  */
 export function InvitationFrame({ query, request, queue, footer, crowded, children }) {
   const [showsDetails, setShowsDetails] = useState(false);
-  const showDetails = () => setShowsDetails(true);
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !crowded;
   return (
     <Screen
@@ -49,8 +59,7 @@ export function InvitationFrame({ query, request, queue, footer, crowded, childr
       onRefresh={query.refetch}
       footer={footer}
     >
-      <LoadSummary request={request} crowded={crowded} roomy={roomy} onPress={showDetails} />
-      <TermsSummary request={request} crowded={crowded} onPress={showDetails} />
+      <Summaries {...{ request, crowded, roomy, setShowsDetails }} />
       {children}
       <StaleNotice query={query} />
       {showsDetails && (

@@ -13,7 +13,11 @@ const handOver = (ids) => void (handedOver = ids);
  */
 export function useQueue(id, open) {
   // The Jobs tab keeps this list, and its loads, fresh.
-  const { jobs } = useJobs({ refetchOnMount: false });
+  const { jobs } = useJobs({
+    refetchOnMount: false,
+    notifyOnChangeProps: ['data'],
+    followsSends: false,
+  });
   const [passed] = useState(() => handedOver);
   const isMounted = useRef(false);
   useEffect(() => {

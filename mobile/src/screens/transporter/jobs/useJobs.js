@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 import { paperTasks } from '#domain/tasks.js';
 import { msBetween } from '#domain/time.js';
 import { progressOf } from '#domain/trip.js';
-import { useServerList } from '../../../hooks';
+import { useIsOnScreen, useServerList } from '../../../hooks';
 import { isWaiting, useOutbox } from '../../../services/outbox/entries';
-import { useLastWrites } from '../../../services/writes';
-import { afterSending } from '../quoting/sentQuotes';
+import { afterSending, useLastWritesIf } from '../quoting/sentQuotes';
 
 // The chips filter on the phone, so that they work at once and with no signal.
 const WHOLE_DAY = { limit: 100, overduePapers: 'last' };
@@ -29,10 +28,10 @@ function afterWaiting(job, entries) {
 }
 
 /** Gives the server's `list` and, once it has loaded, `jobs`: `{ all, tasks, ongoing, count }`. */
-export function useJobs(options) {
+export function useJobs({ followsSends = true, ...options } = {}) {
   const list = useServerList('/jobs', {}, { meta: { params: WHOLE_DAY }, ...options });
   const entries = useOutbox((outbox) => outbox.entries);
-  const lastWrites = useLastWrites();
+  const lastWrites = useLastWritesIf(useIsOnScreen() && followsSends);
   const { items, summary, dataUpdatedAt } = list;
   const jobs = useMemo(() => {
     if (!summary) return undefined;

@@ -4,7 +4,7 @@ import { useReminders } from './useReminders';
 
 /** The count on the Jobs tab. It is mounted whichever screen is in front, so it runs the rest too. */
 export function useJobsTab() {
-  const { jobs } = useJobs({ subscribed: true });
+  const { jobs } = useJobs({ subscribed: true, followsSends: false });
   useReminders(jobs?.all);
   usePrefetch(jobs?.all);
   return jobs?.count;

@@ -1,6 +1,13 @@
-import { placeOf } from '../../../services/writes';
+import { useSyncExternalStore } from 'react';
+import { placeOf, useLastWrites } from '../../../services/writes';
 
 export const quotePlaceOf = (requestId) => placeOf('POST', `/requests/${requestId}/quotes`);
+
+const never = () => () => {};
+
+/** Jobs and its tab lie behind each invitation, and must not be drawn again at every step of a send. */
+export const useLastWritesIf = (isFollowed) =>
+  useSyncExternalStore(isFollowed ? useLastWrites.subscribe : never, useLastWrites.getState);
 
 const SENT = {
   sending: 'sending',
