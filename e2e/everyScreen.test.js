@@ -71,7 +71,7 @@ const SHEETS = {
   dispatcher: [['Profile', 'Close my account', 'मेरा खाता बंद करें']],
   director: [
     ['Request closed', /^Set aside the quote/, /की बोली हटाएँ$/],
-    ['Request closed', /^Offer .* a lower price$/, /का ऑफ़र दें$/],
+    ['Request closed', /^Offer less to/, /का ऑफ़र दें$/],
     ['Request closed', /^Award to/, /^Sample.* को काम दें$/],
     ['Request severalTrucks', 'Award 5 trucks', '5 गाड़ियों का काम दें'],
     ['Request open', 'More actions', 'और विकल्प'],

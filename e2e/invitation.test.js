@@ -334,7 +334,7 @@ test("the Director's offer is accepted in one tap, and shows in the ranking", as
     open(`/requests/${request.id}`, { as: world.director }),
     open('/jobs', { as: world.transporters[1] }),
   ]);
-  await director.tap('Offer Sample Roadlines B a lower price');
+  await director.tap('Offer less to Sample Roadlines B');
   await director.type('Your offer', '49,000');
   await director.screenshot('offer-sheet');
   await director.tap('Send offer');

@@ -80,7 +80,7 @@ const changed = (when, action) => ({ when, entryShows: `entry.action = ${action}
 
 const AUDITED = [
   ...['requests', 'invitations', 'trip_events', 'documents', 'month_sheets', 'users', 'invites'],
-  ...['groups', 'products', 'consignees', 'trucks', 'drivers'],
+  ...['groups', 'products', 'consignees', 'trucks', 'drivers', 'auto_bids'],
 ];
 
 const AUDIT_TRAIL = [

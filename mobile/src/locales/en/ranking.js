@@ -37,7 +37,7 @@ export default {
   },
   offer: {
     button: 'Offer less',
-    named: 'Offer {{name}} a lower price',
+    named: 'Offer less to {{name}}',
     how: 'Their quote of {{price}} stands until they accept. No other transporter is told.',
     amount: 'Your offer',
     send: 'Send offer',
