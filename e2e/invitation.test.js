@@ -298,7 +298,7 @@ test('twenty invitations take a tap each, in Hindi, by the tonne once that has b
   assert.deepEqual(await quotesOf(world, requests[19]), [['47160.00', 'active']]);
 
   await phone.screenshot('quote-after-quote');
-  await phone.tap('छोड़ें');
+  await phone.tap('बाद में');
   await isAt(22);
   await phone.tap('मना करें');
   await phone.tap('गाड़ी नहीं है');

@@ -71,12 +71,15 @@ export function placeQuote(context) {
   return quote;
 }
 
-/** Keeps the names of the details that changed, to be shown beside the transporter's quote. */
-export function noteLoadChanged(context, seat, changed) {
+/**
+ * Keeps the names of the details that changed: to be shown beside a quote that stands, or as the
+ * reason for asking again. A quote that is withdrawn takes its own notes with it.
+ */
+export function noteLoadChanged(context, seat, { changed, needsNewQuotes }) {
   stopAutoBid(context, seat);
-  context.tender.changeInvitation(seat, {
-    changed: [...new Set([...seat.invitation.changed, ...changed])],
-  });
+  if (!needsNewQuotes && !hasActiveQuote(seat)) return;
+  const earlier = needsNewQuotes && hasActiveQuote(seat) ? [] : seat.invitation.changed;
+  context.tender.changeInvitation(seat, { changed: [...new Set([...earlier, ...changed])] });
 }
 
 export function withdrawQuote(context) {

@@ -92,7 +92,7 @@ async function changeDetails(context, tender) {
   if (needsNewQuotes) await leaveOutBlocked(context, tender);
   tender.changeRequest(patch, 'request.edited');
   for (const seat of tender.seats.values()) {
-    noteLoadChanged(context, seat, changed);
+    noteLoadChanged(context, seat, { changed, needsNewQuotes });
     if (needsNewQuotes) askAgain(tender, seat, changed);
     else tender.tell(seat, 'request_changed', { changed });
   }
