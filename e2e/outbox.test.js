@@ -108,7 +108,7 @@ test('a waiting status that the server refuses shows its cause, and can be disca
   await phone.see('Not accepted: Loaded');
   await phone.see('This job was cancelled or taken back.');
   await phone.page.goto('/jobs');
-  await phone.see(`#${request.number} · Not accepted: Loaded`);
+  await phone.see(`#${request.number} · Sample Mills · Not accepted: Loaded`);
   await phone.tap('Discard');
   await untilAllSent(phone);
 });
@@ -163,6 +163,8 @@ test('a paper that finds the server full says so, and goes once there is room', 
   full.mock.restore();
   await untilAllSent(phone);
   assert.equal((await world.detail(request)).documents.length, 1);
+  // Chromium logs each such answer.
+  for (const fault of phone.faults.splice(0)) assert.match(fault, /status of 503/);
 });
 
 test('a status leaves the outbox only once the stored job has it', async () => {

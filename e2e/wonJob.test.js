@@ -62,6 +62,10 @@ test('the pickers offer the last free pair and mark one on another job, and a de
   const [owner] = world.transporters;
   const { award: free } = await world.detail(await world.delivered());
   const onTheRoad = await world.inTransit();
+  await owner.put(`/requests/${onTheRoad.id}/assignment`, {
+    truckId: (await world.detail(onTheRoad)).award.truckId,
+    driverId: (await owner.post('/drivers', { name: 'Sample Second', phone: '9800000776' })).id,
+  });
   const request = await world.awarded();
   const phone = await open(`/requests/${request.id}`, { as: owner });
   await phone.tap('Confirm job');

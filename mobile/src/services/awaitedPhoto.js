@@ -8,8 +8,8 @@ import { useSession } from '../state/session';
 const KEY = 'awaitedPhoto';
 const userId = () => useSession.getState().user?.id;
 
-export async function photographFor({ id, number }, kind) {
-  const purpose = { userId: userId(), request: { id, number }, kind };
+export async function photographFor({ id, number, shipperName }, kind) {
+  const purpose = { userId: userId(), request: { id, number, shipperName }, kind };
   await AsyncStorage.setItem(KEY, JSON.stringify(purpose));
   return photographPaper().finally(() => AsyncStorage.removeItem(KEY));
 }
