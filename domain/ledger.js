@@ -67,8 +67,8 @@ export const partsUnpaid = ({ ledger: { advance }, cost, paid, endedAt }) => ({
 });
 
 /** What a payment most likely is: what is due, or else before loading the advance, or else all. */
-export function likelyPayment({ ledger: { due, owed, advance }, paid, endedAt }) {
-  const amounts = [due, endedAt ? ZERO : subtract(advance, paid), owed];
+export function likelyPayment({ ledger: { due, owed, advance }, paid, endKind }) {
+  const amounts = [due, endKind ? ZERO : subtract(advance, paid), owed];
   return amounts.find(isPositive);
 }
 

@@ -46,6 +46,8 @@ const ID_FOR_SCREEN = {
   Transporter: people.transporter.user.companyId,
   Route: requests.settled,
   ShipperMoney: people.director.user.companyId,
+  Bill: (await people.director.get('/bills')).items[0].id,
+  Transfer: (await people.director.get('/transfers')).items[0].id,
 };
 
 // The buttons that open the main sheets and dialogs: the screen, then the name in each language.
@@ -67,6 +69,9 @@ const SHEETS = {
     ['Colleagues', 'Invite a colleague', 'साथी को न्योता दें'],
     ['Profile', 'Change my mobile number', 'मेरा मोबाइल नंबर बदलें'],
     ['Money', 'Statement', 'स्टेटमेंट'],
+    ['ShipperMoney', 'Remind', 'याद दिलाएँ'],
+    ['NewBill', /^Sample Mills/, /^Sample Mills/],
+    ['Request delivered', 'Claim extra', 'क्लेम करें'],
   ],
   dispatcher: [['Profile', 'Close my account', 'मेरा खाता बंद करें']],
   director: [
@@ -76,6 +81,9 @@ const SHEETS = {
     ['Request severalTrucks', 'Award 5 trucks', '5 गाड़ियों का काम दें'],
     ['Request open', 'More actions', 'और विकल्प'],
     ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],
+    ['Request delivered', 'Answer', 'जवाब दें'],
+    ['Request delivered', 'Record refund', 'लौटी रकम दर्ज करें'],
+    ['NewTransfer', /^Sample Roadlines/, /^Sample Roadlines/],
     ['Masters', 'Merge', 'एक करें'],
     ['Masters', 'Import from Excel or CSV', 'एक्सेल फ़ाइल से लिस्ट लाएँ'],
   ],

@@ -16,7 +16,7 @@ const clearable = (schema) =>
     .transform((value) => value ?? null)
     .optional();
 
-export const bankSchema = z.object({
+const bankSchema = z.object({
   accountName: field.optional(field.name),
   // As a JSON number it would have lost its leading zeros, or its last digits.
   accountNumber: z.string().transform(field.refusing(parseAccountNumber)),
@@ -29,6 +29,13 @@ export const billingSchema = z.object({
   gstin: clearable(field.typed(parseGstin)),
   bank: clearable(bankSchema),
   revision: field.revision,
+});
+
+const isEmpty = (bank) => Object.values(bank).every((text) => !text.trim());
+
+/** In the app's form, an account whose fields are all blank is no account. */
+export const billingFormSchema = billingSchema.extend({
+  bank: z.preprocess((bank) => (isEmpty(bank) ? null : bank), bankSchema.nullable()),
 });
 
 export const billSchema = z.object({

@@ -21,3 +21,12 @@ export const claimSchema = z.object({
 export const answerSchema = z
   .object({ accept: field.flag, amount: field.optional(field.amount), reason: field.note })
   .refine(({ accept, reason }) => accept || reason, { error: 'reason_required', path: ['reason'] });
+
+// The form keeps what was typed as the amount while it shows a refusal.
+export const answerFormSchema = z.preprocess(
+  (answer) => ({ ...answer, amount: answer.accept ? answer.amount : undefined }),
+  answerSchema.refine(({ accept, amount }) => !accept || amount, {
+    error: 'required',
+    path: ['amount'],
+  }),
+);

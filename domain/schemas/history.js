@@ -72,5 +72,12 @@ export const statementSchema = inOrder(
 
 export const exportSchema = statementSchema.safeExtend({ partyId });
 
-/** The app's form also picks the other company, which the route takes in its path. */
-export const statementFormSchema = statementSchema.safeExtend({ partyId: field.id });
+export const STATEMENT_KINDS = ['account', 'loads', 'payments'];
+
+/** The app's form for all three. An account is always with one company. */
+export const statementFormSchema = exportSchema
+  .safeExtend({ what: z.enum(STATEMENT_KINDS) })
+  .refine((form) => form.what !== 'account' || form.partyId, {
+    error: 'required',
+    path: ['partyId'],
+  });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { TRANSFER_METHODS } from '../ledger.js';
 import { LIMITS } from '../limits.js';
+import { compare } from '../money.js';
 import { parsePercent } from '../typed/number.js';
 import * as field from './fields.js';
 import { answers, paidBy } from './payment.js';
@@ -19,6 +20,15 @@ const line = z.object({
 
 /** What is typed of a transfer beside its lines. */
 export const transferDetails = z.object({ ...paidBy(TRANSFER_METHODS), tdsPct });
+
+export const correctionFormSchema = transferDetails.extend({ reason: field.reason });
+
+export const lineFormSchemaFor = (owed) =>
+  z.object({
+    amount: field.amount.pipe(
+      z.string().refine((amount) => compare(amount, owed) <= 0, 'overpayment'),
+    ),
+  });
 
 const entry = transferDetails.extend({
   amount: field.amount,

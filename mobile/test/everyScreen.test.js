@@ -15,6 +15,7 @@ const RAW_KEY = new RegExp(`(^|\\s)(${Object.keys(SENTENCES.en).join('|')})\\.\\
 
 let people;
 let requests;
+let records;
 
 /** One load in each state that the first transporter can meet. Those that close move the clock. */
 async function requestsInEachState(world) {
@@ -58,6 +59,22 @@ async function requestsInEachState(world) {
 beforeAll(async () => {
   const world = await real.createWorld(real.server);
   requests = await requestsInEachState(world);
+  const [me] = world.transporters;
+  const entry = {
+    transporterId: me.companyId,
+    amount: '1000',
+    paidOn: (await world.detail(requests.paid)).payments[0].paidOn,
+    confirmEarly: true,
+  };
+  records = {
+    bills: (await me.post('/bills', { requestIds: [requests.paid.id] })).id,
+    transfers: (await world.director.post('/transfers', { ...entry, tdsPct: 1 })).id,
+  };
+  await me.post(`/requests/${requests.paid.id}/claims`, {
+    kind: 'detention',
+    amount: '900',
+    reason: 'Waited',
+  });
   const staff = await real.addStaff(real.server, world.director);
   people = { transporter: world.transporters[0], director: world.director, staff };
 });
@@ -68,6 +85,7 @@ function linkTo(path) {
     requests: requests.open.id,
     transporters: transporter.companyId,
     money: director.companyId,
+    ...records,
   }[path.split('/')[0]];
   return `/${path.replace(/\/:\w+\?/g, '').replace(/:\w+/g, id)}`;
 }

@@ -1,5 +1,5 @@
 import { can } from '#domain/access.js';
-import { isOnSheet, sheetOf } from '#domain/monthSheet.js';
+import { countsOnSheet, sheetOf } from '#domain/monthSheet.js';
 import { monthOf } from '#domain/time.js';
 import { below, pageOf } from '../db/sql.js';
 import { findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
@@ -22,7 +22,7 @@ export async function monthToChoose(context) {
 /** A page of the jobs that the sheet's figures are the sum of, each with its own part of them. */
 async function rowsOf({ tx, viewer, input }, jobs, choice) {
   const before = below(input.cursor);
-  const earlier = jobs.filter((job) => job.seq < before && isOnSheet(job, choice));
+  const earlier = jobs.filter((job) => job.seq < before && countsOnSheet(job, choice));
   const page = pageOf(
     earlier.sort((a, b) => b.seq - a.seq),
     input.limit,

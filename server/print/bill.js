@@ -1,5 +1,5 @@
 import { amountInWords } from '#domain/amountInWords.js';
-import { formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
+import { formatRate, formatRupees, groupDigits, isPositive, sum } from '#domain/money.js';
 import { dayOf } from '#domain/time.js';
 import { isTransporterId } from '#domain/typed/billing.js';
 import {
@@ -41,27 +41,38 @@ function rateParts({ basis, weightKg, rate }, words) {
     : words.perTonne(weightKg / 1000, formatRupees(rate));
 }
 
-/** A load's row, then one for each adjustment, so that the freight column adds up to the total. */
-function rowsOf(line, language) {
+/** How the freight came about, where it is not what was agreed. Adjustments of a kind are added up. */
+function freightParts({ amount, adjustments }, words) {
+  if (adjustments.length === 0) return [];
+  const totalOf = (kind) =>
+    sum(adjustments.filter((one) => one.kind === kind).map((one) => one.amount));
+  const kinds = [...new Set(adjustments.map(({ kind }) => kind))];
+  return [
+    labelled(words.freight, figure(amount)),
+    ...kinds.map((kind) =>
+      labelled(
+        words.kinds[kind],
+        `${isPositive(totalOf(kind)) ? '+' : ''}${figure(totalOf(kind))}`,
+      ),
+    ),
+  ].map((text) => ({ text, size: 8 }));
+}
+
+function rowOf(line, language) {
   const words = WORDS[language];
-  const rows = [
-    {
-      date: [dayFirst(line.day), small(labelled(words.lr, line.lrNumber))],
-      load: [
-        `#${line.number} ${routeText(line, language)}`,
-        small(dotted(line.truckNumber, line.productName)),
-        small(line.consigneeName),
-      ],
-      rate: rateParts(line, words),
-      charged: figure(line.amount),
-    },
-    ...line.adjustments.map(({ kind, amount }) => ({
-      load: words.kinds[kind],
-      charged: figure(amount),
-    })),
-  ];
-  Object.assign(rows.at(-1), { received: figure(line.received), balance: figure(line.balance) });
-  return rows.map((row) => tableRow(COLUMNS, row, { ruled: row === rows.at(-1) }));
+  return tableRow(COLUMNS, {
+    date: [dayFirst(line.day), small(labelled(words.lr, line.lrNumber))],
+    load: [
+      `#${line.number} ${routeText(line, language)}`,
+      small(dotted(line.truckNumber, line.productName)),
+      small(line.consigneeName),
+      ...freightParts(line, words),
+    ],
+    rate: rateParts(line, words),
+    charged: figure(line.cost),
+    received: figure(line.received),
+    balance: figure(line.balance),
+  });
 }
 
 function endingOf(bill, language) {
@@ -123,7 +134,7 @@ export function billPdf({ bill, language }) {
     ],
     columnNames: tableRow(COLUMNS, words, STRONG),
     rows: [
-      ...bill.lines.flatMap((line) => rowsOf(line, language)),
+      ...bill.lines.map((line) => rowOf(line, language)),
       tableRow(COLUMNS, { load: words.total, ...totals }, { ...STRONG, gap: 8 }),
     ],
     ending: endingOf(bill, language),

@@ -16,7 +16,7 @@ export const wholeBill = priced(`${BILL} ₹received ₹balance isOutdated isBan
   shipper: party,
   transporter: party,
   lines: open(
-    `requestId number day lrNumber truckNumber consigneeName productName weightKg basis ₹rate
+    `requestId awardId number day lrNumber truckNumber consigneeName productName weightKg basis ₹rate
      ₹amount ₹cost ₹received ₹balance`,
     { ...ROUTE, adjustments: open('kind ₹amount') },
   ),

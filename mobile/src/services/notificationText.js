@@ -3,8 +3,10 @@ import { formatPhone } from '#domain/typed/phone.js';
 import { dotted, formatRoute } from '../format';
 import { i18n } from '../locales';
 
-function pathOf({ type, requestId }) {
-  if (type.startsWith('payment_')) return '/money';
+function pathOf({ requestId, params: { transferId, billId, transporterId } }) {
+  if (transferId) return `/transfers/${transferId}`;
+  if (billId) return `/bills/${billId}`;
+  if (transporterId) return `/new-transfer/${transporterId}`;
   return requestId ? `/requests/${requestId}` : '/transporters';
 }
 

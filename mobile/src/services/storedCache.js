@@ -13,7 +13,7 @@ const MOST_QUERIES = 60;
 
 /** What is worth reading with no signal. Nothing else is written to the phone. */
 const STORED_PATHS =
-  /^\/(jobs|bids|money(\/adjustments)?|win-rates|earnings|margins|fleet|notifications|payments(\/totals)?|requests(\/[^/]+)?)$/;
+  /^\/(jobs|bids|money(\/adjustments)?|bills|claims|(bills|transfers)\/[^/]+|win-rates|earnings|margins|fleet|notifications|payments(\/totals)?|requests(\/[^/]+)?)$/;
 
 function shouldDehydrateQuery({ queryKey: [path, params], state }) {
   const isRefused = [403, 404].includes(state.error?.status);

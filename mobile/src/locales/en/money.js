@@ -31,10 +31,35 @@ export default {
   method: 'Paid by',
   paidOn: 'Paid on',
   reference: 'Reference',
-  over: {
-    title: 'More than is owed',
-    message: 'You entered {{amount}}, and {{owed}} is owed. The rest will show as to be returned.',
+  questions: {
+    over: {
+      title: 'More than is owed',
+      message:
+        'You entered {{amount}}, and {{owed}} is owed. The rest will show as to be returned.',
+    },
+    duplicate: {
+      title: 'Already recorded?',
+      message: '{{amount}} with this reference is already recorded, paid on {{day}}.',
+    },
+    early: {
+      title: 'Check the date',
+      message: 'You entered {{paidOn}}, and load #{{number}} was published later, on {{day}}.',
+    },
     confirm: 'Record anyway',
+  },
+  refund: { title: 'Record refund', day: 'Came back on', recorded: 'Refund recorded' },
+  loads_one: '{{count}} load',
+  loads_other: '{{count}} loads',
+  ticked: '{{ticked}} of {{all}} ticked',
+  tickAll: 'Tick all',
+  tickNone: 'Untick all',
+  empty: {
+    billsTitle: 'No bills yet',
+    billsHint: 'A transporter makes one bill for many delivered loads, and both sides see it here.',
+    transfersTitle: 'No transfers yet',
+    transfersHint: 'A transfer is one payment for many loads.',
+    claimsTitle: 'No claim awaits an answer',
+    claimsHint: 'A transporter claims detention, unloading or extra weight from the load itself.',
   },
   correct: 'Correct',
   correctAmount: 'Correct {{amount}}',
@@ -62,6 +87,7 @@ export default {
   },
   statement: {
     title: 'Statement',
+    kinds: { account: 'Account', loads: 'Loads', payments: 'Payments' },
     format: 'File',
     formats: { pdf: 'PDF', csv: 'CSV (Excel)' },
     get: 'Get statement',

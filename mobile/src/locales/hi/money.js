@@ -18,7 +18,7 @@ export default {
   unpaidFor: '{{days}} से बाकी',
   status: {
     overdue: '{{amount}} की तारीख निकल गई',
-    dueToday: 'आज {{amount}} बनता है',
+    dueToday: '{{amount}} की तारीख आज है',
     notDue: 'अभी तारीख नहीं आई',
     overpaid: 'ज़्यादा जमा',
     settled: 'हिसाब चुकता',
@@ -31,10 +31,34 @@ export default {
   method: 'कैसे दिया',
   paidOn: 'कब दिया',
   reference: 'रेफ़रेंस नंबर',
-  over: {
-    title: 'रकम बाकी से ज़्यादा है',
-    message: 'आपने {{amount}} लिखा है, जबकि बाकी {{owed}} है। ऊपर की रकम "लौटाना है" में दिखेगी।',
+  questions: {
+    over: {
+      title: 'रकम बाकी से ज़्यादा है',
+      message: 'आपने {{amount}} लिखा है, जबकि बाकी {{owed}} है। ऊपर की रकम "लौटाना है" में दिखेगी।',
+    },
+    duplicate: {
+      title: 'पहले से दर्ज तो नहीं?',
+      message: 'इसी रेफ़रेंस से {{amount}} पहले से दर्ज है, जो {{day}} को दिया गया।',
+    },
+    early: {
+      title: 'तारीख जाँच लें',
+      message: 'आपने {{paidOn}} लिखा है, जबकि लोड #{{number}} उसके बाद {{day}} को निकला।',
+    },
     confirm: 'फिर भी दर्ज करें',
+  },
+  refund: { title: 'लौटी रकम दर्ज करें', day: 'कब लौटी', recorded: 'लौटी रकम दर्ज हो गई' },
+  loads_one: '{{count}} लोड',
+  loads_other: '{{count}} लोड',
+  ticked: '{{all}} में से {{ticked}} चुने',
+  tickAll: 'सब चुनें',
+  tickNone: 'सब हटाएँ',
+  empty: {
+    billsTitle: 'अभी कोई बिल नहीं',
+    billsHint: 'ट्रांसपोर्टर कई पहुँचे हुए लोड का एक बिल बनाता है, जो यहाँ दोनों को दिखता है।',
+    transfersTitle: 'अभी कोई ट्रांसफ़र नहीं',
+    transfersHint: 'ट्रांसफ़र यानी कई लोड का एक साथ पेमेंट।',
+    claimsTitle: 'किसी क्लेम का जवाब बाकी नहीं',
+    claimsHint: 'हाल्टिंग, उतराई या ज़्यादा वज़न का क्लेम ट्रांसपोर्टर लोड खोलकर करता है।',
   },
   correct: 'सुधारें',
   correctAmount: '{{amount}} सुधारें',
@@ -62,6 +86,7 @@ export default {
   },
   statement: {
     title: 'स्टेटमेंट',
+    kinds: { account: 'खाता', loads: 'लोड', payments: 'पेमेंट' },
     format: 'फ़ाइल',
     formats: { pdf: 'PDF', csv: 'CSV (Excel)' },
     get: 'स्टेटमेंट निकालें',

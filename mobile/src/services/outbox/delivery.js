@@ -53,6 +53,7 @@ export async function deliver(entry, options) {
     ...(await callOptions(entry, options)),
   });
   await cacheRecord(entry.type, record);
+  return record;
 }
 
 /** A call with no reply may have arrived all the same, so the server is asked before forgetting. */

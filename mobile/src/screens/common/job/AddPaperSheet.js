@@ -22,7 +22,7 @@ import { queuePaper } from '../../../services/outbox/entries';
 import { LrNumberField } from './LrNumber';
 import { PaperImage } from './PaperImage';
 
-function Sources({ request, kind, onPicked }) {
+export function Sources({ request, kind, onPicked }) {
   const { t } = useTranslation();
   const [{ busy, failure }, setAttempt] = useState({});
   const sources = [

@@ -6,14 +6,19 @@ import { optionsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { AmountField } from './AmountField';
 
-const USUAL_DIRECTIONS = { detention: 'add', shortage: 'deduct', cancellation_charge: 'add' };
+const USUAL_DIRECTIONS = {
+  detention: 'add',
+  unloading: 'add',
+  shortage: 'deduct',
+  cancellation_charge: 'add',
+};
 
-export function AdjustmentSheet({ award, onClose }) {
+export function AdjustmentSheet({ job, onClose }) {
   const { t } = useTranslation();
-  const { send } = useWrite('POST', `/requests/${award.requestId}/adjustments`, {
+  const { send } = useWrite('POST', `/requests/${job.requestId}/adjustments`, {
     onSuccess: () => toast(t('money.adjusted')),
   });
-  const kind = award.endedAt ? 'cancellation_charge' : 'detention';
+  const kind = job.endedAt ? 'cancellation_charge' : 'detention';
 
   function chooseKind(form, chosen) {
     form.fill('kind', chosen);
@@ -23,7 +28,7 @@ export function AdjustmentSheet({ award, onClose }) {
     <FormSheet
       title={t('money.adjust')}
       schema={adjustmentFormSchema}
-      defaults={{ awardId: award.id, kind, direction: 'add', amount: '', reason: '' }}
+      defaults={{ awardId: job.id, kind, direction: 'add', amount: '', reason: '' }}
       onSubmit={send}
       onClose={onClose}
     >

@@ -1,91 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, isPositive } from '#domain/money.js';
-import { Button, Card, Divider, Inline, Stack, StatusPill } from '../../../components';
+import { isPositive } from '#domain/money.js';
+import { Button, Card, Divider, Inline, Row, StatusPill } from '../../../components';
 import { useCan } from '../../../hooks';
 import { AdjustmentSheet } from './AdjustmentSheet';
+import { ClaimSheet } from './ClaimSheet';
 import { dueStatus } from './dueStatus';
-import { AdjustmentRow, PaymentRow } from './EntryRows';
+import { LedgerEntries } from './LedgerEntries';
 import { LedgerFigures } from './LedgerFigures';
-import { CorrectionSheet, PaymentSheet, UndoSheet } from './PaymentSheet';
+import { PaymentSheet, RefundSheet } from './PaymentSheet';
 
-function PaymentActions({ payment, onOpen }) {
+function LedgerActions({ job, onOpen }) {
   const { t } = useTranslation();
-  const amount = formatRupees(payment.amount);
-  return (
-    <Inline justify="flex-end" wrap>
-      <Button
-        variant="text"
-        icon="pencil-outline"
-        label={t('money.correct')}
-        aria-label={t('money.correctAmount', { amount })}
-        onPress={() => onOpen({ Sheet: CorrectionSheet, props: { payment } })}
-      />
-      <Button
-        variant="text"
-        tone="red"
-        icon="undo"
-        label={t('common.undo')}
-        aria-label={t('money.undoAmount', { amount })}
-        onPress={() => onOpen({ Sheet: UndoSheet, props: { payment } })}
-      />
-    </Inline>
-  );
-}
-
-function LedgerActions({ award, onOpen }) {
-  const { t } = useTranslation();
-  const { owed, due } = award.ledger;
-  const payable = { requestId: award.requestId, awardId: award.id, owed, due };
+  const [canManage, canClaim] = [useCan('managePayments'), useCan('billAndClaim')];
+  const actions = [
+    canManage &&
+      (!job.endedAt || isPositive(job.ledger.owed)) && [PaymentSheet, 'plus', 'money.addPayment'],
+    canManage && [AdjustmentSheet, 'plus-minus-variant', 'money.adjust'],
+    canManage && isPositive(job.paid) && [RefundSheet, 'cash-refund', 'money.refund.title'],
+    canClaim && [ClaimSheet, 'cash-plus', 'claims.make'],
+  ].filter(Boolean);
+  if (actions.length === 0) return null;
   return (
     <Inline wrap gap="none" justify="space-between">
-      {(!award.endedAt || isPositive(owed)) && (
+      {actions.map(([Sheet, icon, words]) => (
         <Button
+          key={words}
           variant="text"
-          icon="plus"
-          label={t('money.addPayment')}
-          onPress={() => onOpen({ Sheet: PaymentSheet, props: payable })}
+          icon={icon}
+          label={t(words)}
+          onPress={() => onOpen(Sheet)}
         />
-      )}
-      <Button
-        variant="text"
-        icon="plus-minus-variant"
-        label={t('money.adjust')}
-        onPress={() => onOpen({ Sheet: AdjustmentSheet, props: { award } })}
-      />
+      ))}
     </Inline>
   );
 }
 
-/** One award's figures, then its adjustments and payments. */
-export function AwardLedger({ award, terms, title }) {
+/** One award's figures and its bill, then its claims, adjustments and payments. */
+export function AwardLedger({ job, request, title }) {
   const { t } = useTranslation();
-  const canManage = useCan('managePayments');
+  const navigation = useNavigation();
   const [open, setOpen] = useState(null);
-  const { ledger, payments, adjustments } = award;
-  const isCorrected = ({ id }) => payments.some(({ replacesId }) => replacesId === id);
+  const openSheet = (Sheet, props) => setOpen({ Sheet, props });
+  const { ledger, payments, adjustments, claims, billId, billNumber } = job;
   return (
     <Card title={title} icon="wallet-outline" role="group" aria-label={title}>
-      <LedgerFigures award={award} terms={terms} />
-      {isPositive(award.cost) || isPositive(award.paid) ? (
+      <LedgerFigures award={job} terms={request.terms} />
+      {isPositive(job.cost) || isPositive(job.paid) ? (
         <Inline>
           <StatusPill soft {...dueStatus(ledger, t)} />
         </Inline>
       ) : null}
-      {adjustments.length + payments.length > 0 && <Divider />}
-      {adjustments.map((adjustment) => (
-        <AdjustmentRow key={adjustment.id} adjustment={adjustment} />
-      ))}
-      {payments.map((payment) => (
-        <Stack key={payment.id} gap="none">
-          <PaymentRow payment={{ ...payment, corrected: isCorrected(payment) }} />
-          {canManage && payment.state === 'valid' && (
-            <PaymentActions payment={payment} onOpen={setOpen} />
-          )}
-        </Stack>
-      ))}
-      {canManage && <LedgerActions award={award} onOpen={setOpen} />}
-      {open && <open.Sheet {...open.props} onClose={() => setOpen(null)} />}
+      {billId && (
+        <Row
+          icon="receipt-text-outline"
+          title={t('bills.named', { number: billNumber })}
+          onPress={() => navigation.navigate('Bill', { id: billId })}
+        />
+      )}
+      {adjustments.length + payments.length + claims.length > 0 && <Divider />}
+      <LedgerEntries job={job} request={request} onOpen={openSheet} />
+      <LedgerActions job={job} onOpen={openSheet} />
+      {open && (
+        <open.Sheet job={job} request={request} {...open.props} onClose={() => setOpen(null)} />
+      )}
     </Card>
   );
 }

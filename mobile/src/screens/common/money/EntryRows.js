@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '#domain/money.js';
+import { formatRupees, isPositive } from '#domain/money.js';
 import { Row } from '../../../components';
 import { dotted, formatDay, formatReason, formatSigned } from '../../../format';
 
@@ -9,30 +10,75 @@ const METHOD_ICONS = {
   cash: 'cash',
   cheque: 'checkbook',
   tds: 'percent-outline',
+  refund: 'cash-refund',
 };
 
 // In a list of several jobs, `about` names the job and comes first.
 const linesOf = (about, what, detail) =>
   about ? { title: about, meta: dotted(what, detail) } : { title: what, meta: detail };
 
+export const voidNote = ({ corrected, replacementId, voidedByName: name, voidReason }, t) =>
+  t(corrected || replacementId ? 'money.correctedBy' : 'money.undoneBy', {
+    name,
+    reason: formatReason(voidReason),
+  });
+
 /** A voided entry is crossed out, and says by whom and why. */
-export function PaymentRow({ payment, about, onPress }) {
+function PaidRow({ entry, about, amount, hint, look, onPress }) {
   const { t } = useTranslation();
-  const { method, reference, voidedByName: name, voidReason } = payment;
-  const reason = formatReason(voidReason);
-  const what = dotted(t(`money.methods.${method}`), formatDay(payment.paidOn));
-  const isVoided = payment.state === 'voided';
-  const voidNote = t(payment.corrected ? 'money.correctedBy' : 'money.undoneBy', { name, reason });
+  const { method, reference } = entry;
+  const what = dotted(t(`money.methods.${method}`), formatDay(entry.paidOn));
+  const isVoided = entry.state === 'voided';
+  const standing = {
+    icon: METHOD_ICONS[method],
+    tone: method === 'refund' ? 'amber' : 'good',
+    hint,
+    ...look,
+  };
   return (
     <Row
-      icon={isVoided ? 'close' : METHOD_ICONS[method]}
-      tone={isVoided ? 'neutral' : 'good'}
-      struck={isVoided}
+      {...(isVoided ? { icon: 'close', tone: 'neutral', hint: voidNote(entry, t) } : standing)}
       {...linesOf(about, what, reference)}
-      hint={isVoided ? voidNote : null}
-      value={formatRupees(payment.amount)}
+      struck={isVoided}
+      value={formatRupees(amount)}
       chevron={false}
       onPress={onPress}
+    />
+  );
+}
+
+const tdsText = ({ tds }, t) =>
+  isPositive(tds) && t('transfers.tdsOf', { amount: formatRupees(tds) });
+
+/** One that is a line of a transfer opens that transfer. */
+export function PaymentRow({ payment, about, onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { transferId: id, amount, reason } = payment;
+  return (
+    <PaidRow
+      entry={payment}
+      about={about}
+      amount={amount}
+      hint={id ? dotted(t('transfers.partOf'), tdsText(payment, t)) : reason}
+      onPress={id ? () => navigation.navigate('Transfer', { id }) : onPress}
+    />
+  );
+}
+
+/** As the bank shows it: the sum that was sent, its day and its reference. */
+export function TransferRow({ transfer, about }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const loads = dotted(t('money.loads', { count: transfer.lineCount }), tdsText(transfer, t));
+  return (
+    <PaidRow
+      entry={transfer}
+      about={about}
+      amount={transfer.net}
+      hint={transfer.notReceivedAt ? dotted(t('transfers.notReceived'), loads) : loads}
+      look={transfer.notReceivedAt && { icon: 'alert-circle-outline', tone: 'red' }}
+      onPress={() => navigation.navigate('Transfer', { id: transfer.id })}
     />
   );
 }
@@ -47,6 +93,34 @@ export function AdjustmentRow({ adjustment, about, onPress }) {
       {...linesOf(about, what, adjustment.createdByName)}
       hint={adjustment.reason}
       value={formatSigned(adjustment.amount)}
+      chevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+const CLAIM_LOOKS = {
+  open: { icon: 'clock-outline', tone: 'amber' },
+  accepted: { icon: 'check', tone: 'good' },
+  refused: { icon: 'close', tone: 'red', struck: true },
+  withdrawn: { icon: 'undo', tone: 'neutral', struck: true },
+};
+
+export const claimName = ({ kind, deductionId }, t) =>
+  t(deductionId ? 'claims.objectionTo' : 'claims.claimFor', { kind: t(`money.kinds.${kind}`) });
+
+export function ClaimRow({ claim, about, onPress }) {
+  const { t } = useTranslation();
+  const { state, acceptedAmount, answerReason } = claim;
+  const standing = t(`claims.states.${state}`, {
+    amount: acceptedAmount && formatRupees(acceptedAmount),
+  });
+  return (
+    <Row
+      {...CLAIM_LOOKS[state]}
+      {...linesOf(about, dotted(claimName(claim, t), formatDay(claim.createdAt)), claim.reason)}
+      hint={dotted(standing, answerReason)}
+      value={formatRupees(claim.amount)}
       chevron={false}
       onPress={onPress}
     />

@@ -1,81 +1,79 @@
 import { useTranslation } from 'react-i18next';
-import { PAYMENT_METHODS } from '#domain/ledger.js';
-import { formatAmount, formatRupees, isPositive } from '#domain/money.js';
-import { paymentSchema, voidSchema } from '#domain/schemas/payment.js';
-import { dayOf } from '#domain/time.js';
-import {
-  ChoiceField,
-  DayField,
-  FormSheet,
-  Inline,
-  ReasonSheet,
-  Text,
-  TextField,
-} from '../../../components';
-import { optionsOf, reasonsOf } from '../../../format';
-import { serverNow } from '../../../state/serverClock';
+import { likelyPayment, PAYMENT_METHODS } from '#domain/ledger.js';
+import { formatAmount, formatRupees, isPositive, negate } from '#domain/money.js';
+import { paymentSchema, refundSchema, voidSchema } from '#domain/schemas/payment.js';
+import { FormSheet, ReasonSheet, Stack, Text, TextField } from '../../../components';
+import { dotted, formatRoute, reasonsOf } from '../../../format';
 import { AmountField } from './AmountField';
+import { PaidByFields, PaidOnField, today } from './PaidByFields';
 import { usePaymentWrite } from './usePaymentWrite';
 
-const UNDO_REASONS = ['twice', 'wrongLoad', 'bounced', 'returned'];
+// A `job` here is an award with its request's `number`, `pickup` and `drop`.
 
-function EntryFields({ form, prefix = '' }) {
-  const { t } = useTranslation();
-  const methods = optionsOf(t, 'money.methods', PAYMENT_METHODS);
+export const jobOf = ({ number, pickup, drop }, award) => ({ ...award, number, pickup, drop });
+
+export const jobName = (job) => `#${job.number} ${formatRoute(job)}`;
+
+export function JobHeading({ job, hint }) {
   return (
-    <>
-      <AmountField form={form} name={`${prefix}amount`} />
-      <ChoiceField
-        form={form}
-        name={`${prefix}method`}
-        label={t('money.method')}
-        options={methods}
-      />
-      <Inline align="flex-start">
-        <DayField
-          grow
-          form={form}
-          name={`${prefix}paidOn`}
-          label={t('money.paidOn')}
-          max={dayOf(serverNow())}
-        />
-        <TextField
-          grow
-          form={form}
-          name={`${prefix}reference`}
-          kind="code"
-          label={t('money.reference')}
-          placeholder={t('common.optional')}
-        />
-      </Inline>
-    </>
+    <Stack gap="none">
+      <Text bold>{dotted(job.transporterName, jobName(job))}</Text>
+      {hint ? <Text tone="muted">{hint}</Text> : null}
+    </Stack>
   );
 }
 
-/** Records a payment. The amount starts as what is `due` now, or else all that is `owed`. */
-export function PaymentSheet({ requestId, awardId, owed, due, onClose }) {
+export function PaymentSheet({ job, onClose }) {
   const { t } = useTranslation();
-  const submit = usePaymentWrite(`/requests/${requestId}/payments`, t('money.recorded'));
-  const likely = [due, owed].find((amount) => amount && isPositive(amount));
-  const defaults = {
-    awardId,
-    amount: likely ? formatAmount(likely) : '',
-    paidOn: dayOf(serverNow()),
-    method: 'bank',
-    reference: '',
-  };
+  const submit = usePaymentWrite(`/requests/${job.requestId}/payments`, t('money.recorded'));
+  const likely = likelyPayment(job);
+  const amount = likely ? formatAmount(likely) : '';
   return (
     <FormSheet
       title={t('money.record')}
       schema={paymentSchema}
-      defaults={defaults}
+      defaults={{ awardId: job.id, amount, paidOn: today(), method: 'bank', reference: '' }}
       onSubmit={submit}
       onClose={onClose}
     >
       {(form) => (
         <>
-          {likely && <Text tone="muted">{t('money.owedNow', { owed: formatRupees(owed) })}</Text>}
-          <EntryFields form={form} />
+          <JobHeading
+            job={job}
+            hint={likely && t('money.owedNow', { owed: formatRupees(job.ledger.owed) })}
+          />
+          <AmountField form={form} name="amount" />
+          <PaidByFields form={form} methods={PAYMENT_METHODS} />
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+export function RefundSheet({ job, onClose }) {
+  const { t } = useTranslation();
+  const submit = usePaymentWrite(`/requests/${job.requestId}/refunds`, t('money.refund.recorded'));
+  const { toReturn } = job.ledger;
+  const amount = isPositive(toReturn) ? formatAmount(toReturn) : '';
+  return (
+    <FormSheet
+      title={t('money.refund.title')}
+      schema={refundSchema}
+      defaults={{ awardId: job.id, amount, paidOn: today(), reason: '' }}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <JobHeading job={job} />
+          <AmountField form={form} name="amount" />
+          <PaidOnField form={form} label={t('money.refund.day')} />
+          <TextField
+            form={form}
+            name="reason"
+            label={t('common.reason')}
+            placeholder={t('common.optional')}
+          />
         </>
       )}
     </FormSheet>
@@ -86,7 +84,10 @@ export function CorrectionSheet({ payment, onClose }) {
   const { t } = useTranslation();
   const submit = usePaymentWrite(`/payments/${payment.id}/void`, t('money.corrected'));
   const { amount, paidOn, method, reference } = payment;
-  const replacement = { amount: formatAmount(amount), paidOn, method, reference: reference ?? '' };
+  const isRefund = method === 'refund';
+  const replacement = isRefund
+    ? { amount: formatAmount(negate(amount)), paidOn }
+    : { amount: formatAmount(amount), paidOn, method, reference: reference ?? '' };
   return (
     <FormSheet
       title={t('money.correctAmount', { amount: formatRupees(amount) })}
@@ -97,7 +98,12 @@ export function CorrectionSheet({ payment, onClose }) {
     >
       {(form) => (
         <>
-          <EntryFields form={form} prefix="replacement." />
+          <AmountField form={form} name="replacement.amount" />
+          {isRefund ? (
+            <PaidOnField form={form} prefix="replacement." label={t('money.refund.day')} />
+          ) : (
+            <PaidByFields form={form} methods={PAYMENT_METHODS} prefix="replacement." />
+          )}
           <TextField
             form={form}
             name="reason"
@@ -110,15 +116,18 @@ export function CorrectionSheet({ payment, onClose }) {
   );
 }
 
-export function UndoSheet({ payment, onClose }) {
+/** Undoes a payment, or with `transfer` all of one. */
+export function UndoSheet({ payment, transfer, onClose }) {
   const { t } = useTranslation();
-  const submit = usePaymentWrite(`/payments/${payment.id}/void`, t('money.undone'));
+  const path = transfer ? `/transfers/${transfer.id}/void` : `/payments/${payment.id}/void`;
+  const submit = usePaymentWrite(path, t('money.undone'));
+  const reasons = transfer ? ['bounced', 'twice'] : ['twice', 'wrongLoad', 'bounced'];
   return (
     <ReasonSheet
       destructive
-      title={t('money.undoAmount', { amount: formatRupees(payment.amount) })}
+      title={t('money.undoAmount', { amount: formatRupees(transfer?.net ?? payment.amount) })}
       message={t('money.staysCrossedOut')}
-      reasons={reasonsOf(t, 'money.undoReasons', UNDO_REASONS)}
+      reasons={reasonsOf(t, 'money.undoReasons', reasons)}
       submitLabel={t('common.undo')}
       onSubmit={({ text }) => submit({ reason: text })}
       onClose={onClose}

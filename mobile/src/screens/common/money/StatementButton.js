@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { STATEMENT_FORMATS, statementFormSchema } from '#domain/schemas/history.js';
+import {
+  STATEMENT_FORMATS,
+  STATEMENT_KINDS,
+  statementFormSchema,
+} from '#domain/schemas/history.js';
 import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
 import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../components';
 import { optionsOf } from '../../../format';
@@ -16,7 +21,9 @@ const NAME_LENGTH = 40;
 function PartyField({ form, parties }) {
   const { t } = useTranslation();
   const onlyId = parties.data?.items.length === 1 && parties.data.items[0].id;
-  const { setValue } = form;
+  const { setValue, control } = form;
+  const isForOne = useWatch({ control, name: 'what' }) === 'account';
+  const all = isForOne ? [] : [{ value: '', label: t('common.all') }];
   useEffect(() => {
     if (onlyId) setValue('partyId', onlyId);
   }, [onlyId, setValue]);
@@ -26,7 +33,12 @@ function PartyField({ form, parties }) {
       name="partyId"
       label={useCan('quote') ? t('money.shipper') : t('account.roles.transporter')}
       query={parties}
-      options={parties.data?.items.map((party) => ({ value: party.id, label: party.name }))}
+      options={
+        parties.data && [
+          ...all,
+          ...parties.data.items.map(({ id, name }) => ({ value: id, label: name })),
+        ]
+      }
     />
   );
 }
@@ -34,14 +46,18 @@ function PartyField({ form, parties }) {
 const inFileName = (text) => text?.replace(/[^\w\u0900-\u097f]+/g, '-').slice(0, NAME_LENGTH);
 
 /** The file is named after the other company too, so that two statements can be told apart. */
-function download({ partyId, ...params }, parties = []) {
-  const { from, to, format } = params;
+export function shareStatement({ what, partyId, ...rest }, parties = []) {
+  const { from, to, format } = rest;
   const party = parties.find(({ id }) => id === partyId);
-  const name = `${['statement', inFileName(party?.name), from, to].filter(Boolean).join('_')}.${format}`;
-  return saveOrShareFile(`/statements/${partyId}`, { params, name, type: MEDIA_TYPES[format] });
+  const [title, path, params] =
+    what === 'account'
+      ? ['statement', `/statements/${partyId}`, rest]
+      : [what, `/exports/${what}`, { ...rest, partyId }];
+  const name = `${[title, inFileName(party?.name), from, to].filter(Boolean).join('_')}.${format}`;
+  return saveOrShareFile(path, { params, name, type: MEDIA_TYPES[format] });
 }
 
-function StatementSheet({ partyId, period, onClose }) {
+function StatementSheet({ what, partyId, period, onClose }) {
   const { t, i18n } = useTranslation();
   const { from, to } = period ?? daysOfFinancialYear(financialYearOf(dayOf(serverNow())));
   const parties = useServerData('/statements');
@@ -51,13 +67,21 @@ function StatementSheet({ partyId, period, onClose }) {
       dirty={false}
       title={t('money.statement.title')}
       schema={statementFormSchema}
-      defaults={{ partyId: partyId ?? '', from, to, format: 'pdf', language: i18n.language }}
+      defaults={{ what, partyId: partyId ?? '', from, to, format: 'pdf', language: i18n.language }}
       submitLabel={t('money.statement.get')}
-      onSubmit={(values) => download(values, parties.data?.items)}
+      onSubmit={(values) => shareStatement(values, parties.data?.items)}
       onClose={onClose}
     >
       {(form) => (
         <>
+          <ChoiceField
+            segmented
+            hideLabel
+            form={form}
+            name="what"
+            label={t('common.show')}
+            options={optionsOf(t, 'money.statement.kinds', STATEMENT_KINDS)}
+          />
           {!partyId && <PartyField form={form} parties={parties} />}
           <PeriodField form={form} />
           <Stack gap="sm">
@@ -84,8 +108,8 @@ function StatementSheet({ partyId, period, onClose }) {
   );
 }
 
-/** The account with the company `partyId`, or one that the user picks. Takes Button's props too. */
-export function StatementButton({ partyId, period, ...button }) {
+/** The account, loads or payments with the company `partyId`, or one that the user picks. Takes Button's props too. */
+export function StatementButton({ what = 'account', partyId, period, ...button }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -98,7 +122,12 @@ export function StatementButton({ partyId, period, ...button }) {
         {...button}
       />
       {isOpen && (
-        <StatementSheet partyId={partyId} period={period} onClose={() => setOpen(false)} />
+        <StatementSheet
+          what={what}
+          partyId={partyId}
+          period={period}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

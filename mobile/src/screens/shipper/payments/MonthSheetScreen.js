@@ -7,14 +7,16 @@ import {
   Divider,
   Hero,
   LabelValue,
-  Loaded,
   Notice,
+  PagedList,
+  Row,
   Screen,
   Segmented,
   Text,
 } from '../../../components';
-import { formatMonth, optionsOf } from '../../../format';
-import { useCan, useServerData, useWrite } from '../../../hooks';
+import { dotted, formatMonth, optionsOf } from '../../../format';
+import { useCan, useServerList, useWrite } from '../../../hooks';
+import { jobName } from '../../common/money/PaymentSheet';
 import { toastFailure } from '../../common/toastFailure';
 
 function ChoiceCard({ sheet: { choice, leftover } }) {
@@ -66,19 +68,50 @@ function Figures({ sheet }) {
   );
 }
 
-export function MonthSheetScreen() {
+/** One job's part of each of the sheet's figures. */
+function SheetRow({ row, onPress }) {
   const { t } = useTranslation();
-  const query = useServerData('/month-sheet');
-  const month = dataOf(query)?.month;
+  const parts = ['carryOver', 'freight', 'paid', 'overpaid']
+    .filter((name) => row[name] !== ZERO)
+    .map((name) => `${t(`payments.sheet.${name}`)} ${formatRupees(row[name])}`);
+  return (
+    <Row
+      title={jobName(row)}
+      hint={row.transporterName}
+      meta={dotted(...parts)}
+      value={formatRupees(row.balance)}
+      onPress={onPress}
+    />
+  );
+}
+
+export function MonthSheetScreen({ navigation }) {
+  const { t } = useTranslation();
+  const list = useServerList('/month-sheet');
+  const sheet = dataOf(list) && list.summary;
   return (
     <Screen
+      scroll={false}
       title={t('payments.sheet.open')}
-      subtitle={month && formatMonth(month)}
-      onRefresh={query.refetch}
+      subtitle={sheet && formatMonth(sheet.month)}
     >
-      <Loaded query={query} skeleton="figures">
-        {(sheet) => <Figures sheet={sheet} />}
-      </Loaded>
+      <PagedList
+        list={list}
+        skeleton="rows"
+        header={sheet && <Figures sheet={sheet} />}
+        empty={{
+          compact: true,
+          icon: 'calendar-month-outline',
+          title: t('payments.sheet.empty'),
+          hint: t('payments.empty.hint'),
+        }}
+        renderItem={(row) => (
+          <SheetRow
+            row={row}
+            onPress={() => navigation.navigate('Request', { id: row.requestId })}
+          />
+        )}
+      />
     </Screen>
   );
 }

@@ -10,16 +10,20 @@ import {
   Hero,
   IconButton,
   Inline,
+  Notice,
   PagedList,
   PickerSheet,
   Screen,
 } from '../../../components';
-import { dotted, formatDays, optionsOf } from '../../../format';
-import { useServerData, useServerList } from '../../../hooks';
+import { dotted, formatDays } from '../../../format';
+import { useCan, useServerData, useServerList } from '../../../hooks';
 import { Bell } from '../../common/Bell';
 import { PaymentSheet } from '../../common/money/PaymentSheet';
 import { StatementButton } from '../../common/money/StatementButton';
-import { LoadPaymentCard } from './LoadPaymentCard';
+import { listOption, useSharedList } from '../../common/money/useSharedList';
+import { PayableCard } from './PayableCard';
+
+const LISTS = [...PAYMENT_LISTS, 'claims', 'bills', 'transfers'];
 
 function Owed({ total: { owed, overdue, toReturn, ageDays, name } }) {
   const { t } = useTranslation();
@@ -43,16 +47,30 @@ export function PaymentsScreen() {
   const [transporterId, setTransporterId] = useState('');
   const [isPicking, setPicking] = useState(false);
   const [paying, setPaying] = useState(null);
-  const list = useServerList('/payments', { show, transporterId });
+  const canPay = useCan('managePayments');
+  const shared = useSharedList(show, transporterId);
+  const loads = useServerList('/payments', { show, transporterId }, { enabled: !shared });
+  const list = shared?.list ?? loads;
   // The totals read every unpaid load, so the list does not wait for them.
   const totals = useServerData('/payments/totals');
-  const { transporters = [], ...all } = dataOf(totals) ?? {};
+  const { transporters = [], missingTransfers = [], ...all } = dataOf(totals) ?? {};
   const total = transporters.find(({ id }) => id === transporterId) ?? all;
   const refetch = () => Promise.all([list.refetch(), totals.refetch()]);
 
   const header = (
     <>
       {total.owed && <Owed total={total} />}
+      {missingTransfers.map(({ id, transporterName: name, net }) => (
+        <Notice
+          key={id}
+          tone="red"
+          text={t('transfers.notReceivedBy', { name, amount: formatRupees(net) })}
+          action={{
+            label: t('inbox.open'),
+            onPress: () => navigation.navigate('Transfer', { id }),
+          }}
+        />
+      ))}
       <Inline align="stretch">
         <Button
           grow
@@ -66,7 +84,9 @@ export function PaymentsScreen() {
       <Chips
         scroll
         label={t('common.show')}
-        options={optionsOf(t, 'payments.lists', PAYMENT_LISTS)}
+        options={LISTS.map((one) =>
+          listOption(one, t(`payments.lists.${one}`), all.openClaimCount),
+        )}
         value={show}
         onChange={setShow}
       />
@@ -83,24 +103,31 @@ export function PaymentsScreen() {
       <Bell />
     </>
   );
+  const footer = canPay && (
+    <Button
+      icon="bank-transfer"
+      label={t('transfers.record')}
+      onPress={() => navigation.navigate('NewTransfer', transporterId ? { transporterId } : {})}
+    />
+  );
+  const ofLoads = !shared && {
+    empty: {
+      compact: true,
+      icon: 'cash-check',
+      title: t(`payments.empty.${show}`),
+      hint: t('payments.empty.hint'),
+    },
+    renderItem: (job) => <PayableCard job={job} onPay={() => setPaying(job)} />,
+  };
   return (
     <Screen
       scroll={false}
       title={t('payments.title')}
       subtitle={total.owed && t('payments.unsettled', { count: total.jobCount })}
       right={right}
+      footer={footer}
     >
-      <PagedList
-        list={{ ...list, refetch }}
-        header={header}
-        empty={{
-          compact: true,
-          icon: 'cash-check',
-          title: t(`payments.empty.${show}`),
-          hint: t('payments.empty.hint'),
-        }}
-        renderItem={(load) => <LoadPaymentCard load={load} onPay={() => setPaying(load)} />}
-      />
+      <PagedList {...(shared ?? ofLoads)} list={{ ...list, refetch }} header={header} />
       {isPicking && (
         <PickerSheet
           title={t('payments.byTransporter')}
@@ -118,15 +145,7 @@ export function PaymentsScreen() {
           onClose={() => setPicking(false)}
         />
       )}
-      {paying && (
-        <PaymentSheet
-          requestId={paying.requestId}
-          awardId={paying.id}
-          owed={paying.ledger.owed}
-          due={paying.ledger.due}
-          onClose={() => setPaying(null)}
-        />
-      )}
+      {paying && <PaymentSheet job={paying} onClose={() => setPaying(null)} />}
     </Screen>
   );
 }

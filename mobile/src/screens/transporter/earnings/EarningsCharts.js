@@ -37,7 +37,7 @@ export function RankedChart({ title, icon, rows, barOf }) {
     text: formatRupees(row.earned),
     hint: dotted(
       t('earnings.jobs', { count: row.jobCount }),
-      isPositive(row.pending) && t('earnings.amountPending', { amount: formatRupees(row.pending) }),
+      isPositive(row.pending) && t('earnings.amountOwed', { amount: formatRupees(row.pending) }),
     ),
     ...barOf(row),
   }));

@@ -10,10 +10,11 @@ import { StatementButton } from '../../common/money/StatementButton';
 import { MonthChart, RankedChart } from './EarningsCharts';
 import { MarginCard } from './MarginCard';
 import { PeriodPicker } from './PeriodPicker';
+import { TdsCard } from './TdsCard';
 
 function Totals({ earnings }) {
   const { t } = useTranslation();
-  const { year, month, earned, received, pending, tds, jobCount } = earnings;
+  const { year, month, earned, received, pending: owed, tds, jobCount } = earnings;
   const period = month ? formatMonth(month) : yearText(year, t);
   if (jobCount === 0) {
     const title = t('earnings.emptyTitle', { period });
@@ -30,8 +31,8 @@ function Totals({ earnings }) {
     {
       icon: 'clock-outline',
       tone: 'amber',
-      label: t('earnings.pending'),
-      value: formatRupees(pending),
+      label: t('earnings.owed'),
+      value: formatRupees(owed),
     },
   ];
   return (
@@ -81,9 +82,10 @@ export function EarningsScreen({ navigation }) {
                   barOf={(route) => ({ label: formatRoute(route) })}
                 />
                 <MarginCard key={earnings.from + earnings.to} period={earnings} />
-                <StatementButton period={earnings} />
               </>
             )}
+            <TdsCard earnings={earnings} />
+            {earnings.jobCount > 0 && <StatementButton what="loads" period={earnings} />}
           </>
         )}
       </Loaded>

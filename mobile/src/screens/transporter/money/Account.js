@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AGES } from '#domain/ledger.js';
 import { formatRupees, isPositive } from '#domain/money.js';
-import { dataOf, Hero, Notice, PagedList, Segmented } from '../../../components';
-import { dotted, formatRoute, optionsOf } from '../../../format';
+import { Chips, dataOf, Hero, LabelValue, Notice, PagedList, Stack } from '../../../components';
+import { dotted, formatRoute } from '../../../format';
 import { useServerList } from '../../../hooks';
-import { AdjustmentRow, PaymentRow } from '../../common/money/EntryRows';
+import { AdjustmentRow, PaymentRow, TransferRow } from '../../common/money/EntryRows';
+import { listOption, useSharedList } from '../../common/money/useSharedList';
 import { dueText } from './balanceText';
 
-const VIEWS = { owed: 'check-circle-outline', paid: 'cash', adjustments: 'plus-minus-variant' };
+const VIEWS = ['owed', 'paid', 'bills', 'claims', 'adjustments'];
+const ICONS = { owed: 'check-circle-outline', paid: 'cash', adjustments: 'plus-minus-variant' };
 
 function Balance({ balance }) {
   const { t } = useTranslation();
@@ -27,8 +30,21 @@ function Balance({ balance }) {
   );
 }
 
+/** What is owed, by how long ago it fell due. With nothing due there is nothing to tell apart. */
+function Ages({ balance: { ages, due } }) {
+  const { t } = useTranslation();
+  if (!ages || !isPositive(due)) return null;
+  return (
+    <Stack gap="none">
+      {AGES.filter((age) => isPositive(ages[age])).map((age) => (
+        <LabelValue key={age} bold label={t(`owed.ages.${age}`)} value={formatRupees(ages[age])} />
+      ))}
+    </Stack>
+  );
+}
+
 /**
- * A transporter's balance, above what is owed, paid or adjusted. `money` is the list from /money,
+ * A transporter's balance, above one of its lists. `money` is the list from /money,
  * for all shippers or for `shipperId`. `owed` gives the `items` and `renderItem` of the first view.
  */
 export function Account({ money, shipperId, owed, actions }) {
@@ -40,6 +56,7 @@ export function Account({ money, shipperId, owed, actions }) {
     { shipperId },
     { enabled: view === 'adjustments' },
   );
+  const shared = useSharedList(view, shipperId);
   const linkOf = (entry) => ({
     about: dotted(shipperId ? formatRoute(entry) : entry.shipperName, `#${entry.number}`),
     onPress: () => navigation.navigate('Request', { id: entry.requestId }),
@@ -50,7 +67,12 @@ export function Account({ money, shipperId, owed, actions }) {
     paid: {
       skeleton: 'rows',
       list: money,
-      renderItem: (payment) => <PaymentRow payment={payment} {...linkOf(payment)} />,
+      renderItem: (row) =>
+        row.transferId ? (
+          <TransferRow transfer={row} about={row.shipperName} />
+        ) : (
+          <PaymentRow payment={row} {...linkOf(row)} />
+        ),
     },
     adjustments: {
       skeleton: 'rows',
@@ -63,19 +85,23 @@ export function Account({ money, shipperId, owed, actions }) {
     <>
       <Balance balance={money.summary} />
       {actions}
-      <Segmented
+      <Chips
+        scroll
         label={t('common.show')}
-        options={optionsOf(t, 'owed.views', Object.keys(VIEWS))}
+        options={VIEWS.map((one) =>
+          listOption(one, t(`owed.views.${one}`), money.summary.openClaimCount),
+        )}
         value={view}
         onChange={setView}
       />
+      {view === 'owed' && <Ages balance={money.summary} />}
     </>
   );
-  const empty = {
+  const empty = shared?.empty ?? {
     compact: true,
-    icon: VIEWS[view],
+    icon: ICONS[view],
     title: t(`owed.empty.${view}Title`),
     hint: t(`owed.empty.${view}Hint`),
   };
-  return <PagedList header={header} empty={empty} {...lists[view]} />;
+  return <PagedList header={header} {...(shared ?? lists[view])} empty={empty} />;
 }

@@ -10,7 +10,7 @@ import { ageText } from './balanceText';
 
 const figureOf = ({ owed, toReturn }, t) =>
   isPositive(owed)
-    ? t('owed.amount', { amount: formatRupees(owed) })
+    ? t('owed.amountToGet', { amount: formatRupees(owed) })
     : t('owed.amountToReturn', { amount: formatRupees(toReturn) });
 
 export function ShipperCard({ shipper }) {
@@ -68,6 +68,10 @@ export function JobBalanceCard({ job }) {
             amount: formatRupees(amount),
             change: formatSigned(change),
           }),
+        },
+        job.billNumber && {
+          icon: 'receipt-text-outline',
+          text: t('bills.named', { number: job.billNumber }),
         },
         dueOn && {
           icon: 'calendar-clock-outline',

@@ -25,8 +25,15 @@ export function MoneyScreen({ navigation }) {
       <StatementButton grow />
     </Inline>
   );
+  const bill = (
+    <Button
+      icon="receipt-text-outline"
+      label={t('bills.make')}
+      onPress={() => navigation.navigate('NewBill')}
+    />
+  );
   return (
-    <Screen scroll={false} title={t('money.title')} right={<Bell />}>
+    <Screen scroll={false} title={t('money.title')} right={<Bell />} footer={bill}>
       <Account money={money} owed={owed} actions={actions} />
     </Screen>
   );

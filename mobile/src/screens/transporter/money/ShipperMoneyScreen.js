@@ -1,27 +1,33 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPositive } from '#domain/money.js';
 import { Button, dataOf, Inline, Screen } from '../../../components';
-import { useServerList, useUser } from '../../../hooks';
-import { shareOnWhatsApp } from '../../common/contact';
+import { useServerList } from '../../../hooks';
 import { StatementButton } from '../../common/money/StatementButton';
 import { Account } from './Account';
 import { JobBalanceCard } from './BalanceCards';
-import { ageText, reminderText } from './balanceText';
+import { ageText } from './balanceText';
+import { RemindSheet } from './RemindSheet';
 
-export function ShipperMoneyScreen({ route }) {
+export function ShipperMoneyScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { shipperId } = route.params;
-  const { companyName } = useUser();
+  const [isReminding, setReminding] = useState(false);
   const money = useServerList('/money', { shipperId });
   const balance = dataOf(money) && money.summary;
   const owed = { items: balance?.jobs, renderItem: (job) => <JobBalanceCard job={job} /> };
-  const remind = () =>
-    shareOnWhatsApp(reminderText(balance, companyName, t), balance.contact.phone);
+  const isOverdue = balance && isPositive(balance.overdue);
   const footer = balance && (
     <Inline align="stretch">
-      <StatementButton grow partyId={shipperId} />
-      {isPositive(balance.owed) && (
-        <Button grow icon="whatsapp" label={t('owed.remind')} onPress={remind} />
+      <Button
+        grow
+        variant={isOverdue ? 'tonal' : 'filled'}
+        icon="receipt-text-outline"
+        label={t('bills.make')}
+        onPress={() => navigation.navigate('NewBill', { shipperId })}
+      />
+      {isOverdue && (
+        <Button grow icon="whatsapp" label={t('owed.remind')} onPress={() => setReminding(true)} />
       )}
     </Inline>
   );
@@ -32,7 +38,15 @@ export function ShipperMoneyScreen({ route }) {
       subtitle={balance && ageText(balance, t)}
       footer={footer}
     >
-      <Account money={money} shipperId={shipperId} owed={owed} />
+      <Account
+        money={money}
+        shipperId={shipperId}
+        owed={owed}
+        actions={<StatementButton partyId={shipperId} />}
+      />
+      {isReminding && isOverdue && (
+        <RemindSheet balance={balance} onClose={() => setReminding(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
-import { formatRupees, isPositive, subtract } from '#domain/money.js';
+import { formatRupees, isPositive, subtract, sum } from '#domain/money.js';
 import { dotted, formatDay, formatDays, formatRoute } from '../../../format';
 
-const JOBS_IN_REMINDER = 10;
+// A link to WhatsApp holds only so much. Past the first count, lines are shorter; past the second,
+// the rest are added up in one.
+const [LONG_LINES, MOST_LINES] = [15, 80];
 
 /** '₹20,000 overdue · ₹5,000 due today' */
 export function dueText({ owed, due, overdue }, t) {
@@ -20,27 +22,41 @@ export const ageText = ({ unpaidSince, ageDays }, t) =>
   unpaidSince &&
   dotted(t('owed.since', { day: formatDay(unpaidSince) }), ageDays > 0 && formatDays(ageDays));
 
-/** A WhatsApp message to the shipper that lists what it owes, oldest first. */
+const overdueOn = (jobs) => formatRupees(sum(jobs.map(({ ledger }) => ledger.overdue)));
+
+/** Each bill's overdue jobs together, and each job with no bill alone, oldest first. */
+function byBill(jobs) {
+  const groups = new Map();
+  for (const job of jobs.filter(({ ledger }) => isPositive(ledger.overdue))) {
+    const key = job.billNumber ?? job.id;
+    groups.set(key, [...(groups.get(key) ?? []), job]);
+  }
+  return [...groups.values()];
+}
+
+/** A message to the shipper whose lines add up to what is overdue. */
 export function reminderText(balance, companyName, t) {
-  const unpaid = balance.jobs.filter(({ ledger }) => isPositive(ledger.owed));
-  const lines = unpaid
-    .slice(0, JOBS_IN_REMINDER)
-    .map((job) =>
-      dotted(
-        `#${job.number} ${formatRoute(job)}`,
-        formatRupees(job.ledger.owed),
-        job.deliveredAt && t('owed.delivered', { day: formatDay(job.deliveredAt) }),
-      ),
-    );
-  const more = unpaid.length - lines.length;
-  const paragraphs = [
-    [t('owed.reminder.opening', { companyName, owed: formatRupees(balance.owed) })],
-    [...lines, more > 0 && t('owed.reminder.more', { count: more })],
-    [
-      isPositive(balance.due)
-        ? t('owed.reminder.due', { due: formatRupees(balance.due) })
-        : t('owed.reminder.notDue'),
-    ],
-  ];
-  return paragraphs.map((paragraph) => paragraph.filter(Boolean).join('\n')).join('\n\n');
+  const groups = byBill(balance.jobs);
+  function lineOf(jobs) {
+    const [{ billNumber, number, deliveredAt }] = jobs;
+    if (billNumber) {
+      return dotted(
+        t('bills.named', { number: billNumber }),
+        t('money.loads', { count: jobs.length }),
+        overdueOn(jobs),
+      );
+    }
+    if (groups.length > LONG_LINES) return `#${number} ${overdueOn(jobs)}`;
+    const delivery = deliveredAt && t('owed.delivered', { day: formatDay(deliveredAt) });
+    return dotted(`#${number} ${formatRoute(jobs[0])}`, delivery, overdueOn(jobs));
+  }
+  const lines = groups.slice(0, MOST_LINES).map(lineOf);
+  const rest = groups.slice(MOST_LINES).flat();
+  if (rest.length > 0)
+    lines.push(dotted(t('owed.reminder.more', { count: rest.length }), overdueOn(rest)));
+  const opening = t('owed.reminder.opening', {
+    companyName,
+    overdue: formatRupees(balance.overdue),
+  });
+  return [opening, lines.join('\n'), t('owed.reminder.closing')].join('\n\n');
 }

@@ -4,7 +4,7 @@ import { deadlineSchema, inviteesSchema } from '#domain/schemas/request.js';
 import { FormSheet, Loaded, ReasonSheet, Text, toast } from '../../../../components';
 import { formatInstant, reasonsOf } from '../../../../format';
 import { useServerData, useWrite } from '../../../../hooks';
-import { PaymentSheet } from '../../../common/money/PaymentSheet';
+import { jobOf, PaymentSheet } from '../../../common/money/PaymentSheet';
 import { DeadlineField } from '../form/DeadlineField';
 import { InviteeFields } from '../form/InviteeFields';
 import { AwardSheet } from '../QuoteSheets';
@@ -118,6 +118,6 @@ export const AwardAgainSheet = ({ request, opened, onClose }) => (
   <AwardSheet request={request} row={lastTakenBack(opened)} onClose={onClose} />
 );
 
-export const PaySheet = ({ request: { id, award }, onClose }) => (
-  <PaymentSheet requestId={id} owed={award.ledger.owed} due={award.ledger.due} onClose={onClose} />
+export const PaySheet = ({ request, onClose }) => (
+  <PaymentSheet job={jobOf(request, request.award)} onClose={onClose} />
 );

@@ -19,27 +19,27 @@ function keyFigure({ ledger: { owed, toReturn }, cost }, t) {
 }
 
 /** The request that it opens holds the entries, to correct or undo. */
-export function LoadPaymentCard({ load, onPay }) {
+export function PayableCard({ job, onPay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestId, number, transporterName, cost, paid, ledger } = load;
+  const { requestId, number, transporterName, cost, paid, ledger } = job;
   const canPay = useCan('managePayments') && isPositive(ledger.owed);
   const isPartPaid = isPositive(paid) && isPositive(ledger.owed);
   return (
     <Card dense gap="sm">
       <Row
         title={transporterName}
-        hint={dotted(`#${number}`, formatRoute(load))}
+        hint={dotted(`#${number}`, formatRoute(job))}
         onPress={() => navigation.navigate('Request', { id: requestId })}
       />
       <Inline wrap justify="space-between">
-        <Text>{ageText(load, t)}</Text>
+        <Text>{ageText(job, t)}</Text>
         <StatusPill soft {...dueStatus(ledger, t)} />
       </Inline>
       <Divider />
       <Inline>
         <Stack gap="none" grow>
-          <Text variant="heading">{keyFigure(load, t)}</Text>
+          <Text variant="heading">{keyFigure(job, t)}</Text>
           {isPartPaid && (
             <Text variant="meta" tone="muted">
               {t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) })}
