@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOverduePaper, JOB_KINDS } from '#domain/tasks.js';
 import { SECOND } from '#domain/time.js';
@@ -12,7 +12,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
-import { useCan, useNow } from '../../../hooks';
+import { useCan, useIsOnScreen, useNow } from '../../../hooks';
 import { TOUCH_TARGET } from '../../../theme';
 import { Bell } from '../../common/Bell';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
@@ -63,9 +63,8 @@ function emptyOf({ kind, shippers, navigation }, t) {
   };
 }
 
-export function JobsScreen({ navigation }) {
+function JobsList({ navigation, list, jobs }) {
   const { t } = useTranslation();
-  const { list, jobs } = useJobs();
   // To the minute, so that rows are not drawn again for nothing.
   const now = `${useNow(15 * SECOND).slice(0, 16)}:00.000Z`;
   const [kind, setKind] = useState('');
@@ -115,4 +114,11 @@ export function JobsScreen({ navigation }) {
       />
     </Screen>
   );
+}
+
+// Each quote changes the list twice. Drawing it behind the invitations would hold up the next one.
+const ListWhileShown = memo(JobsList, (_before, { isShown }) => !isShown);
+
+export function JobsScreen({ navigation }) {
+  return <ListWhileShown navigation={navigation} isShown={useIsOnScreen()} {...useJobs()} />;
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useJobs } from './useJobs';
 import { usePrefetch } from './usePrefetch';
 import { useReminders } from './useReminders';
@@ -7,5 +8,6 @@ export function useJobsTab() {
   const { jobs } = useJobs({ subscribed: true, followsSends: false });
   useReminders(jobs?.all);
   usePrefetch(jobs?.all);
-  return jobs?.count;
+  // The tabs are drawn again for a new count, which can wait for the screen in front.
+  return useDeferredValue(jobs?.count);
 }
