@@ -10,6 +10,7 @@ import { createHeavyReads } from './db/slices.js';
 import { createHealthCheck } from './health.js';
 import { createAdmission } from './middleware/admission.js';
 import { createUploads } from './middleware/upload.js';
+import { createChannel } from './realtime/channel.js';
 import { serveSockets } from './realtime/sockets.js';
 import { createScheduler } from './requests/index.js';
 import { createArrivals } from './writes/arrivals.js';
@@ -29,6 +30,7 @@ export async function startServer(config, options = {}) {
   app.alerts = createAlerts(logger);
   app.heavyRead = createHeavyReads(app);
   app.arrivals = createArrivals(clock);
+  app.channel = createChannel(db);
   app.write = createWriter(app);
   app.scheduler = createScheduler(app);
   app.checkHealth = createHealthCheck(app);

@@ -1,6 +1,6 @@
 // After sending for 1 ms, rest for this many. A quiet server sends at once; a busy one spends at
-// most a sixth of its time here, and its phones skip ranks that are already out of date.
-const REST_PER_MS_SENDING = 5;
+// most a tenth of its time here, and its phones skip ranks that are already out of date.
+const REST_PER_MS_SENDING = 9;
 
 /** Holds events that a newer one of the same kind makes worthless, and sends only the newest. */
 export class Pacer {

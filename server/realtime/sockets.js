@@ -2,7 +2,6 @@ import { WebSocket, WebSocketServer } from 'ws';
 import { Refusal } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
 import { SECOND } from '#domain/time.js';
-import { subscribe } from './channel.js';
 import { CLOSE, Hub } from './hub.js';
 
 const SIGN_IN_WITHIN = 10 * SECOND;
@@ -80,7 +79,7 @@ export async function serveSockets(app, httpServer) {
     }
   }
 
-  await subscribe(app.db, {
+  await app.channel.subscribe({
     onEvents: (events) => hub.deliver(events),
     // Events are being missed, so every phone must reconnect and fetch again.
     onLost() {

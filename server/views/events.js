@@ -1,6 +1,5 @@
 import { can, isDispatcher, isShipper } from '#domain/access.js';
 import { FOR_DISPATCHERS } from '#domain/notifications.js';
-import { findPacked, unpack } from '../realtime/packedRows.js';
 import { allow, everyone, shipperSide, pricedTransporterSide } from './allow.js';
 import { user } from './company.js';
 import { position } from './jobs.js';
@@ -33,10 +32,10 @@ function isFor(viewer, event) {
 }
 
 function withStandings(viewer, { type, requestId, version, auctionEndsAt, ranking }) {
-  const event = { type, requestId, version, auctionEndsAt, bidderCount: ranking.rows.length };
-  if (isShipper(viewer)) return Object.assign(event, { ranking: unpack(ranking) });
-  const own = findPacked(ranking, 'transporterCompanyId', viewer.companyId);
-  const myQuote = own && Object.assign(own, { id: own.quoteId, requestId });
+  const event = { type, requestId, version, auctionEndsAt, bidderCount: ranking.length };
+  if (isShipper(viewer)) return Object.assign(event, { ranking });
+  const own = ranking.find((row) => row.transporterCompanyId === viewer.companyId);
+  const myQuote = own && { id: own.quoteId, requestId, ...own };
   return Object.assign(event, { rank: own?.rank ?? null, myQuote });
 }
 

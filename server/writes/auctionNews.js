@@ -2,7 +2,6 @@ import { hasActiveQuote } from '#domain/quoting.js';
 import { isLive } from '#domain/requests.js';
 import { rankingOf } from '#domain/tender.js';
 import { MINUTE, msBetween } from '#domain/time.js';
-import { pack } from '../realtime/packedRows.js';
 
 // A fight for first place must not fill the inbox.
 const OUTBID_AT_MOST_EVERY = 5 * MINUTE;
@@ -29,7 +28,7 @@ function emitRanks(tender, quotesBefore, quotes) {
   const bidders = newBids.map(({ transporterCompanyId }) => transporterCompanyId);
   const seats = [...new Set(moved.map((quote) => tender.seatOf(quote)))];
   tender.emit(
-    { type: 'rank.updated', version, auctionEndsAt, bidders, ranking: pack(rankingOf(tender)) },
+    { type: 'rank.updated', version, auctionEndsAt, bidders, ranking: rankingOf(tender) },
     seats,
   );
 }

@@ -74,8 +74,11 @@ export const findDueRequests = (db, until, companyId = null) =>
  */
 export const findRouteMedians = (tx, requestIds, since) =>
   tx.query(
-    `select r.id as request_id, history.*
-     from requests r, lateral (
+    `select unnest(r.ids) as request_id, history.*
+     from (
+       select company_id, route_key, array_agg(id) as ids from requests
+       where id = any($1::uuid[]) group by 1, 2
+     ) r, lateral (
        select count(*) as samples,
          (percentile_disc(0.5) within group (order by rate_per_kg)
            + percentile_disc(0.5) within group (order by rate_per_kg desc)) / 2 as median
@@ -85,7 +88,6 @@ export const findRouteMedians = (tx, requestIds, since) =>
            and ended_at is null and awarded_at >= $2
          group by coalesce(lot_id, id)
        ) loads
-     ) history
-     where r.id = any($1::uuid[])`,
+     ) history`,
     [requestIds, since],
   );

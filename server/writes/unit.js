@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isForDirectorsOnly } from '#domain/notifications.js';
 import { StagedRows } from '../db/staged.js';
-import { publish } from '../realtime/channel.js';
 
 /** The audit log's name for a row of each table. */
 const ENTITY_OF_TABLE = {
@@ -115,7 +114,7 @@ export class Unit {
     this.signal(companyId, 'company.changed', { subject });
   }
 
-  flush() {
-    return Promise.all([...this.rows.flush(this.tx), publish(this.tx, this.#events)]);
+  flush(channel) {
+    return Promise.all([...this.rows.flush(this.tx), channel.publish(this.tx, this.#events)]);
   }
 }
