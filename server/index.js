@@ -37,7 +37,7 @@ export async function startServer(config, options = {}) {
   app.admission = createAdmission(app);
   app.frontDoor = createFrontDoor(app);
 
-  const http = createHttpServer(app);
+  const http = createHttpServer(app).on('connection', app.arrivals.noteConnection);
   let sockets;
   try {
     app.withUpload = await createUploads(app);
