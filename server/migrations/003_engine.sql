@@ -12,14 +12,14 @@ create table uptime (
 
 create index idempotency_by_age on idempotency_records (created_at);
 
--- Each process remembers a live auction's bidders until its version moves, so a new name moves it.
+-- Each process remembers a live auction, with its names, until its version moves, so a new name moves it.
 -- An auction that is not yet live is only locked, so that it cannot start with the old name.
 create function outdate_auctions() returns trigger language plpgsql as $$
 begin
   update requests r set version = version + (opened_at is not null)::int
-  where due_at is not null and mode = 'auction' and (
+  where due_at is not null and mode = 'auction' and (company_id = new.id or (
     select true from invitations where request_id = r.id and transporter_company_id = new.id
-  );
+  ));
   return null;
 end $$;
 

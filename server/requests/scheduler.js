@@ -24,7 +24,9 @@ export function createScheduler(app) {
     await forgetCallCounts(db, now);
     await forgetStretches(db, later(now, -DAY));
     await forgetSignInCodes(db, later(now, -DAY));
-    await forgetIdempotencyRecords(db, later(now, -IDEMPOTENCY_KEPT));
+    let forgotten;
+    do forgotten = await forgetIdempotencyRecords(db, later(now, -IDEMPOTENCY_KEPT));
+    while (forgotten.length > 0);
   }
 
   function repeat(name, task, interval) {

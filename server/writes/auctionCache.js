@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { isLive } from '#domain/requests.js';
-import { lockTenders } from './tenders.sql.js';
+import { findAutoBids, findTenders, lockTenders, lockVersions } from './tenders.sql.js';
 
 const MOST_SEATS = 20_000;
 
 /**
- * Remembers the seats of live auctions, so that a bid need not read every rival's again. An entry
+ * Remembers live auctions, so that a bid need not read the request and every rival again. An entry
  * counts only while the locked row still has its version, so other processes may write freely.
  */
 export function createAuctionCache() {
@@ -17,27 +17,27 @@ export function createAuctionCache() {
   return {
     /** Entries are taken out while in use, so a rollback cannot leave changed ones behind. */
     async lock(tx, ids, options) {
+      if (!ids.some((id) => cache.has(id))) return lockTenders(tx, ids, options);
       const known = new Map(ids.map((id) => [id, cache.get(id)]));
       for (const id of ids) cache.delete(id);
-      const tenders = await lockTenders(
-        tx,
-        ids,
-        ids.map((id) => known.get(id)?.version ?? null),
-        options,
-      );
-      return tenders.map((tender) => {
-        const entry = known.get(tender.request.id);
-        return entry?.version === tender.request.version
-          ? { ...tender, seats: entry.seats }
-          : tender;
-      });
+
+      const [locked, autoBids] = await Promise.all([
+        lockVersions(tx, ids, options),
+        findAutoBids(tx, ids),
+      ]);
+      const tenders = [];
+      const unknownIds = [];
+      for (const { id, version } of locked) {
+        const tender = known.get(id);
+        if (tender?.request.version !== version) unknownIds.push(id);
+        else tenders.push({ ...tender, autoBids: autoBids.filter((one) => one.requestId === id) });
+      }
+      return unknownIds.length > 0 ? tenders.concat(await findTenders(tx, unknownIds)) : tenders;
     },
 
     keepCommitted(tenders) {
-      for (const { request, seats } of tenders) {
-        if (isLive(request)) {
-          cache.set(request.id, { version: request.version, seats });
-        }
+      for (const { request, seats, awards } of tenders) {
+        if (isLive(request)) cache.set(request.id, { request, seats, awards });
       }
     },
   };

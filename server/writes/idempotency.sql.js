@@ -15,5 +15,11 @@ export const insertUnlessKeyIsUsed = (tx, { userId, key, fingerprint, now }) =>
     [userId, key, fingerprint, now],
   );
 
+/** Deletes some of the old ones, so that no call waits long behind it, and gives a row for each. */
 export const forgetIdempotencyRecords = (db, before) =>
-  db.query('delete from idempotency_records where created_at < $1', [before]);
+  db.query(
+    `delete from idempotency_records where ctid = any(array(
+       select ctid from idempotency_records where created_at < $1 order by created_at limit 1000
+     )) returning 1`,
+    [before],
+  );

@@ -4,10 +4,9 @@ const REQUESTS = `
   select r.*, (select name from companies where id = r.company_id) as shipper_name
   from requests r where r.id = any($1::uuid[]) order by r.id`;
 
-const NOT_AT_KNOWN_VERSION = `request_id = any(array(
-  select id from unnest($1::uuid[], $2::int[]) known (id, version)
-  where version is distinct from (select version from requests where id = known.id)
-))`;
+const OF_REQUESTS = 'request_id = any($1::uuid[])';
+
+const lockOf = ({ skipLocked } = {}) => `for no key update ${skipLocked ? 'skip locked' : ''}`;
 
 // Setting one moves no version, so these are always read.
 const RUNNING_AUTO_BIDS = `
@@ -15,19 +14,20 @@ const RUNNING_AUTO_BIDS = `
   from auto_bids a join users u on u.id = a.set_by
   where a.request_id = any($1::uuid[]) and a.state = 'on'`;
 
+export const findAutoBids = (tx, ids) => tx.query(RUNNING_AUTO_BIDS, [ids]);
+
 // The lock is taken in a statement of its own: one that also read the quotes would see stale ones.
-async function assemble(tx, requestsSql, ids, knownVersions) {
-  const wanted = [ids, knownVersions];
+async function assemble(tx, requestsSql, ids) {
   const [requests, invitations, quotes, awards, autoBids] = await Promise.all([
     tx.query(requestsSql, [ids]),
     tx.query(
       `select i.*, (select name from companies where id = i.transporter_company_id) as transporter_name
-       from invitations i where ${NOT_AT_KNOWN_VERSION} order by i.seq`,
-      wanted,
+       from invitations i where ${OF_REQUESTS} order by i.seq`,
+      [ids],
     ),
-    tx.query(`select * from quotes where ${NOT_AT_KNOWN_VERSION} and is_latest`, wanted),
-    tx.query(`select * from awards where ${NOT_AT_KNOWN_VERSION} order by seq`, wanted),
-    tx.query(RUNNING_AUTO_BIDS, [ids]),
+    tx.query(`select * from quotes where ${OF_REQUESTS} and is_latest`, [ids]),
+    tx.query(`select * from awards where ${OF_REQUESTS} order by seq`, [ids]),
+    findAutoBids(tx, ids),
   ]);
   const tenders = new Map(
     requests.map((request) => [
@@ -48,16 +48,18 @@ async function assemble(tx, requestsSql, ids, knownVersions) {
   return [...tenders.values()];
 }
 
-/** A request that is still at its `knownVersions` entry comes without its seats and awards. */
-export const lockTenders = (tx, ids, knownVersions, { skipLocked } = {}) =>
-  assemble(
-    tx,
-    `${REQUESTS} for no key update ${skipLocked ? 'skip locked' : ''}`,
-    ids,
-    knownVersions,
+export const lockTenders = (tx, ids, options) =>
+  assemble(tx, `${REQUESTS} ${lockOf(options)}`, ids);
+
+export const lockVersions = (tx, ids, options) =>
+  tx.query(
+    `select id, version from requests where id = any($1::uuid[]) order by id ${lockOf(options)}`,
+    [ids],
   );
 
-export const findTender = (tx, id) => first(assemble(tx, REQUESTS, [id], [null]));
+export const findTenders = (tx, ids) => assemble(tx, REQUESTS, ids);
+
+export const findTender = (tx, id) => first(findTenders(tx, [id]));
 
 /** Those that the clock changes by then: all, or those that one company takes part in. */
 export const findDueRequests = (db, until, companyId = null) =>

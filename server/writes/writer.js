@@ -7,6 +7,7 @@ import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
 import { applyClock, isOverdue } from './clockwork.js';
 import { loadReplays } from './idempotency.js';
 import { EditableTender } from './tender.js';
+import { lockTenders } from './tenders.sql.js';
 import { Unit } from './unit.js';
 
 const MOST_ATTEMPTS = 3;
@@ -28,7 +29,8 @@ export function createWriter(app) {
   const auctions = createAuctionCache();
 
   async function lock(tx, { requestId, viewer, action }, requestIds) {
-    if (requestId) return auctions.lock(tx, requestIds, { skipLocked: action.settlesClock });
+    const lockAll = action.together ? auctions.lock : lockTenders;
+    if (requestId) return lockAll(tx, requestIds, { skipLocked: action.settlesClock });
     if (viewer) await lockCompany(tx, viewer.companyId);
     return [];
   }

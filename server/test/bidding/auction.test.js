@@ -169,3 +169,19 @@ test('a ranking too long for one database message still arrives whole', async ()
   const { ranking } = await socket.next('rank.updated', ({ bidderCount }) => bidderCount === 30);
   assert.deepEqual(ranking, (await world.detail(auction)).ranking);
 });
+
+test('a company that is renamed during an auction is shown by its new name', async () => {
+  const world = await createWorld(server);
+  const [a, b] = world.transporters;
+  const auction = await world.auction();
+  const socket = await world.director.connect();
+  await quote(a, auction, '50000');
+  await a.patch('/me', { companyName: 'Sample Carriers' });
+  await quote(b, auction, '51000');
+  const { ranking } = await socket.next('rank.updated', ({ bidderCount }) => bidderCount === 2);
+  assert.equal(ranking[0].transporterName, 'Sample Carriers');
+
+  await world.director.patch('/me', { companyName: 'Sample Spinners' });
+  await quote(b, auction, '49000');
+  assert.equal((await inboxOf(a, auction)).at(-1).params.companyName, 'Sample Spinners');
+});

@@ -4,6 +4,8 @@ import { after, test } from 'node:test';
 
 import { isRetryable, isUnavailable, openDatabase } from '../../db/index.js';
 import { migrate } from '../../db/migrate.js';
+import { createChannel } from '../../realtime/channel.js';
+import { forgetIdempotencyRecords } from '../../writes/idempotency.sql.js';
 import { makeStorage } from '../support/database.js';
 import { eventually } from '../support/processes.js';
 
@@ -86,4 +88,47 @@ test('a database from a newer release, or with an edited migration, is refused',
   const migrateAfter = (sql) => db.transaction((tx) => tx.query(sql).then(() => migrate(tx)));
   await assert.rejects(migrateAfter('insert into schema_version values (999)'), /newer release/);
   await assert.rejects(migrateAfter(`update schema_version set md5 = 'x'`), /checksum/);
+});
+
+test('events reach every process whole, and one that misses some is told', async () => {
+  async function startListener(database = db) {
+    const channel = createChannel(database);
+    const heard = [];
+    await channel.subscribe({
+      onEvents: (events) => heard.push(...events),
+      onLost: () => heard.push('lost'),
+      onBack: () => {},
+    });
+    return { heard, publish: (event) => db.transaction((tx) => channel.publish(tx, [event])) };
+  }
+  const hears = ({ heard }, expected) => eventually(() => assert.deepEqual(heard, expected));
+  // The first one hears no greeting until `isDeaf` ends, as when the two start together.
+  let isDeaf = true;
+  const listen = (name, { onMessage }) =>
+    db.listen(name, { onMessage: (text) => (isDeaf && text.includes('isNew')) || onMessage(text) });
+  const first = await startListener({ ...db, listen });
+  await first.publish('alone');
+  await hears(first, ['alone']);
+
+  const second = await startListener();
+  await first.publish('unaware');
+  await hears(second, ['lost']);
+  isDeaf = false;
+  const long = 'ट्रक '.repeat(5000);
+  await second.publish(long);
+  await hears(first, ['alone', 'unaware', long]);
+  await first.publish('shared');
+  await hears(second, ['lost', long, 'shared']);
+});
+
+test('the clean-up of idempotency keys takes only the old, by an index', async () => {
+  await db.query(`insert into idempotency_records (user_id, key, fingerprint, result, created_at)
+    select gen_random_uuid(), day, '', '{}', day::timestamptz
+    from unnest(array['2026-12-31', '2027-01-02']) day`);
+  await forgetIdempotencyRecords(db, '2027-01-01T00:00:00.000Z');
+  assert.deepEqual(await db.query('select key from idempotency_records'), [{ key: '2027-01-02' }]);
+
+  const explaining = { query: (sql, params) => db.query(`explain ${sql}`, params) };
+  const plan = await forgetIdempotencyRecords(explaining, '2027-01-01T00:00:00.000Z');
+  assert.match(JSON.stringify(plan), /idempotency_by_age/);
 });
