@@ -19,6 +19,8 @@ const terms = z.object({
   note: field.textUpTo(LIMITS.noteLength).default(''),
 });
 
+const oneIfEmptied = (count) => (count === '' || count === null ? 1 : count);
+
 // A field added to one of these two is stored, edited, repeated and sent by the form with no more
 // lists to join. server/test/requests/fields.test.js names each place that still needs it.
 
@@ -30,7 +32,7 @@ const aboutLoad = {
   consigneeId: field.id,
   weightKg: field.typed(parseWeight),
   truckType: field.name,
-  truckCount: field.wholeNumber(1, LIMITS.trucksPerRequest).optional(),
+  truckCount: z.preprocess(oneIfEmptied, field.wholeNumber(1, LIMITS.trucksPerRequest)).optional(),
   loadDate: field.day,
   expectedDelivery: field.optional(field.instantOrDay),
   terms,

@@ -47,10 +47,12 @@ test('a field sent empty is cleared from a draft, but never from an open request
 test('a draft keeps an address with no town and half of its terms, but is not published so', async () => {
   const world = await createWorld(server);
   const unfinished = { drop: { text: 'Xyzkheda' }, terms: { advancePct: '', balanceDays: '20' } };
-  const draft = await world.detail(await world.publish({ ...unfinished, publish: false }));
+  const draft = await world.detail(
+    await world.publish({ ...unfinished, truckCount: '', publish: false }),
+  );
   assert.deepEqual(draft.drop, { text: 'Xyzkheda' });
   assert.deepEqual(draft.terms, { balanceDays: 20, note: '' });
-  assert.equal(draft.distanceKm, null);
+  assert.deepEqual([draft.distanceKm, draft.truckCount], [null, 1]);
 
   await refused(edit(world, draft, { publish: true }), 'required', { field: 'drop.placeId' });
   const { drop } = world.form();

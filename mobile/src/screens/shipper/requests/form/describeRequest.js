@@ -1,7 +1,10 @@
-import { hasTerms } from '#domain/requests.js';
+import { formatRupees } from '#domain/money.js';
+import { hasTerms, isAuction } from '#domain/requests.js';
+import { MINUTE } from '#domain/time.js';
 import {
   dotted,
   formatDay,
+  formatDuration,
   formatInstant,
   formatTerms,
   formatTown,
@@ -16,7 +19,8 @@ function addressOf(place) {
 
 /** The request by the form's labels, from which a colleague's changes are shown. */
 export function describeRequest(request, t) {
-  const { weightKg, loadDate, expectedDelivery, mode, deadline, terms } = request;
+  const { weightKg, loadDate, expectedDelivery, terms } = request;
+  const { mode, auctionMinutes, minStep, deadline } = request;
   return {
     [t('requests.one')]: t(request.publishedAt ? 'requestForm.isPublished' : 'requests.notSent'),
     [t('requestForm.pickup')]: addressOf(request.pickup),
@@ -29,6 +33,9 @@ export function describeRequest(request, t) {
     [t('load.loadDate')]: loadDate && formatDay(loadDate),
     [t('requestForm.expectedDelivery')]: expectedDelivery && formatInstant(expectedDelivery),
     [t('requestForm.mode')]: mode && t(`requests.modes.${mode}`),
+    [t('requestForm.auctionDuration')]:
+      isAuction(request) && auctionMinutes && formatDuration(auctionMinutes * MINUTE),
+    [t('requestForm.minStep')]: isAuction(request) && minStep && formatRupees(minStep),
     [t('requestForm.deadline')]: deadline && formatInstant(deadline),
     [t('load.payment')]: hasTerms(request) ? formatTerms(terms) : null,
     [t('load.paymentNote')]: terms?.note,
