@@ -41,6 +41,7 @@ export function MapCanvas({ ref, shipments, onOpen, onOpenTrucks, onFail }) {
       touchRotate={false}
       touchPitch={false}
       onPress={openRouteAt}
+      onDidFinishLoadingMap={() => map.current.getZoom().then(setZoom)}
       onRegionDidChange={({ nativeEvent }) => setZoom(nativeEvent.zoom)}
       onDidFailLoadingMap={onFail}
     >
