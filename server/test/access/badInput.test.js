@@ -112,7 +112,8 @@ async function sendRaw(route, { id = randomUUID(), query = '', body, headers }) 
     headers: { Authorization: `Bearer ${accessToken}`, ...headers },
     body,
   });
-  return { status: response.status, body: await response.json() };
+  const isFile = response.ok && route.download;
+  return { status: response.status, body: await (isFile ? response.text() : response.json()) };
 }
 
 test('a broken id or query is refused by every route that takes one', async () => {

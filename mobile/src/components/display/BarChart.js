@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET, useTheme } from '../../theme';
+import { space, TOUCH_TARGET, useIsLargeText, useTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Inline, Stack } from '../layout/Stack';
@@ -26,12 +26,20 @@ function Column({ bar, share, dimmed }) {
   );
 }
 
-const Ranked = ({ bar, share }) => (
-  <>
-    <Inline align="flex-start">
-      <Text grow>{bar.label}</Text>
+/** In large text a long name leaves no room for the figure, which then goes below it. */
+function Caption({ bar }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <Inline align="flex-start" justify="space-between" wrap={isLargeText}>
+      <Text grow={!isLargeText}>{bar.label}</Text>
       <Text bold>{bar.text}</Text>
     </Inline>
+  );
+}
+
+const Ranked = ({ bar, share }) => (
+  <>
+    <Caption bar={bar} />
     <Bar share={share} tone={bar.tone} />
     {bar.hint ? (
       <Text variant="meta" tone="muted">
