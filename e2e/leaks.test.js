@@ -9,19 +9,18 @@ import { inspect } from './support/inspection/inspect.js';
 import { registeredScreens } from './support/registeredScreens.js';
 
 const { server, open } = await startApp();
-const cast = await createCast(server);
-const secrets = createSecrets();
-const story = playStory(cast, secrets);
-
-const LONGEST_WAIT_TO_STORE_MS = 1500;
 const RUPEES = /₹\s*[1-9]/;
 
+/** New companies, taken through the story as far as that stage. */
 async function playUntil(wanted) {
-  for (let stage; stage !== wanted;) ({ value: stage } = await story.next());
+  const cast = await createCast(server);
+  const secrets = createSecrets();
+  for await (const stage of playStory(cast, secrets)) if (stage === wanted) break;
+  return { cast, secrets };
 }
 
 /** Each screen that the viewer may open, for each record that it could be about. */
-async function linksFor(viewer) {
+async function linksFor(cast, viewer) {
   const requests = await viewer.all('/requests');
   const idsUnder = {
     requests: requests.map(({ id }) => id),
@@ -39,7 +38,7 @@ async function linksFor(viewer) {
 }
 
 /** What each screen shows or reads aloud, and what the phone holds after it. */
-async function tour(viewer) {
+async function tour(cast, viewer) {
   const phone = await open('/notifications', {
     as: cast[viewer],
     // Tall, so that long lists draw their rows.
@@ -49,7 +48,7 @@ async function tour(viewer) {
   const body = phone.page.locator('body');
   const seen = [];
   const noteStorage = (text) => seen.push({ viewer, where: 'storage', text });
-  for (const link of await linksFor(cast[viewer])) {
+  for (const link of await linksFor(cast, cast[viewer])) {
     await goTo(link);
     seen.push({
       viewer,
@@ -58,7 +57,13 @@ async function tour(viewer) {
     });
     noteStorage(await phone.storedText());
   }
-  await phone.page.waitForTimeout(LONGEST_WAIT_TO_STORE_MS);
+  // Saving is throttled. A save that comes after one more call holds all that went before.
+  const tourEnd = await phone.page.evaluate(() => Date.now());
+  await goTo('/notifications');
+  await phone.page.waitForFunction(
+    (end) => JSON.parse(localStorage.serverData).timestamp >= end,
+    tourEnd,
+  );
   noteStorage(JSON.stringify(await phone.context.storageState({ indexedDB: true })));
   return seen;
 }
@@ -73,15 +78,17 @@ function assertOnScreenAndStored(pattern, seen) {
 }
 
 test("before the deadline no amount is on a Director's screens or phone", async () => {
-  await playUntil('sealed');
-  const seen = await tour('director');
+  const { cast, secrets } = await playUntil('sealed');
+  const seen = await tour(cast, 'director');
   assert.deepEqual(secrets.leaksIn(seen), []);
   assertOnScreenAndStored(/Quokka/, seen);
 });
 
 test('after an award, Staff without prices and a dispatcher see no amount anywhere, and a loser only its own', async () => {
-  await playUntil('in transit');
-  const [staff, dispatcher, loser] = await Promise.all(['staff', 'dispatcher', 'loser'].map(tour));
+  const { cast, secrets } = await playUntil('in transit');
+  const [staff, dispatcher, loser] = await Promise.all(
+    ['staff', 'dispatcher', 'loser'].map((viewer) => tour(cast, viewer)),
+  );
   assert.deepEqual(secrets.leaksIn([...staff, ...dispatcher, ...loser]), []);
   assert.deepEqual(placesWith(RUPEES, [...staff, ...dispatcher]), []);
   assertOnScreenAndStored(/Sample Roadlines A/, staff);

@@ -1,6 +1,6 @@
 import { AMOUNT, holdsList, typeOfField } from '../views/fieldTypes.js';
 
-const orNull = (schema) => schema && { ...schema, type: [schema.type, 'null'].flat() };
+const orNull = (schema) => ({ ...schema, type: [schema.type, 'null'].flat() });
 
 /**
  * The JSON Schema of what a view can show. No field is required, since what a viewer may not see
@@ -8,7 +8,7 @@ const orNull = (schema) => schema && { ...schema, type: [schema.type, 'null'].fl
  */
 export function replySchemaOf({ groups }) {
   if (!groups) return { type: 'object' };
-  const plain = ({ name, isAmount }) => [name, orNull(isAmount ? AMOUNT : typeOfField(name)) ?? {}];
+  const plain = ({ name, isAmount }) => [name, orNull(isAmount ? AMOUNT : typeOfField(name))];
   function holding([name, view]) {
     const record = replySchemaOf(view);
     return [name, orNull(holdsList(name) ? { type: 'array', items: record } : record)];

@@ -26,19 +26,25 @@ const amountsSentTo = (viewers, sources) =>
     .filter(({ viewer, text }) => viewers.includes(viewer) && ANY_AMOUNT.test(text))
     .map(({ viewer, where }) => `${viewer} got an amount from ${where}`);
 
-test('at no stage does anything planted reach someone who may not know it', async (t) => {
-  for await (const stage of playStory(cast, secrets)) {
-    await t.test(stage, async () => {
-      const sources = await gather({ withFilters: stage === 'delivered' });
-      assert.deepEqual(secrets.leaksIn(sources), []);
-      const stillSealed = stage === 'sealed' ? ['director', 'staffWithPrices'] : [];
-      assert.deepEqual(
-        amountsSentTo(['staff', 'dispatcher', 'driver', 'uninvited', ...stillSealed], sources),
-        [],
-      );
-    });
-  }
-});
+// The story is played once, before any test, and each test only reads what it left.
+const stages = [];
+for await (const stage of playStory(cast, secrets)) {
+  const sources = await gather({ withFilters: stage === 'delivered' });
+  const stillSealed = stage === 'sealed' ? ['director', 'staffWithPrices'] : [];
+  const priceless = ['staff', 'dispatcher', 'driver', 'uninvited', ...stillSealed];
+  stages.push({
+    stage,
+    leaks: secrets.leaksIn(sources),
+    amounts: amountsSentTo(priceless, sources),
+  });
+}
+
+for (const { stage, leaks, amounts } of stages) {
+  test(`nothing planted reaches someone who may not know it: ${stage}`, () => {
+    assert.deepEqual(leaks, []);
+    assert.deepEqual(amounts, []);
+  });
+}
 
 test('the search finds each secret with those who may know it, and in every channel', () => {
   assert.deepEqual(secrets.neverShown(), []);
@@ -86,8 +92,10 @@ test('the search fails when an allow-list is loosened', async (t) => {
   assert.match(leaks, /^director got the winner's quote \(657914.47\) from GET \/requests\//m);
 });
 
-test("a database error that quotes a sealed row is logged without it, or the caller's token", async () => {
-  const { world, winner } = cast;
+test("a database error that quotes a sealed row is logged without it, or the caller's token", async (t) => {
+  const server = await startTestServer();
+  t.after(() => server.close());
+  const { world, winner } = await createCast(server);
   const request = await world.publish({ invitedIds: [winner.companyId] });
   await server.db.query('alter table quotes add constraint planted check (amount_total <> 472913)');
   await refused(quote(winner, request, '472913'), 'internal');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { z } from 'zod';
 import { routes } from '../../routes.js';
 import { startTestServer } from '../support/server.js';
 import { createCast } from './support/cast.js';
@@ -97,6 +98,20 @@ async function check(route, owner, names, expected) {
 
 test('every route has a row in the table, and every row a route', () => {
   assert.deepEqual(routes.map(nameOf).sort(), [...WHO_MAY_CALL.keys()].sort());
+});
+
+test('the API describes each reply, and says which bodies are required', async () => {
+  const { paths } = await cast.director.get('/openapi.json');
+  const undescribed = routes.filter(({ method, path, download }) => {
+    const { content } = paths[path.replace(':id', '{id}')][method.toLowerCase()].responses[200];
+    return !(download ? content['*/*'].schema : content['application/json'].schema.properties);
+  });
+  assert.deepEqual(undescribed.map(nameOf), []);
+  const { requestBody, responses } = paths['/requests/{id}/quotes'].post;
+  assert.equal(requestBody.required, true);
+  const quote = z.fromJSONSchema(responses[200].content['application/json'].schema);
+  assert.ok(quote.safeParse({ amountTotal: '50000.00' }).success);
+  assert.ok(!quote.safeParse({ amountTotal: 50000 }).success);
 });
 
 for (const route of routes) {

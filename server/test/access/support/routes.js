@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import { z } from 'zod';
+import { replySchemaOf } from '../../../http/replySchema.js';
 import { paperForm } from '../../support/world.js';
 
 export const nameOf = ({ method, path }) => `${method} ${path}`;
@@ -28,9 +30,22 @@ function bodyOf(route, { input = {}, file }) {
   return form;
 }
 
+const replyCheckers = new Map();
+
+function assertFitsItsSchema(route, body) {
+  if (!replyCheckers.has(route))
+    replyCheckers.set(route, z.fromJSONSchema(replySchemaOf(route.view)));
+  const { error } = replyCheckers.get(route).safeParse(body);
+  assert.ok(
+    !error,
+    `${nameOf(route)} is not as the API describes it: ${error && z.prettifyError(error)}`,
+  );
+}
+
 /** Makes a call, `{ id?, input?, file? }`, on a declared route, and gives `{ status, body }`. */
 export async function send(client, route, call, headers) {
   const path = pathOf(route, call);
   const { status, body } = await client.call(route.method, path, bodyOf(route, call), headers);
+  if (status === 200 && !route.download) assertFitsItsSchema(route, body);
   return { status, body };
 }
