@@ -1,5 +1,12 @@
 import { HOUR } from '#domain/time.js';
-import { addStaff, addTransporter, join, newPhone, signIn } from '../../support/people.js';
+import {
+  addStaff,
+  addTransporter,
+  join,
+  newPhone,
+  signIn,
+  signUpDirector,
+} from '../../support/people.js';
 import { driverCode, paperForm, report } from '../../support/world.js';
 import { moneyExamples } from './moneyExamples.js';
 import { nameOf } from './routes.js';
@@ -126,9 +133,11 @@ const importExamples = Object.entries(IMPORTS).map(([kind, fileOf]) => [
   () => ({ file: fileOf() }),
 ]);
 
-const codeForActor = async ({ otherShipper }, actor) => ({
-  code: (await otherShipper.post('/invites', invitation(actor.user.phone))).code,
-});
+// From a new shipper each time, so that the cast's other shipper stays a stranger to them all.
+async function codeForActor({ server }, actor) {
+  const shipper = await signUpDirector(server);
+  return { code: (await shipper.post('/invites', invitation(actor.user.phone))).code };
+}
 
 const EXAMPLES = {
   ...Object.fromEntries([...listExamples, ...importExamples]),
