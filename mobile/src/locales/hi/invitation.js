@@ -5,7 +5,7 @@ export default {
   paysIn_zero: 'अब तक पेमेंट डिलीवरी के दिन तक मिला है',
   paysIn_one: 'अब तक पेमेंट {{count}} दिन में मिला है',
   paysIn_other: 'अब तक पेमेंट {{count}} दिन में मिला है',
-  overdue: '{{total}} की तारीख निकल गई है',
+  overdue: '{{total}} लेना है, तारीख निकल गई',
   truckReaches: '{{day}} को आपकी {{truck}} {{town}} पहुँचेगी',
   truckReached: '{{day}} को आपकी {{truck}} {{town}} पहुँची',
   lastTime: 'पिछली बार',

@@ -51,7 +51,7 @@ export default {
   loads_other: '{{count}} लोड',
   ticked: '{{all}} में से {{ticked}} चुने',
   tickAll: 'सब चुनें',
-  tickNone: 'सब हटाएँ',
+  tickNone: 'कोई न चुनें',
   empty: {
     billsTitle: 'अभी कोई बिल नहीं',
     billsHint: 'ट्रांसपोर्टर कई पहुँचे हुए लोड का एक बिल बनाता है, जो यहाँ दोनों को दिखता है।',

@@ -8,7 +8,7 @@ import { averageRank, roundRate, winCount, winShare } from './winRate';
 
 function RouteCard({ route, onPress }) {
   const { t } = useTranslation();
-  const { quoteCount: count, decided, lastWon } = route;
+  const { decided, quoteCount: count = decided, lastWon } = route;
   return (
     <RecordCard
       number={t('routes.quotes', { count })}
@@ -20,10 +20,10 @@ function RouteCard({ route, onPress }) {
           text: decided > 0 && dotted(winCount(route, t), averageRank(route, t)),
         },
       ]}
-      figure={lastWon ? roundRate(lastWon) : t('routes.notWonYet')}
+      figure={lastWon ? roundRate(lastWon) : route.won === 0 && t('routes.notWonYet')}
       figureTone={lastWon ? undefined : 'muted'}
       note={lastWon && t('routes.lastWon')}
-      onPress={onPress}
+      onPress={route.requestId && onPress}
     />
   );
 }

@@ -25,7 +25,7 @@ export function countsOf(rows, { items, summary }, now) {
     return rows.filter(isCounted).length + Math.max(0, (onServer ?? 0) - loaded);
   };
   return {
-    quotes: countOf(summary.quoteCount, ({ type }) => type === 'quote'),
+    quotes: countOf(summary.quoteCount, (job) => kindOf(job) === 'quotes' && job.dueAt),
     trips: countOf(summary.tripCount, (job) => kindOf(job) === 'trips'),
     papers: countOf(summary.paperCount, (job) => kindOf(job) === 'papers'),
     overduePapers: countOf(summary.overduePaperCount, (job) => isOverduePaper(job, now)),
