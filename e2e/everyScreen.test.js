@@ -63,7 +63,6 @@ const SHEETS = {
     ['Request inTransit', 'Change truck or driver', 'गाड़ी या ड्राइवर बदलें'],
     ['Request inTransit', 'Delayed', 'लेट है'],
     ['Request inTransit', 'Add your cost', 'खर्च लिखें'],
-    ['Jobs', /papers overdue/, /कागज़ों की तारीख/],
     ['Fleet', 'Add a truck', 'गाड़ी जोड़ें'],
     ['Fleet', 'Import trucks from a file', 'फ़ाइल से गाड़ियाँ लाएँ'],
     ['Colleagues', 'Invite a colleague', 'साथी को न्योता दें'],
