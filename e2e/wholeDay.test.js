@@ -49,7 +49,7 @@ test(
   { timeout: 240_000 },
   async () => {
     const phone = await open('/jobs', { as, language: 'hi' });
-    await phone.control('बोली 20').waitFor();
+    await phone.control('बोली 21').waitFor();
     await phone.control('ट्रिप 10').waitFor();
     const bottoms = await phone
       .control(/→/)
@@ -58,7 +58,11 @@ test(
     assert.ok(bottoms.filter((bottom) => bottom <= height - TABS_HEIGHT).length >= 5, `${bottoms}`);
     await phone.seeNo('बिल्टी भेजें');
 
-    const { items: invitations } = await as.get('/jobs?kind=quotes');
+    // The twenty-first is an offer to answer.
+    const invitations = (await as.get('/jobs?kind=quotes')).items.filter(
+      ({ type }) => type === 'quote',
+    );
+    assert.equal(invitations.length, 20);
     assert.ok((await tapsIn(phone, () => quoteOnAll(phone, invitations))) <= 22);
     const bids = await as.get('/bids?outcome=open&limit=100');
     for (const { requestId, drop } of invitations) {
@@ -66,7 +70,7 @@ test(
       assert.equal(amountTotal, `${usualPriceTo(drop)}.00`);
     }
     await phone.tap('वापस');
-    await phone.control('बोली 0').waitFor();
+    await phone.control('बोली 1').waitFor();
 
     const toConfirm = await tapsIn(phone, async () => {
       await phone.tap('ट्रिप 10');

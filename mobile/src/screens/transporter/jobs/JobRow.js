@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { isLot } from '#domain/lots.js';
 import { hasAuctionStarted, isAuction } from '#domain/requests.js';
 import { HOUR, msBetween } from '#domain/time.js';
@@ -15,7 +17,7 @@ import {
   formatTruckType,
   formatWeight,
 } from '../../../format';
-import { space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
+import { PaneContext, space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import { actionText } from './jobText';
 
 function timingOf(job, now, t) {
@@ -37,7 +39,7 @@ function timingOf(job, now, t) {
 }
 
 /** One line of a row. In large text its two halves stand one above the other. */
-function Line({ children: [words, end] }) {
+function Line({ words, end }) {
   return useIsLargeText() ? (
     <Stack gap="none">
       {words}
@@ -63,6 +65,32 @@ export function JobRow({ job, now, opensGroup }) {
   const truck = job.truckNumber
     ? formatTruckNumber(job.truckNumber)
     : formatTruckType(job.truckType);
+  const isOnDesk = useContext(PaneContext) !== 'phone';
+  const open = () => navigation.navigate('Request', { id: job.requestId });
+
+  const route = (
+    <Text bold lines={lines}>
+      {dotted(formatRoute(job), times + formatWeight(job.weightKg))}
+    </Text>
+  );
+  const load = (
+    <Text variant="meta" tone="muted" lines={lines}>
+      {dotted(formatLoadName(job), truck)}
+    </Text>
+  );
+  const when = (
+    <Text variant="meta" tone={timingTone}>
+      {timing}
+    </Text>
+  );
+  const action = (
+    <Inline gap="xs">
+      {isBidding && <Icon name="gavel" size={16} tone={tone} />}
+      <Text bold tone={tone} style={styles.shrinks}>
+        {actionText(job, t)}
+      </Text>
+    </Inline>
+  );
   return (
     <Stack gap="none">
       {opensGroup && (
@@ -70,32 +98,34 @@ export function JobRow({ job, now, opensGroup }) {
           {t(`jobs.groups.${job.group}`)}
         </Text>
       )}
-      <Touchable style={ROW} onPress={() => navigation.navigate('Request', { id: job.requestId })}>
-        <Line>
-          <Text bold lines={lines}>
-            {dotted(formatRoute(job), times + formatWeight(job.weightKg))}
-          </Text>
-          <Text variant="meta" tone={timingTone}>
-            {timing}
-          </Text>
-        </Line>
-        <Line>
-          <Text variant="meta" tone="muted" lines={lines}>
-            {dotted(formatLoadName(job), truck)}
-          </Text>
-          <Inline gap="xs">
-            {isBidding && <Icon name="gavel" size={16} tone={tone} />}
-            <Text bold tone={tone}>
-              {actionText(job, t)}
-            </Text>
-          </Inline>
-        </Line>
+      <Touchable style={isOnDesk ? styles.oneLine : styles.twoLines} onPress={open}>
+        {isOnDesk ? (
+          <>
+            <View style={styles.route}>{route}</View>
+            <View style={styles.load}>{load}</View>
+            <View style={styles.timing}>{when}</View>
+            <View style={styles.action}>{action}</View>
+          </>
+        ) : (
+          <>
+            <Line words={route} end={when} />
+            <Line words={load} end={action} />
+          </>
+        )}
       </Touchable>
       <Divider />
     </Stack>
   );
 }
 
-const ROW = { minHeight: TOUCH_TARGET, paddingTop: space.xs, paddingBottom: space.sm };
-
 export const opensGroup = (rows, index) => rows[index - 1]?.group !== rows[index].group;
+
+const styles = StyleSheet.create({
+  twoLines: { minHeight: TOUCH_TARGET, paddingTop: space.xs, paddingBottom: space.sm },
+  oneLine: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  route: { flex: 5 },
+  load: { flex: 5 },
+  timing: { flex: 3, alignItems: 'flex-end' },
+  action: { flex: 4 },
+  shrinks: { flexShrink: 1 },
+});
