@@ -65,8 +65,7 @@ function emptyOf({ kind, shippers, navigation }, t) {
 
 function JobsList({ navigation, list, jobs }) {
   const { t } = useTranslation();
-  // To the minute, so that rows are not drawn again for nothing.
-  const now = `${useNow(15 * SECOND).slice(0, 16)}:00.000Z`;
+  const now = useNow(15 * SECOND);
   const [kind, setKind] = useState('');
   const all = jobs ? arrange(jobs, now) : [];
   const counts = jobs && countsOf(all, list, now);
