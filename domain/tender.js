@@ -15,6 +15,7 @@ import { isRunning } from './trip.js';
  * @property {object} invitation Its row, which also stores the outcome and the tasks.
  * @property {object | null} quote The company's latest, whatever its status.
  * @property {string} transporterName
+ * @property {boolean} [hasClosed] The company has closed its account, so it can win nothing.
  */
 
 /**
@@ -73,7 +74,7 @@ export function finalRankOf({ seats }, { transporterCompanyId }, placeOf = stand
 export function takenBackOf(tender) {
   if (tender.request.state !== 'closed') return [];
   return [...tender.seats].flatMap(([companyId, seat]) => {
-    if (awardsOf(tender, companyId).at(-1)?.endKind !== 'taken_back') return [];
+    if (seat.hasClosed || awardsOf(tender, companyId).at(-1)?.endKind !== 'taken_back') return [];
     const restored = { ...seat, quote: { ...seat.quote, status: 'active' } };
     const ranking = rankingOf({ seats: new Map(tender.seats).set(companyId, restored) });
     return { ...ranking.find(({ quoteId }) => quoteId === seat.quote.id), status: 'withdrawn' };

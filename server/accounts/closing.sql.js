@@ -22,14 +22,60 @@ export const findNumberUnderWay = async (tx, { id, type }, today) =>
 export const findLinksToShippers = (tx, transporterId) =>
   tx.query('select * from transporter_links where transporter_company_id = $1', [transporterId]);
 
-/** Of where a number is kept beside its user: spent invitations and stand-ins, codes and stored replies. */
-export const forgetPhone = (tx, { id, phone }) =>
-  Promise.all([
-    tx.query('update invites set phone = null where phone = $1 and used_at is not null', [phone]),
+export const findLeftQuotes = (db, companyId) =>
+  db.query(
+    `select i.request_id from invitations i
+     where i.transporter_company_id = $1 and i.outcome = 'open'
+       and (select closed_at from companies where id = $1) is not null
+       and (select state from requests where id = i.request_id) = 'closed'`,
+    [companyId],
+  );
+
+/** The user's own company, the shippers that it works for, and those whose codes the phone used. */
+const findCompaniesOf = async (tx, { companyId, phone }) =>
+  (
+    await tx.query(
+      `select $1::uuid as id
+       union select shipper_company_id from transporter_links where transporter_company_id = $1
+       union select company_id from invites where phone = $2 and used_at is not null`,
+      [companyId, phone],
+    )
+  ).map(({ id }) => id);
+
+/**
+ * Takes a user's number out of those companies' records. Where it stood as a name, or in the log or
+ * the inbox, its `ending` takes the place of each of its `spellings`. Another company's invitation
+ * that can still be used is kept, so that the phone can join by it.
+ */
+export async function forgetPhone(tx, user, { spellings, ending, now }) {
+  const { id, phone, companyId } = user;
+  const companyIds = await findCompaniesOf(tx, user);
+  const masking = [companyIds, spellings, ending];
+  await Promise.all([
     tx.query(
-      `update companies set invited_phone = '' where invited_phone = $1 and joined_as is not null`,
-      [phone],
+      `update invites set phone = null, revoked_at = case when used_at is null then coalesce(revoked_at, $4) end
+       where phone = $1 and company_id = any($2::uuid[])
+         and (company_id = $3 or used_at is not null or revoked_at is not null or expires_at <= $4)`,
+      [phone, companyIds, companyId, now],
     ),
+    tx.query(
+      `update companies set invited_phone = '', name = masked(name, $2::text[], $3)
+       where invited_phone = $1 and joined_as is not null`,
+      [phone, spellings, ending],
+    ),
+    tx.query(
+      `update users set phone = null, name = masked(name, $2::text[], $3)
+       where company_id = any($1::uuid[]) and removed_at is not null and phone = any($2::text[])`,
+      masking,
+    ),
+    tx.query(
+      `update notifications set params = masked(params::text, $2::text[], $3)::jsonb
+       where company_id = any($1::uuid[]) and params::text like '%+91%'
+         and params::text <> masked(params::text, $2::text[], $3)`,
+      masking,
+    ),
+    tx.query('select mask_in_audit($1::uuid[], $2::text[], $3)', masking),
     tx.query('delete from sign_in_codes where phone = $1', [phone]),
     tx.query('delete from idempotency_records where user_id = $1', [id]),
   ]);
+}

@@ -4,11 +4,19 @@ import { ensure, found } from '#domain/errors.js';
 import { DAY, later } from '#domain/time.js';
 import { inviteCodeFromBytes } from '#domain/typed/inviteCode.js';
 import { findOwn } from '../writes/ownership.js';
-import { findAwaitedInvites, findCopiesOf, findUsableInvites } from './invites.sql.js';
+import {
+  findAwaitedInvites,
+  findCopiesOf,
+  findInvitesMadeBy,
+  findInvitesTo,
+  findMakers,
+} from './invites.sql.js';
 import { standInFor } from './standIns.js';
 import { findTransportersByPhone } from './standIns.sql.js';
 
 const VALID_FOR = 14 * DAY;
+const ROLES = ['staff', 'transporter'];
+const REVOKED_AT_ONCE = 100;
 
 export const withLink = (app, invite) => ({
   ...invite,
@@ -83,22 +91,46 @@ export async function revokeInvite(context) {
   return revoke(context, pending);
 }
 
-/** Revokes the company's unused invitations that `isToGo` picks. */
-export async function revokeInvites(context, isToGo) {
-  const { unit, tx, viewer, now } = context;
-  for (const pending of (await findUsableInvites(tx, viewer.companyId, now)).filter(isToGo)) {
-    unit.companyChanged(listChangedBy(viewer, pending));
+function revokeAll(context, invitations) {
+  for (const pending of invitations) {
+    context.unit.companyChanged(listChangedBy(context.viewer, pending));
     revoke(context, pending);
   }
 }
 
-/** A spare code, sent to a member or made by them, must not let anyone in after they have gone. */
-export const revokeInvitesOf = (context, member) =>
-  revokeInvites(context, (one) => one.phone === member.phone || one.createdBy === member.id);
+/** A spare code that was sent to a member must not let them back in after they have gone. */
+export async function revokeInvitesTo(context, { companyId, phone }) {
+  const all = phone ? await findInvitesTo(context.tx, phone) : [];
+  revokeAll(
+    context,
+    all.filter((one) => one.companyId === companyId),
+  );
+}
 
-/** Those that a member made, and could not make with the access that they have now. */
-export const revokeInvitesBeyond = (context, member) =>
-  revokeInvites(context, (one) => one.createdBy === member.id && !canInvite(member, one.role));
+/** An invitation holds only while whoever made it could make it again. */
+export const isBackedBy = (maker, role) => !maker.removedAt && canInvite(maker, role);
+
+async function revokeSomeUnbacked(context) {
+  const { tx, viewer, now } = context;
+  const unbacked = (await findMakers(tx, viewer.companyId)).flatMap((maker) =>
+    ROLES.filter((role) => !isBackedBy(maker, role)).map((role) => ({ id: maker.id, role })),
+  );
+  const some = await findInvitesMadeBy(tx, unbacked, { now, limit: REVOKED_AT_ONCE });
+  revokeAll(context, some);
+  return { mayBeMore: some.length === REVOKED_AT_ONCE };
+}
+
+/**
+ * The `inParts` of a write that takes access away. The member's invitations stop working with that
+ * write. They may be thousands, so they are then revoked in short writes, between which quotes go.
+ */
+export async function thenRevokeUnbacked(command) {
+  const { app, viewer } = command;
+  const record = await app.write(command);
+  const part = { app, viewer, action: { run: revokeSomeUnbacked } };
+  while ((await app.write(part)).mayBeMore);
+  return record;
+}
 
 export async function pendingInvites({ app, tx, viewer, now }, role, limit) {
   if (!canInvite(viewer, role)) return undefined;

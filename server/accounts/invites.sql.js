@@ -1,7 +1,9 @@
 import { first } from '../db/sql.js';
 
 const WITH_COMPANY = `select i.*, c.name as company_name, c.type as company_type,
-    c.revision as company_revision
+    c.revision as company_revision,
+    (select json_build_object('role', role, 'isFounder', is_founder, 'removedAt', removed_at)
+      from users where id = i.created_by) as maker
   from invites i join companies c on c.id = i.company_id`;
 const BY_CODE = `${WITH_COMPANY} where i.code = $1 and i.phone = $2`;
 
@@ -48,9 +50,18 @@ export const findCopiesOf = (tx, { companyId, phone, role }) =>
     [phone, companyId, role],
   );
 
-export const findUsableInvites = (tx, companyId, now) =>
+/** Everyone who is or was in the company. */
+export const findMakers = (tx, companyId) =>
+  tx.query('select id, role, is_founder, removed_at from users where company_id = $1', [companyId]);
+
+/** Usable invitations, by any of the `makers`, each a user's `id` with the invited `role`. */
+export const findInvitesMadeBy = (tx, makers, { now, limit }) =>
   tx.query(
-    `select * from invites
-     where company_id = $1 and used_at is null and revoked_at is null and expires_at > $2`,
-    [companyId, now],
+    `select i.* from unnest($1::uuid[], $2::text[]) maker (id, role), lateral (
+       select * from invites
+       where created_by = maker.id and role = maker.role and expires_at > $3
+         and used_at is null and revoked_at is null
+       order by expires_at limit $4
+     ) i limit $4`,
+    [makers.map(({ id }) => id), makers.map(({ role }) => role), now, limit],
   );

@@ -3,7 +3,7 @@ import { ensure, Refusal } from '#domain/errors.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { findNewestSeq } from '../notices/index.js';
 import { isFirstCompany } from './companies.sql.js';
-import { endCopiesOf } from './invites.js';
+import { endCopiesOf, isBackedBy } from './invites.js';
 import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
 import { findLink } from './links.sql.js';
 import { takeOverStandIn } from './standIns.js';
@@ -11,7 +11,11 @@ import { takeOverStandIn } from './standIns.js';
 const linksCompanies = (invite) =>
   invite.companyType === 'shipper' && invite.role === 'transporter';
 const isUsable = (invite, now) =>
-  invite && !invite.usedAt && !invite.revokedAt && invite.expiresAt > now;
+  invite &&
+  !invite.usedAt &&
+  !invite.revokedAt &&
+  invite.expiresAt > now &&
+  isBackedBy(invite.maker, invite.role);
 
 function createUser({ unit, input, now }, company, place) {
   const { role, isFounder, canSeePrices, readNotificationsTo = 0 } = place;

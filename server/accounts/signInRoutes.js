@@ -2,7 +2,7 @@ import * as schemas from '#domain/schemas/account.js';
 import { plain, write } from '../http/declare.js';
 import { done, open } from '../views/allow.js';
 import { tokens, user } from '../views/company.js';
-import { closeAccount } from './closing.js';
+import { closeAccount, closeInParts } from './closing.js';
 import { changePhone, changeProfile } from './profile.js';
 import { refresh, signOutElsewhere, signOutHere } from './sessions.js';
 
@@ -64,6 +64,7 @@ export const accountRoutes = [
   write('DELETE /me', {
     summary: 'Close your account, and your company if you are its last member',
     permission: 'useAccount',
+    inParts: closeInParts,
     run: closeAccount,
     view: done,
   }),

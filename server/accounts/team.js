@@ -8,7 +8,7 @@ import {
 import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
 import { findTeam } from './companies.sql.js';
-import { pendingInvites, revokeInvitesBeyond, revokeInvitesOf, teamRoleOf } from './invites.js';
+import { pendingInvites, revokeInvitesTo, teamRoleOf } from './invites.js';
 import { endSessions } from './sessions.js';
 import { findOpenSessions } from './signIn.sql.js';
 
@@ -47,7 +47,6 @@ export async function changeAccess(context) {
   const priceAction = canSeePrices ? 'user.prices_granted' : 'user.prices_revoked';
   const action = role === member.role ? priceAction : `user.made_${role}`;
   unit.change('users', member, { role, canSeePrices }, { action, subject: member.name });
-  await revokeInvitesBeyond(context, member);
   announceAccess(unit, member);
   return member;
 }
@@ -56,7 +55,7 @@ export async function changeAccess(context) {
 export async function dismiss(context, member, action) {
   const { unit, tx, now } = context;
   endSessions(unit, member, await findOpenSessions(tx, member.id));
-  await revokeInvitesOf(context, member);
+  await revokeInvitesTo(context, member);
   unit.companyChanged('team');
   const audit = { action, subject: member.name };
   return unit.change('users', member, { removedAt: now, pushToken: null }, audit);
@@ -78,7 +77,6 @@ export async function handOver(context) {
   const audit = { action: 'user.made_founder', subject: member.name };
   unit.change('users', founder, { isFounder: false });
   unit.change('users', member, { isFounder: true, canSeePrices: true }, audit);
-  await revokeInvitesBeyond(context, founder);
   [founder, member].forEach((user) => announceAccess(unit, user));
   return member;
 }

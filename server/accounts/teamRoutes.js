@@ -2,7 +2,7 @@ import { acceptInviteSchema, accessSchema, inviteSchema } from '#domain/schemas/
 import { read, write } from '../http/declare.js';
 import { everyone, listOf, open } from '../views/allow.js';
 import * as views from '../views/company.js';
-import { invite, revokeInvite } from './invites.js';
+import { invite, revokeInvite, thenRevokeUnbacked } from './invites.js';
 import { acceptInvite, previewInvite } from './joining.js';
 import { changeAccess, handOver, listTeam, removeMember } from './team.js';
 
@@ -44,18 +44,21 @@ export const teamRoutes = [
     summary: "Change a user's price access or role",
     permission: 'manageAccess',
     input: accessSchema,
+    inParts: thenRevokeUnbacked,
     run: changeAccess,
     view: views.user,
   }),
   write('POST /team/:id/hand-over', {
     summary: "Make a colleague the transporter's owner in your place",
     permission: 'handOver',
+    inParts: thenRevokeUnbacked,
     run: handOver,
     view: views.user,
   }),
   write('DELETE /team/:id', {
     summary: 'Remove a user',
     permission: 'manageTeam',
+    inParts: thenRevokeUnbacked,
     run: removeMember,
     view: views.user,
   }),

@@ -36,6 +36,7 @@ export function award(context) {
   const ranking = rankingOf(tender);
   const winner = ranking.find(({ quoteId }) => quoteId === input.quoteId);
   ensure(winner, 'quote_not_active', { field: 'quoteId' });
+  ensure(!tender.seatOf(winner).hasClosed, 'company_closed');
   ensure(input.reason || !awardNeedsReason(winner), 'reason_required', { field: 'reason' });
   const changed = replacePastDates(context, tender);
 
@@ -102,7 +103,9 @@ async function returnToRanking(context, endKind) {
   endAward(context, job, endKind);
   tender.changeRequest({ state: 'closed' });
   for (const seat of tender.seats.values()) {
-    const status = { won: 'withdrawn', lost: 'active' }[seat.quote?.status];
+    const status = { won: 'withdrawn', lost: seat.hasClosed ? 'withdrawn' : 'active' }[
+      seat.quote?.status
+    ];
     if (!status) continue;
     tender.changeQuote(seat, { status });
     if (status === 'active') {

@@ -4,9 +4,10 @@ import { findTender } from '../writes/tenders.sql.js';
 import { findLotJobs } from './lots.sql.js';
 
 /** Gives a linked request the seat that a transporter has on the lot, with its quote. */
-export function carrySeat(tender, { transporterName, invitation, quote }) {
+export function carrySeat(tender, { transporterName, hasClosed, invitation, quote }) {
   const { transporterCompanyId, createdAt, seenAt } = invitation;
   const seat = tender.addSeat(transporterName, { transporterCompanyId, createdAt, seenAt });
+  seat.hasClosed = hasClosed;
   const { id: _id, requestId: _requestId, ...values } = quote;
   const turn = tender.request.lastTurn + 1;
   tender.replaceQuote(seat, { ...values, status: 'active', turn }, 'quote.carried');
@@ -24,7 +25,7 @@ export async function recallLotQuotes({ tx, tender }) {
   for (const [companyId, offer] of lot.seats) {
     const { quote } = offer;
     const stands = isRanked(quote) || quote?.status === 'allotted';
-    if (!stands || spareOf(quote, jobs) === 0) continue;
+    if (!stands || offer.hasClosed || spareOf(quote, jobs) === 0) continue;
     const seat = tender.seats.get(companyId);
     if (seat && seat.quote.status !== 'allotted') continue;
     if (seat) tender.changeQuote(seat, { status: 'active' });

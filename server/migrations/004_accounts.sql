@@ -57,6 +57,40 @@ alter table users
   add constraint members_have_phones check (phone is not null or removed_at is not null);
 alter table invites alter column phone drop not null;
 
+create function masked(words text, spellings text[], ending text) returns text
+  language sql immutable as $$
+  select replace(replace(words, spellings[1], ending), spellings[2], ending)
+$$;
+create index notifications_with_phone on notifications (company_id) where params::text like '%+91%';
+create index audit_by_phone on audit_entries (subject) where subject like '+91%';
+
+-- The one change that the log takes, and only through this function.
+create function mask_in_audit(company_ids uuid[], spellings text[], ending text) returns void
+  language plpgsql as $$
+begin
+  perform set_config('audit.masking', 'on', true);
+  update audit_entries set subject = masked(subject, spellings, ending),
+    before = masked(before::text, spellings, ending)::jsonb,
+    after = masked(after::text, spellings, ending)::jsonb
+  where seq = any(array(
+    select seq from audit_entries
+    where subject like '+91%' and subject = any(spellings) and company_id = any(company_ids)
+    union
+    select seq from audit_entries, concat(subject, before, after) words
+    where company_id = any(company_ids) and entity in ('user', 'company', 'group')
+      and words <> masked(words, spellings, ending)
+  ));
+  perform set_config('audit.masking', '', true);
+end $$;
+
+drop trigger audit_is_append_only on audit_entries;
+create trigger audit_is_append_only before update or delete or truncate on audit_entries
+  for each statement when (current_setting('audit.masking', true) is distinct from 'on')
+  execute function refuse_audit_change();
+
+create index invites_pending_by_maker on invites (created_by, role, expires_at)
+  where used_at is null and revoked_at is null;
+
 -- Spare codes of those who have joined, and the codes of those who were removed.
 update invites i set used_at = used.used_at from invites used
   where i.used_at is null and i.revoked_at is null and used.used_at >= i.created_at

@@ -21,8 +21,9 @@ async function assemble(tx, requestsSql, ids) {
   const [requests, invitations, quotes, awards, autoBids] = await Promise.all([
     tx.query(requestsSql, [ids]),
     tx.query(
-      `select i.*, (select name from companies where id = i.transporter_company_id) as transporter_name
-       from invitations i where ${OF_REQUESTS} order by i.seq`,
+      `select i.*, c.name as transporter_name, c.closed_at is not null as has_closed
+       from invitations i, lateral (select * from companies where id = i.transporter_company_id limit 1) c
+       where ${OF_REQUESTS} order by i.seq`,
       [ids],
     ),
     tx.query(`select * from quotes where ${OF_REQUESTS} and is_latest`, [ids]),
@@ -35,8 +36,8 @@ async function assemble(tx, requestsSql, ids) {
       { request, seats: new Map(), awards: [], autoBids: [] },
     ]),
   );
-  for (const { transporterName, ...invitation } of invitations) {
-    const seat = { invitation, transporterName, quote: null };
+  for (const { transporterName, hasClosed, ...invitation } of invitations) {
+    const seat = { invitation, transporterName, hasClosed, quote: null };
     tenders.get(invitation.requestId)?.seats.set(invitation.transporterCompanyId, seat);
   }
   for (const quote of quotes) {

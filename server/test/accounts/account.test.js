@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '#domain/time.js';
+import { formatPhone } from '#domain/typed/phone.js';
 import { refused } from '../support/client.js';
+import { awardTrucks, closedLot } from '../support/lots.js';
 import {
   addDispatcher,
   addStaff,
@@ -111,7 +113,8 @@ test("closing an account takes its number and sign-ins, and leaves the other sid
   await refused(world.publish(), 'transporter_blocked');
   const unblock = director.patch(`/transporters/${owner.companyId}`, { status: 'active' });
   await refused(unblock, 'company_closed');
-  assert.equal((await director.get('/audit')).items[0].action, 'company.closed');
+  const newest = (await director.get('/audit?limit=2')).items.map(({ action }) => action);
+  assert.deepEqual(newest, ['quote.withdrawn', 'company.closed']);
 });
 
 test('a last Director hands over first, and a company founded by mistake frees its phone', async () => {
@@ -127,4 +130,70 @@ test('a last Director hands over first, and a company founded by mistake frees i
   const { code } = await director.post('/invites', { phone, role: 'transporter' });
   await mistaken.delete('/me');
   assert.equal((await signIn(server, { phone, inviteCode: code })).user.role, 'transporter');
+});
+
+test("a closed account's number is in no table, and its entries stay with its last digits", async () => {
+  const world = await createWorld(server, { transporters: 0 });
+  const { director } = world;
+  const staff = await addStaff(server, director);
+  const phone = newPhone();
+  const { code, transporterCompanyId } = await staff.post('/invites', {
+    phone,
+    role: 'transporter',
+  });
+  await director.post('/groups', { name: 'West', memberIds: [transporterCompanyId] });
+  await world.publish({ invitedIds: [transporterCompanyId] });
+  const nameless = await signIn(server, { phone, inviteCode: code });
+  await nameless.patch('/me', { name: 'Sample Owner' });
+  const spare = await director.post('/invites', { phone, role: 'staff' });
+  await director.delete(`/invites/${spare.id}`);
+  const entries = await director.all('/audit');
+
+  await nameless.delete('/me');
+  const tables = await server.db.query(
+    'select tablename from pg_tables where schemaname = current_schema()',
+  );
+  for (const { tablename } of tables) {
+    const rows = JSON.stringify(await server.db.query(`select t::text from ${tablename} t`));
+    assert.ok(!rows.includes(phone) && !rows.includes(formatPhone(phone)), tablename);
+  }
+  const ending = `…${phone.slice(-4)}`;
+  const expected = JSON.stringify(entries).replaceAll(phone, ending);
+  assert.deepEqual(
+    (await director.all('/audit')).slice(1),
+    JSON.parse(expected.replaceAll(formatPhone(phone), ending)),
+  );
+  assert.equal((await director.all('/notifications')).at(-1).params.phone, ending);
+  await assert.rejects(server.db.query("update audit_entries set subject = ''"), /append-only/);
+});
+
+test("a closed transporter's quotes cannot be awarded, whichever way they would come back", async () => {
+  const world = await createWorld(server);
+  const { director, transporters } = world;
+  const act = ({ id }, action, body) =>
+    director.post(`/requests/${id}/${action}`, { reason: 'Sample reason', ...body });
+  const undecided = await world.closed(['50000', '51000']);
+  const takenBack = await world.awarded(['50000', '51000']);
+  await act(takenBack, 'take-back');
+  const lost = await world.closed(['50000', '51000']);
+  await act(lost, 'award', { quoteId: lost.quotes[1].id });
+  const lot = await closedLot(world, 2, [
+    ['50000', 2],
+    ['51000', 2],
+  ]);
+  await awardTrucks(world, lot, [0, 2], { reason: 'Sample reason' });
+  server.clock.advance(4 * DAY);
+  await transporters[0].delete('/me');
+  const linked = { id: (await world.detail(lot)).linkedRequests[0].requestId };
+  for (const request of [lost, linked, lot]) await act(request, 'take-back');
+
+  for (const request of [undecided, takenBack, lost, linked, lot]) {
+    const { ranking, takenBack: awardable } = await world.detail(request);
+    const names = [...ranking, ...awardable].map(({ transporterName }) => transporterName);
+    assert.deepEqual(names, ['Sample Roadlines B']);
+  }
+  for (const request of [undecided, takenBack, lost]) {
+    await refused(act(request, 'award', { quoteId: request.quotes[0].id }), 'quote_not_active');
+  }
+  await act(undecided, 'award', { quoteId: undecided.quotes[1].id, reason: undefined });
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '#domain/time.js';
 import { refused } from '../support/client.js';
+import { importFile } from '../support/importFiles.js';
 import {
   addStaff,
   addTransporter,
@@ -167,6 +168,36 @@ test("a removed member's invitations end, as do those that a former Director cou
   await director.delete(`/team/${member.user.id}`);
   await refused(use(unused), 'invite_invalid');
   await refused(use(toMember), 'invite_invalid');
+});
+
+test('hundreds of invitations stop working with their maker, and are revoked in short writes', async (t) => {
+  const director = await signUpDirector(server);
+  const member = await addStaff(server, director);
+  const phones = Array.from({ length: 250 }, newPhone);
+  await importFile(member, 'transporters', ['Mobile', ...phones].join('\n'));
+  const kept = await director.post('/invites', { phone: newPhone(), role: 'transporter' });
+  const [, { phone, code }] = (await director.get('/transporters')).invites;
+
+  const { write } = server.app;
+  const left = [];
+  t.mock.method(server.app, 'write', async (command) => {
+    const record = await write(command);
+    if (command.viewer?.id !== director.user.id) return record;
+    const pending = await server.db.query(
+      'select from invites where created_by = $1 and revoked_at is null',
+      [member.user.id],
+    );
+    if (left.push(pending.length) === 1) {
+      await refused(signIn(server, { phone, inviteCode: code }), 'invite_invalid');
+    }
+    return record;
+  });
+  await director.delete(`/team/${member.user.id}`);
+  assert.deepEqual(left, [250, 150, 50, 0]);
+  assert.deepEqual(
+    (await director.get('/transporters')).invites.map(({ id }) => id),
+    [kept.id],
+  );
 });
 
 test('a company always keeps a Director, even when two remove each other at once', async () => {
