@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { formatRate } from '#domain/money.js';
-import { createTypesetter } from './pdfText.js';
+import { box, createTypesetter } from './pdfText.js';
 
 // A row is `{ cells, filled, ruled, gap }`, a cell is `{ width, align, parts }`, and a part is a
 // paragraph as in pdfText.js. Parts with no text are left out.
@@ -10,7 +10,6 @@ const MARGIN = 40;
 export const WIDTH = 515;
 const PADDING = 5;
 const FOOTER_HEIGHT = 45;
-const GROUND = { tint: '#E8E8F0', rule: '#E0E0E0' };
 
 export const dayFirst = (day) => day.split('-').reverse().join('-');
 export const figure = (amount) => amount && formatRate(amount);
@@ -36,7 +35,7 @@ export const tableRow = (columns, parts, { bold, ...look } = { ruled: true }) =>
   ...look,
 });
 
-function layOut(doc, set, { cells, filled, ruled, gap = 0 }) {
+function layOut(set, { cells, filled, ruled, gap = 0 }) {
   const columns = cells.map(({ width, align, parts }) => ({
     width,
     paragraphs: parts
@@ -47,17 +46,18 @@ function layOut(doc, set, { cells, filled, ruled, gap = 0 }) {
   const height = Math.max(...columns.map(heightOf)) + 2 * PADDING;
 
   function draw(top) {
-    if (filled) doc.rect(MARGIN, top, WIDTH, height).fill(GROUND.tint);
-    if (ruled) doc.rect(MARGIN, top + height, WIDTH, 0.5).fill(GROUND.rule);
+    let drawn = filled ? box('tint', MARGIN, top, WIDTH, height) : '';
+    if (ruled) drawn += box('rule', MARGIN, top + height, WIDTH, 0.5);
     let left = MARGIN + PADDING;
     for (const { width, paragraphs } of columns) {
       let y = top + PADDING;
       for (const paragraph of paragraphs) {
-        paragraph.draw(left, y);
+        drawn += paragraph.draw(left, y);
         y += paragraph.height;
       }
       left += width;
     }
+    return drawn;
   }
   return { height: height + gap, draw };
 }
@@ -75,23 +75,26 @@ export function printPages({ title, language, heading, columnNames, rows, ending
     lang: language,
     info: { Title: title },
   });
-  const set = createTypesetter(doc);
-  const names = layOut(doc, set, columnNames);
-  let [page, y] = [1, MARGIN];
+  const { set, writePage } = createTypesetter(doc);
+  const names = layOut(set, columnNames);
+  let [page, y, drawn] = [1, MARGIN, ''];
 
   function put({ height, draw }) {
-    draw(y);
+    drawn += draw(y);
     y += height;
   }
-  const drawFooter = () =>
-    layOut(doc, set, wideRow([small(footer(page))], 'center')).draw(doc.page.height - MARGIN);
+
+  function endPage() {
+    const last = layOut(set, wideRow([small(footer(page))], 'center'));
+    writePage(drawn + last.draw(doc.page.height - MARGIN));
+    [page, y, drawn] = [page + 1, MARGIN, ''];
+  }
 
   function place(row, isInTable) {
-    const laidOut = layOut(doc, set, row);
+    const laidOut = layOut(set, row);
     if (y + laidOut.height > doc.page.height - FOOTER_HEIGHT) {
-      drawFooter();
+      endPage();
       doc.addPage();
-      [page, y] = [page + 1, MARGIN];
       if (isInTable) put(names);
     }
     put(laidOut);
@@ -101,7 +104,7 @@ export function printPages({ title, language, heading, columnNames, rows, ending
   put(names);
   for (const row of rows) place(row, true);
   for (const row of ending) place(row);
-  drawFooter();
+  endPage();
   doc.end();
   return buffer(doc);
 }

@@ -18,6 +18,7 @@ const FAMILIES = {
   Telugu: 'Telugu',
 };
 const SCRIPTS = Object.keys(FAMILIES);
+export const [MAIN_SCRIPT] = SCRIPTS;
 
 export function fontFile(script, bold) {
   const weight = bold ? '700Bold' : '400Regular';
@@ -39,18 +40,11 @@ const RUN = new RegExp(
   'gu',
 );
 
-/**
- * A text's words, each as runs of one script, `{ text, script }`: a run takes one font, and is
- * shaped by that script's rules. Emoji are left out.
- */
-export const wordsOf = (text) =>
-  text
-    .replace(EMOJI, '')
-    .split(/\s+/)
-    .filter(Boolean)
-    .map((word) =>
-      [...word.matchAll(RUN)].map(([run, ...groups]) => ({
-        text: run,
-        script: SCRIPTS[groups.findIndex(Boolean)] ?? SCRIPTS[0],
-      })),
-    );
+/** A text as runs of one script, `{ text, script }`, without emoji. Each takes its own font and shaping. */
+export const runsOf = (text) =>
+  [...text.replace(EMOJI, '').matchAll(RUN)].map(([run, ...groups]) => ({
+    text: run,
+    script: SCRIPTS[groups.findIndex(Boolean)] ?? MAIN_SCRIPT,
+  }));
+
+export const isRightToLeft = (text) => /[\u0600-\u06ff]/.test(text);

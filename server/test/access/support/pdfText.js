@@ -25,12 +25,18 @@ export function pdfText(pdf) {
     return all(ranges, /<([\da-f ]*)>/g).map(fromUtf16);
   }
 
+  // An operand names a font or a string of glyphs, and ET ends a line.
   const pages = all(source, /\/Contents (\d+) 0 R/g).map((id) => objects.get(id));
-  return all(pages.join('\n'), /^BT$(.*?)^ET$/gms)
-    .map((run) => {
-      const letters = lettersOf(all(run, /\/(F\d+) /g)[0]);
-      const glyphs = all(all(run, /<([\da-f]+)>/g).join(''), /(.{4})/g);
-      return glyphs.map((glyph) => letters[parseInt(glyph, 16)]).join('');
-    })
-    .join('\n');
+  const fonts = new Map();
+  let [text, letters] = ['', []];
+  for (const [, font, glyphs] of pages.join('\n').matchAll(/\/(F\d+) |<([\da-f]+)>|\bET\b/g)) {
+    if (font) letters = fonts.get(font) ?? fonts.set(font, lettersOf(font)).get(font);
+    else
+      text += glyphs
+        ? all(glyphs, /(.{4})/g)
+            .map((glyph) => letters[parseInt(glyph, 16)])
+            .join('')
+        : '\n';
+  }
+  return text;
 }
