@@ -50,6 +50,12 @@ const ID_FOR_SCREEN = {
   Transfer: (await people.director.get('/transfers')).items[0].id,
 };
 
+// Screens that first ask whom they are for, once that is chosen.
+const CHOSEN = {
+  transporter: [{ name: 'NewBill, loads', link: `/new-bill/${ID_FOR_SCREEN.ShipperMoney}` }],
+  director: [{ name: 'NewTransfer, loads', link: `/new-transfer/${ID_FOR_SCREEN.Transporter}` }],
+};
+
 // The buttons that open the main sheets and dialogs: the screen, then the name in each language.
 const SHEETS = {
   transporter: [
@@ -69,7 +75,6 @@ const SHEETS = {
     ['Profile', 'Change my mobile number', 'मेरा मोबाइल नंबर बदलें'],
     ['Money', 'Statement', 'स्टेटमेंट'],
     ['ShipperMoney', 'Remind', 'याद दिलाएँ'],
-    ['NewBill', /^Sample Mills/, /^Sample Mills/],
     ['Request delivered', 'Claim extra', 'क्लेम करें'],
   ],
   dispatcher: [['Profile', 'Close my account', 'मेरा खाता बंद करें']],
@@ -82,7 +87,6 @@ const SHEETS = {
     ['Request overdue', 'Record payment', 'पेमेंट दर्ज करें'],
     ['Request delivered', 'Answer', 'जवाब दें'],
     ['Request delivered', 'Record refund', 'लौटी रकम दर्ज करें'],
-    ['NewTransfer', /^Sample Roadlines/, /^Sample Roadlines/],
     ['Masters', 'Merge', 'एक करें'],
     ['Masters', 'Import from Excel or CSV', 'एक्सेल फ़ाइल से लिस्ट लाएँ'],
   ],
@@ -119,7 +123,7 @@ function stopsOf(who, language) {
     link: screens.find(({ name }) => name === screen).link,
     opens: { en, hi }[language],
   }));
-  return [...screens, ...sheets];
+  return [...screens, ...(CHOSEN[who] ?? []), ...sheets];
 }
 
 async function inBothLanguages(faultsIn) {
