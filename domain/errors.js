@@ -7,6 +7,7 @@ const CODES_BY_STATUS = {
     'invalid',
     'too_long',
     'too_many',
+    'group_full',
     'too_small',
     'too_large',
     'malformed_request',

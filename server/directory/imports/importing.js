@@ -5,6 +5,7 @@ import { placeAt } from '../../places/placeAt.js';
 import { loadReplays } from '../../writes/idempotency.js';
 import { inWorker } from '../worker.js';
 import { KINDS } from './adding.js';
+import { roomInGroups } from './groupRoom.js';
 import { recordSet } from './sameness.js';
 
 // The embedded database runs one transaction at a time, so a quote waits for at most one part.
@@ -20,15 +21,16 @@ export const readFileOf = (kind, { viewer, file }) =>
   });
 
 /** Gives the records that are `added`, `existing` or `bad`, and with a `unit` stages the first. */
-async function sortOut(context, kind, records) {
+async function sortOut(context, { kind, takeRoom }, records) {
   const { findSaved, add } = KINDS[kind];
   const readable = records.filter(({ isUnread }) => !isUnread);
   const saved = recordSet(kind, await findSaved(context, readable));
   const sorted = { added: [], existing: [], bad: [] };
   for (const record of records) {
     const exists = record.isRepeat || (!record.isUnread && saved.find(record));
-    if (exists) sorted.existing.push(record);
-    else sorted[record.fault ? 'bad' : 'added'].push(record);
+    const fault = !exists && (record.fault ?? takeRoom(record));
+    if (fault) sorted.bad.push({ ...record, fault });
+    else sorted[exists ? 'existing' : 'added'].push(record);
   }
   if (context.unit) await add(context, sorted.added);
   return sorted;
@@ -70,17 +72,20 @@ async function inTurn(companyId, task) {
 }
 
 /** Adds the file's rows in many short writes. The route's own write ends it, and keeps the report. */
-export function importInParts(kind, command) {
+export async function importInParts(kind, command) {
   const { app, viewer, input, file: records } = command;
+  const reading = { tx: app.heavyRead(viewer.companyId), viewer, now: app.clock.now() };
+  const plan = async () => ({ kind, takeRoom: await roomInGroups(reading, records) });
   if (input.preview) {
-    const context = { tx: app.heavyRead(viewer.companyId), viewer, now: app.clock.now() };
-    return reportOn(records, (part) => sortOut(context, kind, part));
+    const planned = await plan();
+    return reportOn(records, (part) => sortOut(reading, planned, part));
   }
   return inTurn(viewer.companyId, async () => {
     const replay = (await loadReplays(app.db, [command])).find(command);
     if (replay) return replay.result;
+    const planned = await plan();
     const report = await reportOn(records, (part) =>
-      app.write({ app, viewer, action: { run: (context) => sortOut(context, kind, part) } }),
+      app.write({ app, viewer, action: { run: (context) => sortOut(context, planned, part) } }),
     );
     return app.write({ ...command, report });
   });

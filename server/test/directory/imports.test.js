@@ -114,6 +114,27 @@ test('transporters are invited into their group, and find its open loads on join
   ]);
 });
 
+test('a group is filled to what a request can invite, and the rows beyond are named', async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const { director, transporters } = world;
+  const memberIds = [transporters[0].companyId];
+  const { id } = await director.post('/groups', { name: 'All', memberIds });
+  const rows = Array.from({ length: 501 }, (_, at) => `${8_000_000_000 + at},all`);
+  const file = lines('Mobile,Group', ...rows, '8100000000,North');
+  for (const send of [preview, importFile]) {
+    const report = await send(director, 'transporters', file);
+    assert.deepEqual(countsOf(report), [500, 0, 2]);
+    assert.deepEqual(report.badRows[0].error, {
+      code: 'group_full',
+      params: { name: 'all', limit: 500 },
+    });
+  }
+  const request = await world.publish({ invitedIds: [], groupIds: [id] });
+  assert.equal(request.invitedIds.length, 500);
+  const group = await director.put(`/groups/${id}`, { memberIds: request.invitedIds.slice(1) });
+  assert.equal(group.memberCount, 499);
+});
+
 test('however a list is saved, it gives what the clean one does', async () => {
   const director = await signUpDirector(server);
   const owner = await addTransporter(server, director, 'Sample Roadlines');

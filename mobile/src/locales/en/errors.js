@@ -13,6 +13,7 @@ export default {
   required: 'Fill this in.',
   invalid: "This isn't valid. Check it and try again.",
   too_long: 'Use at most {{limit}} characters.',
+  group_full: 'The group {{name}} is full, with {{limit}}. Give this row another group.',
   too_many: 'The limit is {{limit}}.',
   too_small: 'This must be at least {{limit}}.',
   too_large: "This can't be more than {{limit}}.",
