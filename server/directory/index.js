@@ -4,7 +4,6 @@ import { transporterRoutes } from './transporterRoutes.js';
 
 export { firstChoices } from './choices.js';
 export { fleetOf } from './fleet.js';
-export { tellSeatsApart, withNamesakesApart } from './namesakes.js';
 export { resolveInvitees, standingGroupIds } from './invitees.js';
 export { consignees, products } from './masters.js';
 export { notJoinedAmong } from './transporters.js';

@@ -1,16 +1,12 @@
+import { PHONE_OF_COMPANY } from '../db/namesakes.js';
 import { countInSlices } from '../db/slices.js';
 import { run, sql, when } from '../db/sql.js';
 import { digitsIn, hasWords, pageByName } from './byName.sql.js';
 
 // A transporter is its link `r` with its company `c`, which is a stand-in until it joins.
 
-const PHONE = sql`coalesce(c.invited_phone, (
-  select phone from users where company_id = c.id and removed_at is null
-  order by is_founder desc, created_at limit 1
-))`;
-
 const COLUMNS = sql`c.id, r.id as link_id, r.transporter_company_id, r.name, r.status, r.group_ids,
-  r.stand_in_id, r.created_at, c.invited_phone is null as has_joined, ${PHONE} as phone`;
+  r.stand_in_id, r.created_at, c.invited_phone is null as has_joined, ${PHONE_OF_COMPANY} as phone`;
 
 // `offset 0` keeps the planner from a shipper's index, which looks as good until its lists are long.
 const invitesTo = (phone) => sql`(select * from invites where phone = ${phone} offset 0)`;
@@ -32,7 +28,7 @@ const listed = (shipperId, now) => sql`${LINKS}
 
 export function findTransporters(tx, shipperId, { q, all, status, now, ...page }) {
   const digits = q && digitsIn(q);
-  const byPhone = when(digits, sql`or strpos(${PHONE}, ${digits}) > 0`);
+  const byPhone = when(digits, sql`or strpos(${PHONE_OF_COMPANY}, ${digits}) > 0`);
   const rows = sql`${listed(shipperId, now)}
     ${when(!all, sql`and c.invited_phone is null`)}
     ${when(status, sql`and r.status = ${status}`)}
@@ -78,9 +74,6 @@ export const findStandIns = (tx, ids) =>
     'select id, invited_phone from companies where id = any($1::uuid[]) and invited_phone is not null and joined_as is null',
     [ids],
   );
-
-export const findPhones = (tx, ids) =>
-  run(tx, sql`select c.id, ${PHONE} as phone from companies c where c.id = any(${ids}::uuid[])`);
 
 export const findInvitesToPhones = (tx, shipperId, phones, now) =>
   run(

@@ -57,6 +57,10 @@ alter table transporter_links add column stand_in_id uuid references companies i
 alter table transporter_links add column name text not null default '';
 update transporter_links l set name = c.name from companies c where c.id = l.transporter_company_id;
 create index links_by_name on transporter_links (shipper_company_id, lower(name), transporter_company_id);
+create function name_key(name text) returns text language sql immutable as $$
+  select regexp_replace(lower(name), '[\s.,/&\u00a0\u093c\u200b-\u200f-]+', '', 'g')
+$$;
+create index links_by_name_key on transporter_links (shipper_company_id, name_key(name));
 create index links_by_group on transporter_links using gin (group_ids) with (fastupdate = off);
 
 create function rename_links() returns trigger language plpgsql as $$

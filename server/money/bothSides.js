@@ -2,6 +2,7 @@ import { found } from '#domain/errors.js';
 import { ledgerOf } from '#domain/ledger.js';
 import { dayOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
+import { withNamesApart } from '../db/namesakes.js';
 import { pageOf } from '../db/sql.js';
 import { accountOf } from './parts.sql.js';
 
@@ -27,8 +28,10 @@ export const ofEitherSide = ({ viewer }, record, field) =>
 /** A service that gives a page of `find(tx, account, page)`, newest first. */
 export const listInAccount =
   (find) =>
-  async ({ tx, viewer, input }) =>
-    pageOf(await find(tx, accountOf(viewer, input.partyId), input), input.limit, ({ seq }) => seq);
+  async ({ tx, viewer, input }) => {
+    const rows = await find(tx, accountOf(viewer, input.partyId), input);
+    return pageOf(await withNamesApart({ tx, viewer }, rows), input.limit, ({ seq }) => seq);
+  };
 
 /** Tells the other side of a bill or transfer once, and has both sides' screens look again. */
 export function tellOtherSide({ unit, viewer }, record, type, params) {

@@ -1,6 +1,7 @@
 import { can } from '#domain/access.js';
 import { countsOnSheet, sheetOf } from '#domain/monthSheet.js';
 import { monthOf } from '#domain/time.js';
+import { withNamesApart } from '../db/namesakes.js';
 import { below, pageOf } from '../db/sql.js';
 import { findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
 import { accountOf } from './parts.sql.js';
@@ -32,7 +33,7 @@ async function rowsOf({ tx, viewer, input }, jobs, choice) {
     tx,
     accountOf(viewer),
     page.items.map(({ id }) => id),
-  );
+  ).then((found) => withNamesApart({ tx, viewer }, found));
   const rowOf = (job) => ({ ...named.find(({ id }) => id === job.id), ...sheetOf([job], choice) });
   return { ...page, items: page.items.map(rowOf) };
 }

@@ -1,7 +1,7 @@
 import { compare } from '#domain/money.js';
 import { dayOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
-import { withNamesakesApart } from '../directory/index.js';
+import { partnersApart, withNamesApart } from '../db/namesakes.js';
 import { pageOf } from '../db/sql.js';
 import { withLedgers } from './bothSides.js';
 import { countOpenClaims } from './claims.sql.js';
@@ -14,16 +14,17 @@ import { findNotReceived } from './transfers.sql.js';
 export async function listPayables({ tx, viewer, input, now }) {
   const find = input.show === 'paid' ? findPaid : findUnpaid;
   const awards = await find(tx, accountOf(viewer, input.transporterId), input, dayOf(now));
-  return pageOf(withLedgers(awards, now), input.limit, ({ seq }) => seq);
+  const named = await withNamesApart({ tx, viewer }, awards);
+  return pageOf(withLedgers(named, now), input.limit, ({ seq }) => seq);
 }
 
 export async function totalPayables({ tx, viewer, now }) {
   const account = accountOf(viewer);
   const [awards, partners, openClaimCount, missingTransfers] = await Promise.all([
     findUnsettledLedgers(tx, account),
-    findPartners(tx, viewer.companyId).then((all) => withNamesakesApart(tx, all)),
+    findPartners(tx, viewer.companyId).then((all) => partnersApart({ tx, viewer }, all)),
     countOpenClaims(tx, account),
-    findNotReceived(tx, account),
+    findNotReceived(tx, account).then((all) => withNamesApart({ tx, viewer }, all)),
   ]);
   const jobs = withLedgers(awards, now);
   const transporters = totalsByPartner(partners, jobs, 'transporterCompanyId', now);

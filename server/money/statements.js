@@ -3,8 +3,8 @@ import { ensure } from '#domain/errors.js';
 import { sum } from '#domain/money.js';
 import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
+import { partnersApart } from '../db/namesakes.js';
 import { wholeList } from '../db/sql.js';
-import { withNamesakesApart } from '../directory/index.js';
 import { partnerOf } from './bothSides.js';
 import { accountOf } from './parts.sql.js';
 import {
@@ -16,7 +16,7 @@ import {
 
 export async function listPartners({ tx, viewer }) {
   const partners = await findPartners(tx, viewer.companyId);
-  return wholeList(isShipper(viewer) ? await withNamesakesApart(tx, partners) : partners);
+  return wholeList(await partnersApart({ tx, viewer }, partners));
 }
 
 /** Left out, the period ends today and starts with that day's financial year. */

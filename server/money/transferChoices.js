@@ -1,5 +1,6 @@
 import { LIMITS } from '#domain/limits.js';
 import { isPositive, subtract, ZERO } from '#domain/money.js';
+import { partnersApart } from '../db/namesakes.js';
 import { findBill, findBillingDetails } from './bills.sql.js';
 import { ofEitherSide, partnerOf, withLedgers } from './bothSides.js';
 import { findUnsettledJobs } from './ledger.sql.js';
@@ -19,7 +20,8 @@ export async function transferChoices(context) {
   const replaces = replacesId && (await describeTransfer({ ...context, id: replacesId }));
   const transporterId = (bill ?? replaces)?.transporterCompanyId ?? input.transporterId;
   if (!transporterId) return { transporters: await transportersToPay(context) };
-  const transporter = await partnerOf(context, transporterId, 'transporterId');
+  const partner = await partnerOf(context, transporterId, 'transporterId');
+  const [transporter] = await partnersApart(context, [partner]);
   const account = accountOf(viewer, transporterId);
   const lines = replaces?.state === 'valid' ? replaces.lines : [];
   const paidBefore = new Map(lines.map(({ awardId, amount }) => [awardId, amount]));

@@ -1,6 +1,7 @@
 import { ensure } from '#domain/errors.js';
 import { subtract } from '#domain/money.js';
 import { shareTds, tdsOf } from '#domain/transfer.js';
+import { withNamesApart } from '../db/namesakes.js';
 import { entryFor, ofEitherSide, partnerOf, tellOtherSide } from './bothSides.js';
 import {
   ensureLikelyDay,
@@ -159,6 +160,7 @@ export const markNotReceived = flag('not_received');
 export const markReceived = flag('received');
 
 export async function describeTransfer(context) {
-  const transfer = ofEitherSide(context, await findTransfer(context.tx, context.id));
+  const stored = ofEitherSide(context, await findTransfer(context.tx, context.id));
+  const [transfer] = await withNamesApart(context, [stored]);
   return { ...transfer, lines: await findLines(context.tx, transfer.id) };
 }

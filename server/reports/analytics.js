@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { sum, toMoney } from '#domain/money.js';
 import { addMonths, instantOn, monthOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
-import { withNamesakesApart } from '../directory/index.js';
+import { partnersApart } from '../db/namesakes.js';
 import * as queries from './analytics.sql.js';
 
 const COUNTS = [
@@ -26,7 +26,8 @@ function figuresOf(rows) {
   };
 }
 
-export async function describeAnalytics({ tx, viewer: { companyId }, input, now }) {
+export async function describeAnalytics({ tx, viewer, input, now }) {
+  const { companyId } = viewer;
   const months = Array.from({ length: input.months }, (_, index) =>
     addMonths(monthOf(now), index + 1 - input.months),
   );
@@ -36,7 +37,7 @@ export async function describeAnalytics({ tx, viewer: { companyId }, input, now 
     queries.findDeliveries(tx, companyId, starts),
     queries.findQuoteCountsByMonth(tx, companyId, starts),
     queries.findRatesByRoute(tx, companyId, starts),
-    findPartners(tx, companyId).then((all) => withNamesakesApart(tx, all)),
+    findPartners(tx, companyId).then((all) => partnersApart({ tx, viewer }, all)),
   ]);
   const rows = [...spend, ...deliveries, ...quotes];
   const transporters = partners.map((partner) => ({

@@ -16,7 +16,8 @@ import {
   withSpares,
   markSeen,
 } from '../bidding/index.js';
-import { notJoinedAmong, tellSeatsApart } from '../directory/index.js';
+import { tellSeatsApart, withNamesApart } from '../db/namesakes.js';
+import { notJoinedAmong } from '../directory/index.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
 import {
   driverLinkOf,
@@ -174,8 +175,11 @@ export async function describeRequest(call) {
     tender: await (isShipper(viewer) ? findTender(tx, id) : findOwnTender(tx, id, viewer)),
   };
   const awards = ownAwards(context);
-  await tellSeatsApart(tx, context.tender);
-  context.lotJobs = await findLotJobs(tx, context.tender.request.lotId);
+  if (isShipper(viewer)) await tellSeatsApart(tx, context.tender);
+  context.lotJobs = await withNamesApart(
+    context,
+    await findLotJobs(tx, context.tender.request.lotId),
+  );
   const [record, records, names] = await Promise.all([
     (isShipper(viewer) ? forShipper : forTransporter)(context, awards.at(-1)),
     jobRecords(context, awards),

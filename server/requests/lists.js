@@ -2,6 +2,7 @@ import { isShipper } from '#domain/access.js';
 import { needsOf } from '#domain/needs.js';
 import { whyNoQuote } from '#domain/outcome.js';
 import { isRunning } from '#domain/trip.js';
+import { withNamesApart } from '../db/namesakes.js';
 import { pageOf, wholeList } from '../db/sql.js';
 import { firstChoices } from '../directory/index.js';
 import { monthToChoose } from '../money/index.js';
@@ -26,7 +27,7 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
     tx,
     page.items.map(({ id }) => id),
     viewer.companyId,
-  );
+  ).then((found) => withNamesApart({ tx, viewer }, found));
   const items = page.items.map((request) => {
     const award = awards.find(({ requestId }) => requestId === request.id);
     const transporterName = isRunning(award) ? award.transporterName : undefined;
@@ -73,7 +74,10 @@ export async function listRequests(context) {
 }
 
 export async function listShipments({ tx, viewer }) {
-  const rows = await findRequestsInTransit(tx, viewer.companyId);
+  const rows = await withNamesApart(
+    { tx, viewer },
+    await findRequestsInTransit(tx, viewer.companyId),
+  );
   const routeOf = ({ pickup, drop }) => [pickup, drop].map(({ lon, lat }) => [lon, lat]);
   return wholeList(rows.map((row) => ({ ...row, route: routeOf(row) })));
 }

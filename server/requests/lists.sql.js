@@ -52,6 +52,7 @@ export const findRequestNames = (tx, id) =>
 export const findRequestsInTransit = (tx, companyId) =>
   tx.query(
     `select r.id, r.number, r.pickup, r.drop, r.expected_delivery, a.truck_number, a.trip_status, a.position,
+       a.transporter_company_id,
        (select name from companies where id = a.transporter_company_id) as transporter_name
      from requests r join awards a on a.request_id = r.id and a.ended_at is null
      where r.company_id = $1 and r.state = 'in_transit' order by r.number desc`,

@@ -1,3 +1,5 @@
+import { isAuction } from '#domain/requests.js';
+import { tellSeatsApart } from '../db/namesakes.js';
 import { first } from '../db/sql.js';
 
 const REQUESTS = `
@@ -46,7 +48,11 @@ async function assemble(tx, requestsSql, ids) {
   }
   for (const award of awards) tenders.get(award.requestId)?.awards.push(award);
   for (const autoBid of autoBids) tenders.get(autoBid.requestId)?.autoBids.push(autoBid);
-  return [...tenders.values()];
+  // Only an auction's writes send its ranking out.
+  const isBidIn = ({ request }) => isAuction(request) && request.state === 'open';
+  const all = [...tenders.values()];
+  await Promise.all(all.filter(isBidIn).map((tender) => tellSeatsApart(tx, tender)));
+  return all;
 }
 
 export const lockTenders = (tx, ids, options) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, later } from '#domain/time.js';
+import { claim, transfer } from '../support/accounts.js';
 import { refused } from '../support/client.js';
 import { addTransporter, newPhone, signIn } from '../support/people.js';
 import { inboxOf, serverForFile, tasksOf, types } from '../support/suite.js';
@@ -162,6 +163,41 @@ test('two transporters of one name are told apart where one is awarded or paid',
     (await world.detail(request, transporters[0])).award.transporterName,
     'Sample Roadlines A',
   );
+});
+
+test('a namesake is told apart on cards, payment rows and live ranks too, but only to the shipper', async () => {
+  const world = await createWorld(server);
+  const { director, transporters } = world;
+  const [own, twin] = transporters;
+  await twin.patch('/me', { companyName: 'Sample  Road-lines A.' });
+  const apart = `Sample Roadlines A (${own.user.phone.slice(-5)})`;
+  const request = await world.inTransit(['50000'], { invitedIds: [own.companyId] });
+  await claim(own, request, '500');
+  const sent = await transfer(world, '1000');
+  const shown = async (viewer, path) => {
+    const reply = await viewer.get(path);
+    return (reply.items?.[0] ?? reply).transporterName;
+  };
+  const ofBoth = [
+    '/requests',
+    `/requests/${request.id}`,
+    '/claims',
+    '/transfers',
+    `/transfers/${sent.id}`,
+  ];
+  for (const path of [...ofBoth, '/shipments', '/payments', '/month-sheet']) {
+    assert.equal(await shown(director, path), apart, path);
+  }
+  const choices = await director.get(`/transfer-choices?transporterId=${own.companyId}`);
+  assert.equal(choices.transporter.name, apart);
+
+  const auction = await world.auction();
+  const socket = await director.connect();
+  await quote(own, auction, '50000');
+  assert.equal((await socket.next('rank.updated')).ranking[0].transporterName, apart);
+  for (const path of [...ofBoth, '/notifications']) {
+    assert.ok(!JSON.stringify(await own.get(path)).includes(apart), path);
+  }
 });
 
 test('the audit log names who joined and left a group', async () => {
