@@ -17,6 +17,7 @@ import {
   formatTruckType,
   formatWeight,
 } from '../../../format';
+import { serverNow } from '../../../state/serverClock';
 import { PaneContext, space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import { actionText } from './jobText';
 
@@ -53,8 +54,12 @@ function Line({ words, end }) {
   );
 }
 
-/** A task, or an auction or a trip under way. `opensGroup` puts its group's title above it. */
-export function JobRow({ job, now, opensGroup }) {
+/**
+ * A task, or an auction or a trip under way. `opensGroup` puts its group's title above it. The job's
+ * fields are its props, so that a list draws it again only when one of them changes.
+ */
+export function JobRow({ opensGroup, ...job }) {
+  const now = serverNow();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lines = useIsLargeText() ? 2 : 1;

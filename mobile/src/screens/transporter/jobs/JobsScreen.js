@@ -107,9 +107,7 @@ function JobsList({ navigation, list, jobs }) {
         skeleton="rows"
         header={header}
         empty={emptyOf({ kind, shippers: list.summary?.shippers, navigation }, t)}
-        renderItem={(job, index) => (
-          <JobRow job={job} now={now} opensGroup={opensGroup(rows, index)} />
-        )}
+        renderItem={(job, index) => <JobRow {...job} opensGroup={opensGroup(rows, index)} />}
       />
     </Screen>
   );

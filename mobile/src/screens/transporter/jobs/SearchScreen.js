@@ -38,7 +38,7 @@ export function SearchScreen() {
 
   function renderItem(item, index) {
     const isFirst = opensGroup(list.items, index);
-    if (item.type) return <JobRow job={item} now={now} opensGroup={isFirst} />;
+    if (item.type) return <JobRow {...item} opensGroup={isFirst} />;
     return (
       <Stack gap="xs" style={BELOW_A_CARD}>
         {isFirst && (
