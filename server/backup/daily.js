@@ -5,13 +5,13 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { dayOf, HOUR } from '#domain/time.js';
-import { copyLiveDatabase } from './liveCopy.js';
+import { copyLiveDatabase, removeCopy } from './liveCopy.js';
 
 const KEPT = 7;
 const WHOLE = /^daily-[\d-]{10}\.tar\.gz$/;
 const INTERRUPTED = /^daily-.*\.partial$/;
 
-const remove = (entry) => fs.promises.rm(entry, { recursive: true, force: true });
+const remove = (file) => fs.promises.rm(file, { force: true });
 
 function backupsIn(dataDir, pattern) {
   const folder = path.join(dataDir, 'backups');
@@ -39,7 +39,8 @@ export async function makeDailyBackup(db, { dataDir, freeSpaceFloor, day, signal
   const storage = { dataDir, freeSpaceFloor };
   const file = path.join(dataDir, 'backups', `daily-${day}.tar.gz`);
   const copyDir = path.join(dataDir, 'backup-in-progress');
-  const tidy = () => Promise.all([copyDir, ...backupsIn(dataDir, INTERRUPTED)].map(remove));
+  const tidy = () =>
+    Promise.all([removeCopy(copyDir), ...backupsIn(dataDir, INTERRUPTED).map(remove)]);
   await tidy();
   if (fs.existsSync(file)) return;
   try {

@@ -1,14 +1,50 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { MEGABYTE } from '#domain/limits.js';
+import { syncToDisk } from '../config/dataFolder.js';
 import { databaseFolder } from '../db/embeddedFolder.js';
 import { ensureRoomIn } from './write.js';
 
 const LOG = 'pg_wal';
 
+// A commit's sync waits behind all that the disk has yet to do, so it gets this much at a time.
+const COPIED_AT_ONCE = 2 * MEGABYTE;
+const FREED_AT_ONCE = 16 * MEGABYTE;
+
 // The engine may delete a file meanwhile, and then the log says so too.
 function unlessDeleted(error) {
   if (error.code !== 'ENOENT') throw error;
+}
+
+async function copyGently(from, to, { buffer, signal }) {
+  const source = await fs.promises.open(from);
+  let target;
+  try {
+    target = await fs.promises.open(to, 'w', 0o600);
+    for (;;) {
+      signal?.throwIfAborted();
+      const { bytesRead } = await source.read(buffer);
+      if (bytesRead === 0) return;
+      await target.writeFile(buffer.subarray(0, bytesRead));
+      if (bytesRead === buffer.length) await target.datasync();
+    }
+  } finally {
+    await Promise.all([source.close(), target?.close()]);
+  }
+}
+
+/** Removes a copy, shrinking its large files first. */
+export async function removeCopy(copyDir) {
+  const names = await fs.promises.readdir(copyDir, { recursive: true }).catch(unlessDeleted);
+  for (const file of names?.map((name) => path.join(copyDir, name)) ?? []) {
+    const { size } = (await fs.promises.stat(file).catch(unlessDeleted)) ?? {};
+    for (let left = size - FREED_AT_ONCE; left > 0; left -= FREED_AT_ONCE) {
+      await fs.promises.truncate(file, left);
+      await syncToDisk(file);
+    }
+  }
+  await fs.promises.rm(copyDir, { recursive: true, force: true });
 }
 
 async function copyFiles(names, { from, to, storage, signal }) {
@@ -17,11 +53,10 @@ async function copyFiles(names, { from, to, storage, signal }) {
   let bytes = 0;
   for (const name of names) bytes += await sizeOf(name);
   await ensureRoomIn(to, storage, bytes);
+  const buffer = Buffer.allocUnsafe(COPIED_AT_ONCE);
   for (const name of names) {
-    signal?.throwIfAborted();
-    await fs.promises
-      .copyFile(path.join(from, name), path.join(to, name), fs.constants.COPYFILE_FICLONE)
-      .catch(unlessDeleted);
+    const [source, target] = [from, to].map((folder) => path.join(folder, name));
+    await copyGently(source, target, { buffer, signal }).catch(unlessDeleted);
   }
 }
 
