@@ -39,7 +39,9 @@ export const NOTIFICATION_PARAMS = {
   declined: ['declineReason'],
   offer_accepted: ['amount'],
   offer_declined: ['amount'],
+  deadline_near: ['quoteCount'],
   request_closed: ['quoteCount'],
+  awarded: ['actorId', 'actorName'],
   job_confirmed: [],
   backed_out: ['reason'],
   trip_status: ['status'],
@@ -77,12 +79,20 @@ export const FOR_DISPATCHERS = [
   'paper_removed',
 ];
 
+/** What goes by the operator's gateway if it stays unseen, and as which text. */
+export const MESSAGE_KINDS = {
+  invited: 'invited',
+  quote_again: 'quote_again',
+  set_aside: 'quote_again',
+  won: 'won',
+};
+
 /** The bell counts topics, each a load or a notification that is about none. */
 export const topicOf = ({ id, requestId }) => requestId ?? id;
 
 /** What the bell leaves out. The inbox has it all the same. */
 export const BELL = {
-  never: ['lost', 'requote_ended'],
+  never: ['lost', 'requote_ended', 'awarded'],
   onceAnswered: ['invited', 'quote_again', 'set_aside', 'deadline_extended', 'deadline_soon'],
   onceOver: ['auction_live', 'outbid', 'auto_bid_at_floor', 'auto_bid_stopped'],
   afterDays: 7,

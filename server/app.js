@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { SECOND } from '#domain/time.js';
 import { apiRouter } from './http/router.js';
 import { serveMapData } from './map/index.js';
+import { serveAppLinks } from './middleware/appLinks.js';
 import { answerErrors } from './middleware/errors.js';
 import { serveWebApp } from './middleware/webApp.js';
 import { routes } from './routes.js';
@@ -38,6 +39,7 @@ function createExpressApp(app) {
     .set('trust proxy', app.config.trustProxy)
     .use('/api', anyOrigin, neverCache, apiRouter(app, routes))
     .use(pageHeaders)
+    .use('/.well-known', serveAppLinks(app.config))
     .use('/map', serveMapData())
     .use('/driver', serveDriverPage())
     .use(serveWebApp(app.config))

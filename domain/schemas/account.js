@@ -29,6 +29,7 @@ export const profileSchema = z.object({
   companyName: name.optional(),
   revision,
   language: language.optional(),
+  wantsMessages: flag.optional(),
   pushToken: textUpTo(LIMITS.noteLength).nullish(),
 });
 

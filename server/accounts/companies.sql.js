@@ -14,7 +14,7 @@ export async function isFirstCompany(tx) {
 
 const USER = `
   u.id, u.company_id, u.role, u.name, u.phone, u.language, u.can_see_prices, u.is_founder,
-  u.read_notifications_to, c.name as company_name, c.revision`;
+  u.wants_messages, u.read_notifications_to, c.name as company_name, c.revision`;
 const COMPANY = 'lateral (select name, revision from companies where id = u.company_id limit 1) c';
 
 export const findUserByPhone = (tx, phone) =>

@@ -49,6 +49,10 @@ export function makeInvite(context, { phone, role, name, canSeePrices = role !==
   const list = listChangedBy(viewer, made);
   unit.companyChanged(list);
   const transporter = list === 'transporters' ? standInFor(context, made, known) : undefined;
+  if (!transporter?.hasJoined) {
+    const readerId = transporter?.id ?? made.id;
+    unit.queueMessage({ kind: 'join', companyId: viewer.companyId, readerId });
+  }
   return { ...made, transporter, transporterCompanyId: transporter?.id };
 }
 

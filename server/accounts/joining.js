@@ -27,6 +27,7 @@ function createUser({ unit, input, now }, company, place) {
     language: input.language ?? 'en',
     canSeePrices,
     isFounder,
+    wantsMessages: true,
     readNotificationsTo,
     createdAt: now,
   });

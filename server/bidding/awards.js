@@ -58,6 +58,8 @@ export function award(context) {
   };
   tender.awards.push(tender.create('awards', tender.seatOf(winner), values, 'award.made'));
   tender.changeRequest({ state: 'awarded' });
+  const { id: actorId, name: actorName } = context.viewer;
+  tender.tellShipper('awarded', tender.seatOf(winner), { actorId, actorName });
 
   for (const seat of tender.seats.values()) {
     const { requoteUntil } = seat.invitation;

@@ -11,9 +11,12 @@ const USAGE = `Usage: freight-bidding [command]
   restore FILE   Fill an empty database from a backup.
   check          Verify the stored records and papers.
   unlock PHONE   Lift the day's limits on a phone's sign-in codes.
+  test-message PHONE
+                 Send a sample through each gateway that is set.
 
 Settings come from the environment: PORT, HOST, DATA_DIR, FREE_SPACE_FLOOR_MB, DATABASE_URL,
-PUBLIC_URL, TRUST_PROXY, JWT_SECRET, OTP_SENDER_URL, SIGN_UP, NEW_NUMBER_CODES_PER_DAY,
+PUBLIC_URL, TRUST_PROXY, JWT_SECRET, OTP_SENDER_URL, GATEWAY_FILE, NOTICE_DELAY_SECONDS,
+NOTICES_PER_COMPANY_PER_DAY, ANDROID_APP, IOS_APP, SIGN_UP, NEW_NUMBER_CODES_PER_DAY,
 RATE_LIMIT_PER_MINUTE and SIGN_IN_LIMIT_PER_HOUR.`;
 
 // Loaded on demand: the server's modules take a second, and most commands need few of them.
@@ -24,6 +27,7 @@ const COMMANDS = {
   restore: { load: () => import('./backup.js'), takes: 'FILE' },
   check: { load: () => import('./check.js') },
   unlock: { load: () => import('./unlock.js'), takes: 'PHONE' },
+  'test-message': { load: () => import('./testMessage.js'), takes: 'PHONE' },
 };
 
 const version = () =>

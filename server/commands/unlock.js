@@ -3,10 +3,15 @@ import { readStorage } from '../config/index.js';
 import { StartupError } from '../config/startupError.js';
 import { leaveUnlock } from '../config/unlocks.js';
 
-export async function unlock(env, typed) {
-  const { dataDir } = readStorage(env);
+export function phoneArgument(typed) {
   const phone = phoneSchema.safeParse(typed).data;
   if (!phone) throw new StartupError(`"${typed}" is not an Indian mobile number.`);
+  return phone;
+}
+
+export async function unlock(env, typed) {
+  const { dataDir } = readStorage(env);
+  const phone = phoneArgument(typed);
   await leaveUnlock(dataDir, phone).catch((error) => {
     throw new StartupError(`Cannot write to the data folder ${dataDir} (${error.code}).`);
   });

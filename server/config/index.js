@@ -2,7 +2,9 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { MEGABYTE } from '#domain/limits.js';
+import { SECOND } from '#domain/time.js';
 import { storedSecret } from './dataFolder.js';
+import { readGateways } from './gatewayFile.js';
 import { readSettings } from './settings.js';
 
 const WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
@@ -31,7 +33,12 @@ export function readConfig(env, { demo = false } = {}) {
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
     jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),
-    otpSenderUrl: settings.OTP_SENDER_URL,
+    // The demo's sample numbers may be real people's.
+    gateways: demo ? {} : readGateways(settings),
+    noticeDelay: settings.NOTICE_DELAY_SECONDS * SECOND,
+    noticesPerCompanyPerDay: settings.NOTICES_PER_COMPANY_PER_DAY,
+    androidApp: settings.ANDROID_APP,
+    iosApp: settings.IOS_APP,
     signUp: settings.SIGN_UP,
     newNumberCodesPerDay: settings.NEW_NUMBER_CODES_PER_DAY,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,

@@ -50,6 +50,22 @@ const SETTINGS = z.object({
     .describe('the number of proxies, their addresses (such as "loopback"), true or false'),
   JWT_SECRET: z.string().min(16).optional().describe('at least 16 characters long'),
   OTP_SENDER_URL: webAddress.optional().describe('an address that starts with https:// or http://'),
+  GATEWAY_FILE: z.string().optional(),
+  NOTICE_DELAY_SECONDS: wholeNumber(0, 86_400)
+    .default(120)
+    .describe('a whole number from 0 to 86400'),
+  NOTICES_PER_COMPANY_PER_DAY: callLimit(500),
+  ANDROID_APP: z
+    .string()
+    .regex(/^\w+(\.\w+)+([\s,]+([0-9a-f]{2}:){31}[0-9a-f]{2})+$/i)
+    .transform((text) => text.split(/[\s,]+/))
+    .optional()
+    .describe("the app's package and its SHA-256 fingerprints, as in app.freightbidding,14:6D:…"),
+  IOS_APP: z
+    .string()
+    .regex(/^[0-9A-Z]{10}(\.[\w-]+)+$/)
+    .optional()
+    .describe('the team id and the bundle identifier, as in ABCDE12345.app.freightbidding'),
   SIGN_UP: z.enum(['open', 'invited']).default('open').describe('open or invited'),
   NEW_NUMBER_CODES_PER_DAY: wholeNumber(0, Number.MAX_SAFE_INTEGER)
     .default(200)

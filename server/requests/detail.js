@@ -19,6 +19,7 @@ import {
 import { tellSeatsApart, withNamesApart } from '../db/namesakes.js';
 import { notJoinedAmong } from '../directory/index.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
+import { dropSeen, findReach } from '../notices/index.js';
 import {
   driverLinkOf,
   findDocuments,
@@ -109,10 +110,13 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   ]);
   const blockedIds = await findBlockedIds(tx, tender);
   const notJoined = await notJoinedAmong({ app, tx, viewer, now }, [...seats.keys()]);
+  const unseenIds = [...seats].filter(([, seat]) => !seat.invitation.seenAt).map(([id]) => id);
+  const reach = unseenIds.length > 0 ? await findReach(tx, request.id, unseenIds) : new Map();
   // By name: while quotes are sealed, even their order would tell.
   const invitees = [...seats].map(([id, seat]) => ({
     ...inviteeOf(seat),
     ...notJoined.get(id),
+    ...reach.get(id),
     isBlocked: blockedIds.has(id),
     offer: shownOfferOf(request, seat) ?? undefined,
   }));
@@ -190,6 +194,8 @@ export async function describeRequest(call) {
 
 /** A phone that only fetches an invitation ahead of time has not shown it to anyone. */
 export async function noteFirstLook({ app, viewer, id, input }, record) {
-  const isFirstLook = record.seenAt === null && !input.prefetch;
-  if (isFirstLook) await app.write({ action: markSeen, viewer, requestId: id });
+  if (input.prefetch) return;
+  if (record.seenAt === null) await app.write({ action: markSeen, viewer, requestId: id });
+  const mayBeMessaged = record.tasks?.some(({ type }) => type === 'quote' || type === 'confirm');
+  if (mayBeMessaged && app.config.gateways.notice) await dropSeen(app.db, viewer.companyId, id);
 }

@@ -11,7 +11,7 @@ export const ROUTE = { pickup: townName, drop: townName };
 
 /** `revision` is that of the company's name, which is the one part that several people can edit. */
 export const user = open(
-  'id companyId companyName revision role name phone language canSeePrices isFounder',
+  'id companyId companyName revision role name phone language canSeePrices isFounder wantsMessages',
 );
 export const tokens = open('accessToken refreshToken', { user });
 

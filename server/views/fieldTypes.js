@@ -17,7 +17,7 @@ const TYPES = [
   [words('\\w+On \\w+Date \\w+Since day from to'), { ...text, format: 'date' }],
   [
     words(
-      `(is|can|has)[A-Z]\\w+ byShipper corrected live outdated read removed revised showsPrice`,
+      `(is|can|has|wants)[A-Z]\\w+ byShipper corrected live outdated read removed revised showsPrice`,
     ),
     { type: 'boolean' },
   ],

@@ -4,7 +4,7 @@ import { place } from './company.js';
 const params = allow(
   [
     everyone,
-    'number companyName actorName phone changed rank kind status declineReason cancelCause quoteCount',
+    'number companyName actorId actorName phone changed rank kind status declineReason cancelCause quoteCount',
     { pickup: place, drop: place },
   ],
   [priceAccess, '₹amount reason transferId billId transporterId'],

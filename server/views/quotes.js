@@ -46,7 +46,7 @@ export const decline = allow(
 
 export const invitee = allow([
   shipperSide,
-  'transporterCompanyId transporterName hasJoined isBlocked isLeftOut seenAt requoteUntil',
+  'transporterCompanyId transporterName hasJoined isBlocked isLeftOut seenAt messagedAt phone requoteUntil',
   { decline, quote, offer, invite },
 ]);
 

@@ -11,6 +11,7 @@ function remind(tender) {
   for (const seat of stillInterested(tender)) {
     if (!hasActiveQuote(seat)) tender.tell(seat, 'deadline_soon');
   }
+  tender.tellShipper('deadline_near', undefined, { quoteCount: rankedQuotes(tender).length });
 }
 
 /** Quotes replaced, withdrawn or set aside before this moment stay sealed for ever. */

@@ -1,3 +1,4 @@
+import { MESSAGE_KINDS } from '#domain/notifications.js';
 import { outcomeOf } from '#domain/outcome.js';
 import { isLive, nextDueAt } from '#domain/requests.js';
 import { ongoingOf, tasksOf } from '#domain/tasks.js';
@@ -131,7 +132,11 @@ export class EditableTender {
 
   tell(seat, type, params) {
     if (seat.invitation.isLeftOut && type !== 'quote_voided') return;
-    this.#notify(companyOf(seat), type, { companyName: this.request.shipperName, ...params });
+    const { id: requestId, companyId, shipperName } = this.request;
+    const readerId = companyOf(seat);
+    const { id } = this.#notify(readerId, type, { companyName: shipperName, ...params });
+    const kind = MESSAGE_KINDS[type];
+    if (kind) this.#unit.queueMessage({ kind, companyId, readerId, requestId, notificationId: id });
   }
 
   tellShipper(type, seat, params) {
@@ -170,7 +175,7 @@ export class EditableTender {
   #notify(companyId, type, params) {
     const { id, number, pickup, drop } = this.request;
     const about = { number, pickup: townOf(pickup), drop: townOf(drop) };
-    this.#unit.notify(companyId, type, { ...about, ...params }, id);
+    return this.#unit.notify(companyId, type, { ...about, ...params }, id);
   }
 
   #updateStanding(seat) {

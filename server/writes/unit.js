@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isForDirectorsOnly } from '#domain/notifications.js';
+import { later } from '#domain/time.js';
 import { StagedRows } from '../db/staged.js';
 
 /** The audit log's name for a row of each table. */
@@ -46,7 +47,10 @@ export class Unit {
   #events = [];
   #signals = new Set();
 
-  constructor(tx, now) {
+  #config;
+
+  constructor(tx, now, config) {
+    this.#config = config;
     this.tx = tx;
     this.now = now;
   }
@@ -96,6 +100,14 @@ export class Unit {
       createdAt: this.now,
     });
     this.emit([companyId], { type: 'notification.new', requestId, directorsOnly, notification });
+    return notification;
+  }
+
+  /** For the operator's gateway, if there is one. It goes only if it is still news when due. */
+  queueMessage(values) {
+    const { gateways, noticeDelay } = this.#config;
+    if (!gateways.notice) return;
+    this.create('messages', { ...values, dueAt: later(this.now, noticeDelay) });
   }
 
   emit(companyIds, event) {

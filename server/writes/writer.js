@@ -44,7 +44,7 @@ export function createWriter(app) {
       commands[0].action.prepare?.(tx, requestIds, clock.now()),
     ]);
     const lockedAt = clock.now();
-    const unit = new Unit(tx, lockedAt);
+    const unit = new Unit(tx, lockedAt, app.config);
     const tenders = new Map(locked.map((one) => [one.request.id, new EditableTender(unit, one)]));
     for (const tender of tenders.values()) applyClock(tender, lockedAt);
 

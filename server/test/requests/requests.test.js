@@ -196,6 +196,7 @@ test('those who have not answered are reminded once, and the shipper hears of th
   assert.deepEqual(types(await inboxOf(quoter, request)), ['invited']);
   assert.deepEqual(types(await inboxOf(world.director, request)), [
     'quote_received',
+    'deadline_near',
     'request_closed',
   ]);
 });

@@ -32,7 +32,7 @@ export async function startTestServer({ env = {}, demo = false, webDir, startsAt
     db,
     clock,
     logger: pino({}, { write: (line) => logs.push(line) }),
-    sendCode: config.otpSenderUrl ? undefined : async ({ phone, code }) => codes.set(phone, code),
+    sendCode: config.gateways.code ? undefined : async ({ phone, code }) => codes.set(phone, code),
   });
   return {
     ...server,
