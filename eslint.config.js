@@ -34,6 +34,7 @@ const APP_LAYERS = [
   'components',
   'screens',
   'navigation',
+  'background',
 ].map((layer) => `./mobile/src/${layer}`);
 const appLayerZones = APP_LAYERS.slice(0, -1).map((target, index) => ({
   target,

@@ -116,7 +116,7 @@ test('closed with no quotes: the reasons, a new deadline, more invitees, then ca
   await takeStep(director, 'Invite more transporters');
   await pick(director, 'Transporters', 'Sample Roadlines B');
   await director.tap('Done');
-  await director.tap('Send invitations');
+  await director.tap('Invite them');
   await director.see('Invited (2)');
 
   await takeStep(director, 'Cancel the request');

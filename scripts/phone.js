@@ -14,7 +14,12 @@ if (!network) fail('This computer is on no network that a phone could join.');
 async function start() {
   const { PORT, PUBLIC_URL = `http://${network.address}:${PORT}` } = readSettings(process.env);
   const server = await serve({ ...process.env, HOST: '0.0.0.0', PUBLIC_URL });
-  await runExpo(['start'], { env: { EXPO_PUBLIC_SERVER_PORT: new URL(server.url).port } });
+  console.log(`In any phone's browser, on this network: ${PUBLIC_URL}
+The QR code below needs Expo Go for SDK 57, and the stores have a later one: see docs/phone.md.`);
+  // Offline, Expo cannot use your account, and an iPhone's Expo Go opens no project without one.
+  const { EXPO_OFFLINE = '0' } = process.env;
+  const env = { EXPO_OFFLINE, EXPO_PUBLIC_SERVER_PORT: new URL(server.url).port };
+  await runExpo(['start'], { env });
 }
 
 await start().catch(exitOnStartupError);

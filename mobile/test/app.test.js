@@ -64,6 +64,7 @@ test('a tap that starts the app opens its screen, and permission is asked for', 
 });
 
 test('reminders are set by server time, and those already past are left out', async () => {
+  await Notifications.requestPermissionsAsync();
   const reminder = (id, offset) => ({
     id,
     title: id,

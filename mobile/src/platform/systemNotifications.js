@@ -1,25 +1,34 @@
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 
 const CHANNEL = 'freight';
 
-// While the app is in front it shows its own banner, so the system only lists the notification.
+// While the app is in front it shows news in a banner of its own, so the system only lists that.
+// A reminder has no other banner, and on Android one with no sound does not drop down.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: false,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    const rings = Boolean(request.content.data?.isReminder) || AppState.currentState !== 'active';
+    return {
+      shouldShowBanner: rings,
+      shouldShowList: true,
+      shouldPlaySound: rings,
+      shouldSetBadge: false,
+    };
+  },
 });
 
-const post = ({ id, title, body, path }, trigger) =>
-  Notifications.scheduleNotificationAsync({
+async function post({ id, title, body, path }, trigger) {
+  // iOS drops what is scheduled before the user has allowed it.
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { path }, sound: true },
+    content: { title, body, data: { path, isReminder: Boolean(trigger) }, sound: true },
     trigger: { channelId: CHANNEL, ...trigger },
   });
+}
 
 export const systemNotifications = {
+  /** Resolves to true if the user has just allowed them. */
   async askPermission(channelName) {
     // Android asks the user only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
@@ -28,7 +37,7 @@ export const systemNotifications = {
     });
     // Android 13 and later report 'denied' before the user has been asked.
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+    return !granted && canAskAgain && (await Notifications.requestPermissionsAsync()).granted;
   },
   show: (message) => post(message),
   schedule: (message, seconds) =>

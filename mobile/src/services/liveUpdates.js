@@ -1,18 +1,27 @@
 import { AppState } from 'react-native';
 import { onNetworkChange } from '../platform/network';
 import { useConnection } from '../state/connection';
-import { updateUser } from '../state/session';
+import { updateUser, useSession } from '../state/session';
 import { noteNews, noteUnreadCount } from '../state/unread';
 import { call } from './api';
 import { applyEvent } from './cacheUpdates';
 import { refetchOnScreen } from './queryClient';
 import { openSocket } from './socket';
 import { announceSocketEvent } from './socketEvents';
+import { noteToldUpTo } from './toldNews';
+
+function noteInbox(inbox) {
+  noteUnreadCount(inbox);
+  // The bell has told of these now, unless the socket came back behind a closed app.
+  const [newest] = inbox.items;
+  const isInView = AppState.currentState !== 'background' && useSession.getState().user;
+  if (newest && isInView) noteToldUpTo(newest.seq);
+}
 
 // Both may have changed while no events could arrive. With no answer, the next return asks again.
 const checkAccess = () => call('/me').then(updateUser, () => {});
 const countUnread = () =>
-  call('/notifications', { params: { limit: 1 } }).then(noteUnreadCount, () => {});
+  call('/notifications', { params: { limit: 1 } }).then(noteInbox, () => {});
 
 /** Keeps the signed-in user's screens current, until the returned function is called. */
 export function startLiveUpdates() {

@@ -57,8 +57,11 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: true }),
-  requestPermissionsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({
+    granted: require('expo-notifications').requestPermissionsAsync.mock.calls.length > 0,
+    canAskAgain: true,
+  })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),

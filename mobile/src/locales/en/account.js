@@ -12,6 +12,8 @@ export default {
   yourWork: 'Your business',
   settings: 'Settings',
   language: 'Language',
+  messages: 'Message me what I miss',
+  messagesHint: 'A short message to your number when an invitation or a win stays unopened.',
   languageOnlyHere:
     'Changed on this phone, but not saved to your account. Tap it again when you have a signal.',
   theme: 'Theme',

@@ -23,6 +23,7 @@ export default {
     'No code? Only so many new numbers can join in a day. If yours is new, try later or tell whoever invited you.',
   resendIn: 'New code in {{time}}',
   sessionEnded: 'You were signed out on this phone. Sign in again to carry on.',
+  openInApp: 'Have the app? Open in the app',
   invitedHint: 'You have an invitation. Sign in with the number that it was sent to.',
   demoTitle: 'Try a sample account',
   newAccount: 'New account',

@@ -57,7 +57,7 @@ export default {
   saveChanges: 'Save changes',
   saved: {
     draft: 'Draft saved',
-    published: 'Published: the invitations are sent',
+    published: 'Published. The load shows who has seen it.',
     changes: 'Changes saved',
   },
   askAgain: {

@@ -73,6 +73,7 @@ export default {
     codeHint:
       'It works once, for this number only, until {{day}}. Nothing has gone to them until you send it.',
     share: 'Send on WhatsApp',
+    signInWith: 'Sign in with this number. Your code: {{code}}',
     howToJoin: 'Open {{link}} and sign in with this number. Your code: {{code}}',
     pending: 'Invited, not yet joined',
     until: 'until {{day}}',

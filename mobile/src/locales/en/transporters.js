@@ -20,7 +20,7 @@ export default {
     members: 'Members',
     delete: 'Delete group',
     deleteQuestion: 'Delete "{{name}}"?',
-    deleteHint: 'Its transporters stay, and so do the invitations already sent.',
+    deleteHint: 'Its transporters stay, and so do the invitations to loads.',
   },
   record: 'Their record with you',
   quotes: 'Quoted',

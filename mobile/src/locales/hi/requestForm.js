@@ -56,7 +56,7 @@ export default {
   saveChanges: 'बदलाव सेव करें',
   saved: {
     draft: 'ड्राफ़्ट सेव हुआ',
-    published: 'न्योते भेज दिए',
+    published: 'लोड जारी हुआ। किसने देखा, यह लोड में दिखेगा।',
     changes: 'बदलाव सेव हुए',
   },
   askAgain: {

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { requestCode, signIn } from '../../services/signIn';
 import { ResendButton } from '../common/ResendButton';
-import { useServerFacts } from './useServerFacts';
+import { useServerFacts } from '../common/useServerFacts';
 
 /** `lapsed` and `draft` come back from the new-account screen when the code ran out there. */
 export function CodeScreen({ navigation, route }) {

@@ -13,10 +13,11 @@ import {
 import { requestCode, stopAwaitingCode } from '../../services/signIn';
 import { useSession } from '../../state/session';
 import { LanguageSwitch } from '../common/LanguageSwitch';
+import { useServerFacts } from '../common/useServerFacts';
 import { DemoAccounts } from './DemoAccounts';
 import { Mark } from './Mark';
+import { OpenInApp } from './OpenInApp';
 import { useLinkedInvite } from './useLinkedInvite';
-import { useServerFacts } from './useServerFacts';
 
 export function PhoneScreen({ navigation }) {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function PhoneScreen({ navigation }) {
         <FormNotice form={form} />
         <SubmitButton form={form} label={t('auth.sendCode')} onSubmit={send} />
       </Card>
+      <OpenInApp />
       <LanguageSwitch />
     </Screen>
   );

@@ -49,6 +49,26 @@ async function attempt(entry, signal) {
   return true;
 }
 
+const attempts = new Map();
+
+/** The open app and the background task may reach one entry together. */
+function attemptOnce(entry, signal) {
+  if (!attempts.has(entry.id)) {
+    const ended = () => attempts.delete(entry.id);
+    attempts.set(entry.id, attempt(entry, signal).finally(ended));
+  }
+  return attempts.get(entry.id);
+}
+
+const nextOf = (type) => entriesNow().find((one) => one.type === type && !one.refusal);
+
+/** One pass, for the closed app. It ends at the first entry that must be tried again later. */
+export async function sendWaiting(type) {
+  await loadEntries();
+  let isSettled = true;
+  while (isSettled && nextOf(type)) isSettled = await attemptOnce(nextOf(type));
+}
+
 /** Sends the entries of one type, one at a time and oldest first. */
 function openLane(type) {
   let underWay = null;
@@ -59,10 +79,10 @@ function openLane(type) {
   async function send() {
     if (underWay || isClosed) return;
     clearTimeout(timer);
-    const entry = entriesNow().find((one) => one.type === type && !one.refusal);
+    const entry = nextOf(type);
     if (!entry) return;
     underWay = { entry, upload: new AbortController() };
-    const isSettled = await attempt(entry, underWay.upload.signal);
+    const isSettled = await attemptOnce(entry, underWay.upload.signal);
     underWay = null;
     if (isSettled) {
       pause = FIRST_PAUSE;

@@ -5,6 +5,7 @@ import { useWrite } from '../../../hooks';
 import { updateUser } from '../../../state/session';
 import { useSettings } from '../../../state/settings';
 import { LanguageSwitch } from '../LanguageSwitch';
+import { MessagesSwitch } from './MessagesSwitch';
 
 const THEME_MODES = ['system', 'light', 'dark'];
 
@@ -26,6 +27,7 @@ export function PreferencesCard() {
           onChange={setThemeMode}
         />
       </Field>
+      <MessagesSwitch />
     </Card>
   );
 }

@@ -49,6 +49,8 @@ const LOOKS = {
   bank_changed: ['bank-outline', 'amber'],
   quote_received: ['tag-outline', 'primary'],
   declined: ['close', 'neutral'],
+  deadline_near: ['clock-alert-outline', 'amber'],
+  awarded: ['trophy-outline', 'good'],
   request_closed: ['lock-open-outline', 'primary'],
   job_confirmed: ['check', 'good'],
   backed_out: ['undo', 'red'],

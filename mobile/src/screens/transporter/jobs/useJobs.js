@@ -7,7 +7,7 @@ import { isWaiting, useOutbox } from '../../../services/outbox/entries';
 import { afterSending, useLastWritesIf } from '../quoting/sentQuotes';
 
 // The chips filter on the phone, so that they work at once and with no signal.
-const WHOLE_DAY = { limit: 100, overduePapers: 'last' };
+export const WHOLE_DAY = { limit: 100, overduePapers: 'last' };
 
 /** What a job will have become once the statuses and papers that wait for its load have arrived. */
 function afterWaiting(job, entries) {

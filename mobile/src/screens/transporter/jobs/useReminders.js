@@ -6,7 +6,7 @@ import { dotted, formatDuration, formatRoute } from '../../../format';
 import { Notifier } from '../../../services/notifier';
 import { actionText, jobKeyOf } from './jobText';
 
-function remindersOf(job, t) {
+export function remindersOf(job, t) {
   const { type, dueAt = job.closesAt } = job;
   return reminderTimesOf(job).map((at) => {
     const duration = formatDuration(msBetween(at, dueAt));

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '#domain/money.js';
 import { isRanked } from '#domain/ranking.js';
-import { Button, Card, Row, Text } from '../../../../components';
+import { Button, Card, IconButton, Row, Text } from '../../../../components';
 import { dotted, formatDecline, formatInstant, formatReason } from '../../../../format';
 import { serverNow } from '../../../../state/serverClock';
+import { callPhone, shareOnWhatsApp } from '../../../common/contact';
 import { InviteCodeSheet } from '../../../common/team/InviteCodeSheet';
+import { invitationText } from './invitationText';
 
 const MOST_AT_FIRST = 5;
 
@@ -25,11 +27,12 @@ function setAsideAnswer({ quote, requoteUntil }, t) {
 
 /** Where one transporter stands, as a Row's props. */
 function answerOf(invitee, awards, t) {
-  const { quote, decline, seenAt } = invitee;
+  const { quote, decline, seenAt, messagedAt } = invitee;
   const said = (answer, at) => t(`requests.invitees.${answer}`, { time: at && formatInstant(at) });
   if (invitee.isLeftOut) return { icon: 'cancel', tone: 'neutral', hint: said('leftOut') };
   if (invitee.hasJoined === false) {
-    return { icon: 'account-clock-outline', tone: 'amber', hint: t('transporters.notJoined') };
+    const hint = dotted(t('transporters.notJoined'), messagedAt && said('messaged', messagedAt));
+    return { icon: 'account-clock-outline', tone: 'amber', hint };
   }
   if (decline) {
     const reason = formatDecline({ reason: decline.reason });
@@ -49,25 +52,58 @@ function answerOf(invitee, awards, t) {
     const hint = said(quote.outdated ? 'askedAgain' : 'withdrawn');
     return { icon: 'undo-variant', tone: 'amber', hint };
   }
-  return seenAt
-    ? { icon: 'eye-outline', tone: 'info', hint: said('seen', seenAt) }
+  if (seenAt) return { icon: 'eye-outline', tone: 'info', hint: said('seen', seenAt) };
+  return messagedAt
+    ? { icon: 'message-text-outline', tone: 'info', hint: said('messaged', messagedAt) }
     : { icon: 'eye-off-outline', tone: 'neutral', hint: said('notSeen') };
 }
 
-function groupOf({ quote, decline, seenAt }) {
+function groupOf({ quote, decline, seenAt, messagedAt }) {
   if (decline) return 'declined';
   if (isRanked(quote) || quote?.status === 'allotted') return 'quoted';
-  return seenAt ? 'seen' : 'notSeen';
+  if (seenAt) return 'seen';
+  return messagedAt ? 'messaged' : 'notSeen';
 }
 
 /** '12 quoted · 3 declined · 16 not opened' */
 function summaryOf(invitees, t) {
   const groups = invitees.map(groupOf);
-  const parts = ['quoted', 'declined', 'seen', 'notSeen'].map((group) => {
+  const parts = ['quoted', 'declined', 'seen', 'messaged', 'notSeen'].map((group) => {
     const total = groups.filter((one) => one === group).length;
     return total > 0 && t(`requests.invitees.counts.${group}`, { total });
   });
   return dotted(...parts);
+}
+
+const isToChase = (request, invitee) =>
+  request.state === 'open' &&
+  Boolean(invitee.phone) &&
+  !invitee.isLeftOut &&
+  !invitee.isBlocked &&
+  ['messaged', 'notSeen'].includes(groupOf(invitee));
+
+function ChaseButtons({ request, invitee: { transporterName: name, phone, invite } }) {
+  const { t } = useTranslation();
+  const message = () =>
+    invite
+      ? `${invitationText({ ...request, link: invite.link }, t)}\n${t('team.invite.signInWith', { code: invite.code })}`
+      : invitationText(request, t);
+  return (
+    <>
+      <IconButton
+        icon="whatsapp"
+        tone="good"
+        label={t('requests.invitees.whatsApp', { name })}
+        onPress={() => shareOnWhatsApp(message(), phone)}
+      />
+      <IconButton
+        icon="phone-outline"
+        tone="primary"
+        label={t('requests.invitees.call', { name })}
+        onPress={() => callPhone(phone)}
+      />
+    </>
+  );
 }
 
 /** Who has seen, quoted or declined: many are counted first. Those in the ranking are not listed twice. */
@@ -92,6 +128,9 @@ export function InviteesCard({ request }) {
           title={invitee.transporterName}
           onPress={invitee.invite && (() => setInvite(invitee.invite))}
           {...answerOf(invitee, awards, t)}
+          right={
+            isToChase(request, invitee) && <ChaseButtons request={request} invitee={invitee} />
+          }
         />
       ))}
       {shown.length < invitees.length && (
