@@ -197,5 +197,7 @@ export async function noteFirstLook({ app, viewer, id, input }, record) {
   if (input.prefetch) return;
   if (record.seenAt === null) await app.write({ action: markSeen, viewer, requestId: id });
   const mayBeMessaged = record.tasks?.some(({ type }) => type === 'quote' || type === 'confirm');
-  if (mayBeMessaged && app.config.gateways.notice) await dropSeen(app.db, viewer.companyId, id);
+  if (!mayBeMessaged || !app.config.gateways.notice) return;
+  // A message too many is better than a load that will not open.
+  await dropSeen(app.db, viewer.companyId, id).catch(() => {});
 }
