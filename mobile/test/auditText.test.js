@@ -50,3 +50,11 @@ test('a deduction reads as one, with its kind and reason', async () => {
     detail: 'Shortage · “Two bags short”',
   });
 });
+
+test.each([
+  ['quote.carried', { amountTotal: '48000.00' }],
+  ['invitation.offered', { offer: { amountTotal: '48000.00' } }],
+  ['claim.accepted', { acceptedAmount: '48000.00' }],
+])('%s shows the amount for which its reader is listed as having seen prices', (action, after) => {
+  expect(auditText(entryOf(action, after)).detail).toContain('₹48,000');
+});

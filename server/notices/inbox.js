@@ -13,13 +13,17 @@ export async function unreadOf({ tx, viewer, now }) {
   return { unreadCount: unreadIds.length, unreadIds };
 }
 
+/** An amount that is sent counts as a look at its request's prices, and no bell or banner shows one. */
+const withoutAmount = (row) => ({ ...row, params: { ...row.params, amount: undefined } });
+
 export async function listNotifications(context) {
   const { tx, viewer, input } = context;
   const [rows, unread] = await Promise.all([
     findNotifications(tx, viewer, input),
     unreadOf(context),
   ]);
-  return { ...pageOf(rows, input.limit, ({ seq }) => seq), ...unread };
+  const shown = input.brief ? rows.map(withoutAmount) : rows;
+  return { ...pageOf(shown, input.limit, ({ seq }) => seq), ...unread };
 }
 
 export async function markRead(context) {

@@ -7,9 +7,9 @@ import { listNotifications, markRead } from './inbox.js';
 
 export const inboxRoutes = [
   read('GET /notifications', {
-    summary: 'Your inbox, newest first',
+    summary: 'Your inbox, newest first; with `brief`, without amounts',
     permission: 'useAccount',
-    input: page,
+    input: page.extend({ brief: z.stringbool().optional() }),
     run: listNotifications,
     view: listOf(notification),
   }),

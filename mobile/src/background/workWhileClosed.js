@@ -18,7 +18,7 @@ async function fetchFor(user, path, params) {
 }
 
 async function tellNews(user) {
-  const inbox = await fetchFor(user, '/notifications', { limit: NEWEST_LOOKED_AT });
+  const inbox = await fetchFor(user, '/notifications', { limit: NEWEST_LOOKED_AT, brief: true });
   if (inbox) await Notifier.tellMissed(inbox);
 }
 

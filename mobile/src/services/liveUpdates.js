@@ -21,7 +21,7 @@ function noteInbox(inbox) {
 // Both may have changed while no events could arrive. With no answer, the next return asks again.
 const checkAccess = () => call('/me').then(updateUser, () => {});
 const countUnread = () =>
-  call('/notifications', { params: { limit: 1 } }).then(noteInbox, () => {});
+  call('/notifications', { params: { limit: 1, brief: true } }).then(noteInbox, () => {});
 
 /** Keeps the signed-in user's screens current, until the returned function is called. */
 export function startLiveUpdates() {

@@ -314,6 +314,21 @@ test('a card that shows no amount is not a look at the prices', async () => {
   );
 });
 
+test('counting the bell is no look at the price in its newest news, and reading that news is', async () => {
+  const world = await createWorld(server);
+  const reader = await addStaff(server, world.director, { canSeePrices: true });
+  const request = await world.closed();
+  await world.director.put(`/quotes/${request.quotes[0].id}/offer`, { amount: '48000' });
+  const answer = { accept: true, amountTotal: '48000.00' };
+  await world.transporters[0].post(`/requests/${request.id}/answer-offer`, answer);
+  const hasLooked = async () =>
+    (await world.detail(request)).priceViewers.some(({ userId }) => userId === reader.user.id);
+  assert.equal((await reader.get('/notifications?brief=true')).unreadCount, 1);
+  assert.equal(await hasLooked(), false);
+  await reader.get('/notifications?limit=1');
+  assert.equal(await hasLooked(), true);
+});
+
 test('blocking stops invitations and nothing else, and Directors hear what Staff did', async () => {
   const world = await createWorld(server);
   const {

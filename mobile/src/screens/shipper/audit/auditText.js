@@ -18,15 +18,20 @@ function variantOf(after, amount) {
   return after.choice ?? after.status;
 }
 
+const amountOf = (after) =>
+  after.amountTotal ?? after.amount ?? after.acceptedAmount ?? after.offer?.amountTotal;
+
+const inRupees = (amount) => amount && formatRupees(isNegative(amount) ? negate(amount) : amount);
+
 function sentenceOf({ action, entity, actorName, subject, after }) {
-  const amount = after.amountTotal ?? after.amount;
+  const amount = amountOf(after);
   return i18n.t(`audit.actions.${action}`, {
     context: variantOf(after, amount),
     replace: {
       actor: actorName,
       subject: entity === 'invite' ? formatPhone(subject) : subject,
       name: after.name,
-      amount: amount && formatRupees(isNegative(amount) ? negate(amount) : amount),
+      amount: inRupees(amount),
       month: after.month && formatMonth(after.month),
       paper: entity === 'document' && i18n.t(`papers.kinds.${after.kind}`),
     },
@@ -61,5 +66,8 @@ function detailOf({ action, entity, before, after }) {
 /** An entry in words: one `sentence`, and a line of `detail` if the reader was sent any. */
 export function auditText(entry) {
   const whole = { ...entry, after: entry.after ?? {} };
-  return { sentence: sentenceOf(whole), detail: detailOf(whole) };
+  const sentence = sentenceOf(whole);
+  // An amount that was sent has counted as a look at the prices, so it is always shown.
+  const amount = inRupees(amountOf(whole.after));
+  return { sentence, detail: dotted(!sentence.includes(amount) && amount, detailOf(whole)) };
 }
