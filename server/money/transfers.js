@@ -1,5 +1,6 @@
 import { ensure } from '#domain/errors.js';
 import { subtract } from '#domain/money.js';
+import { addDays } from '#domain/time.js';
 import { shareTds, tdsOf } from '#domain/transfer.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { entryFor, ofEitherSide, partnerOf, tellOtherSide } from './bothSides.js';
@@ -15,7 +16,15 @@ import { findUnsettledLedgers } from './ledger.sql.js';
 import { lockJobs } from './manyJobs.sql.js';
 import { accountOf } from './parts.sql.js';
 import { linesOf } from './transferLines.js';
-import { findLines, findTransfer, findTransfersOfAmount, lockTransfer } from './transfers.sql.js';
+import {
+  findLines,
+  findLonePayments,
+  findTransfer,
+  findTransfersOfAmount,
+  lockTransfer,
+} from './transfers.sql.js';
+
+const DAYS_COMPARED = 90;
 
 /** Locks the requests that the entry could pay, and those of the payments that are being undone. */
 async function lockRequests(context, transporterId, entry, undone = []) {
@@ -26,8 +35,23 @@ async function lockRequests(context, transporterId, entry, undone = []) {
   return lockJobs(context, ids, transporterId);
 }
 
+/** It may have been recorded before as a transfer, as one payment, or as one load's share of it. */
+async function ensureTransferIsNew({ tx }, account, entry, lines, fieldPrefix) {
+  if (!entry.reference) return;
+  const amounts = [entry, ...lines].map(({ amount }) => amount);
+  const [transfers, payments] = await Promise.all([
+    findTransfersOfAmount(tx, account, entry.amount),
+    findLonePayments(tx, account, { amounts, since: addDays(entry.paidOn, -DAYS_COMPARED) }),
+  ]);
+  ensureNotRepeated(entry, [...transfers, ...payments], fieldPrefix);
+  for (const { award, amount } of lines) {
+    const onLoad = payments.filter(({ awardId }) => awardId === award.id);
+    ensureNotRepeated({ ...entry, amount }, onLoad, fieldPrefix);
+  }
+}
+
 async function addTransfer(context, transporter, tenders, entry, { verb, fieldPrefix = '' }) {
-  const { tx, unit, viewer, now } = context;
+  const { unit, viewer, now } = context;
   const { amount, tdsPct = null, paidOn, method = 'bank', replacesId = null } = entry;
   const lines = linesOf(tenders, transporter.id, entry, fieldPrefix, now);
   ensureLikelyDay(
@@ -37,7 +61,7 @@ async function addTransfer(context, transporter, tenders, entry, { verb, fieldPr
     fieldPrefix,
   );
   const account = accountOf(viewer, transporter.id);
-  ensureNotRepeated(entry, await findTransfersOfAmount(tx, account, amount), fieldPrefix);
+  await ensureTransferIsNew(context, account, entry, lines, fieldPrefix);
 
   const paid = { paidOn, method, reference: entry.reference || null };
   const values = {

@@ -1,5 +1,5 @@
 import { below, first, run, sql } from '../db/sql.js';
-import { inAccount, JOB, PARTY_NAMES, userName } from './parts.sql.js';
+import { inAccount, JOB, paidInAccount, PARTY_NAMES, userName } from './parts.sql.js';
 
 const TRANSFERS = sql`select t.*, t.amount - t.tds as net, ${PARTY_NAMES},
     ${userName(sql`t.recorded_by`)} as recorded_by_name,
@@ -27,6 +27,14 @@ export const findNotReceived = (tx, account) =>
 
 export const findTransfersOfAmount = (tx, account, amount) =>
   run(tx, sql`select * from transfers where ${inAccount(account)} and amount = ${amount}`);
+
+/** Those of one of the amounts that were recorded by themselves, with a reference. */
+export const findLonePayments = (tx, account, { amounts, since }) =>
+  run(
+    tx,
+    sql`select * from payments p where ${paidInAccount(account)} and paid_on >= ${since}
+      and transfer_id is null and reference is not null and amount = any(${amounts}::numeric[])`,
+  );
 
 /** When the last transfer that stands was recorded, and the TDS percent that was last typed. */
 export const findLastTransfer = (tx, account) =>

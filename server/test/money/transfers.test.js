@@ -210,6 +210,21 @@ test('a repeated reference and amount, and a day before the load, are asked abou
   assert.equal((await world.detail(request)).owed, '32000.00');
 });
 
+test('a transfer that repeats a payment, whole or as one of its lines, is asked about', async () => {
+  const world = await createWorld(server);
+  const [first, second] = [await world.awarded(), await world.awarded()];
+  const reference = 'UTR-78';
+  await world.pay(first, '5000', { reference });
+  const send = (amounts, extra) => {
+    const lines = [first, second].map(({ id }, at) => ({ requestId: id, amount: amounts[at] }));
+    return transfer(world, amounts[0] + amounts[1], { reference, lines, ...extra });
+  };
+  await refused(send([2000, 3000]), 'duplicate_payment', { field: 'reference' });
+  await refused(send([5000, 3000]), 'duplicate_payment');
+  await send([3000, 5000]);
+  await send([2000, 3000], { confirmDuplicate: true });
+});
+
 test('a refund is an entry on its own day, so an earlier statement stays as it was', async () => {
   server.clock.set(instantOn('2040-03-20'));
   const world = await createWorld(server);
