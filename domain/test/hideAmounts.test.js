@@ -12,6 +12,10 @@ test('money in special instructions is blanked, however it is written', () => {
     ['2650 per tonne, 5.50/kg', '₹••• per tonne, ₹•••/kg'],
     ['भाड़ा ४५००० से ऊपर नहीं। गेट 204', 'भाड़ा ₹••• से ऊपर नहीं। गेट 204'],
     ['500 रुपये या 2 हज़ार', '₹••• रुपये या ₹••• हज़ार'],
+    ['Advance thirty-five thousand at gate 2', 'Advance ₹••• at gate 2'],
+    ['Not over one lakh twenty thousand', 'Not over ₹•••'],
+    ['bhada paintis hazaar paanch sau tak', 'bhada ₹••• tak'],
+    ['भाड़ा साढ़े चार हज़ार तक', 'भाड़ा ₹••• तक'],
   ]) {
     assert.equal(hideAmounts(typed), shown);
   }
@@ -22,6 +26,7 @@ test('weights, times, phones, order numbers and PINs stay', () => {
     'Load 10,000 kg in 400 bags before 1800 hrs, 8.30 am at the latest',
     'Pay toll yourself and call 9800000001',
     'Freight is paid later. PO 48213, Indore 452001',
+    'Two hundred cartons and nine thousand kg for the Saurashtra depot, near Sample Lakhani Mills',
     '70% advance. 32 ft only, 1,480 km',
   ]) {
     assert.equal(hideAmounts(typed), typed);

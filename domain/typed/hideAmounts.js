@@ -16,6 +16,25 @@ const MONEY_WORD =
   /advance|balance|freight|\brates?\b|price|budget|target|\bpa(?:y|id)|cash|charge|cost|penalt|detention|hamali|bhad|kiraya|भाड|किराय|एडवांस|पेमेंट|रेट|हमाली|नकद/i;
 const SENTENCE = /(?:[^\n;।.]|\.(?!\s+\p{Lu}))+/gu;
 
+// Number words are spelt in too many ways to list, so a spelt amount is the word before its scale.
+const WORD = '[\\p{L}\\p{M}]+';
+const TENS = '(?:twen|thir|for|fif|six|seven|eigh|nine)ty|sa+[dr]h?e|sa[vw]a+|paune|साढ़े|सवा|पौने';
+const LARGE = 'thousand|lakhs?|lacs?|ha[zj]a+r|हज़?ार|ह\u095bार|लाख';
+const SCALE = `${LARGE}|hundred|sau|सौ`;
+const SPELT = new RegExp(
+  `(?<![\\p{L}\\p{M}])(?:(?:(?:${TENS})[ -])?${WORD} (?:${SCALE})(?![\\p{L}\\p{M}]) ?)+(?<! )`,
+  'giu',
+);
+
+const HAS_LARGE = new RegExp(` (?:${LARGE})`, 'iu');
+
+const hideSpelt = (sentence) =>
+  sentence.replace(SPELT, (whole, at) => {
+    const rest = sentence.slice(at + whole.length);
+    const isLikely = HAS_LARGE.test(whole) || MONEY_UNIT.test(rest) || MONEY_WORD.test(sentence);
+    return isLikely && !OTHER_UNIT.test(rest) ? HIDDEN : whole;
+  });
+
 function isAmount({ currency, figure, rest, sentence }) {
   if (currency || MONEY_UNIT.test(rest)) return true;
   if (OTHER_UNIT.test(rest)) return false;
@@ -31,8 +50,10 @@ function isAmount({ currency, figure, rest, sentence }) {
  */
 export const hideAmounts = (text) =>
   text.replace(SENTENCE, (sentence) =>
-    sentence.replace(FIGURE, (whole, currency, figure, at) => {
-      const rest = sentence.slice(at + whole.length);
-      return isAmount({ currency, figure, rest, sentence }) ? HIDDEN : whole;
-    }),
+    hideSpelt(
+      sentence.replace(FIGURE, (whole, currency, figure, at) => {
+        const rest = sentence.slice(at + whole.length);
+        return isAmount({ currency, figure, rest, sentence }) ? HIDDEN : whole;
+      }),
+    ),
   );

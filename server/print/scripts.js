@@ -28,7 +28,13 @@ export function fontFile(script, bold) {
   );
 }
 
-const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\ufe0f|\u20e3/gu;
+// ©, ® and ™ count as pictures too, but the font has them.
+const EMOJI =
+  /(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]\u200d?/gu;
+const EMOJI_MARKS = /\ufe0f\u200d?|\u20e3/g;
+
+/** Each leaves a space, so that the figures on its two sides are not read as one. */
+const withoutEmoji = (text) => text.replace(EMOJI_MARKS, '').replace(EMOJI, ' ');
 
 // A group for each script, then one for all else. Joiners and marks stay with their letters.
 const letters = SCRIPTS.map((script) => `\\p{Script=${script}}`);
@@ -42,7 +48,7 @@ const RUN = new RegExp(
 
 /** A text as runs of one script, `{ text, script }`, without emoji. Each takes its own font and shaping. */
 export const runsOf = (text) =>
-  [...text.replace(EMOJI, '').matchAll(RUN)].map(([run, ...groups]) => ({
+  [...withoutEmoji(text).matchAll(RUN)].map(([run, ...groups]) => ({
     text: run,
     script: SCRIPTS[groups.findIndex(Boolean)] ?? MAIN_SCRIPT,
   }));

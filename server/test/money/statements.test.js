@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { instantOn } from '#domain/time.js';
+import { runsOf } from '../../print/scripts.js';
 import { statementPdf } from '../../print/statement.js';
 import { pdfText } from '../access/support/pdfText.js';
 import {
@@ -148,4 +149,9 @@ test('a PDF takes any text in its notes, over as many pages as it needs', async 
   const names = { shipperName: '🚛', transporterName: 'W'.repeat(120) };
   const pdf = await statementWith([...reasons, 'W'.repeat(500)], names);
   assert.ok(pagesOf(pdf) >= 4 && pagesOf(pdf) <= 8, `${pagesOf(pdf)} pages`);
+});
+
+test('an emoji in a PDF parts its neighbours, and a trade mark stays', () => {
+  const [{ text }] = runsOf('Sample™ 2🚚5000 👨‍👩‍👧 1️⃣0️⃣');
+  assert.deepEqual(text.split(/ +/), ['Sample™', '2', '5000', '10']);
 });
