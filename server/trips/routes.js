@@ -25,10 +25,10 @@ export const tripRoutes = [
     view: views.award,
   }),
   write('PUT /requests/:id/assignment', {
-    summary: 'Pick or change the truck and driver',
+    summary: 'Pick the truck and driver, or change either',
     permission: 'runTrips',
     about: 'requests',
-    input: schemas.assignmentSchema,
+    input: schemas.assignmentSchema.partial(),
     run: assignTruck,
     view: views.award,
   }),

@@ -84,7 +84,8 @@ async function addTripEvent(context, job, report, action) {
 
 /** A truck or driver that is on the job stays on it, though deleted from the fleet since. */
 function findForJob(context, job, table, field) {
-  const id = context.input[field];
+  const id = context.input[field] ?? job[field];
+  ensure(id, 'required', { field });
   return id === job[field] ? findRecord(context.tx, table, id) : findOwn(context, table, id, field);
 }
 

@@ -144,6 +144,26 @@ test('changing the driver keeps a truck that was deleted, and the shipper hears 
   );
 });
 
+test("changing only the driver keeps a colleague's change of truck, and a first pick needs both", async () => {
+  const world = await createWorld(server, { transporters: 1 });
+  const [winner] = world.transporters;
+  const assign = ({ id }, changes) => winner.put(`/requests/${id}/assignment`, changes);
+  const request = await world.inTransit();
+  const truck = await winner.post('/trucks', {
+    number: 'GJ15AT0077',
+    type: 'Open',
+    capacityKg: 12000,
+  });
+  const driver = await winner.post('/drivers', { name: 'Sample Relief', phone: newPhone() });
+  await assign(request, { truckId: truck.id });
+  const { truckId, driverId } = await assign(request, { driverId: driver.id });
+  assert.deepEqual([truckId, driverId], [truck.id, driver.id]);
+
+  const next = await world.awarded();
+  await winner.post(`/requests/${next.id}/confirm`);
+  await refused(assign(next, { truckId }), 'required', { field: 'driverId' });
+});
+
 test('the start of position sharing is audited, and not each position', async () => {
   const world = await createWorld(server, { transporters: 1 });
   const [winner] = world.transporters;

@@ -55,7 +55,7 @@ export function TruckCard({ request }) {
         <FormSheet
           title={t('trip.assign.changeTitle')}
           schema={assignmentSchema}
-          defaults={assignmentDefaults(request)}
+          edits={{ record: request, valuesOf: assignmentDefaults, describe: () => ({}) }}
           onSubmit={assign.send}
           onClose={() => setIsChanging(false)}
         >
