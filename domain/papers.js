@@ -22,6 +22,10 @@ export function reachesWinner(award, { awardId, kind, showsPrice }) {
   return travelsWithTruck(kind) || (!showsPriceByDefault(kind) && !showsPrice);
 }
 
+/** A paper of a lot is for each truck that is awarded after it was added, and not only for the last. */
+export const reachesLinkedTruck = (award, paper) =>
+  isRunning(award) && paper.receivedAt <= award.awardedAt && reachesWinner(award, paper);
+
 /** A transporter keeps the papers of a job that has ended. */
 export const isTransportersPaper = (awards, paper) =>
   awards.some(

@@ -20,13 +20,7 @@ import { tellSeatsApart, withNamesApart } from '../db/namesakes.js';
 import { notJoinedAmong } from '../directory/index.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
 import { dropSeen, findReach } from '../notices/index.js';
-import {
-  driverLinkOf,
-  findDocuments,
-  findTripEvents,
-  fleetForJob,
-  isPaperFor,
-} from '../trips/index.js';
+import { driverLinkOf, findTripEvents, fleetForJob, papersOf } from '../trips/index.js';
 import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownSeat } from '../writes/ownership.js';
@@ -41,7 +35,7 @@ async function jobRecords({ tx, viewer, tender, now }, awards) {
   const { id } = tender.request;
   const hasJob = awards.length > 0;
   const [documents, tripEvents, money] = await Promise.all([
-    findDocuments(tx, id),
+    papersOf({ tx, viewer }, tender.request, awards),
     hasJob ? findTripEvents(tx, id) : [],
     findLedgerRecords(tx, awards),
   ]);
@@ -65,7 +59,7 @@ async function jobRecords({ tx, viewer, tender, now }, awards) {
     earlierAwards: awards
       .slice(0, -1)
       .map((award) => ({ ...describe(award), ...recordsOf(award) })),
-    documents: documents.filter((paper) => isPaperFor(viewer, awards, paper)),
+    documents,
   };
 }
 

@@ -1,10 +1,10 @@
 import { driverRoutes } from './driverRoutes.js';
 import { tripRoutes } from './routes.js';
 
-export { findDocuments, findTripEvents } from './jobRecords.sql.js';
+export { findTripEvents } from './jobRecords.sql.js';
 export { driverLinkOf, findDriver } from './driverLinks.js';
 export { serveDriverPage } from './driverRoutes.js';
 export { fleetForJob } from './fleetUse.js';
-export { isPaperFor } from './papers.js';
+export { papersOf } from './papers.js';
 
 export const routes = [...tripRoutes, ...driverRoutes];

@@ -21,6 +21,14 @@ export const findDocuments = (tx, requestId) =>
     [requestId],
   );
 
+/** The company's awards on the requests that were split off this one. */
+export const findLinkedAwardsTo = (tx, lotId, companyId) =>
+  tx.query(
+    `select a.* from requests r, lateral (select * from awards where request_id = r.id offset 0) a
+     where r.lot_id = $1 and r.id <> $1 and a.transporter_company_id = $2`,
+    [lotId, companyId],
+  );
+
 export const findAwardsTo = (tx, requestId, companyId) =>
   tx.query('select * from awards where request_id = $1 and transporter_company_id = $2', [
     requestId,

@@ -5,6 +5,7 @@ import {
   isTransportersPaper,
   lrNumberOf,
   paperKindsOf,
+  reachesLinkedTruck,
   showsPriceByDefault,
   travelsWithTruck,
 } from '#domain/papers.js';
@@ -14,12 +15,29 @@ import { runningJob } from '../bidding/index.js';
 import { paperFile } from '../config/dataFolder.js';
 import { findRecord } from '../db/records.js';
 import { ownAwards, ownTender } from '../writes/ownership.js';
-import { findAwardsTo, findDocuments, takesPapersFrom } from './jobRecords.sql.js';
+import {
+  findAwardsTo,
+  findDocuments,
+  findLinkedAwardsTo,
+  takesPapersFrom,
+} from './jobRecords.sql.js';
 import { extensionOf, keepPaper, preparePaper } from './paperFiles.js';
 import { ensureWithinQuota } from './paperQuota.js';
 
-export const isPaperFor = (viewer, awards, paper) =>
+const isPaperFor = (viewer, awards, paper) =>
   isShipper(viewer) || isTransportersPaper(awards, paper);
+
+/** The request's papers that the viewer has, after those that came to it from its lot. */
+export async function papersOf({ tx, viewer }, { id, lotId }, awards) {
+  const [own, ofLot] = await Promise.all([
+    findDocuments(tx, id),
+    lotId && lotId !== id ? findDocuments(tx, lotId) : [],
+  ]);
+  return [
+    ...ofLot.filter((paper) => reachesLinkedTruck(awards.at(-1), paper)),
+    ...own.filter((paper) => isPaperFor(viewer, awards, paper)),
+  ];
+}
 
 export const paperUpload = {
   bytes: LIMITS.paperBytes,
@@ -122,11 +140,16 @@ export async function removePaper(context) {
 export async function openPaper(context) {
   const { app, tx, viewer, id } = context;
   const paper = found(await findRecord(tx, 'documents', id));
-  const [request, awards] = await Promise.all([
+  const [request, awards, linkedAwards] = await Promise.all([
     findRecord(tx, 'requests', paper.requestId),
     isShipper(viewer) ? [] : findAwardsTo(tx, paper.requestId, viewer.companyId),
+    isShipper(viewer) ? [] : findLinkedAwardsTo(tx, paper.requestId, viewer.companyId),
   ]);
-  found(request.companyId === viewer.companyId || isTransportersPaper(awards, paper));
+  found(
+    request.companyId === viewer.companyId ||
+      isTransportersPaper(awards, paper) ||
+      linkedAwards.some((award) => reachesLinkedTruck(award, paper)),
+  );
   ensure(
     canOpenPaper(viewer, paper),
     paper.removed && !isShipper(viewer) ? 'not_found' : 'forbidden',

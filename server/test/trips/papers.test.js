@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PAPER_KINDS } from '#domain/papers.js';
 import { refused } from '../support/client.js';
+import { awardTrucks, closedLot, requestsOf } from '../support/lots.js';
 import { addStaff } from '../support/people.js';
 import { inboxOf, serverForFile, tasksOf } from '../support/suite.js';
 import { createWorld, paperForm, SAMPLE_PNG } from '../support/world.js';
@@ -97,6 +98,33 @@ test("of the papers added before the award, the winner gets the goods' own and p
   assert.deepEqual(await kindsOpenedBy(winner, priced), ['invoice', 'eway_bill']);
   assert.equal((await world.detail(request, winner)).documents.length, 10);
   assert.deepEqual(await kindsOpenedBy(loser, byDefault), []);
+});
+
+test("each truck of a lot gets the goods' papers that were added before its own award", async () => {
+  const world = await createWorld(server, { transporters: 3 });
+  const { director, transporters } = world;
+  const [first, last, loser] = transporters;
+  const lot = await closedLot(world, 2, [
+    ['50000', 1],
+    ['51000', 1],
+    ['52000', 1],
+  ]);
+  const early = await uploadEveryKind(director, lot, { showsPrice: true });
+  await awardTrucks(world, lot, [1, 0, 0]);
+  server.clock.advance(1000);
+  const forTheRest = await uploadEveryKind(director, lot);
+  await awardTrucks(world, lot, [0, 1, 0]);
+
+  const [, linked] = await requestsOf(world, lot);
+  const kinds = ['invoice', 'eway_bill'];
+  for (const { documents } of [linked, await world.detail(linked, first)]) {
+    assert.deepEqual(documents.map(({ kind }) => kind).sort(), kinds.toSorted());
+  }
+  for (const winner of [first, last]) assert.deepEqual(await kindsOpenedBy(winner, early), kinds);
+  assert.deepEqual(await kindsOpenedBy(first, forTheRest), []);
+  assert.deepEqual(await kindsOpenedBy(loser, early), []);
+  await director.post(`/requests/${linked.id}/take-back`, { reason: 'No truck' });
+  assert.deepEqual(await kindsOpenedBy(first, early), []);
 });
 
 test('a removed paper names who removed it, who sees their own reason, and the other side is told', async () => {
