@@ -18,7 +18,12 @@ async function start() {
 The QR code below needs Expo Go for SDK 57, and the stores have a later one: see docs/phone.md.`);
   // Offline, Expo cannot use your account, and an iPhone's Expo Go opens no project without one.
   const { EXPO_OFFLINE = '0' } = process.env;
-  const env = { EXPO_OFFLINE, EXPO_PUBLIC_SERVER_PORT: new URL(server.url).port };
+  const env = {
+    EXPO_OFFLINE,
+    // The lock file fixes the versions, so starting need not wait for Expo's servers.
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
+    EXPO_PUBLIC_SERVER_PORT: new URL(server.url).port,
+  };
   await runExpo(['start'], { env });
 }
 
