@@ -168,11 +168,13 @@ export async function cancelBill(context) {
   return { ...bill, owed: undefined };
 }
 
-/** The bill as it was issued, with what is owed on it today and whether any freight has moved since. */
+/** The bill as it was issued, with what is owed on it today and whether any freight or delivery has changed since. */
 export async function describeBill(context) {
   const { tx, id, input } = context;
   const { content, ...bill } = ofEitherSide(context, await findBill(tx, id));
-  const costs = new Map((await findBilledAwards(tx, id)).map((award) => [award.id, award.cost]));
+  const costs = new Map(
+    (await findBilledAwards(tx, id)).map((award) => [award.id, award.earnedOn && award.cost]),
+  );
   const totalOf = (figure) => sum(content.lines.map((line) => line[figure]));
   return {
     ...bill,

@@ -5,6 +5,9 @@ import { simplify } from '#domain/typed/plain.js';
 
 // What a payment, a refund and a line of a transfer have in common.
 
+export const emitChange = (tender, award) =>
+  tender.emit({ type: 'payment.changed' }, [tender.seatOf(award)]);
+
 export function enter({ tender, viewer, now }, award, entry, action) {
   tender.changeAward(award, { paid: add(award.paid, entry.amount) });
   const values = {

@@ -4,6 +4,7 @@ import { add, atLeastZero, compare, isNegative, isPositive, negate, ZERO } from 
 import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownAwardRecord, ownTender } from '../writes/ownership.js';
 import {
+  emitChange,
   ensureLikelyDay,
   ensureNotRepeated,
   ensureNoRefundStands,
@@ -29,9 +30,8 @@ function shippersAward(context, ...likely) {
 }
 
 export function announce(tender, award, type, params) {
-  const seat = tender.seatOf(award);
-  tender.tell(seat, type, params);
-  tender.emit({ type: 'payment.changed' }, [seat]);
+  tender.tell(tender.seatOf(award), type, params);
+  emitChange(tender, award);
 }
 
 async function addPayment(context, award, entry, { action, fieldPrefix = '' }) {

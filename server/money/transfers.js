@@ -5,6 +5,7 @@ import { shareTds, tdsOf } from '#domain/transfer.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { entryFor, ofEitherSide, partnerOf, tellOtherSide } from './bothSides.js';
 import {
+  emitChange,
   ensureLikelyDay,
   ensureNoRefundStands,
   ensureNotRepeated,
@@ -79,6 +80,7 @@ async function addTransfer(context, transporter, tenders, entry, { verb, fieldPr
     transfer.tds,
     lines.map((line) => line.amount),
   );
+  for (const { tender, award } of lines) emitChange(tender, award);
   const payments = lines.map(({ tender, award, amount: settled }, index) => {
     const line = {
       ...paid,
@@ -139,6 +141,7 @@ export async function voidTransfer(context) {
     const tender = tenders.get(payment.requestId);
     const award = tender.awards.find(({ id }) => id === payment.awardId);
     strikeOut({ ...context, tender }, award, payment);
+    emitChange(tender, award);
     return { tender, award };
   });
 

@@ -1,3 +1,14 @@
+import { loadsCsv, loadsPdf, paymentsCsv, paymentsPdf } from './lists.js';
+import { statementCsv, statementPdf } from './statement.js';
+
 export { billPdf } from './bill.js';
-export { loadsCsv, loadsPdf, paymentsCsv, paymentsPdf } from './lists.js';
-export { statementCsv, statementPdf } from './statement.js';
+
+const REPORTS = {
+  statement: { pdf: statementPdf, csv: statementCsv },
+  loads: { pdf: loadsPdf, csv: loadsCsv },
+  payments: { pdf: paymentsPdf, csv: paymentsCsv },
+};
+
+/** Its lines come as `parts`, each a JSON list. */
+export const report = ({ kind, format, parts, ...heading }) =>
+  REPORTS[kind][format]({ ...heading, lines: parts.flatMap((part) => JSON.parse(part)) });

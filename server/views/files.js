@@ -1,18 +1,31 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { print } from '../print/index.js';
-import { open, priced } from './allow.js';
+import { priced } from './allow.js';
 import { wholeBill } from './bills.js';
 import { ROUTE } from './company.js';
 
 // A file is printed from what its view allows, and from nothing else.
 
+const LINES_AT_A_TIME = 500;
+
+const heading = priced('language from to madeOn shipperName transporterName ₹opening');
+
+/** A year can have 40,000 lines. Other calls run between the parts, and text is quick to hand over. */
+async function asJsonParts(viewer, view, lines) {
+  const parts = [];
+  for (let at = 0; at < lines.length; at += LINES_AT_A_TIME) {
+    parts.push(JSON.stringify(view(viewer, lines.slice(at, at + LINES_AT_A_TIME))));
+    await letOthersRun();
+  }
+  return parts;
+}
+
 function reportFile(kind, lineFields) {
-  const view = priced('language from to madeOn shipperName transporterName ₹opening', {
-    lines: open(`requestId day ${lineFields}`, ROUTE),
-  });
+  const line = priced(`requestId day ${lineFields}`, ROUTE);
   return async function file(viewer, report) {
     const { format, from, to } = report;
-    const writer = kind + { pdf: 'Pdf', csv: 'Csv' }[format];
-    const content = await print(writer, view(viewer, report));
+    const parts = await asJsonParts(viewer, line, report.lines);
+    const content = await print('report', { ...heading(viewer, report), kind, format, parts });
     return { type: format, name: `${kind}-${from}-to-${to}.${format}`, content };
   };
 }

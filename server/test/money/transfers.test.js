@@ -36,7 +36,9 @@ async function threeJobs() {
 
 test('with no lines, a transfer pays what is due in order of load number, and then the rest', async () => {
   const { world, requests, me } = await threeJobs();
+  const socket = await me.connect();
   const first = await transfer(world, '9,000');
+  await socket.next('payment.changed', ({ requestId }) => requestId === requests[2].id);
   assert.deepEqual(
     first.lines.map(({ number, amount }) => [number, amount]),
     [
