@@ -64,7 +64,7 @@ export default {
   correctAmount: '{{amount}} सुधारें',
   corrected: 'पेमेंट सुधर गया',
   correctedBy: '{{name}} ने सुधारा: {{reason}}',
-  undoAmount: '{{amount}} की एंट्री हटाएँ',
+  undoAmount: '{{amount}} की एंट्री वापस लें',
   undone: 'पेमेंट हट गया',
   undoneBy: '{{name}} ने हटाया: {{reason}}',
   staysCrossedOut: 'गलत एंट्री कटी हुई दिखती रहेगी। ट्रांसपोर्टर को नाम और वजह दिखेगी।',
