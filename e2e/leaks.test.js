@@ -22,11 +22,16 @@ async function playUntil(wanted) {
 /** Each screen that the viewer may open, for each record that it could be about. */
 async function linksFor(cast, viewer) {
   const requests = await viewer.all('/requests');
+  const { director, winner } = cast;
+  const idsIn = async (path) =>
+    ((await viewer.call('GET', path)).body.items ?? []).map(({ id }) => id);
   const idsUnder = {
+    bills: await idsIn('/bills'),
+    transfers: await idsIn('/transfers'),
     requests: requests.map(({ id }) => id),
     routes: requests.slice(0, 1).map(({ id }) => id),
-    transporters: [cast.winner.companyId],
-    money: [cast.director.companyId],
+    transporters: [winner.companyId],
+    money: [director.companyId],
   };
   return registeredScreens(viewer.user).flatMap(({ path }) => {
     const link = `/${path.replace(/\/:\w+\?/, '')}`;

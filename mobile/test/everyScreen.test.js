@@ -83,6 +83,7 @@ function linkTo(path) {
   const { transporter, director } = people;
   const id = {
     requests: requests.open.id,
+    routes: requests.paid.id,
     transporters: transporter.companyId,
     money: director.companyId,
     ...records,
@@ -111,10 +112,10 @@ describe.each(Object.entries(VIEWERS))('as %s', (name, viewer) => {
 });
 
 test.each([
-  ['open', 'invitation.sendQuote'],
+  ['open', 'invitation.sendAndNext'],
   ['quoted', 'invitation.change'],
   ['declined', 'invitation.decline.takeBack'],
-  ['setAside', 'invitation.sendQuote'],
+  ['setAside', 'invitation.sendAndNext'],
   ['comingAuction', 'invitation.lowerBid'],
   ['auctionWithoutBid', 'invitation.sendBid'],
   ['liveAuction', 'auction.youAre'],

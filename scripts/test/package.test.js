@@ -28,8 +28,7 @@ async function installAndUse(t, source) {
 
   const get = (file) => fetch(`${server.url}/${file}`);
   const page = await (await get('jobs')).text();
-  const script = await (await get(page.match(/src="\/(.+?index-\w+\.js)"/)[1])).text();
-  const assets = [...script.matchAll(/"\/(assets\/[^"]+\.\w+)"/g)].map(([, file]) => file);
+  const assets = page.match(/static\/[\w-]+\.(js|woff2)/g);
   assert.ok(assets.length > 0);
   for (const file of assets) assert.equal((await get(file)).status, 200, file);
 

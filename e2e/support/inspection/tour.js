@@ -4,7 +4,7 @@ import { inspect } from './inspect.js';
  * Visits each stop in each of `looks`, which are `[theme, viewport]`, and gives the faults found. A
  * stop has a `name`, and may have a `link`, a button that `opens` a sheet, or an `act` of its own.
  * A refused call is a fault unless the stop `isRefused`, since an error page is easily whole.
- * With `SCREENSHOT_DIR` set, it keeps a picture of each.
+ * With `SCREENSHOT_DIR` set, it keeps a picture of each. `TOUR` is a pattern of the stops to visit.
  */
 export async function tour(phone, { title, language, looks, withAxe = true }, stops) {
   const { page } = phone;
@@ -21,11 +21,12 @@ export async function tour(phone, { title, language, looks, withAxe = true }, st
 
   const found = [];
   for (const { name, link, opens, act, isRefused } of stops) {
+    if (link && !new RegExp(process.env.TOUR ?? '').test(name)) continue;
     if (link) await inspector.goTo(link);
     await act?.();
     if (opens) {
       await phone.tap(opens);
-      await page.locator('[aria-modal="true"]').waitFor();
+      await page.locator('[aria-modal="true"]').describe(`the sheet of ${name}`).waitFor();
     }
     for (const look of order) {
       if (look !== order[0]) await wear(look);
