@@ -114,7 +114,7 @@ test('closed with no quotes: the reasons, a new deadline, more invitees, then ca
   await director.see('No quotes yet');
 
   await takeStep(director, 'Invite more transporters');
-  await pick(director, 'Transporters', 'Sample Roadlines B');
+  await pick(director, 'Transporters', /^Sample Roadlines B/);
   await director.tap('Done');
   await director.tap('Invite them');
   await director.see('Invited (2)');
