@@ -36,6 +36,8 @@ export function SideBar({ state, navigation }) {
   const { colors } = useTheme();
   const tabs = useContext(TabsContext);
   const menu = useContext(MenuContext);
+  // A menu row that only leads to a tab's own screen would stand twice.
+  const others = menu.filter(({ sameAs }) => !tabs.some(({ name }) => name === sameAs));
   const [{ state: tabState }] = state.routes;
   const isInMenu = (route) => menu.some(({ name }) => name === route.name);
   const current =
@@ -56,7 +58,7 @@ export function SideBar({ state, navigation }) {
         <Text variant="section" tone="primary" style={styles.name}>
           {t('app.appName')}
         </Text>
-        {[...tabs.slice(0, -1), ...menu, tabs.at(-1)].map((screen) => (
+        {[...tabs.slice(0, -1), ...others, tabs.at(-1)].map((screen) => (
           <Destination
             key={screen.name}
             screen={screen}

@@ -3,8 +3,9 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PaneContext, useIsWide, useTheme } from '../theme';
+import { OpenRecordContext, PaneContext, useIsWide, useTheme } from '../theme';
 import { SideBar } from './SideBar';
 
 const DETAIL_WIDTH = 480;
@@ -20,6 +21,31 @@ function panesOf(routes, isDesk, opensWhole) {
   });
 }
 
+/** A record takes the keyboard, or Tab would first pass every row of its list, and then gives it back. */
+function Pane({ place, recordId, children }) {
+  const { colors } = useTheme();
+  const pane = useRef(null);
+  const isDetail = place === 'detail';
+  useEffect(() => {
+    const opener = document.activeElement;
+    if (!isDetail || pane.current.contains(opener)) return undefined;
+    pane.current.focus();
+    return () => document.activeElement === document.body && opener.focus({ preventScroll: true });
+  }, [isDetail, recordId]);
+  return (
+    <View
+      ref={pane}
+      tabIndex={isDetail ? -1 : undefined}
+      aria-hidden={place === 'covered'}
+      style={[StyleSheet.absoluteFill, styles[place], { borderColor: colors.border }]}
+    >
+      <PaneContext value={place === 'beside' || place === 'whole' ? place : 'phone'}>
+        {children}
+      </PaneContext>
+    </View>
+  );
+}
+
 /**
  * One navigator serves every width, so that a resized window loses nothing that was typed. It has a
  * desk's layout only with `opensWhole(name)`, which tells the lists from the records.
@@ -29,7 +55,6 @@ function Navigator({ opensWhole, ...options }) {
     StackRouter,
     options,
   );
-  const { colors } = useTheme();
   const isDesk = useIsWide() && Boolean(opensWhole);
   const panes = panesOf(state.routes, isDesk, opensWhole);
   return (
@@ -37,24 +62,14 @@ function Navigator({ opensWhole, ...options }) {
       <View style={styles.window}>
         {isDesk && <SideBar state={state} navigation={navigation} />}
         <View style={styles.window}>
-          {state.routes.map(({ key }, index) => (
-            <View
-              key={key}
-              aria-hidden={panes[index] === 'covered'}
-              style={[
-                StyleSheet.absoluteFill,
-                styles[panes[index]],
-                { borderColor: colors.border },
-              ]}
-            >
-              <PaneContext
-                value={
-                  panes[index] === 'beside' || panes[index] === 'whole' ? panes[index] : 'phone'
-                }
+          {state.routes.map(({ key, params }, index) => (
+            <Pane key={key} place={panes[index]} recordId={params?.id}>
+              <OpenRecordContext
+                value={panes[index] === 'beside' ? state.routes[index + 1].params : undefined}
               >
                 {descriptors[key].render()}
-              </PaneContext>
-            </View>
+              </OpenRecordContext>
+            </Pane>
           ))}
         </View>
       </View>
@@ -69,5 +84,5 @@ const styles = StyleSheet.create({
   // Unlike `display: none`, this keeps the layout, so a list comes back without being measured again.
   covered: { contentVisibility: 'hidden', zIndex: -1 },
   beside: { right: DETAIL_WIDTH },
-  detail: { left: 'auto', width: DETAIL_WIDTH, borderLeftWidth: 1 },
+  detail: { left: 'auto', width: DETAIL_WIDTH, borderLeftWidth: 1, outlineStyle: 'none' },
 });

@@ -1,4 +1,4 @@
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { column, radius, space, TOUCH_TARGET, TYPE_SCALE } from './tokens';
 export { useIsLargeText } from './useIsLargeText';
-export { PaneContext, useIsWide, useListColumn } from './panes';
+export { OpenRecordContext, PaneContext, useIsWide, useListColumn } from './panes';

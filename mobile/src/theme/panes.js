@@ -11,5 +11,8 @@ export const useIsWide = () => useWindowDimensions().width >= DESK_WIDTH && Plat
 /** A screen has a `phone`'s width, or a desk's: `whole`, or `beside` the record opened from it. */
 export const PaneContext = createContext('phone');
 
+/** The link parameters of the record that is open beside a list. */
+export const OpenRecordContext = createContext(undefined);
+
 /** The style that bounds a list's width. On a desk a list takes all there is. */
 export const useListColumn = () => (useContext(PaneContext) === 'phone' ? column : FULL_WIDTH);

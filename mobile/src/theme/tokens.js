@@ -16,5 +16,6 @@ export const TYPE_SCALE = {
   heading: { fontSize: 16, lineHeight: 24, bold: true },
   input: { fontSize: 16, lineHeight: 24 },
   body: { fontSize: 14, lineHeight: 21 },
+  table: { fontSize: 13, lineHeight: 20 },
   meta: { fontSize: 12, lineHeight: 18 },
 };

@@ -1,20 +1,21 @@
-import { useContext } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Card } from '../layout/Card';
 import { Divider, Inline, Stack } from '../layout/Stack';
-import { AsRowContext, RecordRow } from './RecordRow';
+import { RecordRow } from './RecordRow';
 import { IconLine } from './Row';
 import { StatusPill } from './StatusPill';
+import { useIsTableRow } from './TableRow';
 
 /**
  * One record in a list. `status` is a pill's props, `rows` are `{icon, text, tone}` (empty ones are
- * skipped), `figure` is the one thing to read first and `note` stands opposite it.
+ * skipped), `figure` is the one thing to read first and `note` stands opposite it. `asRow` holds the
+ * props that differ on a desk, where the `party` that the record is about always stays in view.
  */
-export function RecordCard(record) {
-  return useContext(AsRowContext) ? <RecordRow {...record} /> : <WholeCard {...record} />;
+export function RecordCard({ asRow, ...record }) {
+  return useIsTableRow() ? <RecordRow {...record} {...asRow} /> : <WholeCard {...record} />;
 }
 
 function WholeCard({

@@ -1,19 +1,15 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext } from 'react';
 import { dotted } from '../../format';
-import { PaneContext, radius, space, useTheme } from '../../theme';
-import { Text } from '../basics/Text';
-import { Touchable } from '../basics/Touchable';
+import { PaneContext } from '../../theme';
 import { StatusPill } from './StatusPill';
+import { TableRow } from './TableRow';
 
-/** True inside a list on a desk. */
-export const AsRowContext = createContext(false);
-
-/** A RecordCard on one line. Beside an open record there is room for its main columns only. */
+/** A RecordCard on one line. Beside an open record, the figure gives way to a `party`. */
 export function RecordRow({
   number,
   status,
   title,
+  party,
   rows = [],
   figure,
   figureTone,
@@ -21,49 +17,27 @@ export function RecordRow({
   noteTone = 'muted',
   onPress,
 }) {
-  const { colors } = useTheme();
   const isWhole = useContext(PaneContext) === 'whole';
-  const Frame = onPress ? Touchable : View;
-  return (
-    <Frame onPress={onPress} style={[styles.row, { backgroundColor: colors.card }]}>
-      <Text bold tone="primary" lines={1} style={styles.number}>
-        {number}
-      </Text>
-      <Text bold lines={1} style={styles.title}>
-        {title}
-      </Text>
-      {isWhole && (
-        <Text tone="muted" lines={1} style={styles.details}>
-          {dotted(...rows.map((row) => row?.text))}
-        </Text>
-      )}
-      <View style={styles.status}>{status && <StatusPill {...status} />}</View>
-      <Text bold align="right" tone={figureTone} lines={1} style={styles.figure}>
-        {figure}
-      </Text>
-      {isWhole && (
-        <Text align="right" tone={noteTone} lines={1} style={styles.note}>
-          {note}
-        </Text>
-      )}
-    </Frame>
-  );
+  const hasParty = party !== undefined;
+  const details = dotted(party, ...rows.map((row) => row?.text !== party && row?.text));
+  const name = { text: number, bold: true, tone: 'primary' };
+  const heading = { share: 17, text: title, bold: true };
+  const pill = { share: hasParty ? 12 : 17, node: status ? <StatusPill {...status} /> : null };
+  const amount = { share: 16, text: figure, bold: true, tone: figureTone, align: 'right' };
+  const cells = isWhole
+    ? [
+        { ...name, share: 12 },
+        heading,
+        { share: 27, text: details, tone: 'muted' },
+        pill,
+        amount,
+        { share: 15, text: note, tone: noteTone, align: 'right' },
+      ]
+    : [
+        { ...name, share: hasParty ? 5 : 9, text: number.split(' · ')[0] },
+        heading,
+        pill,
+        party ? { share: 16, text: party, tone: 'muted', align: 'right' } : amount,
+      ];
+  return <TableRow cells={cells} onPress={onPress} />;
 }
-
-// Shares of the row, so that the columns of all rows line up.
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    borderRadius: radius.input,
-  },
-  number: { flex: 4 },
-  title: { flex: 4 },
-  details: { flex: 8 },
-  status: { flex: 3, alignItems: 'flex-start' },
-  figure: { flex: 4 },
-  note: { flex: 3 },
-});

@@ -6,12 +6,34 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { Inline } from '../layout/Stack';
 import { Captioned } from './Captioned';
+import { TableRow, useIsTableRow } from './TableRow';
 
 /**
  * `value` is a figure or a pill at the end of the row. `right` lies outside the pressed area, so it
  * may hold buttons. `unread` is the words that tell a screen reader what the tint and dot show.
  */
-export function Row({
+export function Row(row) {
+  return useIsTableRow() ? <RowOnDesk {...row} /> : <WholeRow {...row} />;
+}
+
+function RowOnDesk({ icon, tone, title, hint, meta, value, struck, unread, right, onPress }) {
+  const figure = typeof value === 'string' ? { text: value, bold: true, struck } : { node: value };
+  const cells = [
+    icon && { share: 1, node: <Icon name={icon} size={16} tone={tone ?? 'primary'} /> },
+    { share: 16, text: title, bold: true, struck },
+    { share: 14, text: hint, tone: 'muted', isMinor: Boolean(meta) },
+    meta && { share: 10, text: meta, tone: 'muted' },
+    { share: 5, align: 'right', ...(unread ? { node: <UnreadDot label={unread} /> } : figure) },
+  ];
+  return <TableRow cells={cells} right={right} onPress={onPress} />;
+}
+
+function UnreadDot({ label }) {
+  const { color } = useTheme().tones.primary;
+  return <View role="img" aria-label={label} style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+function WholeRow({
   icon,
   tone,
   title,
@@ -48,9 +70,7 @@ export function Row({
         ) : (
           value
         )}
-        {unread ? (
-          <View role="img" aria-label={unread} style={[styles.dot, { backgroundColor: color }]} />
-        ) : null}
+        {unread ? <UnreadDot label={unread} /> : null}
         {rest.onPress && chevron && !unread && <Icon name="chevron-right" />}
       </Frame>
       {right}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasText } from '../../format';
+import { useIsWide } from '../../theme';
 import { Button } from '../basics/Button';
 import { afterTap, isChosen } from '../controls/Choices';
 import { OptionRow } from '../controls/OptionRow';
@@ -64,6 +65,7 @@ export function PickerSheet({
 }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const isWide = useIsWide();
   const choice = { value, multiple };
   const searchable = Boolean(onSearch) || options.length > MOST_WITHOUT_SEARCH;
 
@@ -107,7 +109,7 @@ export function PickerSheet({
   return (
     <Sheet title={title} tall={searchable} footer={footer} onClose={close}>
       {searchable && (
-        <SearchField label={searchLabel} autoFocus={Boolean(onSearch)} onSearch={find} />
+        <SearchField label={searchLabel} autoFocus={Boolean(onSearch) || isWide} onSearch={find} />
       )}
       {query && !awaitsSearch ? (
         <Loaded query={query} skeleton="rows">

@@ -1,5 +1,17 @@
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { column, radius, space, useIsWide, useTheme } from '../../theme';
+
+/** The modal does this too, but not when a field in it took the keyboard first. */
+function useFocusGivenBack() {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+}
 
 /**
  * A sheet's frame in a browser, where the phone's sheet and its gesture and animation libraries
@@ -8,6 +20,7 @@ import { column, radius, space, useIsWide, useTheme } from '../../theme';
 export function SheetPanel({ heading, footer, tall, children }) {
   const { colors } = useTheme();
   const isWide = useIsWide();
+  useFocusGivenBack();
   return (
     <View style={[styles.window, isWide && styles.wideWindow]}>
       <View

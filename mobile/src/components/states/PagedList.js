@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PaneContext, space, useListColumn } from '../../theme';
+import { OpenRecordContext, PaneContext, space, useListColumn } from '../../theme';
 import { Button } from '../basics/Button';
-import { AsRowContext } from '../display/RecordRow';
+import { RowContext } from '../display/TableRow';
 import { SectionTitle } from '../layout/Card';
 import { Stack } from '../layout/Stack';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
@@ -13,6 +13,7 @@ import { dataOf, NoData, StaleNotice } from './Loaded';
 import { SteadyRow } from './SteadyRow';
 
 const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
+const TABLE_GAP = 2;
 const AT_ONCE = { minimumViewTime: 0 };
 
 export function NoMatch(props) {
@@ -48,7 +49,11 @@ export function PagedList({
   const { t } = useTranslation();
   const inset = [useListColumn(), styles.inset];
   const asRows = useContext(PaneContext) !== 'phone';
-  const rowGap = asRows || skeleton === 'rows' ? space.xs : space.md;
+  const openIds = Object.values(useContext(OpenRecordContext) ?? {});
+  const placeOf = ({ id, requestId = id }) =>
+    openIds.some((one) => one && [id, requestId].includes(one)) ? 'open' : 'listed';
+  const phoneGap = skeleton === 'rows' ? space.xs : space.md;
+  const rowGap = asRows ? TABLE_GAP : phoneGap;
   const hasData = dataOf(list) !== undefined;
   const shown = hasData ? items : [];
   const nothing = filtered ? <NoMatch /> : <EmptyState {...empty} />;
@@ -59,9 +64,9 @@ export function PagedList({
     return (
       <Stack gap="sm" style={[inset, { paddingBottom: rowGap }]}>
         {opensSection ? <SectionTitle title={section} /> : null}
-        <AsRowContext value={asRows}>
+        <RowContext value={asRows ? placeOf(item) : null}>
           <SteadyRow>{renderItem(item, index)}</SteadyRow>
-        </AsRowContext>
+        </RowContext>
       </Stack>
     );
   }

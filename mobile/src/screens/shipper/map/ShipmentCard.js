@@ -13,6 +13,7 @@ export function ShipmentCard({ shipment, onOpen }) {
   const { id, number, transporterName, truckNumber, tripStatus, expectedDelivery, position } =
     shipment;
   const isLate = latenessHours(shipment, now) > 0;
+  const party = dotted(transporterName, formatTruckNumber(truckNumber));
   return (
     <RecordCard
       number={`#${number}`}
@@ -22,7 +23,7 @@ export function ShipmentCard({ shipment, onOpen }) {
       }}
       title={formatRoute(shipment)}
       rows={[
-        { icon: 'truck-outline', text: dotted(transporterName, formatTruckNumber(truckNumber)) },
+        { icon: 'truck-outline', text: party },
         {
           icon: 'calendar-clock',
           text: t(isLate ? 'map.wasDue' : 'requests.due', {
@@ -31,6 +32,7 @@ export function ShipmentCard({ shipment, onOpen }) {
           tone: isLate ? 'red' : 'muted',
         },
       ]}
+      asRow={{ party }}
       figure={position ? t('map.seen', { age: formatAge(position.at, now) }) : t('map.noPosition')}
       figureTone={position ? undefined : 'muted'}
       onPress={() => onOpen(id)}

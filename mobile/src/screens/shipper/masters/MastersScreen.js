@@ -10,6 +10,7 @@ import {
   Screen,
   SearchField,
   Segmented,
+  Toolbar,
 } from '../../../components';
 import { useServerData } from '../../../hooks';
 import { ImportButton } from '../../common/imports/ImportButton';
@@ -58,14 +59,19 @@ export function MastersScreen() {
 
   const header = (
     <>
-      <Segmented
-        label={t('masters.list')}
-        options={Object.keys(KINDS).map((value) => ({ value, label: t(`masters.${value}.title`) }))}
-        value={kind}
-        onChange={setKind}
-      />
-      <SearchField onSearch={setSearch} />
-      {!search && <ImportButton kind={kind} FixSheet={EditSheet} />}
+      <Toolbar>
+        <Segmented
+          label={t('masters.list')}
+          options={Object.keys(KINDS).map((value) => ({
+            value,
+            label: t(`masters.${value}.title`),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+        <SearchField onSearch={setSearch} />
+        {!search && <ImportButton kind={kind} FixSheet={EditSheet} />}
+      </Toolbar>
       {!search && <LikelyPairs kind={kind} onPick={setPair} />}
     </>
   );

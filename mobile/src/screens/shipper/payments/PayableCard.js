@@ -1,7 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '#domain/money.js';
-import { Button, Card, Divider, Inline, Row, Stack, StatusPill, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  Divider,
+  Inline,
+  Row,
+  RowButton,
+  Stack,
+  StatusPill,
+  TableRow,
+  Text,
+  useIsTableRow,
+} from '../../../components';
 import { dotted, formatDay, formatDays, formatRoute } from '../../../format';
 import { useCan } from '../../../hooks';
 import { dueStatus } from '../../common/money/dueStatus';
@@ -25,35 +37,41 @@ export function PayableCard({ job, onPay }) {
   const { requestId, number, transporterName, cost, paid, ledger } = job;
   const canPay = useCan('managePayments') && isPositive(ledger.owed);
   const isPartPaid = isPositive(paid) && isPositive(ledger.owed);
+  const paidText =
+    isPartPaid && t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) });
+  const load = dotted(`#${number}`, formatRoute(job));
+  const status = <StatusPill soft {...dueStatus(ledger, t)} />;
+  const open = () => navigation.navigate('Request', { id: requestId });
+  const pay = { label: t('payments.record'), 'aria-label': t('payments.recordFor', { number }) };
+  if (useIsTableRow()) {
+    const cells = [
+      { share: 16, text: transporterName, bold: true },
+      { share: 18, text: load, tone: 'muted' },
+      { share: 28, text: dotted(ageText(job, t), paidText), tone: 'muted', isMinor: true },
+      { share: 19, node: status, isMinor: true },
+      { share: 12, text: keyFigure(job, t), bold: true, align: 'right' },
+    ];
+    const button = <RowButton {...pay} onPress={canPay && onPay} />;
+    return <TableRow cells={cells} right={button} onPress={open} />;
+  }
   return (
     <Card dense gap="sm">
-      <Row
-        title={transporterName}
-        hint={dotted(`#${number}`, formatRoute(job))}
-        onPress={() => navigation.navigate('Request', { id: requestId })}
-      />
+      <Row title={transporterName} hint={load} onPress={open} />
       <Inline wrap justify="space-between">
         <Text>{ageText(job, t)}</Text>
-        <StatusPill soft {...dueStatus(ledger, t)} />
+        {status}
       </Inline>
       <Divider />
       <Inline>
         <Stack gap="none" grow>
           <Text variant="heading">{keyFigure(job, t)}</Text>
-          {isPartPaid && (
+          {paidText && (
             <Text variant="meta" tone="muted">
-              {t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) })}
+              {paidText}
             </Text>
           )}
         </Stack>
-        {canPay && (
-          <Button
-            variant="tonal"
-            label={t('payments.record')}
-            aria-label={t('payments.recordFor', { number })}
-            onPress={onPay}
-          />
-        )}
+        {canPay && <Button variant="tonal" {...pay} onPress={onPay} />}
       </Inline>
     </Card>
   );

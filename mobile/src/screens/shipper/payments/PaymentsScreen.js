@@ -14,6 +14,7 @@ import {
   PagedList,
   PickerSheet,
   Screen,
+  Toolbar,
 } from '../../../components';
 import { dotted, formatDays } from '../../../format';
 import { useCan, useServerData, useServerList } from '../../../hooks';
@@ -29,6 +30,7 @@ function Owed({ total: { owed, overdue, toReturn, ageDays, name } }) {
   const { t } = useTranslation();
   return (
     <Hero
+      overList
       label={name ? t('payments.owedTo', { name }) : t('payments.owed')}
       value={formatRupees(owed)}
       hint={dotted(
@@ -59,7 +61,6 @@ export function PaymentsScreen() {
 
   const header = (
     <>
-      {total.owed && <Owed total={total} />}
       {missingTransfers.map(({ id, transporterName: name, net }) => (
         <Notice
           key={id}
@@ -71,16 +72,19 @@ export function PaymentsScreen() {
           }}
         />
       ))}
-      <Inline align="stretch">
-        <Button
-          grow
-          variant="tonal"
-          icon="calendar-month-outline"
-          label={t('payments.sheet.open')}
-          onPress={() => navigation.navigate('MonthSheet')}
-        />
-        <StatementButton grow partyId={transporterId || undefined} />
-      </Inline>
+      <Toolbar shares={[2, 1]}>
+        {total.owed && <Owed total={total} />}
+        <Inline align="stretch">
+          <Button
+            grow
+            variant="tonal"
+            icon="calendar-month-outline"
+            label={t('payments.sheet.open')}
+            onPress={() => navigation.navigate('MonthSheet')}
+          />
+          <StatementButton grow partyId={transporterId || undefined} />
+        </Inline>
+      </Toolbar>
       <Chips
         scroll
         label={t('common.show')}

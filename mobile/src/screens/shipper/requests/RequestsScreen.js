@@ -15,16 +15,10 @@ function RequestCard({ request, onPress }) {
   const { loadDate, transporterName, truckNumber, needs = [] } = request;
   // The card's figure already says that it waits for the award, or is late.
   const unsaid = needs.filter((need) => !['award', 'late'].includes(need));
+  const need = dotted(...unsaid.map((one) => t(`requests.needs.${one}`)));
+  const party = dotted(transporterName, truckNumber && formatTruckNumber(truckNumber));
   const rows = [
-    {
-      icon: 'alert-outline',
-      tone: 'amber',
-      text: dotted(...unsaid.map((need) => t(`requests.needs.${need}`))),
-    },
-    {
-      icon: 'domain',
-      text: dotted(transporterName, truckNumber && formatTruckNumber(truckNumber)),
-    },
+    { icon: 'domain', text: party },
     { icon: 'truck-outline', text: formatLoad(request) },
     {
       icon: 'calendar-outline',
@@ -36,7 +30,8 @@ function RequestCard({ request, onPress }) {
       number={captionOf(request, t)}
       status={requestStatus(request, t)}
       title={titleOf(request, t)}
-      rows={rows}
+      rows={[{ icon: 'alert-outline', tone: 'amber', text: need }, ...rows]}
+      asRow={{ party, rows, ...(need && { note: need, noteTone: 'amber' }) }}
       onPress={onPress}
       {...keyFigureOf(request, t)}
     />

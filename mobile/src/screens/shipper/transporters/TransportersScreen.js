@@ -9,6 +9,7 @@ import {
   SearchField,
   Segmented,
   StatusPill,
+  Toolbar,
 } from '../../../components';
 import { dotted } from '../../../format';
 import { Bell } from '../../common/Bell';
@@ -69,7 +70,7 @@ export function TransportersScreen() {
     />
   );
   const header = (
-    <>
+    <Toolbar>
       <Segmented
         label={t('transporters.list')}
         options={Object.keys(ICONS).map((value) => ({
@@ -81,7 +82,7 @@ export function TransportersScreen() {
       />
       <SearchField onSearch={setSearch} />
       {!search && !showsGroups && <ImportButton kind="transporters" />}
-    </>
+    </Toolbar>
   );
   return (
     <Screen

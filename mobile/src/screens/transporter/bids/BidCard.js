@@ -71,6 +71,7 @@ export function BidCard({ bid }) {
         { icon: 'history', text: quoteTrail(bid) },
         ...reasonRows(bid, t),
       ]}
+      asRow={{ party: bid.shipperName }}
       figure={price || withoutQuote}
       figureTone={price ? undefined : 'muted'}
       note={finalRank ? t('bids.rank', { rank: finalRank }) : null}

@@ -9,6 +9,7 @@ import {
   Screen,
   SearchField,
   Stack,
+  Toolbar,
 } from '../../../components';
 import { filterOptionsOf, formatCount } from '../../../format';
 import { useLastKnown, useServerList } from '../../../hooks';
@@ -50,19 +51,21 @@ export function BidsScreen({ navigation }) {
 
   const header = (
     <>
-      <Inline gap="xs">
-        <Stack grow>
-          <SearchField label={t('bids.search')} onSearch={setSearch} />
-        </Stack>
-        <ShipperFilterButton filter={filter} shippers={shippers} />
-      </Inline>
-      <Chips
-        scroll
-        label={t('bids.outcome')}
-        options={outcomes}
-        value={outcome}
-        onChange={setOutcome}
-      />
+      <Toolbar>
+        <Inline gap="xs">
+          <Stack grow>
+            <SearchField label={t('bids.search')} onSearch={setSearch} />
+          </Stack>
+          <ShipperFilterButton filter={filter} shippers={shippers} />
+        </Inline>
+        <Chips
+          scroll
+          label={t('bids.outcome')}
+          options={outcomes}
+          value={outcome}
+          onChange={setOutcome}
+        />
+      </Toolbar>
       <FilterNotice filter={filter} parties={shippers} />
       {!isNarrowed && (
         <RecentWinRate rate={recentWinRate} onPress={() => navigation.navigate('Routes')} />

@@ -40,7 +40,12 @@ export function RoutesScreen({ navigation }) {
     <>
       <FilterNotice filter={filter} parties={shippers} />
       {rates?.decided > 0 && (
-        <Hero label={t('bids.overall')} value={`${winShare(rates)}%`} hint={winCount(rates, t)} />
+        <Hero
+          overList
+          label={t('bids.overall')}
+          value={`${winShare(rates)}%`}
+          hint={winCount(rates, t)}
+        />
       )}
     </>
   );

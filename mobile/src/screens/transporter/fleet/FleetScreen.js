@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Loaded, Row, Screen, Stack } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Loaded,
+  Row,
+  Screen,
+  Stack,
+  TableOnDesk,
+} from '../../../components';
 import { useServerData } from '../../../hooks';
 import { ImportButton } from '../../common/imports/ImportButton';
 import { FLEET_KINDS } from './fleetKinds';
@@ -23,15 +32,17 @@ function FleetCard({ noun, fleet }) {
       ) : (
         <>
           <Stack gap="none">
-            {fleet[list].map((record) => (
-              <Row
-                key={record.id}
-                icon={icon}
-                title={nameOf(record)}
-                hint={detailsOf(record)}
-                onPress={() => setEditing(record)}
-              />
-            ))}
+            <TableOnDesk>
+              {fleet[list].map((record) => (
+                <Row
+                  key={record.id}
+                  icon={icon}
+                  title={nameOf(record)}
+                  hint={detailsOf(record)}
+                  onPress={() => setEditing(record)}
+                />
+              ))}
+            </TableOnDesk>
           </Stack>
           <Button variant="outlined" {...add} />
         </>

@@ -1,12 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isLot } from '#domain/lots.js';
 import { hasAuctionStarted, isAuction } from '#domain/requests.js';
 import { HOUR, msBetween } from '#domain/time.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
-import { Divider, Icon, Inline, Stack, Text, TimeLeft, Touchable } from '../../../components';
+import {
+  Divider,
+  Icon,
+  Inline,
+  Stack,
+  TableRow,
+  Text,
+  TimeLeft,
+  Touchable,
+  useIsTableRow,
+} from '../../../components';
 import {
   dotted,
   formatDay,
@@ -18,7 +27,7 @@ import {
   formatWeight,
 } from '../../../format';
 import { serverNow } from '../../../state/serverClock';
-import { PaneContext, space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
+import { space, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import { actionText } from './jobText';
 
 function timingOf(job, now, t) {
@@ -70,15 +79,35 @@ export function JobRow({ opensGroup, ...job }) {
   const truck = job.truckNumber
     ? formatTruckNumber(job.truckNumber)
     : formatTruckType(job.truckType);
-  const isOnDesk = useContext(PaneContext) !== 'phone';
   const open = () => navigation.navigate('Request', { id: job.requestId });
+  const load = dotted(formatRoute(job), times + formatWeight(job.weightKg));
+  const heading = opensGroup && (
+    <Text role="heading" aria-level={2} bold tone="muted">
+      {t(`jobs.groups.${job.group}`)}
+    </Text>
+  );
+  if (useIsTableRow()) {
+    const cells = [
+      { share: 11, text: load, bold: true },
+      { share: 10, text: formatLoadName(job), tone: 'muted' },
+      { share: 6, text: truck, tone: 'muted', isMinor: true },
+      { share: 7, text: timing, tone: timingTone, align: 'right' },
+      { share: 8, text: actionText(job, t), bold: true, tone, align: 'right' },
+    ];
+    return (
+      <Stack gap="none">
+        {heading}
+        <TableRow cells={cells} onPress={open} />
+      </Stack>
+    );
+  }
 
   const route = (
     <Text bold lines={lines}>
-      {dotted(formatRoute(job), times + formatWeight(job.weightKg))}
+      {load}
     </Text>
   );
-  const load = (
+  const name = (
     <Text variant="meta" tone="muted" lines={lines}>
       {dotted(formatLoadName(job), truck)}
     </Text>
@@ -98,25 +127,10 @@ export function JobRow({ opensGroup, ...job }) {
   );
   return (
     <Stack gap="none">
-      {opensGroup && (
-        <Text role="heading" aria-level={2} bold tone="muted">
-          {t(`jobs.groups.${job.group}`)}
-        </Text>
-      )}
-      <Touchable style={isOnDesk ? styles.oneLine : styles.twoLines} onPress={open}>
-        {isOnDesk ? (
-          <>
-            <View style={styles.route}>{route}</View>
-            <View style={styles.load}>{load}</View>
-            <View style={styles.timing}>{when}</View>
-            <View style={styles.action}>{action}</View>
-          </>
-        ) : (
-          <>
-            <Line words={route} end={when} />
-            <Line words={load} end={action} />
-          </>
-        )}
+      {heading}
+      <Touchable style={styles.twoLines} onPress={open}>
+        <Line words={route} end={when} />
+        <Line words={name} end={action} />
       </Touchable>
       <Divider />
     </Stack>
@@ -127,10 +141,5 @@ export const opensGroup = (rows, index) => rows[index - 1]?.group !== rows[index
 
 const styles = StyleSheet.create({
   twoLines: { minHeight: TOUCH_TARGET, paddingTop: space.xs, paddingBottom: space.sm },
-  oneLine: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  route: { flex: 5 },
-  load: { flex: 5 },
-  timing: { flex: 3, alignItems: 'flex-end' },
-  action: { flex: 4 },
   shrinks: { flexShrink: 1 },
 });

@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AGES } from '#domain/ledger.js';
 import { formatRupees, isPositive } from '#domain/money.js';
-import { Chips, dataOf, Hero, LabelValue, Notice, PagedList, Stack } from '../../../components';
+import {
+  Chips,
+  dataOf,
+  Hero,
+  LabelValue,
+  Notice,
+  PagedList,
+  Stack,
+  Toolbar,
+} from '../../../components';
 import { dotted, formatRoute } from '../../../format';
 import { useServerList } from '../../../hooks';
 import { AdjustmentRow, PaymentRow, TransferRow } from '../../common/money/EntryRows';
@@ -18,7 +27,12 @@ function Balance({ balance }) {
   const { owed, toReturn } = balance;
   return (
     <>
-      <Hero label={t('owed.total')} value={formatRupees(owed)} hint={dueText(balance, t)} />
+      <Hero
+        overList
+        label={t('owed.total')}
+        value={formatRupees(owed)}
+        hint={dueText(balance, t)}
+      />
       {isPositive(toReturn) && (
         <Notice
           tone="amber"
@@ -83,8 +97,10 @@ export function Account({ money, shipperId, owed, actions }) {
 
   const header = dataOf(money) && (
     <>
-      <Balance balance={money.summary} />
-      {actions}
+      <Toolbar shares={[2, 1]}>
+        <Balance balance={money.summary} />
+        {actions}
+      </Toolbar>
       <Chips
         scroll
         label={t('common.show')}

@@ -38,9 +38,10 @@ export function RequestDetailScreen({ route, navigation }) {
         {(request) => (
           <>
             <Standing request={request} />
+            {request.state === 'closed' && <QuotesCard request={request} />}
             <LoadCard request={request} />
             <DraftCard request={request} />
-            <QuotesCard request={request} />
+            {request.state !== 'closed' && <QuotesCard request={request} />}
             <TransporterCard request={request} />
             {!request.awardedQuoteId && <InviteesCard request={request} />}
             <PapersCard request={request} />
