@@ -134,3 +134,18 @@ test('a transporter blocked meanwhile leaves an open form, and is not awarded wi
   await phone.tap(/^Award to Sample Roadlines A/);
   await phone.see('Sample Roadlines A is blocked. Its quote still stands');
 });
+
+test("each side's records open after the other has closed its account", async () => {
+  for (const leaver of ['transporter', 'shipper']) {
+    const world = await createWorld(server, { transporters: 1 });
+    const { director, transporters } = world;
+    const request = await world.delivered(['50000']);
+    const [gone, as] =
+      leaver === 'shipper' ? [director, transporters[0]] : [transporters[0], director];
+    await gone.delete('/me');
+    const phone = await open(`/requests/${request.id}`, { as });
+    await phone.see('₹50,000');
+    await phone.page.goto(`/${leaver === 'shipper' ? 'money' : 'transporters'}/${gone.companyId}`);
+    await phone.see(leaver === 'shipper' ? '₹50,000' : 'This company has closed its account.');
+  }
+});

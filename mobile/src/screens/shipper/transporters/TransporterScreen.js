@@ -50,6 +50,14 @@ function Record({ transporter }) {
     { icon: 'trophy-outline', tone: 'good', label: t('transporters.wins'), value: winCount },
     onTimeTile(transporter, t),
   ];
+  if (!contact) {
+    return (
+      <>
+        <Notice tone="neutral" text={t('errors.company_closed')} />
+        <Tiles tiles={tiles} />
+      </>
+    );
+  }
   return (
     <>
       {status === 'blocked' && (

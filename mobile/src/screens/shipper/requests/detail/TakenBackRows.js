@@ -32,7 +32,9 @@ export function TakenBackRows({ request }) {
           right={mayAward && buttonFor(row)}
         />
       ))}
-      {chosen && <AwardSheet request={request} row={chosen} onClose={() => setChosen(null)} />}
+      {mayAward && chosen && (
+        <AwardSheet request={request} row={chosen} onClose={() => setChosen(null)} />
+      )}
     </>
   );
 }

@@ -24,10 +24,14 @@ export function TransporterCard({ request }) {
         value={dotted(award.driverName, award.driverPhone && formatPhone(award.driverPhone))}
       />
       <LabelValue selectable label={t('papers.lrNumber')} value={award.lrNumber} />
-      <ContactButtons
-        phone={contact.phone}
-        message={dotted(request.shipperName, `#${request.number}`, formatRoute(request))}
-      />
+      {contact ? (
+        <ContactButtons
+          phone={contact.phone}
+          message={dotted(request.shipperName, `#${request.number}`, formatRoute(request))}
+        />
+      ) : (
+        <Text tone="muted">{t('errors.company_closed')}</Text>
+      )}
     </Card>
   );
 }
