@@ -12,6 +12,7 @@ test('merging a duplicate consignee moves its requests to the keeper, and is log
   await phone.tap('Add consignee');
   await phone.type('Consignee name', 'M/s. SAMPLE Traders');
   await phone.see('Already in your list?');
+  await phone.type('Delivery address', 'Shed 9');
   await phone.tap('Save');
   await phone.see('Likely duplicates');
   const { items } = await world.director.get('/consignees');
@@ -21,7 +22,11 @@ test('merging a duplicate consignee moves its requests to the keeper, and is log
 
   await phone.tap(/and M\/s\. SAMPLE Traders/);
   await phone.control('Keep: Sample Traders').waitFor();
+  for (const address of ['Godown 4', 'Shed 9']) {
+    await phone.page.getByRole('dialog').getByText(address).waitFor();
+  }
   await phone.tap('Merge');
+  await phone.see('Its address will be Godown 4.');
   await phone.tap('Merge for good');
   await phone.see('2 requests moved to Sample Traders');
   await phone.seeNo('M/s. SAMPLE Traders');

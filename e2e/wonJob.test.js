@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, later, MINUTE } from '#domain/time.js';
+import { adjust } from '../server/test/support/accounts.js';
 import { signIn } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, report } from '../server/test/support/world.js';
@@ -92,6 +93,16 @@ test('the pickers offer the last free pair and mark one on another job, and a de
   await sheetsClosed(phone);
   const { award } = await world.detail(request);
   assert.deepEqual([award.truckNumber, award.driverName], [free.truckNumber, 'Sample Relief']);
+
+  await phone.tap('Change truck or driver');
+  await phone.tap(/^Driver:/);
+  await phone.tap(/Sample Second/);
+  const { truckId } = (await world.detail(onTheRoad)).award;
+  await owner.put(`/requests/${request.id}/assignment`, { truckId });
+  await phone.tap('Save');
+  await sheetsClosed(phone);
+  const { award: both } = await world.detail(request);
+  assert.deepEqual([both.truckId, both.driverName], [truckId, 'Sample Second']);
 });
 
 test('a saved truck is one truck however it is typed, and deleting it leaves its job whole', async () => {
@@ -201,4 +212,15 @@ test('backing out asks first, and the shipper sees the reason', async () => {
   const desk = await open(`/requests/${request.id}`, { as: world.director });
   await desk.see('Sample Roadlines A backed out');
   await desk.see('No driver is free');
+});
+
+test('the confirm card has the freight after a deduction, and the cancel sheet names who loses it', async () => {
+  const { world, request, phone } = await openJob('awarded');
+  await adjust(world, request, 'other', '-1500');
+  await phone.page.reload();
+  await phone.see('Freight ₹48,500 · Loading');
+  const director = await open(`/requests/${request.id}`, { as: world.director });
+  await director.tap('More actions');
+  await director.tap(/^Cancel/);
+  await director.see('Sample Roadlines A loses the job');
 });

@@ -15,6 +15,7 @@ import {
   wholePercent,
 } from '../src/format';
 import { i18n } from '../src/locales';
+import { reminderText } from '../src/screens/transporter/money/balanceText';
 
 const NOW = '2027-01-06T06:00:00.000Z';
 const ROUTE = {
@@ -98,4 +99,14 @@ test('a code from a newer server still gives a sentence', () => {
 
 test('one loss or one win among hundreds is never rounded away', () => {
   expect([0, 1, 250, 499, 500].map((part) => wholePercent(part, 500))).toEqual([0, 1, 50, 99, 100]);
+});
+
+test('a reminder lists each of fifty overdue jobs, none that is not started, and adds up', async () => {
+  await i18n.changeLanguage('en');
+  const jobOf = (number, overdue) => ({ ...ROUTE, id: number, number, ledger: { overdue } });
+  const late = Array.from({ length: 50 }, (_, at) => jobOf(1001 + at, '1000.00'));
+  const balance = { owed: '90000.00', overdue: '50000.00', jobs: [jobOf(999, '0.00'), ...late] };
+  const [opening, lines] = reminderText(balance, 'Sample Roadlines', i18n.t).split('\n\n');
+  expect(opening).toContain('₹50,000');
+  expect(lines.split('\n')).toEqual(late.map(({ number }) => `#${number} ₹1,000`));
 });

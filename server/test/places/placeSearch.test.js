@@ -38,6 +38,7 @@ describe('the first town found', () => {
       ['mahad-mh', '402302'],
       ['gyanpur-up', '221309'],
       ['dungarpur-rj', '314023'],
+      ['ahmedabad-gj', 'Plot 9, 380001'],
       ['abu-road-rj', 'Abu Road'],
       [null, 'Xyzabadpur village', '', '%', '🚛', '000000', undefined],
     ],
