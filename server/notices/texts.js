@@ -5,7 +5,7 @@ import { PLACEHOLDER } from '../config/gatewayFile.js';
 export const TEXTS = {
   code: {
     en: '{code} is your Freight Bidding sign-in code. Do not share it.',
-    hi: '{code} आपका Freight Bidding साइन-इन कोड है। इसे किसी को न बताएँ।',
+    hi: '{code} आपका Freight Bidding लॉग इन कोड है। इसे किसी को न बताएँ।',
   },
   join: {
     en: '{company} invites you to Freight Bidding. Join: {link}',
