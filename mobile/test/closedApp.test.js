@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as BackgroundTask from 'expo-background-task';
+import { File, Paths } from 'expo-file-system';
 import { getInitialURL } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
@@ -10,9 +11,10 @@ import { AppState, Linking } from 'react-native';
 import { HOUR, later } from '#domain/time.js';
 import '../src/background/task';
 import { call } from '../src/services/api';
-import { queueStatus } from '../src/services/outbox/entries';
+import { queuePaper, queueStatus } from '../src/services/outbox/entries';
 import { signOut } from '../src/services/signOut';
 import { saveSession, useSession } from '../src/state/session';
+import { withPhoneUploads } from './support/phoneUploads';
 import { withRealServer } from './support/realServer';
 import { renderApp, untilLive } from './support/renderApp';
 
@@ -26,6 +28,7 @@ jest.mock('expo-background-task', () => ({
 }));
 
 const real = withRealServer();
+withPhoneUploads();
 const [[taskName, runTask]] = TaskManager.defineTask.mock.calls;
 const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
 
@@ -80,6 +83,30 @@ test('it sends waiting statuses in order, and shares one refresh with the app', 
   requests.mockRestore();
   const { tripEvents } = await world.detail(request);
   expect(tripEvents.map(({ status }) => status)).toEqual(['loaded', 'on_way', 'reached']);
+});
+
+test('it keeps a waiting paper while there is no signal, and then sends it once', async () => {
+  const world = await real.createWorld(real.server);
+  const request = await world.inTransit();
+  const [transporter] = world.transporters;
+  const picked = new File(Paths.cache, 'lr.pdf');
+  picked.create({ overwrite: true });
+  picked.write('%PDF-1.4\n%%EOF\n');
+  await saveSession(transporter);
+  await queuePaper(request, { kind: 'lr', lrNumber: '4512' }, picked.uri);
+  await closeAppOf(transporter);
+  const waiting = async () => (await AsyncStorage.getAllKeys()).filter((key) => /outbox/.test(key));
+
+  // A server that does not answer as ours does is the same as no signal.
+  process.env.EXPO_PUBLIC_SERVER_URL = `${real.server.url}/map/nowhere`;
+  expect(await runTask()).toBe(Failed);
+  process.env.EXPO_PUBLIC_SERVER_URL = real.server.url;
+  expect(await waiting()).toHaveLength(1);
+
+  expect(await Promise.all([runTask(), runTask()])).toEqual([Success, Success]);
+  const { documents, award } = await world.detail(request);
+  expect(documents).toMatchObject([{ kind: 'lr', contentType: 'application/pdf' }]);
+  expect([award.lrNumber, await waiting()]).toEqual(['4512', []]);
 });
 
 test('a session that cannot be read on a locked phone is kept', async () => {

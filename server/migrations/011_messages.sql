@@ -19,7 +19,8 @@ create table messages (
   phone text,
   tried_at timestamptz,
   try_count integer not null default 0,
-  timeout_count integer not null default 0
+  -- Whether the gateway said that it took it. One that stayed silent may or may not have.
+  is_taken boolean not null default false
 );
 create index messages_due on messages (due_at) where state <> 'sent';
 create index messages_by_reader on messages (reader_id) where state <> 'sent';

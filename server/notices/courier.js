@@ -19,11 +19,12 @@ const RETRY_AFTER = 30 * SECOND;
 const DEAD_AFTER = 50 * SECOND;
 const SHUTDOWN_GRACE = 4 * SECOND;
 const ALERT = 'notice_gateway_failing';
+const SILENCE = new Error('No answer');
 
 /** Hands queued messages to the gateway. No transaction is open, and no call waits, while it answers. */
 export function createCourier(app) {
   const { db, clock, config, alerts, logger } = app;
-  /** Each send under way, with the way to give up on it. */
+  /** Each send under way, with its `controller` and the time at which it `endsAt`. */
   const underWay = new Map();
   let isStopping = false;
 
@@ -42,7 +43,7 @@ export function createCourier(app) {
       .filter(({ requestId }) => requestId)
       .map(({ companyId, requestId }) => ({ to: [companyId], type: 'request.changed', requestId }));
     return db.transaction((tx) =>
-      Promise.all([markSent(tx, rows), app.channel.publish(tx, events)]),
+      Promise.all([markSent(tx, rows, { isTaken: true }), app.channel.publish(tx, events)]),
     );
   }
 
@@ -52,9 +53,13 @@ export function createCourier(app) {
     try {
       await callGateway(config.gateways.notice, message, signal);
     } catch (error) {
-      const why = signal.aborted ? 'It did not answer in time' : error.message;
-      alerts.raise(ALERT, `The notice gateway failed, and will be tried again: ${why}.`);
-      return putOff(db, rows, later(clock.now(), RETRY_AFTER), { timedOut: signal.aborted });
+      // It has the message and may well have sent it, so another try could tell the reader twice.
+      if (signal.reason === SILENCE) {
+        alerts.raise(ALERT, 'The notice gateway did not answer. That message is not sent again.');
+        return markSent(db, rows, { isTaken: false });
+      }
+      alerts.raise(ALERT, `The notice gateway failed, and will be tried again: ${error.message}.`);
+      return putOff(db, rows, later(clock.now(), RETRY_AFTER));
     }
     alerts.clear(ALERT);
     return noteSent(rows);
@@ -62,19 +67,17 @@ export function createCourier(app) {
 
   function start(claimed) {
     const controller = new AbortController();
-    const giveUpIn = (ms) => setTimeout(() => controller.abort(), ms).unref();
-    const timer = giveUpIn(GATEWAY_TIMEOUT);
     const sending = send(claimed, controller.signal)
       .catch((error) => logger.error({ error: loggable(error) }, 'A message was not recorded'))
-      .finally(() => {
-        clearTimeout(timer);
-        underWay.delete(sending);
-      });
-    underWay.set(sending, giveUpIn);
+      .finally(() => underWay.delete(sending));
+    underWay.set(sending, { controller, endsAt: later(clock.now(), GATEWAY_TIMEOUT) });
   }
 
   return {
     async nextRound() {
+      for (const { controller, endsAt } of underWay.values()) {
+        if (endsAt <= clock.now()) controller.abort(SILENCE);
+      }
       for (let turn = 0; turn < MOST_READERS_A_ROUND; turn += 1) {
         if (isStopping || underWay.size >= MOST_AT_ONCE) return;
         const readerId = await findDueReader(db, clock.now());
@@ -89,7 +92,9 @@ export function createCourier(app) {
     async stop(rounds) {
       isStopping = true;
       await rounds;
-      for (const giveUpIn of underWay.values()) giveUpIn(SHUTDOWN_GRACE);
+      for (const { controller } of underWay.values()) {
+        setTimeout(() => controller.abort(), SHUTDOWN_GRACE).unref();
+      }
       await Promise.all(underWay.keys());
     },
   };

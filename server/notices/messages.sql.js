@@ -91,12 +91,11 @@ const idsOf = (rows) => rows.map(({ id }) => id);
 export const dropMessages = (db, rows) =>
   rows.length > 0 && db.query('delete from messages where id = any($1::uuid[])', [idsOf(rows)]);
 
-export const putOff = (db, rows, until, { timedOut = false } = {}) =>
-  db.query(
-    `update messages set state = 'waiting', due_at = $2, timeout_count = timeout_count + $3
-     where id = any($1::uuid[])`,
-    [idsOf(rows), until, Number(timedOut)],
-  );
+export const putOff = (db, rows, until) =>
+  db.query(`update messages set state = 'waiting', due_at = $2 where id = any($1::uuid[])`, [
+    idsOf(rows),
+    until,
+  ]);
 
 export const markSending = (tx, rows, { phone, now, until }) =>
   tx.query(
@@ -106,8 +105,11 @@ export const markSending = (tx, rows, { phone, now, until }) =>
     [idsOf(rows), phone, now, until],
   );
 
-export const markSent = (tx, rows) =>
-  tx.query(`update messages set state = 'sent' where id = any($1::uuid[])`, [idsOf(rows)]);
+export const markSent = (tx, rows, { isTaken }) =>
+  tx.query(`update messages set state = 'sent', is_taken = $2 where id = any($1::uuid[])`, [
+    idsOf(rows),
+    isTaken,
+  ]);
 
 export const dropSeen = (db, readerId, requestId) =>
   db.query(`delete from messages where reader_id = $1 and request_id = $2 and state = 'waiting'`, [
@@ -128,7 +130,7 @@ export async function findReach(tx, requestId, companyIds) {
        ) as phone
      from unnest($2::uuid[]) c (id) left join (
        select reader_id, max(tried_at) as messaged_at from messages
-       where request_id = $1 and state = 'sent' group by reader_id
+       where request_id = $1 and state = 'sent' and is_taken group by reader_id
      ) sent on sent.reader_id = c.id`,
     [requestId, companyIds],
   );

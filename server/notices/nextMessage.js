@@ -13,8 +13,6 @@ const PACE = 15 * MINUTE;
 /** A message that comes with less than this to go is of no use, so it does not wait for the pace. */
 const TIME_TO_QUOTE = 2 * MINUTE;
 const MOST_TRIES = 120;
-/** A gateway that did not answer may have sent it each time. */
-const MOST_TIMEOUTS = 3;
 /** The longest value that a registered template's variable takes. */
 const LONGEST_PART = 30;
 
@@ -22,7 +20,7 @@ const isJoin = ({ kind }) => kind === 'join';
 const closeOf = ({ tasks }) => tasks?.find(({ type }) => type === 'quote')?.dueAt;
 
 function isStillNews(row, now) {
-  if (row.tryCount >= MOST_TRIES || row.timeoutCount >= MOST_TIMEOUTS || row.isRead) return false;
+  if (row.tryCount >= MOST_TRIES || row.isRead) return false;
   if (row.kind === 'won') return Boolean(row.tasks?.some(({ type }) => type === 'confirm'));
   if (row.isBlocked || (row.kind === 'invited' && row.seenAt)) return false;
   return isJoin(row) || closeOf(row) > now;

@@ -182,6 +182,23 @@ test('a failed message is tried again after a restart, and a silent gateway hold
   assert.deepEqual(await after(MINUTE), []);
 });
 
+test('a gateway that stays silent is not sent the message again, and nobody counts as messaged', async (t) => {
+  const { gateway, server, world, after } = await setUp(t);
+  const request = await world.publish();
+  gateway.answer = () => {};
+  server.clock.advance(DELAY);
+  await eventually(() => assert.equal(gateway.calls.length, 1));
+  assert.deepEqual(templates(await after(25 * SECOND)), ['invited_en']);
+  assert.deepEqual(server.app.alerts.list(), ['notice_gateway_failing']);
+
+  gateway.answer = (res) => res.end();
+  await world.publish();
+  assert.deepEqual(await after(DELAY), []);
+  assert.deepEqual(templates(await after(15 * MINUTE)), ['invited_en']);
+  assert.equal((await world.detail(request)).invitees[0].messagedAt, null);
+  assert.deepEqual(server.app.alerts.list(), []);
+});
+
 test('several processes send each message once', { skip: !TEST_DATABASE_URL }, async (t) => {
   const { gateway, take, env } = await noticeGateway(t, { NOTICE_DELAY_SECONDS: '0' });
   gateway.answer = (res) => setTimeout(() => res.end(), 700);
