@@ -44,7 +44,9 @@ beforeEach(async () => {
     user: { id: 'u1', role: 'transporter', canSeePrices: true },
     accessToken: 'token',
   });
-  call.mockImplementation(async () => useSession.getState().user);
+  call.mockImplementation(async (path) =>
+    path === '/notifications' ? { items: [] } : useSession.getState().user,
+  );
   renewToken.mockResolvedValue();
   stops = [startLiveUpdates()];
   sockets[0].accept();
