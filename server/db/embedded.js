@@ -49,6 +49,15 @@ export async function openEmbedded(folder) {
   }
   const upkeep = setInterval(keepUp, UPKEEP_EVERY_MS).unref();
 
+  const transaction = (work, mode) =>
+    new Promise((resolve, reject) => {
+      const run = (endTurn) =>
+        runTransaction(connection, work, { ...mode, onLastSent: endTurn })
+          .then(resolve, reject)
+          .then(endTurn);
+      inTurn(() => new Promise(run));
+    });
+
   async function close() {
     clearInterval(upkeep);
     await client.end();
@@ -62,7 +71,7 @@ export async function openEmbedded(folder) {
     withoutUpkeep,
     // A lone query needs its turn only to be sent: the engine answers in order.
     query: (sql, params) => inTurn(() => [connection.query(sql, params)]).then(([rows]) => rows),
-    transaction: (work, mode) => inTurn(() => runTransaction(connection, work, mode)),
+    transaction,
     async listen(channel, { onMessage }) {
       client.on('notification', (news) => news.channel === channel && onMessage(news.payload));
       await db.query(`LISTEN ${pg.escapeIdentifier(channel)}`);

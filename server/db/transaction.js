@@ -5,13 +5,24 @@ const ignore = () => {};
 /**
  * Runs `work` in a transaction on a connection that nobody else is using. The connection gives
  * `query(sql, params)` -> rows, and `script(sql)` -> the command tag of a statement.
+ * `tx.endWith(queries)` lets the COMMIT follow those queries without waiting for their answers.
+ * `onLastSent` is called once the connection can take another's queries.
  */
-export async function runTransaction(connection, work, { readOnlySnapshot = false } = {}) {
+export async function runTransaction(
+  connection,
+  work,
+  { readOnlySnapshot = false, onLastSent } = {},
+) {
   let isOpen = true;
   // A branch of a failed Promise.all may run on after the connection has gone to someone else.
   const whileOpen = (send) => (sql, params) =>
     isOpen ? send(sql, params) : Promise.reject(new Error('The transaction has ended.'));
-  const tx = { query: whileOpen(connection.query), script: whileOpen(connection.script) };
+  let last;
+  const tx = {
+    query: whileOpen(connection.query),
+    script: whileOpen(connection.script),
+    endWith: (queries) => void (last = queries).catch(ignore),
+  };
 
   // Not awaited, so that it travels with the first queries. If it fails, so do they.
   connection.script(readOnlySnapshot ? BEGIN_SNAPSHOT : 'BEGIN').catch(ignore);
@@ -24,7 +35,11 @@ export async function runTransaction(connection, work, { readOnlySnapshot = fals
     throw error;
   }
   isOpen = false;
-  if ((await connection.script('COMMIT')) !== 'COMMIT') {
+  const committing = connection.script('COMMIT');
+  onLastSent?.();
+  const tag = await committing;
+  await last;
+  if (tag !== 'COMMIT') {
     throw new Error('The transaction was rolled back, because one of its queries failed.');
   }
   return result;

@@ -42,7 +42,8 @@ export function allow(...declared) {
       for (const { name, isAmount } of fields) {
         if (record[name] === undefined) continue;
         shown[name] = record[name];
-        if (isAmount && requestId && Number(record[name])) viewer?.looks?.add(requestId);
+        if (isAmount && viewer?.looks && requestId && Number(record[name]))
+          viewer.looks.add(requestId);
       }
       for (const [name, inner] of nested) {
         if (record[name] !== undefined) shown[name] = inner(viewer, record[name], requestId);

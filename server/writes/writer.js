@@ -63,7 +63,7 @@ export function createWriter(app) {
     Object.assign(unit, { actor: null, now: lockedAt });
     for (const tender of tenders.values()) runAutoBids({ unit, tender, now: unit.now });
     for (const tender of tenders.values()) tender.finish();
-    await unit.flush(app.channel);
+    tx.endWith(unit.flush(app.channel));
     return { results, tenders };
   }
 

@@ -69,6 +69,12 @@ test('a transaction that hides a failed query is not reported as committed', asy
   assert.equal(await has(20), false);
 });
 
+test('a failed query that the commit did not wait for is reported, and undoes the rest', async () => {
+  const ending = async (tx) => tx.endWith(Promise.all([add(tx, 25), add(tx, 25)]));
+  await assert.rejects(db.transaction(ending), isRetryable);
+  assert.equal(await has(25), false);
+});
+
 test('a transaction takes no query after its end, and a snapshot no write', async () => {
   await assert.rejects(add(await db.transaction(async (tx) => tx), 30), /has ended/);
   const writing = db.transaction((tx) => add(tx, 30), { readOnlySnapshot: true });
