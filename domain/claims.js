@@ -6,10 +6,11 @@ export const CLAIM_KINDS = ['detention', 'unloading', 'weighbridge', 'other'];
 export const isPricedByWeight = (award, quote) =>
   quote?.id === award.quoteId && quote.basis !== 'truck';
 
-/** The freight of the weighed quantity, less what was agreed and what weighing has changed already. */
-export function weighbridgeDifference({ amount, quote, adjustments }, weighedKg) {
+/** The freight of the weighed quantity, less what was agreed, and what weighing has changed or asks for already. */
+export function weighbridgeDifference({ amount, quote, adjustments, claims }, weighedKg) {
   const { amountTotal } = priceOf({ basis: quote.basis, amount: typedFigureOf(quote) }, weighedKg);
-  const earlier = adjustments.filter(({ kind }) => kind === 'weighbridge');
+  const open = claims.filter(({ state }) => state === 'open');
+  const earlier = [...adjustments, ...open].filter(({ kind }) => kind === 'weighbridge');
   return subtract(amountTotal, sum([amount, ...earlier.map((one) => one.amount)]));
 }
 

@@ -13,6 +13,7 @@ import {
   findBilledAwards,
   findBillFacts,
   findLastBill,
+  findLastBilledBank,
   findLastOfSeries,
   findUnbilled,
 } from './bills.sql.js';
@@ -100,7 +101,7 @@ async function contentOf({ tx, viewer }, jobs) {
   const [own, theirs, last, facts] = await Promise.all([
     billingOf(tx, viewer.companyId),
     billingOf(tx, shipperId),
-    findLastBill(tx, accountOf(viewer, shipperId)),
+    findLastBilledBank(tx, accountOf(viewer, shipperId)),
     findBillFacts(
       tx,
       jobs.map(({ award }) => award.id),

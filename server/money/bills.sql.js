@@ -24,8 +24,19 @@ export const findLastBill = (tx, account) =>
   first(
     run(
       tx,
-      sql`select number, year, content -> 'transporter' -> 'bank' as bank
-        from bills where ${inAccount(account)} order by seq desc limit 1`,
+      sql`select number, year from bills where ${inAccount(account)} order by seq desc limit 1`,
+    ),
+  );
+
+/** A cancelled bill may never have been read, so its account counts only where none stands. */
+export const findLastBilledBank = (tx, account) =>
+  first(
+    run(
+      tx,
+      sql`select content -> 'transporter' -> 'bank' as bank from bills where id = (
+        select id from bills where ${inAccount(account)}
+        order by cancelled_at is null desc, seq desc limit 1
+      )`,
     ),
   );
 

@@ -8,11 +8,11 @@ import { ownAwardRecord, ownAwards } from '../writes/ownership.js';
 import { findAdjustments, findClaims } from './ledger.sql.js';
 import { addAdjustment, announce, awardNamed } from './payments.js';
 
-function amountOf({ tender, input }, award, adjustments) {
+function amountOf({ tender, input }, award, entries) {
   if (input.amount) return input.amount;
   const { quote } = tender.seatOf(award);
   ensure(input.weighedKg && isPricedByWeight(award, quote), 'required', { field: 'amount' });
-  const difference = weighbridgeDifference({ ...award, quote, adjustments }, input.weighedKg);
+  const difference = weighbridgeDifference({ ...award, ...entries, quote }, input.weighedKg);
   ensure(isPositive(difference), 'weighed_no_more', { field: 'weighedKg' });
   ensureWithinLimit(difference, 'weighedKg');
   return difference;
@@ -23,16 +23,16 @@ export async function makeClaim(context) {
   const award = found(awardNamed(ownAwards(context), input));
   const { kind, reason, weighedKg = null, documentId = null, deductionId = null } = input;
   const ofAward = ({ awardId }) => awardId === award.id;
-  const [allAdjustments, claims, paper] = await Promise.all([
+  const [allAdjustments, allClaims, paper] = await Promise.all([
     findAdjustments(tx, award.requestId),
     findClaims(tx, award.requestId),
     documentId && findRecord(tx, 'documents', documentId),
   ]);
-  const adjustments = allAdjustments.filter(ofAward);
+  const [adjustments, claims] = [allAdjustments.filter(ofAward), allClaims.filter(ofAward)];
   const limit = LIMITS.claimsPerRequest;
-  ensure(claims.filter(ofAward).length < limit, 'too_many', { params: { limit } });
+  ensure(claims.length < limit, 'too_many', { params: { limit } });
   if (documentId) found(paper && ofAward(paper) && !paper.removed, 'documentId');
-  const amount = amountOf(context, award, adjustments);
+  const amount = amountOf(context, award, { adjustments, claims });
   if (deductionId) {
     const deduction = found(
       adjustments.find(({ id }) => id === deductionId),

@@ -27,10 +27,10 @@ const COLUMNS = [
 // What is missing is left as a blank to fill in by hand.
 const field = (label, text) => ({ text: `${label}: ${text ?? '____________________'}` });
 
-const partyParts = (label, { name, address, gstin }) => [
+const partyParts = (label, { name, address, gstin }, words) => [
   small(label),
   { text: name, size: 12, bold: true },
-  { text: address },
+  address ? { text: address } : field(words.address),
   field(gstin && isTransporterId(gstin) ? 'Transporter ID' : 'GSTIN', gstin),
 ];
 
@@ -126,8 +126,8 @@ export function billPdf({ bill, language }) {
       ]),
       sideBySide(
         [
-          [...partyParts(words.billedBy, transporter), field('PAN', transporter.pan)],
-          partyParts(words.billedTo, bill.shipper),
+          [...partyParts(words.billedBy, transporter, words), field('PAN', transporter.pan)],
+          partyParts(words.billedTo, bill.shipper, words),
         ],
         { gap: 10 },
       ),

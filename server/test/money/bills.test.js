@@ -121,7 +121,7 @@ test("a bill takes one shipper's delivered loads, each once, and a refusal uses 
     [second.id],
   );
   const [withoutDetails] = await world.director.all('/bills');
-  assert.match(await printed(me, withoutDetails), /GSTIN: _+ PAN: _+/);
+  assert.match(await printed(me, withoutDetails), /Address: _+ GSTIN: _+ PAN: _+/);
 });
 
 test('numbers continue an own series without gaps, and start again each financial year', async () => {
@@ -178,9 +178,15 @@ test("the bank account is the founder's to change, and a change is pointed out t
 
   await me.put('/billing', { bank });
   assert.deepEqual([(await bankNews(director)).length, await bankNews(staff)], [1, []]);
-  assert.match(
+  const load = await world.delivered();
+  const warning = await bill(me, [load]);
+  assert.match(await printed(director, warning), /differs from the last bill/);
+  // Cancelling that bill does not make the warning go away.
+  await cancel(me, warning);
+  assert.match(await printed(director, await bill(me, [load])), /differs from the last bill/);
+  assert.doesNotMatch(
     await printed(director, await bill(me, [await world.delivered()])),
-    /differs from the last bill/,
+    /differs/,
   );
   const choices = () => director.get(`/transfer-choices?transporterId=${me.companyId}`);
   assert.ok((await choices()).bankChangedAt);
@@ -247,8 +253,12 @@ test('the weighed quantity works a claim out, at the rate that was typed', async
   const byTonne = await deliveredAt(world, 'tonne', '1565', 9250);
   const first = await weighed(byTonne, '9.4 t');
   assert.deepEqual(only(first, 'amount weighedKg'), { amount: '234.75', weighedKg: 9400 });
+  // The same kilos cannot be asked for twice, before the answer or after it.
+  await refused(weighed(byTonne, 9400), 'weighed_no_more', { field: 'weighedKg' });
   await answer(world, first, { accept: true });
   await refused(weighed(byTonne, 9400), 'weighed_no_more', { field: 'weighedKg' });
+  const second = await weighed(byTonne, 9500);
+  assert.deepEqual([second.amount, (await weighed(byTonne, 9600)).amount], ['156.50', '156.50']);
   assert.equal(
     (await weighed(await deliveredAt(world, 'kg', '5.55', 9000), '9,120')).amount,
     '666.00',
