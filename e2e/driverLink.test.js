@@ -21,6 +21,7 @@ test('a driver with a WhatsApp link loads, shares position, delivers and sends t
   const world = await createWorld(server, { transporters: 1 });
   const [owner] = world.transporters;
   const request = await world.awarded(undefined, {
+    pickup: { text: 'Sample Mills, Plot 12, GIDC', placeId: 'vapi-gj' },
     drop: { text: '<b>Godown</b> 4', placeId: 'indore-mp' },
   });
   await dispatch(owner, request);
@@ -29,6 +30,7 @@ test('a driver with a WhatsApp link loads, shares position, delivers and sends t
   const message = chat.searchParams.get('text');
   assert.equal(`+${chat.pathname.slice(1)}`, (await world.detail(request)).award.driverPhone);
   assert.match(message, /Sample Mills, Plot 12, GIDC, वापी\n[^]*Sample Traders, .*, इंदौर\n/);
+  assert.doesNotMatch(message, /Sample Mills, Sample Mills/);
   await office.control('लिंक बंद करें').scrollIntoViewIfNeeded();
   await office.screenshot('driver-link-office');
 
@@ -38,6 +40,7 @@ test('a driver with a WhatsApp link loads, shares position, delivers and sends t
     permissions: ['geolocation'],
   });
   await driver.see('Sample Traders, <b>Godown</b> 4');
+  await driver.see(/^Sample Mills, Plot 12, GIDC$/);
   // A phone has Hindi letters, and does not fetch the font.
   const sizes = await driver.page.evaluate(() =>
     performance

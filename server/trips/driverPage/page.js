@@ -192,14 +192,17 @@ function positionCard() {
   return element('section', {}, button(say(isSharing ? 'stopSharing' : 'share'), toggle), note);
 }
 
-const addressOf = (when, name, place) =>
-  element(
+function addressOf(when, name, place) {
+  const { text, town } = place;
+  const parts = [!text?.startsWith(name) && name, text !== town && text];
+  return element(
     'div',
     {},
     line('muted', when),
     element('h2', {}, townOf(place)),
-    line('', [name, place.text !== place.town && place.text].filter(Boolean).join(', ')),
+    line('', parts.filter(Boolean).join(', ')),
   );
+}
 
 function addressCard({ pickup, drop, loadDate, expectedDelivery, shipperName, consigneeName }) {
   const time = timeText(expectedDelivery, { ...DAY, ...TIME });

@@ -9,6 +9,11 @@ import { IconLine } from './Row';
 import { StatusPill } from './StatusPill';
 import { useIsTableRow } from './TableRow';
 
+const SHORT_NUMBER = 8;
+
+/** A short number leaves room for a Hindi status with an amount, on one line. */
+const pillWidthBeside = (number) => (number?.length <= SHORT_NUMBER ? '70%' : '60%');
+
 /**
  * One record in a list. `status` is a pill's props, `rows` are `{icon, text, tone}` (empty ones are
  * skipped), `figure` is the one thing to read first and `note` stands opposite it. `asRow` holds the
@@ -39,7 +44,7 @@ function WholeCard({
             {number}
           </Text>
           {status && (
-            <View style={{ maxWidth: isLargeText ? '100%' : '60%' }}>
+            <View style={{ maxWidth: isLargeText ? '100%' : pillWidthBeside(number) }}>
               <StatusPill {...status} />
             </View>
           )}

@@ -7,8 +7,10 @@ import { patchCachedRequest } from '../../../services/queryClient';
 import { shareOnWhatsApp } from '../../common/contact';
 import { toastFailure } from '../../common/toastFailure';
 
-const addressOf = (name, place) =>
-  [...new Set([name, place.text, formatTown(place)])].filter(Boolean).join(', ');
+function addressOf(name, place) {
+  const parts = [!place.text?.startsWith(name) && name, place.text, formatTown(place)];
+  return [...new Set(parts)].filter(Boolean).join(', ');
+}
 
 function messageOf(request, url, t) {
   return t('trip.driverLink.message', {
