@@ -82,6 +82,7 @@ test("the worked example reads the same on both sides' screens, and its reminder
   await seeAll(director, ['₹3,92,000', '₹4,18,708.50', 'Undone by Sample Director: It bounced']);
 
   const transporter = await open(`/money/${mills.director.companyId}`, { as: me });
+  await transporter.see(/^Due, .* days$/);
   await transporter.tap('Remind');
   const link = await linkOpenedBy(transporter, 'Send on WhatsApp');
   assert.match(

@@ -40,6 +40,11 @@ test('the Director sees who was reached, and chases the rest in one tap', async 
   assert.equal(await director.control('Call Sample Roadlines C').count(), 1);
   assert.equal(await director.control('Call Sample Roadlines A').count(), 0);
   await director.screenshot('reach-en');
+
+  const inHindi = await open(`/requests/${request.id}`, { as: world.director, language: 'hi' });
+  for (const words of [/^देखा: /, /^मैसेज गया: /, 'खोला नहीं']) await inHindi.see(words);
+  await inHindi.text('बुलाए गए (4)').evaluate((title) => title.scrollIntoView());
+  await inHindi.screenshot('reach-hi');
 });
 
 test("a link in a phone's browser offers the installed app", async () => {

@@ -199,6 +199,18 @@ test('a gateway that stays silent is not sent the message again, and nobody coun
   assert.deepEqual(server.app.alerts.list(), []);
 });
 
+test('a message that a stop cuts short is not lost', async (t) => {
+  const { gateway, server, world, after, start, take } = await setUp(t);
+  await world.publish();
+  gateway.answer = () => {};
+  server.clock.advance(DELAY);
+  await eventually(() => assert.equal(take().length, 1));
+  await server.close();
+  gateway.answer = (res) => res.end();
+  await start(server.clock.now());
+  assert.deepEqual(templates(await after(MINUTE)), ['invited_en']);
+});
+
 test('several processes send each message once', { skip: !TEST_DATABASE_URL }, async (t) => {
   const { gateway, take, env } = await noticeGateway(t, { NOTICE_DELAY_SECONDS: '0' });
   gateway.answer = (res) => setTimeout(() => res.end(), 700);
