@@ -1,3 +1,4 @@
+import { tally } from './lists.js';
 import { awardNeedsReason } from './ranking.js';
 
 // A lot is a sealed request for several trucks. It is one request, with one deadline and one seat
@@ -16,7 +17,7 @@ export const isWantedTogether = (request) =>
 /** The trucks that this request stands for. */
 export const trucksOn = ({ truckCount, trucksElsewhere }) => truckCount - trucksElsewhere;
 
-export const trucksIn = (lines) => lines.reduce((sum, { truckCount }) => sum + truckCount, 0);
+export const trucksIn = (lines) => tally(lines, 'truckCount');
 
 /** A truck that its transporter backed out of is not asked of it again. */
 export const trucksUsedBy = (jobs, companyId) =>

@@ -5,7 +5,7 @@ export const PAPER_KINDS = ['lr', 'pod', 'freight_bill', 'invoice', 'eway_bill',
 /** Stored as they came, since every browser shows them. */
 export const SHOWN_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
 /** What iPhones and office scanners save. The server stores them as one of those. */
-export const CONVERTED_TYPES = ['image/heic', 'image/heif', 'image/tiff'];
+const CONVERTED_TYPES = ['image/heic', 'image/heif', 'image/tiff'];
 export const PAPER_TYPES = [...SHOWN_TYPES, ...CONVERTED_TYPES];
 
 export const showsPriceByDefault = (kind) => !['pod', 'photo'].includes(kind);

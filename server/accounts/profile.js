@@ -4,7 +4,7 @@ import { formatPhone } from '#domain/typed/phone.js';
 import { findRecord } from '../db/records.js';
 import { nextRevision } from '../writes/revision.js';
 import { findUserByPhone } from './companies.sql.js';
-import { findPartners } from './partners.sql.js';
+import { findPartners } from './links.sql.js';
 import { spendCode } from './signInCodes.js';
 import { announceAccess } from './team.js';
 

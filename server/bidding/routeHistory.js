@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { found } from '#domain/errors.js';
+import { tally } from '#domain/lists.js';
 import { add, compare, min, toMoney } from '#domain/money.js';
 import { findPartners } from '../accounts/index.js';
 import { joinSlices, plus } from '../db/slices.js';
@@ -37,8 +38,7 @@ export async function winRates({ tx, viewer, input }) {
   const routes = figuresBy(({ key }) => key, rows)
     .map((route) => ({ ...route, routeKey: route.key }))
     .sort((a, b) => b.decided - a.decided || b.won - a.won || a.key.localeCompare(b.key));
-  const total = (figure) => routes.reduce((count, route) => count + route[figure], 0);
-  return { won: total('won'), decided: total('decided'), routes, shippers };
+  return { won: tally(routes, 'won'), decided: tally(routes, 'decided'), routes, shippers };
 }
 
 export async function describeRoute(context) {

@@ -1,5 +1,6 @@
 import { addressTakenOver } from '#domain/consignees.js';
 import { ensure, found } from '#domain/errors.js';
+import { wholeList } from '../db/sql.js';
 import { readTownOf } from '../places/index.js';
 import { placeAt } from '../places/placeAt.js';
 import { findOwn } from '../writes/ownership.js';
@@ -43,7 +44,7 @@ function mastersIn(table, entity, { columnsOf, takenOver, describe, townsMeantBy
         .map((ids) => ids.map((id) => whole.find((record) => record.id === id)))
         .filter((pair) => pair.every(Boolean))
         .map(([record, original]) => ({ ...record, original }));
-      return { items, nextCursor: null };
+      return wholeList(items);
     },
 
     create({ unit, viewer, input }) {

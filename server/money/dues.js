@@ -1,4 +1,5 @@
 import { agesOf, totalOf } from '#domain/ledger.js';
+import { groupBy } from '#domain/lists.js';
 import { compare } from '#domain/money.js';
 import { addDays, dayOf } from '#domain/time.js';
 import { findContact, findPartners } from '../accounts/index.js';
@@ -20,9 +21,11 @@ export const totalOfJobs = (jobs, now) =>
 
 /** Each partner with the total of the jobs whose `key` names it. */
 export function totalsByPartner(partners, jobs, key, now) {
-  const jobsOf = new Map(partners.map(({ id }) => [id, []]));
-  for (const job of jobs) jobsOf.get(job[key]).push(job);
-  return partners.map((partner) => ({ ...partner, ...totalOfJobs(jobsOf.get(partner.id), now) }));
+  const jobsOf = groupBy(jobs, (job) => [job[key]]);
+  return partners.map((partner) => ({
+    ...partner,
+    ...totalOfJobs(jobsOf.get(partner.id) ?? [], now),
+  }));
 }
 
 async function balances(context) {

@@ -1,3 +1,4 @@
+import { groupBy, tally } from '#domain/lists.js';
 import { compare, sum } from '#domain/money.js';
 import {
   daysOfFinancialYear,
@@ -11,15 +12,11 @@ import { findEarnings, findFirstEarned, findRoutes, findTdsByQuarter } from './e
 const AMOUNTS = ['earned', 'received', 'owed', 'tds'];
 
 const totalOf = (rows) => ({
-  jobCount: rows.reduce((count, row) => count + row.jobCount, 0),
+  jobCount: tally(rows, 'jobCount'),
   ...Object.fromEntries(AMOUNTS.map((name) => [name, sum(rows.map((row) => row[name]))])),
 });
 
-function groupsOf(rows, key) {
-  const groups = new Map(rows.map((row) => [row[key], []]));
-  for (const row of rows) groups.get(row[key]).push(row);
-  return [...groups.values()];
-}
+const groupsOf = (rows, key) => [...groupBy(rows, (row) => [row[key]]).values()];
 
 /** Each group's first row with the group's totals, the highest earned first. */
 const ranked = (rows, key) =>

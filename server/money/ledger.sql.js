@@ -42,7 +42,7 @@ export async function findLedgerRecords(tx, awards) {
 }
 
 /** The columns from which domain/ledger.js works. */
-export const LEDGER = sql`a.id, a.request_id, a.shipper_company_id, a.transporter_company_id,
+const LEDGER = sql`a.id, a.request_id, a.shipper_company_id, a.transporter_company_id,
   a.amount, a.cost, a.paid, a.advance_pct, a.balance_days, a.loaded_at, a.delivered_at, a.ended_at`;
 
 export const findUnsettledLedgers = (tx, account) =>

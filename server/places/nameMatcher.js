@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '#domain/lists.js';
 import { inLatin, soundOf, spellingOf } from './spelling.js';
 
 // A score is a kind of match plus the town's weight, which runs from 2 for a village to 8.

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { tally } from '#domain/lists.js';
 import { sum, toMoney } from '#domain/money.js';
 import { addMonths, instantOn, monthOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
@@ -16,8 +17,7 @@ const COUNTS = [
 
 /** Adds up rows of any of the queries, each of which holds only some of the figures. */
 function figuresOf(rows) {
-  const totalOf = (name) => rows.reduce((total, row) => total + (row[name] ?? 0), 0);
-  const counts = Object.fromEntries(COUNTS.map((name) => [name, totalOf(name)]));
+  const counts = Object.fromEntries(COUNTS.map((name) => [name, tally(rows, name)]));
   const { quoteCount, closedCount } = counts;
   return {
     ...counts,

@@ -1,4 +1,5 @@
 import { can } from '#domain/access.js';
+import { tally } from '#domain/lists.js';
 import { JOB_KINDS } from '#domain/tasks.js';
 import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
@@ -7,15 +8,14 @@ import { searchCondition } from '../search/index.js';
 import { countTasksByType, findOngoing, findTasks } from './jobs.sql.js';
 
 const ofTypes = (types, rows) => rows.filter(({ type }) => types.includes(type));
-const total = (rows, figure) => rows.reduce((sum, row) => sum + row[figure], 0);
 
 /** Of every kind, whichever is asked for. A truck on the road is a trip, though it has no task. */
 const countsOf = (byType, ongoing) => ({
-  quoteCount: total(ofTypes(JOB_KINDS.quotes, byType), 'count'),
+  quoteCount: tally(ofTypes(JOB_KINDS.quotes, byType), 'count'),
   tripCount:
-    total(ofTypes(JOB_KINDS.trips, byType), 'count') + ofTypes(JOB_KINDS.trips, ongoing).length,
-  paperCount: total(ofTypes(JOB_KINDS.papers, byType), 'count'),
-  overduePaperCount: total(byType, 'overduePapers'),
+    tally(ofTypes(JOB_KINDS.trips, byType), 'count') + ofTypes(JOB_KINDS.trips, ongoing).length,
+  paperCount: tally(ofTypes(JOB_KINDS.papers, byType), 'count'),
+  overduePaperCount: tally(byType, 'overduePapers'),
 });
 
 export async function listJobs(context) {
@@ -31,7 +31,7 @@ export async function listJobs(context) {
     input.cursor ? undefined : findOngoing(tx, companyId, filter),
     unreadOf(context),
   ]);
-  const count = total(ofTypes(types, byType), 'count');
+  const count = tally(ofTypes(types, byType), 'count');
   const page = { ...pageOf(tasks, input.limit, ({ position }) => position), count, ...unread };
   if (input.cursor) return page;
   return {

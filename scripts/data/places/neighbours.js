@@ -1,4 +1,4 @@
-import { groupBy } from '../../../server/places/groupBy.js';
+import { groupBy } from '#domain/lists.js';
 
 const NEIGHBOURS = 12;
 const districtOf = (pin) => String(pin).slice(0, 3);

@@ -1,5 +1,5 @@
+import { groupBy } from '#domain/lists.js';
 import { roadKm } from '#domain/requests.js';
-import { groupBy } from '../../../server/places/groupBy.js';
 import { spellingOf, wordsOf } from '../../../server/places/spelling.js';
 import { median } from './median.js';
 import { neighboursOfPins } from './neighbours.js';

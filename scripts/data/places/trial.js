@@ -1,6 +1,6 @@
 // Prints the town search's accuracy and speed. Run it with `node scripts/data/places/trial.js`.
 import { readFileSync } from 'node:fs';
-import { groupBy } from '../../../server/places/groupBy.js';
+import { groupBy } from '#domain/lists.js';
 import { searchPlaces } from '../../../server/places/index.js';
 import { rowsOf } from '../../../server/places/towns.js';
 import { median } from './median.js';

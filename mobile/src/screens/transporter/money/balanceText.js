@@ -1,3 +1,4 @@
+import { groupBy } from '#domain/lists.js';
 import { formatRupees, isPositive, subtract, sum } from '#domain/money.js';
 import { dotted, formatDay, formatDays, formatRoute } from '../../../format';
 
@@ -26,12 +27,8 @@ const overdueOn = (jobs) => formatRupees(sum(jobs.map(({ ledger }) => ledger.ove
 
 /** Each bill's overdue jobs together, and each job with no bill alone, oldest first. */
 function byBill(jobs) {
-  const groups = new Map();
-  for (const job of jobs.filter(({ ledger }) => isPositive(ledger.overdue))) {
-    const key = job.billNumber ?? job.id;
-    groups.set(key, [...(groups.get(key) ?? []), job]);
-  }
-  return [...groups.values()];
+  const overdue = jobs.filter(({ ledger }) => isPositive(ledger.overdue));
+  return [...groupBy(overdue, (job) => [job.billNumber ?? job.id]).values()];
 }
 
 /** A message to the shipper whose lines add up to what is overdue. */

@@ -9,3 +9,6 @@ export function groupBy(items, keysOf) {
   }
   return groups;
 }
+
+/** The total of a count over rows, some of which may lack it. Money is added with `sum`. */
+export const tally = (rows, name) => rows.reduce((total, row) => total + (row[name] ?? 0), 0);
