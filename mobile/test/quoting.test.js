@@ -67,7 +67,7 @@ test('a live auction keeps the screen awake, and a bid and a lost place are felt
 });
 
 describe('a ticking clock renders only itself', () => {
-  async function openLoad(world, request) {
+  async function openRequest(world, request) {
     await renderApp(`/requests/${request.id}`, { as: world.transporters[0] });
     await untilLive();
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
@@ -92,7 +92,7 @@ describe('a ticking clock renders only itself', () => {
     const world = await real.createWorld(real.server);
     const request = await world.auction({ deadline: later(await world.now(), 30 * MINUTE) });
     await real.quote(world.transporters[0], request, '48500');
-    await openLoad(world, request);
+    await openRequest(world, request);
 
     const face = /^\d\d:\d\d$/;
     const rendered = await renderedInOneTick(face);
@@ -103,7 +103,7 @@ describe('a ticking clock renders only itself', () => {
 
   test('on an invitation in its last minute', async () => {
     const world = await real.createWorld(real.server);
-    await openLoad(world, await world.publish({ deadline: later(await world.now(), MINUTE) }));
+    await openRequest(world, await world.publish({ deadline: later(await world.now(), MINUTE) }));
     expect(await renderedInOneTick(/closes in \d+ s/)).toEqual([]);
   });
 });

@@ -74,9 +74,9 @@ export async function invite(context) {
   return withLink(app, made);
 }
 
-function revoke({ unit, now }, pending) {
-  const audit = { action: 'invite.revoked', subject: pending.phone };
-  return unit.change('invites', pending, { revokedAt: now }, audit);
+function revoke({ unit, now }, invitation) {
+  const audit = { action: 'invite.revoked', subject: invitation.phone };
+  return unit.change('invites', invitation, { revokedAt: now }, audit);
 }
 
 /** A phone that was invited twice has two codes, and both end together. */
@@ -86,19 +86,19 @@ export async function endCopiesOf({ unit, tx }, invitation, patch) {
 
 export async function revokeInvite(context) {
   const { unit, tx, viewer, now } = context;
-  const pending = await findOwn(context, 'invites');
-  ensure(canInvite(viewer, pending.role), 'forbidden');
-  found(!pending.revokedAt);
-  ensure(!pending.usedAt, 'invite_used');
-  unit.companyChanged(listChangedBy(viewer, pending));
-  await endCopiesOf({ unit, tx }, pending, { revokedAt: now });
-  return revoke(context, pending);
+  const invitation = await findOwn(context, 'invites');
+  ensure(canInvite(viewer, invitation.role), 'forbidden');
+  found(!invitation.revokedAt);
+  ensure(!invitation.usedAt, 'invite_used');
+  unit.companyChanged(listChangedBy(viewer, invitation));
+  await endCopiesOf({ unit, tx }, invitation, { revokedAt: now });
+  return revoke(context, invitation);
 }
 
 function revokeAll(context, invitations) {
-  for (const pending of invitations) {
-    context.unit.companyChanged(listChangedBy(context.viewer, pending));
-    revoke(context, pending);
+  for (const invitation of invitations) {
+    context.unit.companyChanged(listChangedBy(context.viewer, invitation));
+    revoke(context, invitation);
   }
 }
 
@@ -136,8 +136,8 @@ export async function thenRevokeUnbacked(command) {
   return record;
 }
 
-export async function pendingInvites({ app, tx, viewer, now }, role, limit) {
+export async function awaitedInvites({ app, tx, viewer, now }, role, limit) {
   if (!canInvite(viewer, role)) return undefined;
-  const pending = await findAwaitedInvites(tx, viewer.companyId, { role, now, limit });
-  return pending.map((one) => withLink(app, one));
+  const awaited = await findAwaitedInvites(tx, viewer.companyId, { role, now, limit });
+  return awaited.map((one) => withLink(app, one));
 }

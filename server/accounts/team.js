@@ -8,7 +8,7 @@ import {
 import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
 import { findTeam } from './companies.sql.js';
-import { pendingInvites, revokeInvitesTo, teamRoleOf } from './invites.js';
+import { awaitedInvites, revokeInvitesTo, teamRoleOf } from './invites.js';
 import { endSessions } from './sessions.js';
 import { findOpenSessions } from './signIn.sql.js';
 
@@ -16,7 +16,7 @@ export async function listTeam(context) {
   const { tx, viewer } = context;
   const [members, invites] = await Promise.all([
     findTeam(tx, viewer.companyId),
-    pendingInvites(context, teamRoleOf(viewer)),
+    awaitedInvites(context, teamRoleOf(viewer)),
   ]);
   return { ...wholeList(members), invites };
 }

@@ -1,7 +1,7 @@
 import { shownOfferOf } from '#domain/offers.js';
 import { quoteOpenUntil } from '#domain/quoting.js';
 import { isAuction } from '#domain/requests.js';
-import { DAYS_A_TRUCK_WAITS, returnTruckFor } from '#domain/returnLoad.js';
+import { DAYS_A_TRUCK_WAITS, returnTruckFor } from '#domain/returnTruck.js';
 import { addDays } from '#domain/time.js';
 import { findAutoBid } from './autoBids.sql.js';
 import { findLastQuoteOnRoute, findLastTrips, findOwnQuotes } from './invitationFacts.sql.js';

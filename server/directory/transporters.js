@@ -1,5 +1,5 @@
 import { ensure, found } from '#domain/errors.js';
-import { findContact, pendingInvites, withLink } from '../accounts/index.js';
+import { findContact, awaitedInvites, withLink } from '../accounts/index.js';
 import { findRecord } from '../db/records.js';
 import { listGroups } from './groups.js';
 import { findGroupsById } from './groups.sql.js';
@@ -37,7 +37,7 @@ async function besideTransporters(context) {
   if (input.all || input.cursor) return {};
   const [groups, invites] = await Promise.all([
     listGroups({ ...context, input: { limit: input.limit } }),
-    pendingInvites(context, 'transporter', input.limit),
+    awaitedInvites(context, 'transporter', input.limit),
   ]);
   return { groups: groups.items, invites };
 }

@@ -2,7 +2,7 @@ import { NAMES_OF_REQUEST, OWN_JOB } from '../db/requestParts.js';
 import { run, sql } from '../db/sql.js';
 
 // `stamp` changes with whatever makes a phone's saved copy of the load out of date, money aside.
-const LOAD = sql`
+const REQUEST = sql`
   r.id as request_id, r.number, r.pickup, r.drop, r.weight_kg, r.truck_type, r.truck_count, r.load_date, r.mode,
   r.expected_delivery, r.auction_starts_at, coalesce(r.auction_ends_at, r.deadline) as closes_at,
   ${NAMES_OF_REQUEST}, i.outcome, job.truck_number, job.driver_name, job.trip_status,
@@ -22,7 +22,7 @@ const tasksOf = (companyId, { now, searched }) => sql`
 export const findTasks = (tx, companyId, filter) =>
   run(
     tx,
-    sql`select page.*, ${LOAD} from (
+    sql`select page.*, ${REQUEST} from (
         select * from (
           select *, concat_ws(' ', case when is_overdue_paper and ${filter.overduePapers === 'last'} then '~' end,
             due_at, id, paper_kind) collate "C" as position
@@ -43,7 +43,7 @@ export const countTasksByType = (tx, companyId, filter) =>
 export const findOngoing = (tx, companyId, { searched }) =>
   run(
     tx,
-    sql`select i.ongoing as type, ${LOAD}
+    sql`select i.ongoing as type, ${REQUEST}
       from invitations i join requests r on r.id = i.request_id ${OWN_JOB}
       where i.transporter_company_id = ${companyId} and i.ongoing is not null ${searched}
       order by i.ongoing, case i.ongoing when 'trip' then r.expected_delivery end, closes_at`,

@@ -3,7 +3,7 @@ import { LIMITS, MEGABYTE } from '#domain/limits.js';
 import { addDays, dayOf, instantOn, msBetween, SECOND } from '#domain/time.js';
 import { first } from '../db/sql.js';
 
-const hasAwardedLoad = async (tx, companyId) =>
+const hasAward = async (tx, companyId) =>
   (
     await first(
       tx.query(
@@ -32,7 +32,7 @@ export async function ensureWithinQuota({ tx, viewer: { companyId }, file, now }
   const fits = async (limit, since) =>
     (await bytesStored(tx, companyId, since)) + file.size <= limit;
 
-  if (!(await hasAwardedLoad(tx, companyId))) {
+  if (!(await hasAward(tx, companyId))) {
     const params = { limit: LIMITS.paperBytesBeforeAward / MEGABYTE };
     ensure(await fits(LIMITS.paperBytesBeforeAward), 'paper_quota', { field: 'file', params });
     return;

@@ -104,11 +104,11 @@ export const award = allow(
 
 export const fleetUse = open('truckId driverId number shipperName');
 
-const LOAD = `requestId number shipperName productName weightKg truckType truckCount loadDate mode
+const REQUEST = `requestId number shipperName productName weightKg truckType truckCount loadDate mode
   auctionStartsAt closesAt expectedDelivery outcome truckNumber driverName tripStatus stamp`;
 
-export const task = open(`${LOAD} type paperKind dueAt`, { pickup: place, drop: place });
-const ongoing = open(`${LOAD} type`, { pickup: place, drop: place });
+export const task = open(`${REQUEST} type paperKind dueAt`, { pickup: place, drop: place });
+const ongoing = open(`${REQUEST} type`, { pickup: place, drop: place });
 
 export const jobs = listOf(task, [
   everyone,

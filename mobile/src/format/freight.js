@@ -82,7 +82,7 @@ export const formatRoute = ({ pickup, drop }) => `${formatTown(pickup)} → ${fo
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** '#1042 · Sample Mills'. Shippers number their own loads, so a number alone tells a transporter little. */
-export const formatLoadName = ({ number, shipperName }) => dotted(`#${number}`, shipperName);
+export const formatRequestName = ({ number, shipperName }) => dotted(`#${number}`, shipperName);
 
 /** '₹50,000 · ₹5.00/kg' */
 export const formatPrice = (price) => dotted(formatRupees(price.amountTotal), formatRateOf(price));

@@ -29,10 +29,10 @@ function withoutFailures({ state, ...query }) {
 }
 
 /** Under this key are the stamps of the loads that must open with no signal, by their ids. */
-export const KEPT_LOADS = ['/jobs', {}, 'kept'];
+export const KEPT_REQUESTS = ['/jobs', {}, 'kept'];
 
 function serialize({ clientState, ...stored }) {
-  const keptIds = Object.keys(queryClient.getQueryData(KEPT_LOADS) ?? {});
+  const keptIds = Object.keys(queryClient.getQueryData(KEPT_REQUESTS) ?? {});
   const keptPaths = new Set(['/jobs', ...keptIds.map((id) => `/requests/${id}`)]);
   const isKept = ({ queryKey: [path] }) => keptPaths.has(path);
   const latestOthers = clientState.queries

@@ -15,7 +15,7 @@ import {
   useField,
   useSchemaForm,
 } from '../../../components';
-import { formatLoadName, optionsOf } from '../../../format';
+import { formatRequestName, optionsOf } from '../../../format';
 import { choosePaper, choosePhoto, keepsPhotosApart } from '../../../platform/pickPaper';
 import { photographFor } from '../../../services/awaitedPhoto';
 import { queuePaper } from '../../../services/outbox/entries';
@@ -92,7 +92,7 @@ export function AddPaperSheet({ request, kind: given, file: recovered = null, on
       onClose={onClose}
     >
       {recovered && (
-        <Text tone="muted">{t('papers.recovered', { load: formatLoadName(request) })}</Text>
+        <Text tone="muted">{t('papers.recovered', { load: formatRequestName(request) })}</Text>
       )}
       {!given && (
         <ChoiceField

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
-import { dotted, errorText, formatInstant, formatLoadName } from '../../../format';
+import { dotted, errorText, formatInstant, formatRequestName } from '../../../format';
 import { dropEntry, isWaiting, useOutbox } from '../../../services/outbox/entries';
 import { WAITING_LOOK } from './looks';
 
@@ -15,7 +15,7 @@ function Refused({ entry, namesJob }) {
   return (
     <Notice
       tone="red"
-      title={namesJob ? dotted(formatLoadName(entry), title) : title}
+      title={namesJob ? dotted(formatRequestName(entry), title) : title}
       text={errorText(entry.refusal)}
       action={{ label: t('outbox.drop'), onPress: () => dropEntry(entry) }}
     />

@@ -4,7 +4,7 @@ import { Button, dataOf, Loaded, Screen, Text } from '../../../components';
 import { useCan, useServerData } from '../../../hooks';
 import { InviteSheet } from './InviteSheet';
 import { MemberCard } from './MemberCard';
-import { PendingInvites } from './PendingInvites';
+import { AwaitedInvites } from './AwaitedInvites';
 
 function People({ title, hint, role, inviteLabel }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ function People({ title, hint, role, inviteLabel }) {
             {items.map((member) => (
               <MemberCard key={member.id} member={member} team={items} />
             ))}
-            <PendingInvites invites={invites} />
+            <AwaitedInvites invites={invites} />
           </>
         )}
       </Loaded>

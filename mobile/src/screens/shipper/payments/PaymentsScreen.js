@@ -114,7 +114,7 @@ export function PaymentsScreen() {
       onPress={() => navigation.navigate('NewTransfer', transporterId ? { transporterId } : {})}
     />
   );
-  const ofLoads = !shared && {
+  const ofRequests = !shared && {
     empty: {
       compact: true,
       icon: 'cash-check',
@@ -131,7 +131,7 @@ export function PaymentsScreen() {
       right={right}
       footer={footer}
     >
-      <PagedList {...(shared ?? ofLoads)} list={{ ...list, refetch }} header={header} />
+      <PagedList {...(shared ?? ofRequests)} list={{ ...list, refetch }} header={header} />
       {isPicking && (
         <PickerSheet
           title={t('payments.byTransporter')}

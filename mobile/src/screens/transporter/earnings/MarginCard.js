@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MARGIN_GROUPS } from '#domain/jobCost.js';
 import { formatRupees, isNegative, isPositive } from '#domain/money.js';
 import { Button, Card, Loaded, Row, Segmented, Text } from '../../../components';
-import { dotted, formatDay, formatLoadName, formatRoute, optionsOf } from '../../../format';
+import { dotted, formatDay, formatRequestName, formatRoute, optionsOf } from '../../../format';
 import { useLastKnown, useServerList } from '../../../hooks';
 
 const ROWS_AT_FIRST = 5;
@@ -30,7 +30,7 @@ function MarginRow({ row }) {
   return (
     <Row
       title={row.pickup ? formatRoute(row) : row.shipperName}
-      hint={id ? dotted(formatLoadName(row), formatDay(row.earnedOn)) : jobsOf(row, t)}
+      hint={id ? dotted(formatRequestName(row), formatDay(row.earnedOn)) : jobsOf(row, t)}
       meta={margin ? shareOf(row, t) : t('margins.noCost')}
       value={
         margin && (

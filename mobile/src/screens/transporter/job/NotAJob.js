@@ -3,7 +3,7 @@ import { Notice, Screen, StaleNotice } from '../../../components';
 import {
   dotted,
   formatCancelCause,
-  formatLoadName,
+  formatRequestName,
   formatReason,
   formatRoute,
 } from '../../../format';
@@ -24,7 +24,7 @@ export function NotAJob({ query, request }) {
   return (
     <Screen
       title={formatRoute(request)}
-      subtitle={formatLoadName(request)}
+      subtitle={formatRequestName(request)}
       onRefresh={query.refetch}
     >
       <StaleNotice query={query} />

@@ -20,7 +20,7 @@ import {
   dotted,
   formatDay,
   formatDuration,
-  formatLoadName,
+  formatRequestName,
   formatNearDay,
   formatRoute,
   formatTruckType,
@@ -89,7 +89,7 @@ export function JobRow({ opensGroup, ...job }) {
   if (useIsTableRow()) {
     const cells = [
       { share: 11, text: load, bold: true },
-      { share: 10, text: formatLoadName(job), tone: 'muted' },
+      { share: 10, text: formatRequestName(job), tone: 'muted' },
       { share: 6, text: truck, tone: 'muted', isMinor: true },
       { share: 7, text: timing, tone: timingTone, align: 'right' },
       { share: 8, text: actionText(job, t), bold: true, tone, align: 'right' },
@@ -109,7 +109,7 @@ export function JobRow({ opensGroup, ...job }) {
   );
   const name = (
     <Text variant="meta" tone="muted" lines={lines}>
-      {dotted(formatLoadName(job), truck)}
+      {dotted(formatRequestName(job), truck)}
     </Text>
   );
   const when = (

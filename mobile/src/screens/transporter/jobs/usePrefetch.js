@@ -4,14 +4,14 @@ import { dayOf, endOfDay } from '#domain/time.js';
 import { useIsLive } from '../../../hooks';
 import { call } from '../../../services/api';
 import { queryClient } from '../../../services/queryClient';
-import { KEPT_LOADS } from '../../../services/storedCache';
+import { KEPT_REQUESTS } from '../../../services/storedCache';
 import { serverNow } from '../../../state/serverClock';
 import { accessKeyOf, useSession } from '../../../state/session';
 
 const MOST_OTHERS = 30;
 
 /** Every load that is due today or on the road, and then some of the rest. */
-function loadsToKeep(jobs, now) {
+function requestsToKeep(jobs, now) {
   const tonight = endOfDay(dayOf(now));
   const isForToday = (job) => (!job.dueAt || job.dueAt <= tonight) && !isOverduePaper(job, now);
   const others = jobs.filter((job) => !isForToday(job));
@@ -26,9 +26,9 @@ const accessKey = () => accessKeyOf(useSession.getState().user);
 /** One at a time, so that a weak signal is left free for whatever the user opens meanwhile. */
 async function prefetch(stamps, isWanted) {
   const access = accessKey();
-  const saved = queryClient.getQueryData(KEPT_LOADS) ?? {};
+  const saved = queryClient.getQueryData(KEPT_REQUESTS) ?? {};
   const kept = [...stamps.keys()].map((id) => [id, saved[id] ?? null]);
-  queryClient.setQueryData(KEPT_LOADS, Object.fromEntries(kept));
+  queryClient.setQueryData(KEPT_REQUESTS, Object.fromEntries(kept));
 
   for (const [id, stamp] of stamps) {
     const path = `/requests/${id}`;
@@ -38,7 +38,7 @@ async function prefetch(stamps, isWanted) {
     const request = await call(path, { params: { prefetch: true } });
     if (accessKey() !== access) return;
     if (cached() === before) queryClient.setQueryData([path, {}], request);
-    queryClient.setQueryData(KEPT_LOADS, (all) => ({ ...all, [id]: stamp }));
+    queryClient.setQueryData(KEPT_REQUESTS, (all) => ({ ...all, [id]: stamp }));
     if (!isWanted()) return;
   }
 }
@@ -49,7 +49,7 @@ export function usePrefetch(jobs) {
   useEffect(() => {
     let isWanted = true;
     // What could not be fetched now is fetched when the signal is back, or when it is opened.
-    if (jobs) prefetch(loadsToKeep(jobs, serverNow()), () => isWanted).catch(() => {});
+    if (jobs) prefetch(requestsToKeep(jobs, serverNow()), () => isWanted).catch(() => {});
     return () => {
       isWanted = false;
     };

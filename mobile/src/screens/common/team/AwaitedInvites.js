@@ -7,7 +7,7 @@ import { dotted, formatDay } from '../../../format';
 import { useNow } from '../../../hooks';
 import { InviteCodeSheet } from './InviteCodeSheet';
 
-export function PendingInvites({ invites = [] }) {
+export function AwaitedInvites({ invites = [] }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState(null);
   const now = useNow(MINUTE);
