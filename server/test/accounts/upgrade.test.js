@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { connect } from '../../db/index.js';
-import { migrate } from '../../db/migrate.js';
-import { afterTest, createStorage } from '../support/processes.js';
+import { upgradedFrom } from '../support/upgrade.js';
 
 const ROWS_OF_THE_FIRST_RELEASE = `
   insert into companies (id, name, type, created_at)
@@ -29,13 +27,7 @@ const ROWS_OF_THE_FIRST_RELEASE = `
       md5('request')::uuid, md5('request')::uuid, now());`;
 
 test("an upgrade ends removed members' and spare invitations, and finds who gave each reason", async (t) => {
-  const db = await connect(await createStorage(t, { isBlank: true }));
-  afterTest(t, () => db.close());
-  await db.transaction(async (tx) => {
-    await migrate(tx, { upTo: 2 });
-    await tx.script(ROWS_OF_THE_FIRST_RELEASE);
-  });
-  await db.transaction(migrate);
+  const db = await upgradedFrom(t, ROWS_OF_THE_FIRST_RELEASE);
 
   assert.deepEqual(
     await db.query('select code from invites where used_at is null and revoked_at is null'),

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { connect } from '../../db/index.js';
-import { migrate } from '../../db/migrate.js';
-import { afterTest, createStorage } from '../support/processes.js';
+import { upgradedFrom } from '../support/upgrade.js';
 
 // A load of 9,000 kg, with one quote on that weight and one on the 10,000 kg that it was before.
 const ROWS_OF_THE_FIRST_RELEASE = `
@@ -17,13 +15,7 @@ const ROWS_OF_THE_FIRST_RELEASE = `
     from (values (1, 5.00), (2, 5.56)) sent (turn, rate), lateral (select md5(turn::text)::uuid as id) made;`;
 
 test('a stored quote gains the rate per tonne of the weight that it was priced on', async (t) => {
-  const db = await connect(await createStorage(t, { isBlank: true }));
-  afterTest(t, () => db.close());
-  await db.transaction(async (tx) => {
-    await migrate(tx, { upTo: 2 });
-    await tx.script(ROWS_OF_THE_FIRST_RELEASE);
-  });
-  await db.transaction((tx) => migrate(tx, { upTo: 7 }));
+  const db = await upgradedFrom(t, ROWS_OF_THE_FIRST_RELEASE, { upTo: 7 });
 
   assert.deepEqual(await db.query('select rate_per_tonne from quotes order by turn'), [
     { ratePerTonne: '5000.00' },
@@ -62,13 +54,7 @@ const LOADS_OF_THE_FIRST_RELEASE = `
     from loads where number = 4;`;
 
 test('stored loads gain their tapped cause, and lose void quotes and papers that nobody waits for', async (t) => {
-  const db = await connect(await createStorage(t, { isBlank: true }));
-  afterTest(t, () => db.close());
-  await db.transaction(async (tx) => {
-    await migrate(tx, { upTo: 2 });
-    await tx.script(LOADS_OF_THE_FIRST_RELEASE);
-  });
-  await db.transaction(migrate);
+  const db = await upgradedFrom(t, LOADS_OF_THE_FIRST_RELEASE);
 
   const rows = await db.query(
     `select r.cancel_cause, i.outcome, q.outdated, i.tasks from requests r

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { migrate } from '../../db/migrate.js';
-import { connect } from '../../db/index.js';
-import { afterTest, createStorage } from '../support/processes.js';
+import { upgradedFrom } from '../support/upgrade.js';
 
 const ROWS_OF_THE_FIRST_RELEASE = `
   insert into companies (id, name, type, created_at) values
@@ -29,13 +27,7 @@ const ROWS_OF_THE_FIRST_RELEASE = `
     from unnest('{HR55AN0007,HR55AN7}'::text[]) number;`;
 
 test('trucks saved in two spellings become one, and open invitations get a stand-in', async (t) => {
-  const db = await connect(await createStorage(t, { isBlank: true }));
-  afterTest(t, () => db.close());
-  await db.transaction(async (tx) => {
-    await migrate(tx, { upTo: 2 });
-    await tx.script(ROWS_OF_THE_FIRST_RELEASE);
-  });
-  await db.transaction(migrate);
+  const db = await upgradedFrom(t, ROWS_OF_THE_FIRST_RELEASE);
 
   const column = async (sql) => (await db.query(sql)).map(({ value }) => value);
   assert.deepEqual(

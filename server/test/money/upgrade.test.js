@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { connect } from '../../db/index.js';
-import { migrate } from '../../db/migrate.js';
-import { afterTest, createStorage } from '../support/processes.js';
+import { upgradedFrom } from '../support/upgrade.js';
 
 // Without the records that they refer to, which the migration does not read.
 const PAYMENTS_OF_THE_FIRST_RELEASE = `
@@ -13,13 +11,7 @@ const PAYMENTS_OF_THE_FIRST_RELEASE = `
     from unnest('{bank,tds}'::text[]) method, lateral (select md5(method)::uuid as id) made`;
 
 test('TDS that was a payment of its own still counts as TDS, and stays in the passbook', async (t) => {
-  const db = await connect(await createStorage(t, { isBlank: true }));
-  afterTest(t, () => db.close());
-  await db.transaction(async (tx) => {
-    await migrate(tx, { upTo: 2 });
-    await tx.script(PAYMENTS_OF_THE_FIRST_RELEASE);
-  });
-  await db.transaction(migrate);
+  const db = await upgradedFrom(t, PAYMENTS_OF_THE_FIRST_RELEASE);
   assert.deepEqual(await db.query('select method, tds, line from payments order by method'), [
     { method: 'bank', tds: '0.00', line: 1 },
     { method: 'tds', tds: '500.25', line: 1 },

@@ -2,9 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { restoreBackup } from '../../backup/restore.js';
-import { connect } from '../../db/index.js';
-import { migrate } from '../../db/migrate.js';
-import { afterTest, createStorage } from '../support/processes.js';
+import { blankDatabase, upgradedFrom } from '../support/upgrade.js';
 
 // Without the records that they refer to, which the migration does not read.
 const ROWS_OF_THE_FIRST_RELEASE = `
@@ -19,21 +17,10 @@ const ROWS_OF_THE_FIRST_RELEASE = `
     from unnest(array['Truck broke down', 'नाके पर रुकी है', 'Waiting for the 35,000 advance']) note,
       lateral (select md5(note)::uuid as id) made;`;
 
-async function blankDatabase(t) {
-  const storage = await createStorage(t, { isBlank: true });
-  const db = await connect(storage);
-  afterTest(t, () => db.close());
-  const rowsOf = async (sql) => (await db.query(sql)).map(Object.values);
-  return { db, rowsOf, dataDir: storage.dataDir };
-}
+const rowsIn = (db) => async (sql) => (await db.query(sql)).map(Object.values);
 
 test('stored invoices and e-way bills become priced, and a tapped delay keeps its reason in view', async (t) => {
-  const { db, rowsOf } = await blankDatabase(t);
-  await db.transaction(async (tx) => {
-    await migrate(tx, { upTo: 2 });
-    await tx.script(ROWS_OF_THE_FIRST_RELEASE);
-  });
-  await db.transaction(migrate);
+  const rowsOf = rowsIn(await upgradedFrom(t, ROWS_OF_THE_FIRST_RELEASE));
 
   assert.deepEqual(await rowsOf('select kind from documents where not shows_price order by 1'), [
     ['photo'],
@@ -47,7 +34,8 @@ test('stored invoices and e-way bills become priced, and a tapped delay keeps it
 });
 
 test("the first release's backup gains who removed a paper, and which loads were on time", async (t) => {
-  const { db, rowsOf, dataDir } = await blankDatabase(t);
+  const { db, dataDir } = await blankDatabase(t);
+  const rowsOf = rowsIn(db);
   const file = fileURLToPath(new URL('../fixtures/backup-1.0.0.tar.gz', import.meta.url));
   await restoreBackup(db, { dataDir, file });
 
