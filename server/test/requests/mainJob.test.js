@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { refused } from './support/client.js';
-import { serverForFile, types } from './support/suite.js';
-import { createWorld, dispatch, paperForm, quote, report, SAMPLE_PNG } from './support/world.js';
+import { refused } from '../support/client.js';
+import { serverForFile, types } from '../support/suite.js';
+import { createWorld, dispatch, paperForm, quote, report, SAMPLE_PNG } from '../support/world.js';
 
 const server = serverForFile();
 

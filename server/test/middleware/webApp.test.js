@@ -7,8 +7,8 @@ import zlib from 'node:zlib';
 
 import express from 'express';
 
-import { serveWebApp } from '../middleware/webApp.js';
-import { afterTest, temporaryFolder } from './support/processes.js';
+import { serveWebApp } from '../../middleware/webApp.js';
+import { afterTest, temporaryFolder } from '../support/processes.js';
 
 const SCRIPT = 'app-7KQ2ZP4A.js';
 const BUILD = {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { secondShipper } from './support/accounts.js';
-import { refused } from './support/client.js';
-import { repeatRequest } from './support/copies.js';
-import { addStaff } from './support/people.js';
-import { serverForFile } from './support/suite.js';
-import { createWorld, paperForm } from './support/world.js';
+import { secondShipper } from '../support/accounts.js';
+import { refused } from '../support/client.js';
+import { repeatRequest } from '../support/copies.js';
+import { addStaff } from '../support/people.js';
+import { serverForFile } from '../support/suite.js';
+import { createWorld, paperForm } from '../support/world.js';
 
 const server = serverForFile();
 
