@@ -4,7 +4,7 @@ import axe from 'axe-core';
 import { eventually } from '../server/test/support/processes.js';
 import { createWorld, dispatch, driverCode } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
-import { chooseFile, linkOpenedBy } from './support/outside.js';
+import { answerChooser, linkOpenedBy } from './support/outside.js';
 
 const { server, open } = await startApp();
 
@@ -58,8 +58,10 @@ test('a driver with a WhatsApp link loads, shares position, delivers and sends t
   await driver.page.evaluate(axe.source);
   assert.deepEqual((await driver.page.evaluate(() => window.axe.run())).violations, []);
   await tapUntil(driver, 'पहुँच गई', 'माल पहुँच गया');
-  await driver.page.waitForTimeout(500);
-  await chooseFile(driver, 'पहुँच की रसीद की फ़ोटो भेजें');
+  await Promise.all([
+    answerChooser(driver),
+    tapUntil(driver, 'पहुँच की रसीद की फ़ोटो भेजें', '1 फ़ोटो मिल गई'),
+  ]);
   await driver.see('1 फ़ोटो मिल गई');
   await driver.screenshot('driver-page-delivered');
 

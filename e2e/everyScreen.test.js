@@ -6,6 +6,7 @@ import { DEMO_CODE } from '../server/accounts/signInCodes.js';
 import { startApp } from './support/app.js';
 import { inspect } from './support/inspection/inspect.js';
 import { tour } from './support/inspection/tour.js';
+import { linkTo } from './support/linkTo.js';
 import { registeredScreens } from './support/registeredScreens.js';
 import { SIGN_IN_WORDS } from './support/signIn.js';
 
@@ -98,12 +99,6 @@ const DENIED = {
   dispatcher: ['draft'],
   shipper: ['owedBySecondShipper', 'withdrawn', 'toDispatch', 'quoted'],
 };
-
-function linkTo(path, id) {
-  const required = path.replace(/\/:\w+\?/, '');
-  assert.ok(id || !required.includes(':'), `ID_FOR_SCREEN needs an id for ${path}.`);
-  return `/${required.replace(/:\w+/, id)}`;
-}
 
 /** Every screen that this person may open, with a request in each state, and then the sheets. */
 function stopsOf(who, language) {

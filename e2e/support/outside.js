@@ -2,14 +2,14 @@ import { SAMPLE_PNG } from '../../server/test/support/world.js';
 
 // What passes between the app and the rest of the phone.
 
-/** Taps the button that opens the browser's file chooser, and picks a file. */
-export async function chooseFile(phone, button, file) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap(button);
-  await (
-    await chooser
-  ).setFiles({ name: 'paper.png', mimeType: 'image/png', buffer: SAMPLE_PNG, ...file });
+/** Picks a file when the browser's file chooser next opens. */
+export async function answerChooser({ page }, file) {
+  const chooser = await page.waitForEvent('filechooser');
+  await chooser.setFiles({ name: 'paper.png', mimeType: 'image/png', buffer: SAMPLE_PNG, ...file });
 }
+
+export const chooseFile = (phone, button, file) =>
+  Promise.all([answerChooser(phone, file), phone.tap(button)]);
 
 /** Taps a button that opens another app, and gives the link as a URL. Nothing is opened. */
 export async function linkOpenedBy({ page, tap }, button) {

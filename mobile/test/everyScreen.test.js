@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { linkTo } from '../../e2e/support/linkTo';
 import { i18n, SENTENCES } from '../src/locales';
 import { screensFor } from '../src/navigation/registry';
 import { queryClient } from '../src/services/queryClient';
@@ -79,16 +80,15 @@ beforeAll(async () => {
   people = { transporter: world.transporters[0], director: world.director, staff };
 });
 
-function linkTo(path) {
+function idFor(path) {
   const { transporter, director } = people;
-  const id = {
+  return {
     requests: requests.open.id,
     routes: requests.paid.id,
     transporters: transporter.companyId,
     money: director.companyId,
     ...records,
   }[path.split('/')[0]];
-  return `/${path.replace(/\/:\w+\?/g, '').replace(/:\w+/g, id)}`;
 }
 
 async function expectToRender(path, as) {
@@ -107,7 +107,7 @@ describe.each(Object.entries(VIEWERS))('as %s', (name, viewer) => {
   const { tabs, stacked } = screensFor(viewer);
 
   test.each([...tabs, ...stacked])('$name renders in Hindi', ({ path }) =>
-    expectToRender(linkTo(path), people[name]),
+    expectToRender(linkTo(path, idFor(path)), people[name]),
   );
 });
 

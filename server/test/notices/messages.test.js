@@ -213,6 +213,7 @@ test('a message that a stop cuts short is not lost', async (t) => {
 
 test('several processes send each message once', { skip: !TEST_DATABASE_URL }, async (t) => {
   const { gateway, take, env } = await noticeGateway(t, { NOTICE_DELAY_SECONDS: '0' });
+  // A slow gateway, so that the other processes look for due messages while these are under way.
   gateway.answer = (res) => setTimeout(() => res.end(), 700);
   const options = { ...(await createStorage(t)), env };
   const servers = await Promise.all([1, 2, 3].map(() => startProcess(t, options)));
