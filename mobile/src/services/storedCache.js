@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import { DAY } from '#domain/time.js';
 import { accessKeyOf, onAccessChange, useSession } from '../state/session';
 import { holdScreens, releaseScreens } from '../state/typing';
@@ -10,6 +13,7 @@ import { patchCachedRequest, queryClient } from './queryClient';
 
 const STORAGE_KEY = 'serverData';
 const MOST_QUERIES = 60;
+const SAVE_AFTER_MS = 600;
 
 /** What is worth reading with no signal. Nothing else is written to the phone. */
 const STORED_PATHS =
@@ -49,7 +53,7 @@ let stopStoring;
 let storeNow;
 
 function startStoring(accessKey) {
-  // Saving is throttled, so a save can fall due after the cache that it holds has been wiped.
+  // A save can fall due after the cache that it holds has been wiped.
   const storage = {
     getItem: (key) => AsyncStorage.getItem(key),
     removeItem: (key) => AsyncStorage.removeItem(key),
@@ -57,19 +61,35 @@ function startStoring(accessKey) {
   };
   const options = {
     queryClient,
+    persister: createAsyncStoragePersister({
+      storage,
+      key: STORAGE_KEY,
+      serialize,
+      throttleTime: 0,
+    }),
     buster: accessKey,
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
   };
-  const [stop, restored] = persistQueryClient({
-    ...options,
-    persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY, serialize }),
-    maxAge: 30 * DAY,
-  });
-  stopStoring = stop;
-  const persister = { persistClient: (client) => storage.setItem(STORAGE_KEY, serialize(client)) };
-  storeNow = () => restored.then(() => persistQueryClientSave({ ...options, persister }));
   // The library discards a cache that it cannot read, and the screens then fetch afresh.
-  return restored.catch(() => {});
+  const restored = persistQueryClientRestore({ ...options, maxAge: 30 * DAY }).catch(() => {});
+  // On a full phone they do too.
+  const store = () => restored.then(() => persistQueryClientSave(options)).catch(() => {});
+
+  // The library's own watcher saves at the first change, which is while a tap is being answered.
+  let timer;
+  const stop = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type.startsWith('observer')) return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      store();
+    }, SAVE_AFTER_MS);
+  });
+  storeNow = store;
+  stopStoring = () => {
+    stop();
+    clearTimeout(timer);
+  };
+  return restored;
 }
 
 /** Loads the signed-in user's stored data. What was stored under other access is discarded. */
@@ -82,8 +102,7 @@ export function restoreCache() {
 /** Patches a job and saves it at once, so that closing the app cannot bring its last step back. */
 export async function patchStoredRequest(id, patch) {
   await patchCachedRequest(id, patch);
-  // On a full phone the screens fetch afresh.
-  await storeNow?.().catch(() => {});
+  await storeNow?.();
 }
 
 function wipeCache() {

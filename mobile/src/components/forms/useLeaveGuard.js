@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useFormState } from 'react-hook-form';
 import { isBrowserBack } from '../../platform/isBrowserBack';
 import { confirmDiscard } from '../overlays/confirm';
@@ -8,9 +9,12 @@ import { hasOpenSheet } from '../overlays/Overlays';
 export function useLeaveGuard(form) {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
+  const isGuarded = isDirty && !isSubmitting;
+  // Lifting the guard draws the navigator again, which must not hold up the submit's call.
+  const wasGuarded = useDeferredValue(isGuarded);
+  usePreventRemove(isGuarded || wasGuarded, async ({ data }) => {
     // That only closes the sheet.
-    if (isBrowserBack() && hasOpenSheet()) return;
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (isGuarded && isBrowserBack() && hasOpenSheet()) return;
+    if (!isGuarded || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

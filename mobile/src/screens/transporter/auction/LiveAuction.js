@@ -83,7 +83,7 @@ function OwnBid({ request, onPress }) {
 }
 
 /** A live auction in which this transporter has a bid. */
-export function LiveAuction({ query, request, sender }) {
+export function LiveAuction({ query, request, sender, onOtherAmount }) {
   const { t } = useTranslation();
   const [showsDetails, setShowsDetails] = useState(false);
   const isStale = useIsStale(query);
@@ -98,7 +98,7 @@ export function LiveAuction({ query, request, sender }) {
         <Button label={t('auction.goOnBidding')} onPress={() => setReadChange(change)} />
       </>
     ) : (
-      <BidButtons request={request} sender={sender} />
+      <BidButtons request={request} sender={sender} onOtherAmount={onOtherAmount} />
     );
   return (
     <Screen

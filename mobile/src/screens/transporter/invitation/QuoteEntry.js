@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '#domain/money.js';
@@ -8,7 +8,7 @@ import { dotted, formatChanges, formatReason } from '../../../format';
 import { useIsLargeText } from '../../../theme';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { SendNotice } from '../quoting/SendNotice';
-import { useQuoteForm } from '../quoting/useQuoteForm';
+import { useQuoteDraft, useQuoteForm } from '../quoting/useQuoteForm';
 import { InvitationFrame } from './InvitationFrame';
 import { LastPrice } from './LastPrice';
 import { QuoteButtons } from './QuoteButtons';
@@ -32,7 +32,17 @@ function backgroundOf({ myQuote, changed }, t) {
   return myQuote && { text: t('invitation.withdrawn', { total }) };
 }
 
-export function QuoteEntry({ query, request, sender, queue, setTyping }) {
+/** Apart from the form, which would be drawn twice more at each submit. */
+function Guard({ form, setTyping }) {
+  useLeaveGuard(form);
+  const { isDirty } = useFormState({ control: form.control });
+  useEffect(() => {
+    if (isDirty) setTyping(true);
+  }, [isDirty, setTyping]);
+  return null;
+}
+
+const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyping }) {
   const { t } = useTranslation();
   const isChange = hasActiveQuote({ quote: request.myQuote });
   // One who enters a live auction wants to see its rank.
@@ -51,17 +61,13 @@ export function QuoteEntry({ query, request, sender, queue, setTyping }) {
   }
 
   const quoteForm = useQuoteForm({
+    draft,
     request,
     sender,
     onSent: goesOn ? goOn : undefined,
     onDone: () => setTyping(false),
   });
-  const { form, fill, isBlank, news } = quoteForm;
-  useLeaveGuard(form);
-  const { isDirty } = useFormState({ control: form.control });
-  useEffect(() => {
-    if (isDirty) setTyping(true);
-  }, [isDirty, setTyping]);
+  const { fill, isBlank, news } = quoteForm;
   // Pinned, the field stays above the keyboard. In large text it would leave no room for the load.
   const isPinned = !useIsLargeText();
 
@@ -92,5 +98,16 @@ export function QuoteEntry({ query, request, sender, queue, setTyping }) {
       {background && !news?.retry && !news?.received && <Notice {...background} />}
       {!isPinned && fields}
     </InvitationFrame>
+  );
+});
+
+// Whatever holds a form is drawn again as soon as it is mounted, so this holds nothing else.
+export function QuoteEntry(props) {
+  const draft = useQuoteDraft(props.request, props.sender);
+  return (
+    <>
+      <Entry draft={draft} {...props} />
+      <Guard form={draft.form} setTyping={props.setTyping} />
+    </>
   );
 }

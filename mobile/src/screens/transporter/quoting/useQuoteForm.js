@@ -32,14 +32,8 @@ function slipQuestion(typed, meant, weightKg, t) {
   };
 }
 
-/**
- * The form of a quote or a bid. `typed` is what the field means at present, if it can be read.
- * `onSubmit` asks about a likely slip and sends; `onSent(quote)` follows if the reply says that it
- * was received. `onDone` is called once the typed quote stands, however the phone learns of it.
- */
-export function useQuoteForm({ request, sender, onSent, onDone }) {
-  const { t } = useTranslation();
-  const user = useUser();
+/** Holds what is typed. It gives the same object from one drawing to the next. */
+export function useQuoteDraft(request, sender) {
   const { weightKg, myQuote } = request;
   const schema = useMemo(() => quoteFormSchemaFor(weightKg), [weightKg]);
   const usualBasis = useUsualBasis(request);
@@ -55,7 +49,21 @@ export function useQuoteForm({ request, sender, onSent, onDone }) {
       },
     };
   });
-  const form = useSchemaForm(schema, { basis: start.basis, amount: start.amount, ...start.trucks });
+  const [form] = useState(
+    useSchemaForm(schema, { basis: start.basis, amount: start.amount, ...start.trucks }),
+  );
+  return useMemo(() => ({ form, schema, start }), [form, schema, start]);
+}
+
+/**
+ * The form of a quote or a bid. `typed` is what the field means at present, if it can be read.
+ * `onSubmit` asks about a likely slip and sends; `onSent(quote)` follows if the reply says that it
+ * was received. `onDone` is called once the typed quote stands, however the phone learns of it.
+ */
+export function useQuoteForm({ draft: { form, schema, start }, request, sender, onSent, onDone }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { weightKg, myQuote } = request;
   const values = useWatch({ control: form.control });
   const typed = schema.safeParse(values).data;
 
