@@ -104,6 +104,25 @@ test('a price being typed survives the start, and a change to the load is read b
   await phone.control('Lower by 1,000 to ₹48,000').waitFor();
 });
 
+test('a bid being typed outlasts a change to the load, and one that ends the standing bid', async () => {
+  const { world, request, phone } = await secondOfTwo();
+  const change = (changes) => world.director.patch(`/requests/${request.id}`, changes);
+  const sheet = phone.page.getByRole('dialog');
+  await phone.tap('Other amount');
+  await phone.type('Your price', '46,750');
+  await change({ instructions: 'Load at night only' });
+  await sheet.getByText('Load at night only').waitFor();
+  await change({ weightKg: 11000 });
+  await sheet.getByText(/Changed:.*weight/).waitFor();
+  await sheet.getByText('= ₹4.25/kg').waitFor();
+  await phone.screenshot('auction-typed-through-change');
+
+  await phone.tap('Send bid');
+  await sheet.waitFor({ state: 'detached' });
+  const { myQuote } = await world.detail(request, world.transporters[0]);
+  assert.deepEqual([myQuote.amountTotal, myQuote.status], ['46750.00', 'active']);
+});
+
 test('auto-bid takes first place, holds it with the app closed, and says when it cannot', async () => {
   const { world, request, rival, phone } = await secondOfTwo();
   await phone.tap('Auto-bid');

@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { later, MINUTE } from '#domain/time.js';
-import { createWriter } from '../../writes/writer.js';
 import { refused } from '../support/client.js';
 import { join } from '../support/people.js';
+import { freePort } from '../support/postgresCluster.js';
+import { afterTest, createStorage, eventually } from '../support/processes.js';
+import { startTestServer } from '../support/server.js';
 import { inboxOf, serverForFile, types } from '../support/suite.js';
 import { createWorld, quote } from '../support/world.js';
 
 const server = serverForFile();
 
 /** A has bid 50,000 and B 50,200. */
-async function twoBidders(changes) {
-  const world = await createWorld(server);
+async function twoBidders(changes, on = server) {
+  const world = await createWorld(on);
   const [a, b] = world.transporters;
   const auction = await world.auction(changes);
   await quote(a, auction, '50000');
@@ -56,14 +58,22 @@ test('two settle at once, with one bid each and one extension', async () => {
   assert.equal((await world.detail(auction)).closesAt, later(auction.closesAt, 2 * MINUTE));
 });
 
-test('it waits for the start, and needs nothing but the database to act then', async () => {
-  const { b, auction, turnOn, bidsOf } = await twoBidders({ auctionMinutes: 10 });
+test('it waits for the start, and goes on after the server has been restarted', async (t) => {
+  const storage = await createStorage(t);
+  const env = { PORT: String(await freePort()) };
+  const first = await startTestServer({ storage, env });
+  afterTest(t, first.close);
+  const { a, b, auction, turnOn, bidsOf } = await twoBidders({ auctionMinutes: 10 }, first);
   await turnOn(b, '45000');
   assert.deepEqual(await bidsOf(b), [50200]);
-  // A writer that has never seen this auction, as after a restart, and a clock of its own.
-  const clock = { now: () => auction.auctionStartsAt };
-  await createWriter({ ...server.app, clock })({ action: { run() {} }, requestId: auction.id });
-  assert.deepEqual(await bidsOf(b), [50200, 49700]);
+  await first.stop();
+
+  // The start passed while it was down, so only the stored setting can make this bid.
+  const second = await startTestServer({ storage, env, startsAt: auction.auctionStartsAt });
+  afterTest(t, second.close);
+  await eventually(async () => assert.deepEqual(await bidsOf(b), [50200, 49700]));
+  await quote(a, auction, '49000');
+  assert.deepEqual(await bidsOf(b), [50200, 49700, 48700]);
 });
 
 test('it stops at a set-aside, a change to the load, its owner leaving, or when turned off', async () => {
