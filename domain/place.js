@@ -8,3 +8,5 @@ export const placeOfTown = ({ id, name, nameHi, state, stateHi, lat, lon }) => (
   lat,
   lon,
 });
+
+export const townIn = (language, { town, townHi }) => (language === 'hi' && townHi) || town;

@@ -1,3 +1,4 @@
+import { townIn } from '#domain/place.js';
 import { dayOf, instantOn, later, latest, MINUTE, wallClock } from '#domain/time.js';
 import {
   dropMessages,
@@ -28,10 +29,8 @@ function isStillNews(row, now) {
 
 const cut = (text) => [...text].slice(0, LONGEST_PART).join('');
 
-function routeOf({ pickup, drop }, language) {
-  const name = ({ town, townHi }) => (language === 'hi' && townHi) || town;
-  return cut(`${name(pickup)} - ${name(drop)}`);
-}
+const routeOf = ({ pickup, drop }, language) =>
+  cut(`${townIn(language, pickup)} - ${townIn(language, drop)}`);
 
 /** '06/01 18:30', in Indian time. */
 const timeOf = (instant) => wallClock(instant).replace(/^.{5}(..)-(..)T(.{5}).*/, '$2/$1 $3');

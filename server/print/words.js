@@ -1,4 +1,5 @@
 import { LEDGER_WORDS, undoReasonIn } from '#domain/ledgerWords.js';
+import { townIn } from '#domain/place.js';
 
 // The labels before a reference, an LR and a bill also stop a spreadsheet from reading one as a
 // number or a date.
@@ -135,9 +136,7 @@ export const WORDS = {
 };
 
 export const routeText = ({ pickup, drop }, language) =>
-  WORDS[language].between(
-    ...[pickup, drop].map(({ town, townHi }) => (language === 'hi' && townHi) || town),
-  );
+  WORDS[language].between(townIn(language, pickup), townIn(language, drop));
 
 export const labelled = (label, text) => text && `${label} ${text}`;
 

@@ -1,6 +1,7 @@
 import { LIMITS } from '#domain/limits.js';
 import { isWantedTogether } from '#domain/lots.js';
 import { formatAmount, formatRate, formatRupees, groupDigits, isPositive } from '#domain/money.js';
+import { townIn } from '#domain/place.js';
 import { simplify } from '#domain/typed/plain.js';
 import { i18n, SENTENCES } from '../locales';
 
@@ -73,7 +74,10 @@ export function formatLoad(request) {
   );
 }
 
-export const formatTown = (place) => (i18n.language === 'hi' && place.townHi) || place.town;
+export const formatTown = (place) => townIn(i18n.language, place);
+
+export const townWithState = (place) =>
+  `${formatTown(place)}, ${(i18n.language === 'hi' && place.stateHi) || place.state}`;
 
 /** 'Vapi → Indore', from anything with a pickup and a drop. */
 export const formatRoute = ({ pickup, drop }) => `${formatTown(pickup)} → ${formatTown(drop)}`;

@@ -15,6 +15,9 @@ import { serverNow } from '../state/serverClock';
 
 // Everything here is Indian time with the digits 0-9, whatever the phone's zone and language.
 
+/** The day in India by the server's clock. */
+export const today = () => dayOf(serverNow());
+
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -31,13 +34,13 @@ export const formatFinancialYear = (year) => `${year}-${twoDigits((year + 1) % 1
 /** '8 Jan', with the year when it is not this one. Takes a day or an instant. */
 export function formatDay(dayOrInstant) {
   const day = dayOrInstant.includes('T') ? dayOf(dayOrInstant) : dayOrInstant;
-  const thisYear = day.slice(0, 4) === dayOf(serverNow()).slice(0, 4);
+  const thisYear = day.slice(0, 4) === today().slice(0, 4);
   return `${Number(day.slice(8))} ${thisYear ? formatMonthName(day) : formatMonth(day)}`;
 }
 
 /** 'Today', 'Tomorrow', 'Yesterday' or '8 Jan'. */
 export function formatNearDay(day) {
-  const key = NEAR_DAYS[daysBetween(dayOf(serverNow()), day)];
+  const key = NEAR_DAYS[daysBetween(today(), day)];
   return key ? i18n.t(key) : formatDay(day);
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { dayOf, instantOn, toInstant } from '#domain/time.js';
-import { formatDay, formatTime } from '../../format';
+import { formatDay, formatTime, today } from '../../format';
 import { serverNow } from '../../state/serverClock';
 import { useTheme } from '../../theme';
 import { Button } from '../basics/Button';
@@ -19,7 +19,7 @@ const MODES = {
   },
   time: {
     icon: 'clock-outline',
-    toInstant: (time) => instantOn(dayOf(serverNow()), time),
+    toInstant: (time) => instantOn(today(), time),
     fromInstant: formatTime,
     format: String,
   },

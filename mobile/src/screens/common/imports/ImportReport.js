@@ -4,9 +4,8 @@ import { placeOfTown } from '#domain/place.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Button, Card, Notice, Row, Text } from '../../../components';
-import { dotted, errorText, formatTruckType, formatWeight } from '../../../format';
+import { dotted, errorText, formatTruckType, formatWeight, townWithState } from '../../../format';
 import { i18n } from '../../../locales';
-import { townWithState } from '../request/townWithState';
 
 const ROWS_AT_A_TIME = 20;
 

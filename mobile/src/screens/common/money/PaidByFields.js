@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '#domain/time.js';
 import { ChoiceField, DayField, Inline, TextField } from '../../../components';
-import { optionsOf } from '../../../format';
-import { serverNow } from '../../../state/serverClock';
-
-export const today = () => dayOf(serverNow());
+import { optionsOf, today } from '../../../format';
 
 export function PaidOnField({ form, prefix = '', ...field }) {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { likelyPayment, PAYMENT_METHODS } from '#domain/ledger.js';
 import { formatAmount, formatRupees, isPositive, negate } from '#domain/money.js';
 import { paymentSchema, refundSchema, voidSchema } from '#domain/schemas/payment.js';
 import { FormSheet, ReasonSheet, Stack, Text, TextField } from '../../../components';
-import { dotted, formatRoute, reasonsOf } from '../../../format';
+import { dotted, formatRoute, reasonsOf, today } from '../../../format';
 import { AmountField } from './AmountField';
-import { PaidByFields, PaidOnField, today } from './PaidByFields';
+import { PaidByFields, PaidOnField } from './PaidByFields';
 import { usePaymentWrite } from './usePaymentWrite';
 
 // A `job` here is an award with its request's `number`, `pickup` and `drop`.

@@ -6,13 +6,12 @@ import {
   STATEMENT_KINDS,
   statementFormSchema,
 } from '#domain/schemas/history.js';
-import { dayOf, daysOfFinancialYear, financialYearOf } from '#domain/time.js';
+import { daysOfFinancialYear, financialYearOf } from '#domain/time.js';
 import { Button, ChoiceField, FormSheet, PickerField, Stack } from '../../../components';
-import { optionsOf } from '../../../format';
+import { optionsOf, today } from '../../../format';
 import { useCan, useServerData } from '../../../hooks';
 import { LANGUAGE_OPTIONS } from '../../../locales';
 import { saveOrShareFile } from '../../../services/files';
-import { serverNow } from '../../../state/serverClock';
 import { PeriodField } from '../filter/PeriodField';
 
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
@@ -59,7 +58,7 @@ export function shareStatement({ what, partyId, ...rest }, parties = []) {
 
 function StatementSheet({ what, partyId, period, onClose }) {
   const { t, i18n } = useTranslation();
-  const { from, to } = period ?? daysOfFinancialYear(financialYearOf(dayOf(serverNow())));
+  const { from, to } = period ?? daysOfFinancialYear(financialYearOf(today()));
   const parties = useServerData('/statements');
   const formats = optionsOf(t, 'money.statement.formats', STATEMENT_FORMATS);
   return (

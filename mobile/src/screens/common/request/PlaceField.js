@@ -12,9 +12,9 @@ import {
   useAfterPause,
   useField,
 } from '../../../components';
+import { townWithState } from '../../../format';
 import { useServerData } from '../../../hooks';
 import { withFoundTowns, withText } from './townOfAddress';
-import { townWithState } from './townWithState';
 
 const TOWNS_IN_VIEW = 3;
 

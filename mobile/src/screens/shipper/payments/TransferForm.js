@@ -19,8 +19,8 @@ import {
   useLeaveGuard,
   useSchemaForm,
 } from '../../../components';
-import { dotted, formatDay } from '../../../format';
-import { PaidByFields, today } from '../../common/money/PaidByFields';
+import { dotted, formatDay, today } from '../../../format';
+import { PaidByFields } from '../../common/money/PaidByFields';
 import { TickAll } from '../../common/money/TickAll';
 import { usePaymentWrite } from '../../common/money/usePaymentWrite';
 import { amountWhenTicked, TransferLine } from './TransferLine';

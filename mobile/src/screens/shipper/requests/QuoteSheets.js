@@ -4,7 +4,7 @@ import { formatRupees } from '#domain/money.js';
 import { chanceAfterSetAside, REQUOTE_WINDOW } from '#domain/quoting.js';
 import { awardNeedsReason } from '#domain/ranking.js';
 import { awardSchema } from '#domain/schemas/quote.js';
-import { addDays, dayOf } from '#domain/time.js';
+import { addDays } from '#domain/time.js';
 import { Chips, FormSheet, Notice, ReasonSheet, Text, toast } from '../../../components';
 import {
   formatDay,
@@ -13,6 +13,7 @@ import {
   formatNearDay,
   formatPrice,
   reasonsOf,
+  today,
 } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
@@ -74,7 +75,7 @@ export function cautionsOn({ invitees }, winners, t) {
 
 function NewLoadDate({ request, value, onChange }) {
   const { t } = useTranslation();
-  const days = [0, 1, 2].map((ahead) => addDays(dayOf(serverNow()), ahead));
+  const days = [0, 1, 2].map((ahead) => addDays(today(), ahead));
   const label = t('ranking.award.pastLoadDate', { day: formatDay(request.loadDate) });
   const options = days.map((day) => ({ value: day, label: formatNearDay(day) }));
   return (
@@ -87,9 +88,8 @@ function NewLoadDate({ request, value, onChange }) {
 
 /** Once the load date has passed: the field for a new one, and `withDate(body)` to send it. */
 export function useNewLoadDate(request) {
-  const today = dayOf(serverNow());
   const [loadDate, setLoadDate] = useState(today);
-  const hasPassed = request.loadDate < today;
+  const hasPassed = request.loadDate < today();
   const newDate = hasPassed && (
     <NewLoadDate request={request} value={loadDate} onChange={setLoadDate} />
   );

@@ -3,10 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { expectedDeliveryFor, hasRoute, roadKm } from '#domain/requests.js';
 import * as field from '#domain/schemas/fields.js';
-import { addDays, dayOf } from '#domain/time.js';
+import { addDays } from '#domain/time.js';
 import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
-import { formatDistance, formatNearDay } from '../../../../format';
-import { serverNow } from '../../../../state/serverClock';
+import { formatDistance, formatNearDay, today } from '../../../../format';
 
 const QUICK_DAYS = [0, 1, 2];
 
@@ -34,15 +33,14 @@ export function DateFields({ form }) {
   const canSuggest = isRouted && field.day.safeParse(loadDate).success;
   useSuggestedDelivery(form, canSuggest ? expectedDeliveryFor({ pickup, drop, loadDate }) : null);
 
-  const today = dayOf(serverNow());
-  const quickDays = QUICK_DAYS.map((days) => addDays(today, days));
+  const quickDays = QUICK_DAYS.map((days) => addDays(today(), days));
   const deliveryHint = isRouted
     ? t('requestForm.deliveryFrom', { distance: formatDistance(roadKm(pickup, drop)) })
     : t('requestForm.deliveryWaits');
   return (
     <Card title={t('requestForm.dates')} icon="calendar-blank-outline" gap="md">
       <Stack gap="xs">
-        <DayField form={form} name="loadDate" label={t('load.loadDate')} min={today} />
+        <DayField form={form} name="loadDate" label={t('load.loadDate')} min={today()} />
         <Chips
           label={t('requestForm.quickDays')}
           options={quickDays.map((day) => ({ value: day, label: formatNearDay(day) }))}
@@ -55,7 +53,7 @@ export function DateFields({ form }) {
         name="expectedDelivery"
         label={t('requestForm.expectedDelivery')}
         hint={deliveryHint}
-        min={loadDate || today}
+        min={loadDate || today()}
       />
     </Card>
   );

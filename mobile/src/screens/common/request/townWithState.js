@@ -1,5 +1,0 @@
-import { formatTown } from '../../../format';
-import { i18n } from '../../../locales';
-
-export const townWithState = (place) =>
-  `${formatTown(place)}, ${(i18n.language === 'hi' && place.stateHi) || place.state}`;
