@@ -9,6 +9,7 @@
     <link rel="stylesheet" href="page.css" />
     <link rel="modulepreload" href="words.js" />
     <link rel="modulepreload" href="calls.js" />
+    <link rel="modulepreload" href="state.js" />
     <script type="module" src="page.js"></script>
   </head>
   <body>
