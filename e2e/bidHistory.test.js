@@ -78,7 +78,7 @@ test(
       let most = 0;
       while (!list.textContent.includes('#1001')) {
         list.scrollTop = list.scrollHeight;
-        await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => setTimeout(resolve, 50));
         most = Math.max(most, list.textContent.split('→').length - 1);
       }
       return most;
