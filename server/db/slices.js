@@ -54,7 +54,8 @@ export async function inSlices(tx, { rows, by, size = ROWS_PER_SLICE }, read) {
   do {
     const fromStart = start ? sql`${by} > ${start.key}` : sql`true`;
     const last = (tx.rowsPerSlice ?? size) - 1;
-    const next = sql`select ${by}::text as key ${rows} and ${fromStart}
+    // A plan made for the average company sorts all of a large one's rows, for every slice.
+    const next = sql`/* plan afresh */ select ${by}::text as key ${rows} and ${fromStart}
       order by ${by} offset ${last} limit 1`;
     const end = await first(run(tx, next));
     slices.push(await read(sql`${fromStart} ${when(end, sql`and ${by} <= ${end?.key}`)}`));
