@@ -21,8 +21,8 @@ export function RecordRow({
   const hasParty = party !== undefined;
   const details = dotted(party, ...rows.map((row) => row?.text !== party && row?.text));
   const name = { text: number, bold: true, tone: 'primary' };
-  const heading = { share: 17, text: title, bold: true };
-  const pill = { share: hasParty ? 12 : 17, node: status ? <StatusPill {...status} /> : null };
+  const heading = { share: hasParty ? 17 : 22, text: title, bold: true };
+  const pill = { share: hasParty ? 12 : 22, node: status ? <StatusPill {...status} /> : null };
   const amount = { share: 16, text: figure, bold: true, tone: figureTone, align: 'right' };
   const cells = isWhole
     ? [

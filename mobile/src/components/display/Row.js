@@ -20,8 +20,8 @@ function RowOnDesk({ icon, tone, title, hint, meta, value, struck, unread, right
   const figure = typeof value === 'string' ? { text: value, bold: true, struck } : { node: value };
   const cells = [
     icon && { share: 1, node: <Icon name={icon} size={16} tone={tone ?? 'primary'} /> },
-    { share: 16, text: title, bold: true, struck },
-    { share: 14, text: hint, tone: 'muted', isMinor: Boolean(meta) },
+    { share: 13, text: title, bold: true, struck },
+    { share: 18, text: hint, tone: 'muted', isMinor: Boolean(meta) },
     meta && { share: 10, text: meta, tone: 'muted' },
     { share: 5, align: 'right', ...(unread ? { node: <UnreadDot label={unread} /> } : figure) },
   ];

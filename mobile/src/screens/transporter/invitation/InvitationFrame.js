@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { isAuction } from '#domain/requests.js';
 import { Screen, StaleNotice, Text, TimeLeft } from '../../../components';
+import { space } from '../../../theme';
 import { ClockPill } from '../../common/auction/AuctionClock';
 import { DetailsSheet } from '../quoting/DetailsSheet';
 import { OwnQuotes } from '../quoting/OwnQuotes';
@@ -26,7 +27,7 @@ function Position({ queue: { position, total } }) {
   const { t } = useTranslation();
   if (total < 2) return null;
   return (
-    <Text variant="meta" tone="muted">
+    <Text variant="meta" tone="muted" style={{ paddingRight: space.sm }}>
       {t('invitation.position', { position, total })}
     </Text>
   );

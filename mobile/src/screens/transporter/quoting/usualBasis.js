@@ -6,7 +6,8 @@ export const useUsualBasis = ({ companyId, myQuote, lastOnRoute }) =>
   (myQuote ?? lastOnRoute)?.basis ??
   'truck';
 
-export const rememberBasis = ({ companyId }, basis) =>
-  useSettings.setState(({ basisByShipper }) => ({
-    basisByShipper: { ...basisByShipper, [companyId]: basis },
-  }));
+export function rememberBasis({ companyId }, basis) {
+  const { basisByShipper } = useSettings.getState();
+  if (basisByShipper[companyId] === basis) return;
+  useSettings.setState({ basisByShipper: { ...basisByShipper, [companyId]: basis } });
+}
