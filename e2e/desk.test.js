@@ -118,13 +118,14 @@ test('a request is published from the keyboard alone', async () => {
       .and(desk.page.locator(':focus'))
       .waitFor();
   }
+  const townFound = (name) => desk.page.getByRole('radio', { name, checked: true }).waitFor();
 
   await desk.control('New request').press('Enter');
   await typeIn('Pickup', 'Plot 4, Surat');
-  await desk.control(/^Surat/).waitFor();
+  await townFound('Surat');
   await pick('Consignee', /^Sample Traders/);
   await typeIn('Drop', 'Godown 9, Nagpur');
-  await desk.control(/^Nagpur/).waitFor();
+  await townFound('Nagpur');
   await pick('Product', /^Cotton/);
   await typeIn('Weight', '9 t');
   await pick('Truck type', /^32 ft container/, '32 ft');

@@ -61,8 +61,9 @@ test('a desk imports its lists, publishes five trucks, awards them to two and fi
   const { truckNumber } = (await world.detail(requests[2])).award;
   await desk.type('Town, name, truck or number', truckNumber.slice(-6).toLowerCase());
   await desk.see('1 request');
-  await desk.tap(new RegExp(`^#${requests[2].number} · One of 5 trucks`));
+  await desk.tap(new RegExp(`^#${requests[2].number} .*${formatTruckNumber(truckNumber)}`));
   await desk.page.waitForURL(`**/requests/${requests[2].id}`);
+  await desk.see('One of 5 trucks');
   await desk.see('The truck is named, and has yet to load');
   await desk.see(formatTruckNumber(truckNumber));
 });
