@@ -39,6 +39,8 @@ test(`Jobs and an invitation need at most ${MOST_KB} kB of gzipped JavaScript`, 
 test('a screen that could not be fetched says so, and Retry brings it', async () => {
   const phone = await openWithoutLaterScreens('/profile');
   await phone.see("Couldn't reach the server");
+  // The app tries once more by itself when its first call has been answered.
+  await phone.page.waitForFunction(() => localStorage.serverData?.includes('"/jobs"'));
   await phone.context.unroute(LATER_SCREENS);
   await phone.tap('Retry');
   await phone.control('Sign out').waitFor();

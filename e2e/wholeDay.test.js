@@ -11,7 +11,7 @@ import { sheetsClosed } from './support/page.js';
 
 const { server, open } = await startApp({ demo: true });
 server.clock.set(instantOn(addDays(dayOf(server.clock.now()), 1), '09:00'));
-await seedDemo(server);
+const requests = await seedDemo(server);
 const as = await signInAs(server, 'transporter');
 
 const TABS_HEIGHT = 60;
@@ -43,6 +43,12 @@ async function quoteOnAll(phone, invitations) {
   }
   await phone.see('दर्ज हो गया');
 }
+
+test('an invitation names the truck that could take it as a return load, and what is overdue', async () => {
+  const phone = await open(`/requests/${requests.open}`, { as, language: 'hi' });
+  await phone.see(/आपकी GJ 15 XX \d{4} वापी पहुँचेगी/);
+  await phone.see(/₹[\d,]+ लेना है, तारीख निकल गई/);
+});
 
 test(
   "a transporter works through the demo's day in Hindi, in few taps",
