@@ -33,7 +33,7 @@ test('a founder invites a dispatcher, who runs the job in Hindi with no amount, 
   const [{ code }] = (await founder.get('/team')).invites;
   const as = await signIn(server, { phone: number, inviteCode: code, name: 'Sample Dispatcher' });
   const phone = await open(`/requests/${invitation.id}`, { as, language: 'hi' });
-  await phone.see('यह लोड आपके काम में नहीं है');
+  await phone.see('यह काम अभी आपकी कंपनी के पास नहीं है');
   await phone.screenshot('dispatcher-invitation');
   await phone.page.goto('/jobs');
   await phone.see('वापी → इंदौर');

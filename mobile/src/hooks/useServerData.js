@@ -57,10 +57,11 @@ export function useServerList(path, params, options) {
   }, [hash, isOnScreen]);
 
   async function loadMore() {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // Asking during a refetch would only join it, and the end of the list would not ask again.
-    if (query.isFetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+    if (!query.hasNextPage) return;
+    // Asking during a refetch only joins it, and the end of the list would not ask again.
+    let latest;
+    do latest = await query.fetchNextPage({ cancelRefetch: false });
+    while (latest.hasNextPage && !latest.error && latest.data.pages.length <= pages.length);
   }
 
   const onRowsInView = (first, last) => noteRowsInView(hash, first, last);
