@@ -6,6 +6,7 @@ import { after, test } from 'node:test';
 
 import { inProject } from '../scripts/lib/project.js';
 import { writeServiceWorker } from '../scripts/lib/serviceWorker.js';
+import { eventually, temporaryFolder } from '../server/test/support/processes.js';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
@@ -60,26 +61,32 @@ test('a repeat opening does not wait for the server, even behind a failing proxy
   await phone.see('Vapi → Indore');
 });
 
-test('an open tab learns of a new release, and opens it when asked', async () => {
+test('an open tab learns of a new release, and opens it when asked', async (t) => {
   const phone = await phoneThatKeptApp('/jobs', world.transporters[0]);
   await phone.page.reload();
   await phone.see('Vapi → Indore');
 
-  const page = path.join(webDir, 'index.html');
-  fs.appendFileSync(page, '<p hidden>A newer release</p>');
-  await writeServiceWorker(webDir);
+  // Made aside, so that the browser never fetches half a worker.
+  const next = temporaryFolder(t);
+  fs.cpSync(webDir, next, { recursive: true });
+  fs.appendFileSync(path.join(next, 'index.html'), '<p hidden>A newer release</p>');
+  await writeServiceWorker(next);
+  for (const file of ['index.html', 'serviceWorker.js'])
+    fs.renameSync(path.join(next, file), path.join(webDir, file));
+
   // A browser retires an idle worker by itself, but not while a debugger is attached to it.
   const devTools = await phone.context.newCDPSession(phone.page);
   await devTools.send('ServiceWorker.enable');
-  await phone.page.exposeFunction('stopWorkers', () =>
-    devTools.send('ServiceWorker.stopAllWorkers'),
-  );
-  await phone.returnToApp();
-  await phone.page.evaluate(async () => {
-    const kept = await navigator.serviceWorker.ready;
-    while (performance.now() < 60_000 && !document.body.innerText.includes('Open it')) {
-      await (kept.waiting ? window.stopWorkers() : new Promise(requestAnimationFrame));
-    }
+  await eventually(async () => {
+    if (await phone.control('Open it').count()) return;
+    const worker = await phone.page.evaluate(async () => {
+      const { installing, waiting, active } = await navigator.serviceWorker.ready;
+      return (installing ?? waiting ?? active).state;
+    });
+    // A look that joins one already under way finds the old release, so the user comes back again.
+    if (worker === 'activated') await phone.returnToApp();
+    if (worker === 'installed') await devTools.send('ServiceWorker.stopAllWorkers');
+    assert.fail(`No new release was offered, and the newest worker is ${worker}`);
   });
   await phone.tap('Open it');
   await phone.page.getByText('A newer release').waitFor({ state: 'attached' });
