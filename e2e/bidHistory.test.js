@@ -68,7 +68,9 @@ test(
   { timeout: 240_000 },
   async () => {
     const world = await createWorld(server, { transporters: 1 });
-    await repeatRequest(server.db, await world.closed(['50000']), 4999);
+    // A read waits for the close. Copied before it, every copy would have to be closed too.
+    const closed = await world.detail(await world.closed(['50000']));
+    await repeatRequest(server.db, closed, 4999);
     const phone = await open('/bids', { as: world.transporters[0] });
     await phone.see('#6000');
     await phone.see('1,000+ invitations');

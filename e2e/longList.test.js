@@ -9,7 +9,9 @@ const { server, open } = await startApp();
 
 test('a revisit fetches the first page and the rows in view, and the rest when scrolled to', async () => {
   const world = await createWorld(server, { transporters: 1 });
-  await repeatRequest(server.db, await world.closed(['50000']), 599);
+  // A read waits for the close. Copied before it, every copy would have to be closed too.
+  const closed = await world.detail(await world.closed(['50000']));
+  await repeatRequest(server.db, closed, 599);
   const phone = await open('/bids', { as: world.transporters[0] });
   await phone.untilLive();
   const list = await scrollerOf(phone.control(/#1600/));
