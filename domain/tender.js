@@ -38,8 +38,8 @@ export const awardsOf = ({ awards }, transporterCompanyId) =>
 
 export const rankedQuotes = ({ seats }) => rankQuotes([...seats.values()].map((s) => s.quote));
 
-export const rankingOf = (tender) =>
-  rankedQuotes(tender).map((quote, index) => ({
+export const rankingOf = (tender, quotes = rankedQuotes(tender)) =>
+  quotes.map((quote, index) => ({
     quoteId: quote.id,
     transporterCompanyId: quote.transporterCompanyId,
     transporterName: tender.seats.get(quote.transporterCompanyId).transporterName,

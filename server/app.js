@@ -1,5 +1,4 @@
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
-import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { SECOND } from '#domain/time.js';
@@ -10,12 +9,6 @@ import { answerErrors } from './middleware/errors.js';
 import { serveWebApp } from './middleware/webApp.js';
 import { routes } from './routes.js';
 import { serveDriverPage } from './trips/index.js';
-
-function neverCache(_req, res, next) {
-  res.setHeader('Cache-Control', 'no-store');
-  res.setHeader('X-Content-Type-Options', 'nosniff');
-  next();
-}
 
 const pageHeaders = helmet({
   contentSecurityPolicy: {
@@ -29,15 +22,12 @@ const pageHeaders = helmet({
   },
 });
 
-// Calls carry a bearer token and no cookies, so another origin gains nothing by being let in.
-const anyOrigin = cors({ exposedHeaders: ['Server-Time', 'Content-Disposition'], maxAge: 7200 });
-
 function createExpressApp(app) {
   return express()
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', app.config.trustProxy)
-    .use('/api', anyOrigin, neverCache, apiRouter(app, routes))
+    .use('/api', apiRouter(app, routes))
     .use(pageHeaders)
     .use('/.well-known', serveAppLinks(app.config))
     .use('/map', serveMapData())

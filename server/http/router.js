@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import compression from 'compression';
+import cors from 'cors';
 import express from 'express';
 import { can } from '#domain/access.js';
 import { ensure, found } from '#domain/errors.js';
@@ -12,6 +13,7 @@ import { show } from '../views/priceViews.js';
 import { idempotencyOf } from '../writes/idempotency.js';
 import { sendFile } from './sendFile.js';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
 const readJson = promisify(express.json({ limit: LIMITS.bodyBytes, type: () => true }));
 
 async function identify({ admission }, route, req) {
@@ -70,7 +72,8 @@ async function answer(app, route, req, res, { body, arrivedAt } = {}) {
   const record = await (route.upload ? app.withUpload(route, call, { req, res }, run) : run(call));
   const shown = await show(app, route.view, viewer, record);
   stampTime(app, res);
-  return route.download ? sendFile(res, shown) : res.json(shown);
+  if (route.download) return sendFile(res, shown);
+  return res.setHeader('Content-Type', JSON_TYPE).end(JSON.stringify(shown));
 }
 
 /** The time is taken when the last byte has come, and before any wait for the database. */
@@ -86,8 +89,17 @@ async function answerAsOfArrival(app, route, req, res) {
 const handlerOf = (app, route) => (req, res) =>
   (route.inTime ? answerAsOfArrival : answer)(app, route, req, res);
 
+// Calls carry a bearer token and no cookies, so another origin gains nothing by being let in.
+const anyOrigin = cors({ exposedHeaders: ['Server-Time', 'Content-Disposition'], maxAge: 7200 });
+
+function setHeaders(req, res, next) {
+  res.setHeader('Cache-Control', 'no-store');
+  res.setHeader('X-Content-Type-Options', 'nosniff');
+  return req.headers.origin ? anyOrigin(req, res, next) : next();
+}
+
 export function apiRouter(app, routes) {
-  const router = express.Router();
+  const router = express.Router().use(setHeaders);
   const compress = compression();
   for (const route of routes) {
     const middleware = route.method === 'GET' ? [compress] : [];

@@ -22,7 +22,7 @@ export class Hub {
 
   deliver(events) {
     for (const event of events) this.#route(event);
-    this.#pacer.release();
+    this.#pacer.release(events.flatMap(({ bidders = [] }) => bidders).length);
   }
 
   #route(event) {

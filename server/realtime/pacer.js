@@ -1,12 +1,16 @@
-// After sending for 1 ms, rest for this many. A quiet server sends at once; a busy one spends at
-// most a tenth of its time here, and its phones skip ranks that are already out of date.
-const REST_PER_MS_SENDING = 9;
+const UNNOTICED_MS = 50;
+
+// The more bids came since the last sending, the longer the rest. A quiet server sends at once. A
+// saturated one spends at most a tenth of its time here, and its phones skip outdated ranks.
+const restAfter = (sendingMs, bids) =>
+  Math.min(sendingMs * (1 + bids), Math.max(sendingMs * 9, UNNOTICED_MS));
 
 /** Holds events that a newer one of the same kind makes worthless, and sends only the newest. */
 export class Pacer {
   #held = new Map();
   #isResting = false;
   #send;
+  #bids = 0;
 
   constructor(send) {
     this.#send = send;
@@ -26,7 +30,8 @@ export class Pacer {
     this.#send(client, event);
   }
 
-  release() {
+  release(newBids = 0) {
+    this.#bids += newBids;
     if (this.#isResting || this.#held.size === 0) return;
     const startedAt = performance.now();
     for (const [client, events] of this.#held) {
@@ -34,7 +39,8 @@ export class Pacer {
     }
     this.#held.clear();
     this.#isResting = true;
-    const rest = (performance.now() - startedAt) * REST_PER_MS_SENDING;
+    const rest = restAfter(performance.now() - startedAt, this.#bids);
+    this.#bids = 0;
     setTimeout(() => {
       this.#isResting = false;
       this.release();

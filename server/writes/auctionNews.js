@@ -27,10 +27,8 @@ function emitRanks(tender, quotesBefore, quotes) {
   const newBids = quotes.filter((quote) => !quotesBefore.includes(quote));
   const bidders = newBids.map(({ transporterCompanyId }) => transporterCompanyId);
   const seats = [...new Set(moved.map((quote) => tender.seatOf(quote)))];
-  tender.emit(
-    { type: 'rank.updated', version, auctionEndsAt, bidders, ranking: rankingOf(tender) },
-    seats,
-  );
+  const ranking = rankingOf(tender, quotes);
+  tender.emit({ type: 'rank.updated', version, auctionEndsAt, bidders, ranking }, seats);
 }
 
 /** Says what a whole transaction did to an auction, however many bids it held. */

@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 /**
  * Gathers items that arrive while others are being run, and runs them together.
  * `run(items)` answers as `Promise.allSettled` does. Items that share a key never run in two
  * lanes at once, so they keep their order and do not wait on each other's database locks.
  */
-export function inBatches(run, { keyOf, lanes, largest }) {
+export function inBatches(run, { keyOf, lanes, largest, answersPerTurn }) {
   const keysInFlight = new Set();
   let waiting = [];
   let freeLanes = lanes;
@@ -31,12 +33,15 @@ export function inBatches(run, { keyOf, lanes, largest }) {
     const results = await run(batch.map(({ item }) => item)).catch((reason) =>
       batch.map(() => rejected(reason)),
     );
-    batch.forEach((job, index) => {
-      keysInFlight.delete(job.key);
-      job.resolve(settledValue(results[index]));
-    });
+    for (const { key } of batch) keysInFlight.delete(key);
     freeLanes += 1;
-    schedule();
+    // The next batch goes first, and is heard between answers, so that the database is kept busy.
+    if (answersPerTurn) startBatch();
+    else schedule();
+    for (const [index, job] of batch.entries()) {
+      if (index % answersPerTurn === 0 && freeLanes < lanes) await nextTurn();
+      job.resolve(settledValue(results[index]));
+    }
   }
 
   return (item) =>

@@ -11,6 +11,7 @@ import { lockTenders } from './tenders.sql.js';
 import { Unit } from './unit.js';
 
 const MOST_ATTEMPTS = 3;
+const BATCHES = { keyOf: ({ requestId }) => requestId, lanes: 2, largest: 200, answersPerTurn: 5 };
 const AWAITS_CLOSE = Symbol('awaits the close');
 
 /**
@@ -69,9 +70,11 @@ export function createWriter(app) {
 
   /** If a shared transaction fails, its commands run alone, so that only the bad one fails. */
   async function commit(commands, attempt = 1) {
+    const { together } = commands[0].action;
     try {
-      const { results, tenders } = await db.transaction((tx) => transact(tx, commands));
-      if (commands[0].action.together) auctions.keepCommitted(tenders.values());
+      const work = (tx) => transact(tx, commands);
+      const { results, tenders } = await db.transaction(work, { keepsPlans: together });
+      if (together) auctions.keepCommitted(tenders.values());
       return results;
     } catch (error) {
       if (commands.length > 1 && !isUnavailable(error)) {
@@ -89,9 +92,7 @@ export function createWriter(app) {
   async function submit(command) {
     const { action } = command;
     if (!action.together) return settledValue((await commit([command]))[0]);
-    if (!queues.has(action)) {
-      queues.set(action, inBatches(commit, { keyOf: (c) => c.requestId, lanes: 2, largest: 200 }));
-    }
+    if (!queues.has(action)) queues.set(action, inBatches(commit, BATCHES));
     return queues.get(action)(command);
   }
 
