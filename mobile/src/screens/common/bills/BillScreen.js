@@ -11,15 +11,14 @@ import {
   LabelValue,
   Notice,
   PagedList,
-  ReasonSheet,
   Row,
   Screen,
-  toast,
 } from '../../../components';
 import { dotted, formatDay, formatReason, reasonsOf } from '../../../format';
-import { useCan, useServerData, useWrite } from '../../../hooks';
+import { useCan, useServerData } from '../../../hooks';
 import { jobName } from '../money/PaymentSheet';
 import { useOtherSide } from '../money/useSharedList';
+import { ReasonWriteSheet } from '../ReasonWriteSheet';
 import { billStatus } from './BillCard';
 import { shareBill } from './shareBill';
 
@@ -51,24 +50,6 @@ function Summary({ bill }) {
         <LabelValue label={t('bills.details.ifsc')} value={bank?.ifsc} />
       </Card>
     </>
-  );
-}
-
-function CancelSheet({ bill, onClose }) {
-  const { t } = useTranslation();
-  const { send } = useWrite('POST', `/bills/${bill.id}/cancel`, {
-    onSuccess: () => toast(t('bills.cancelled')),
-  });
-  return (
-    <ReasonSheet
-      destructive
-      title={t('bills.cancel')}
-      message={t('bills.cancelHint')}
-      reasons={reasonsOf(t, 'bills.cancelReasons', ['freight', 'loads', 'details'])}
-      submitLabel={t('bills.cancel')}
-      onSubmit={({ text }) => send({ reason: text })}
-      onClose={onClose}
-    />
   );
 }
 
@@ -156,7 +137,17 @@ export function BillScreen({ route, navigation }) {
           />
         )}
       />
-      {isCancelling && <CancelSheet bill={bill} onClose={() => setCancelling(false)} />}
+      {isCancelling && (
+        <ReasonWriteSheet
+          path={`/bills/${bill.id}/cancel`}
+          title={t('bills.cancel')}
+          message={t('bills.cancelHint')}
+          reasons={reasonsOf(t, 'bills.cancelReasons', ['freight', 'loads', 'details'])}
+          submitLabel={t('bills.cancel')}
+          doneText={t('bills.cancelled')}
+          onClose={() => setCancelling(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,21 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMarkPaper, canOpenPaper, canRemovePaper, isShipper } from '#domain/access.js';
 import { isPhoto, reachesWinner } from '#domain/papers.js';
-import {
-  Button,
-  Loaded,
-  Notice,
-  ReasonSheet,
-  Row,
-  Sheet,
-  SwitchRow,
-  Text,
-} from '../../../components';
+import { Button, Loaded, Notice, Row, Sheet, SwitchRow, Text } from '../../../components';
 import { reasonsOf } from '../../../format';
 import { useUser, useWrite } from '../../../hooks';
 import { downloads } from '../../../platform/downloads';
 import { downloadFile } from '../../../services/files';
 import { cacheRecord } from '../../../services/outbox/delivery';
+import { ReasonWriteSheet } from '../ReasonWriteSheet';
 import { toastFailure } from '../toastFailure';
 import { LrNumberRow } from './LrNumber';
 import { PaperImage } from './PaperImage';
@@ -37,23 +29,6 @@ function usePaperFile(request, paper, enabled) {
     staleTime: 'static',
     gcTime: 0,
   });
-}
-
-function RemoveSheet({ paper, onRemoved, onClose }) {
-  const { t } = useTranslation();
-  const remove = useWrite('POST', `/documents/${paper.id}/remove`, {
-    onSuccess: (removed) => cacheRecord('paper', removed).then(onRemoved),
-  });
-  return (
-    <ReasonSheet
-      title={t('papers.removeTitle')}
-      message={t('papers.removeHint')}
-      reasons={reasonsOf(t, 'papers.reasons', ['wrongLoad', 'unreadable', 'mistake'])}
-      destructive
-      onSubmit={({ text }) => remove.send({ reason: text })}
-      onClose={onClose}
-    />
-  );
 }
 
 /** One paper: its picture, sharing, whether it shows a price, and removal. */
@@ -122,7 +97,14 @@ export function PaperSheet({ request, paper, onClose }) {
         />
       )}
       {isRemoving && (
-        <RemoveSheet paper={paper} onRemoved={onClose} onClose={() => setIsRemoving(false)} />
+        <ReasonWriteSheet
+          path={`/documents/${paper.id}/remove`}
+          title={t('papers.removeTitle')}
+          message={t('papers.removeHint')}
+          reasons={reasonsOf(t, 'papers.reasons', ['wrongLoad', 'unreadable', 'mistake'])}
+          onDone={(removed) => cacheRecord('paper', removed).then(onClose)}
+          onClose={() => setIsRemoving(false)}
+        />
       )}
     </Sheet>
   );

@@ -3,18 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { markDeliveredSchema } from '#domain/schemas/trip.js';
 import { dayOf } from '#domain/time.js';
 import { standingOf } from '#domain/trip.js';
-import {
-  Button,
-  DateTimeField,
-  FormSheet,
-  ReasonSheet,
-  Stack,
-  Text,
-  TextField,
-} from '../../../components';
+import { Button, DateTimeField, FormSheet, Stack, Text, TextField } from '../../../components';
 import { reasonsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
+import { ReasonWriteSheet } from '../ReasonWriteSheet';
 
 function MarkDeliveredSheet({ request, onClose }) {
   const { t } = useTranslation();
@@ -42,21 +35,6 @@ function MarkDeliveredSheet({ request, onClose }) {
         </>
       )}
     </FormSheet>
-  );
-}
-
-function TakeBackSheet({ event, onClose }) {
-  const { t } = useTranslation();
-  const undo = useWrite('POST', `/trip-events/${event.id}/undo`);
-  return (
-    <ReasonSheet
-      title={t('trip.correct.takeBackTitle', { status: t(`trip.status.${event.status}`) })}
-      message={t('trip.correct.takeBackHint')}
-      reasons={reasonsOf(t, 'trip.correct.reasons', ['mistake', 'notYet'])}
-      destructive
-      onSubmit={({ text }) => undo.send({ reason: text })}
-      onClose={onClose}
-    />
   );
 }
 
@@ -88,7 +66,15 @@ export function TripCorrections({ request }) {
       {isDelivering && (
         <MarkDeliveredSheet request={request} onClose={() => setIsDelivering(false)} />
       )}
-      {takingBack && <TakeBackSheet event={takingBack} onClose={() => setTakingBack(null)} />}
+      {takingBack && (
+        <ReasonWriteSheet
+          path={`/trip-events/${takingBack.id}/undo`}
+          title={t('trip.correct.takeBackTitle', { status: t(`trip.status.${takingBack.status}`) })}
+          message={t('trip.correct.takeBackHint')}
+          reasons={reasonsOf(t, 'trip.correct.reasons', ['mistake', 'notYet'])}
+          onClose={() => setTakingBack(null)}
+        />
+      )}
     </Stack>
   );
 }

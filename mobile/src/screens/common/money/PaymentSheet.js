@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { likelyPayment, PAYMENT_METHODS } from '#domain/ledger.js';
 import { formatAmount, formatRupees, isPositive, negate } from '#domain/money.js';
 import { paymentSchema, refundSchema, voidSchema } from '#domain/schemas/payment.js';
-import { FormSheet, ReasonSheet, Stack, Text, TextField } from '../../../components';
+import { FormSheet, Stack, Text, TextField } from '../../../components';
 import { dotted, formatRoute, reasonsOf, today } from '../../../format';
+import { ReasonWriteSheet } from '../ReasonWriteSheet';
 import { AmountField } from './AmountField';
 import { PaidByFields, PaidOnField } from './PaidByFields';
 import { usePaymentWrite } from './usePaymentWrite';
@@ -119,17 +120,15 @@ export function CorrectionSheet({ payment, onClose }) {
 /** Undoes a payment, or with `transfer` all of one. */
 export function UndoSheet({ payment, transfer, onClose }) {
   const { t } = useTranslation();
-  const path = transfer ? `/transfers/${transfer.id}/void` : `/payments/${payment.id}/void`;
-  const submit = usePaymentWrite(path, t('money.undone'));
   const reasons = transfer ? ['bounced', 'twice'] : ['twice', 'wrongLoad', 'bounced'];
   return (
-    <ReasonSheet
-      destructive
+    <ReasonWriteSheet
+      path={transfer ? `/transfers/${transfer.id}/void` : `/payments/${payment.id}/void`}
       title={t('money.undoAmount', { amount: formatRupees(transfer?.net ?? payment.amount) })}
       message={t('money.staysCrossedOut')}
       reasons={reasonsOf(t, 'money.undoReasons', reasons)}
       submitLabel={t('common.undo')}
-      onSubmit={({ text }) => submit({ reason: text })}
+      doneText={t('money.undone')}
       onClose={onClose}
     />
   );

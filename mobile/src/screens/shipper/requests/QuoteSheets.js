@@ -17,18 +17,16 @@ import {
 } from '../../../format';
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
+import { ReasonWriteSheet } from '../../common/ReasonWriteSheet';
 
 export const AWARD_REASONS = ['reliable', 'truck', 'route'];
 const REVISED_REASONS = ['typo', 'agreed'];
 
 export function SetAsideSheet({ request, row, onClose }) {
   const { t } = useTranslation();
-  const setAside = useWrite('POST', `/quotes/${row.quoteId}/set-aside`, {
-    onSuccess: () => toast(t('ranking.setAside.done')),
-  });
   return (
-    <ReasonSheet
-      destructive
+    <ReasonWriteSheet
+      path={`/quotes/${row.quoteId}/set-aside`}
       title={t('ranking.setAside.named', { name: row.transporterName })}
       message={t(`ranking.setAside.${chanceAfterSetAside(request, row)}`, {
         amount: formatRupees(row.amountTotal),
@@ -36,7 +34,7 @@ export function SetAsideSheet({ request, row, onClose }) {
       })}
       reasons={reasonsOf(t, 'ranking.setAside.reasons', ['typo', 'truck', 'terms'])}
       submitLabel={t('ranking.setAside.button')}
-      onSubmit={({ text }) => setAside.send({ reason: text })}
+      doneText={t('ranking.setAside.done')}
       onClose={onClose}
     />
   );

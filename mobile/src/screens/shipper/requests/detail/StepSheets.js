@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { CANCEL_CAUSES } from '#domain/requests.js';
 import { deadlineSchema, inviteesSchema } from '#domain/schemas/request.js';
-import { FormSheet, Loaded, ReasonSheet, Text, toast } from '../../../../components';
+import { FormSheet, Loaded, Text, toast } from '../../../../components';
 import { formatInstant, reasonsOf } from '../../../../format';
 import { useServerData, useWrite } from '../../../../hooks';
 import { jobOf, PaymentSheet } from '../../../common/money/PaymentSheet';
+import { ReasonWriteSheet } from '../../../common/ReasonWriteSheet';
 import { DeadlineField } from '../form/DeadlineField';
 import { InviteeFields } from '../form/InviteeFields';
 import { AwardSheet } from '../QuoteSheets';
 
-const useRequestWrite = (method, path, done) =>
-  useWrite(method, `/requests/${path}`, { onSuccess: () => toast(done) }).send;
+const useRequestPatch = ({ id }, doneText) =>
+  useWrite('PATCH', `/requests/${id}`, { onSuccess: () => toast(doneText) }).send;
 
 export function DeadlineSheet({ request, title, onClose }) {
   const { t } = useTranslation();
-  const send = useRequestWrite('PATCH', request.id, t('requests.deadlineSheet.done'));
+  const send = useRequestPatch(request, t('requests.deadlineSheet.done'));
   const sentence = `requests.deadlineSheet.${request.state === 'open' ? 'closes' : 'closed'}`;
   return (
     <FormSheet
@@ -37,7 +38,7 @@ export function DeadlineSheet({ request, title, onClose }) {
 export function MoreInviteesSheet({ request, title, onClose }) {
   const { t } = useTranslation();
   const choices = useServerData('/request-choices', { from: request.id });
-  const send = useRequestWrite('PATCH', request.id, t('requests.inviteSheet.done'));
+  const send = useRequestPatch(request, t('requests.inviteSheet.done'));
   return (
     <FormSheet
       title={title}
@@ -63,16 +64,15 @@ export function MoreInviteesSheet({ request, title, onClose }) {
   );
 }
 
-function EndingSheet({ request, route, words, message, reasons, bodyOf, ...sheet }) {
+function EndingSheet({ request, route, words, message, reasons, ...sheet }) {
   const { t } = useTranslation();
-  const send = useRequestWrite('POST', `${request.id}/${route}`, t(`${words}.done`));
   return (
-    <ReasonSheet
-      destructive
+    <ReasonWriteSheet
+      path={`/requests/${request.id}/${route}`}
       message={t(`${words}.${message}`, { name: request.transporterName })}
       reasons={reasonsOf(t, `${words}.reasons`, reasons)}
       submitLabel={sheet.title}
-      onSubmit={({ text, reason }) => send({ reason: text, ...bodyOf?.(reason) })}
+      doneText={t(`${words}.done`)}
       {...sheet}
     />
   );
