@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ADJUSTMENT_KINDS } from '#domain/ledger.js';
 import { ADJUSTMENT_DIRECTIONS, adjustmentFormSchema } from '#domain/schemas/payment.js';
-import { ChoiceField, FormSheet, TextField, toast } from '../../../components';
+import { ChoiceField, FormSheet, toast } from '../../../components';
 import { optionsOf } from '../../../format';
 import { useWrite } from '../../../hooks';
-import { AmountField } from './AmountField';
+import { AmountField, ReasonField } from './MoneyFields';
 
 const USUAL_DIRECTIONS = {
   detention: 'add',
@@ -50,12 +50,7 @@ export function AdjustmentSheet({ job, onClose }) {
             options={optionsOf(t, 'money.directions', ADJUSTMENT_DIRECTIONS)}
           />
           <AmountField form={form} name="amount" />
-          <TextField
-            form={form}
-            name="reason"
-            label={t('common.reason')}
-            hint={t('money.bothSidesSee')}
-          />
+          <ReasonField form={form} hint={t('money.bothSidesSee')} />
         </>
       )}
     </FormSheet>

@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatAmount, formatRupees } from '#domain/money.js';
 import { answerFormSchema } from '#domain/schemas/claim.js';
-import { ChoiceField, FormSheet, TextField, toast } from '../../../components';
+import { ChoiceField, FormSheet, toast } from '../../../components';
 import { dotted, formatKg } from '../../../format';
 import { useWrite } from '../../../hooks';
-import { AmountField } from './AmountField';
 import { claimName } from './EntryRows';
+import { AmountField, ReasonField } from './MoneyFields';
 import { JobHeading } from './PaymentSheet';
 
 function AnswerFields({ form }) {
@@ -27,10 +27,8 @@ function AnswerFields({ form }) {
         options={options}
       />
       {accept && <AmountField form={form} name="amount" />}
-      <TextField
+      <ReasonField
         form={form}
-        name="reason"
-        label={t('common.reason')}
         placeholder={accept ? t('common.optional') : undefined}
         hint={t('money.bothSidesSee')}
       />

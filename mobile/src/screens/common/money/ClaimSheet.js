@@ -21,7 +21,7 @@ import { keptFiles } from '../../../platform/keptFiles';
 import { newIdempotencyKey } from '../../../services/idempotencyKey';
 import { deliver } from '../../../services/outbox/delivery';
 import { Sources } from '../job/AddPaperSheet';
-import { AmountField } from './AmountField';
+import { AmountField, ReasonField } from './MoneyFields';
 
 /** Typing the weighed quantity fills in the amount, which can still be changed. */
 function WeighedField({ form, job, request: { weightKg, myQuote: quote } }) {
@@ -95,7 +95,7 @@ function ClaimFields({ form, job, request, deduction }) {
         <WeighedField form={form} job={job} request={request} />
       )}
       <AmountField form={form} name="amount" />
-      <TextField form={form} name="reason" label={t('common.reason')} />
+      <ReasonField form={form} />
     </>
   );
 }

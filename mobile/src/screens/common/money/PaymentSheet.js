@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { likelyPayment, PAYMENT_METHODS } from '#domain/ledger.js';
 import { formatAmount, formatRupees, isPositive, negate } from '#domain/money.js';
 import { paymentSchema, refundSchema, voidSchema } from '#domain/schemas/payment.js';
-import { FormSheet, Stack, Text, TextField } from '../../../components';
+import { FormSheet, Stack, Text } from '../../../components';
 import { dotted, formatRoute, reasonsOf, today } from '../../../format';
 import { ReasonWriteSheet } from '../ReasonWriteSheet';
-import { AmountField } from './AmountField';
-import { PaidByFields, PaidOnField } from './PaidByFields';
+import { AmountField, PaidByFields, PaidOnField, ReasonField } from './MoneyFields';
 import { usePaymentWrite } from './usePaymentWrite';
 
 // A `job` here is an award with its request's `number`, `pickup` and `drop`.
@@ -24,30 +23,36 @@ export function JobHeading({ job, hint }) {
   );
 }
 
+/** A FormSheet that names a job and asks for an `amount`, above any other fields. */
+export const JobAmountSheet = ({ job, hint, children, ...sheet }) => (
+  <FormSheet {...sheet}>
+    {(form) => (
+      <>
+        <JobHeading job={job} hint={hint} />
+        <AmountField form={form} name="amount" />
+        {children?.(form)}
+      </>
+    )}
+  </FormSheet>
+);
+
 export function PaymentSheet({ job, onClose }) {
   const { t } = useTranslation();
   const submit = usePaymentWrite(`/requests/${job.requestId}/payments`, t('money.recorded'));
   const likely = likelyPayment(job);
   const amount = likely ? formatAmount(likely) : '';
   return (
-    <FormSheet
+    <JobAmountSheet
+      job={job}
       title={t('money.record')}
+      hint={likely && t('money.owedNow', { owed: formatRupees(job.ledger.owed) })}
       schema={paymentSchema}
       defaults={{ awardId: job.id, amount, paidOn: today(), method: 'bank', reference: '' }}
       onSubmit={submit}
       onClose={onClose}
     >
-      {(form) => (
-        <>
-          <JobHeading
-            job={job}
-            hint={likely && t('money.owedNow', { owed: formatRupees(job.ledger.owed) })}
-          />
-          <AmountField form={form} name="amount" />
-          <PaidByFields form={form} methods={PAYMENT_METHODS} />
-        </>
-      )}
-    </FormSheet>
+      {(form) => <PaidByFields form={form} methods={PAYMENT_METHODS} />}
+    </JobAmountSheet>
   );
 }
 
@@ -57,7 +62,8 @@ export function RefundSheet({ job, onClose }) {
   const { toReturn } = job.ledger;
   const amount = isPositive(toReturn) ? formatAmount(toReturn) : '';
   return (
-    <FormSheet
+    <JobAmountSheet
+      job={job}
       title={t('money.refund.title')}
       schema={refundSchema}
       defaults={{ awardId: job.id, amount, paidOn: today(), reason: '' }}
@@ -66,18 +72,11 @@ export function RefundSheet({ job, onClose }) {
     >
       {(form) => (
         <>
-          <JobHeading job={job} />
-          <AmountField form={form} name="amount" />
           <PaidOnField form={form} label={t('money.refund.day')} />
-          <TextField
-            form={form}
-            name="reason"
-            label={t('common.reason')}
-            placeholder={t('common.optional')}
-          />
+          <ReasonField form={form} placeholder={t('common.optional')} />
         </>
       )}
-    </FormSheet>
+    </JobAmountSheet>
   );
 }
 
@@ -105,12 +104,7 @@ export function CorrectionSheet({ payment, onClose }) {
           ) : (
             <PaidByFields form={form} methods={PAYMENT_METHODS} prefix="replacement." />
           )}
-          <TextField
-            form={form}
-            name="reason"
-            label={t('common.reason')}
-            hint={t('money.staysCrossedOut')}
-          />
+          <ReasonField form={form} hint={t('money.staysCrossedOut')} />
         </>
       )}
     </FormSheet>

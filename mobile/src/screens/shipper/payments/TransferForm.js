@@ -20,7 +20,7 @@ import {
   useSchemaForm,
 } from '../../../components';
 import { dotted, formatDay, today } from '../../../format';
-import { PaidByFields } from '../../common/money/PaidByFields';
+import { PaidByFields, ReasonField } from '../../common/money/MoneyFields';
 import { TickAll } from '../../common/money/TickAll';
 import { usePaymentWrite } from '../../common/money/usePaymentWrite';
 import { amountWhenTicked, TransferLine } from './TransferLine';
@@ -58,14 +58,7 @@ function Details({ form, choices: { bank, bankChangedAt, replaces } }) {
         placeholder="0"
       />
       <PaidByFields form={form} methods={TRANSFER_METHODS} />
-      {replaces && (
-        <TextField
-          form={form}
-          name="reason"
-          label={t('common.reason')}
-          hint={t('money.staysCrossedOut')}
-        />
-      )}
+      {replaces && <ReasonField form={form} hint={t('money.staysCrossedOut')} />}
     </>
   );
 }

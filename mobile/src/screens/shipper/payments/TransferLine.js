@@ -2,37 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAmount, formatRupees, isPositive, ZERO } from '#domain/money.js';
 import { lineFormSchemaFor } from '#domain/schemas/transfer.js';
-import { Button, FormSheet, OptionRow, Stack } from '../../../components';
+import { Button, OptionRow, Stack } from '../../../components';
 import { dotted } from '../../../format';
 import { TOUCH_TARGET } from '../../../theme';
-import { AmountField } from '../../common/money/AmountField';
 import { dueStatus } from '../../common/money/dueStatus';
-import { JobHeading, jobName } from '../../common/money/PaymentSheet';
+import { JobAmountSheet, jobName } from '../../common/money/PaymentSheet';
 
 // Kept on a row with no amount too, so that the ticks stand in one line.
 const AMOUNT_COLUMN = { minWidth: 2.4 * TOUCH_TARGET };
-
-function LineSheet({ job, amount, onChange, onClose }) {
-  const { t } = useTranslation();
-  const { owed } = job.ledger;
-  return (
-    <FormSheet
-      title={t('transfers.lineTitle')}
-      schema={lineFormSchemaFor(owed)}
-      defaults={{ amount: formatAmount(amount) }}
-      submitLabel={t('common.done')}
-      onSubmit={(line) => onChange(line.amount)}
-      onClose={onClose}
-    >
-      {(form) => (
-        <>
-          <JobHeading job={job} hint={t('money.owedNow', { owed: formatRupees(owed) })} />
-          <AmountField form={form} name="amount" />
-        </>
-      )}
-    </FormSheet>
-  );
-}
 
 /** What ticking a job pays on it. */
 export const amountWhenTicked = ({ suggested, ledger }) =>
@@ -67,10 +44,14 @@ export function TransferLine({ job, amount, onChange }) {
         onPress={() => onChange(isTicked ? ZERO : amountWhenTicked(job))}
       />
       {isEditing && (
-        <LineSheet
+        <JobAmountSheet
           job={job}
-          amount={amount}
-          onChange={onChange}
+          title={t('transfers.lineTitle')}
+          hint={t('money.owedNow', { owed: formatRupees(owed) })}
+          schema={lineFormSchemaFor(owed)}
+          defaults={{ amount: formatAmount(amount) }}
+          submitLabel={t('common.done')}
+          onSubmit={(line) => onChange(line.amount)}
           onClose={() => setEditing(false)}
         />
       )}
