@@ -16,9 +16,8 @@ import { useServerData } from '../../../hooks';
 import { ImportButton } from '../../common/imports/ImportButton';
 import { addressOf, countText, LISTS, nameAmong } from '../directory/lists';
 import { useSearchedList } from '../directory/useSearchedList';
-import { ConsigneeSheet } from './ConsigneeSheet';
+import { ConsigneeSheet, ProductSheet } from './MasterSheets';
 import { MergeSheet } from './MergeSheet';
-import { ProductSheet } from './ProductSheet';
 
 const KINDS = {
   consignees: { icon: 'store-marker-outline', EditSheet: ConsigneeSheet },

@@ -1,40 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/limits.js';
 import { groupSchema } from '#domain/schemas/directory.js';
-import { dataOf, FormSheet, Loaded, Sheet, TextField } from '../../../components';
-import { useServerData, useWrite } from '../../../hooks';
-import { DeleteButton } from '../../common/DeleteButton';
+import { dataOf, Loaded, Sheet, TextField } from '../../../components';
+import { useServerData } from '../../../hooks';
+import { RecordSheet } from '../../common/RecordSheet';
 import { LISTS } from '../directory/lists';
 import { RecordPicker } from '../directory/RecordPicker';
 
-const valuesOf = ({ name, memberIds }) => ({ name, memberIds });
+const valuesOf = ({ name = '', memberIds = [] }) => ({ name, memberIds });
 
-function GroupForm({ title, group, page, onClose }) {
+function GroupForm({ group, page, onClose }) {
   const { t } = useTranslation();
-  const path = group ? `/groups/${group.id}` : '/groups';
-  const save = useWrite(group ? 'PUT' : 'POST', path);
   const labels = { name: t('transporters.groups.name'), members: t('transporters.groups.members') };
   const describe = ({ name, members }) => ({
     [labels.name]: name,
     [labels.members]: members.map((member) => member.name).join(', '),
   });
-  const deleteButton = group && (
-    <DeleteButton
-      path={path}
-      label={t('transporters.groups.delete')}
-      question={t('transporters.groups.deleteQuestion', { name: group.name })}
-      hint={t('transporters.groups.deleteHint')}
-      onDeleted={onClose}
-    />
-  );
+  const deletion = {
+    label: t('transporters.groups.delete'),
+    question: t('transporters.groups.deleteQuestion', { name: group?.name }),
+    hint: t('transporters.groups.deleteHint'),
+  };
   return (
-    <FormSheet
-      title={title}
+    <RecordSheet
+      path="/groups"
+      words="transporters.groups"
+      record={group ?? {}}
       schema={groupSchema}
-      defaults={{ name: '', memberIds: [] }}
-      edits={{ record: group, valuesOf, describe }}
-      actions={deleteButton}
-      onSubmit={save.send}
+      valuesOf={valuesOf}
+      describe={describe}
+      deletion={deletion}
       onClose={onClose}
     >
       {(form) => (
@@ -51,7 +46,7 @@ function GroupForm({ title, group, page, onClose }) {
           />
         </>
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }
 
@@ -75,5 +70,5 @@ export function GroupSheet({ id, onClose }) {
       </Sheet>
     );
   }
-  return <GroupForm title={title} group={group.data} page={page.data} onClose={onClose} />;
+  return <GroupForm group={group.data} page={page.data} onClose={onClose} />;
 }

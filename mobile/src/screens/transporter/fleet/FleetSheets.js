@@ -4,37 +4,23 @@ import { driverSchema, truckFormSchema } from '#domain/schemas/directory.js';
 import { groupDigits } from '#domain/money.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
-import { Chips, FormSheet, Stack, TextField } from '../../../components';
+import { Chips, Stack, TextField } from '../../../components';
 import { formatTruckType } from '../../../format';
-import { useWrite } from '../../../hooks';
-import { DeleteButton } from '../../common/DeleteButton';
+import { RecordSheet } from '../../common/RecordSheet';
 import { truckTypesAfter } from '../../common/request/truckTypes';
 
-function FleetSheet({ noun, record, name, valuesOf, labels, onSaved, onClose, ...sheet }) {
+function FleetSheet({ noun, name, labels, ...sheet }) {
   const { t } = useTranslation();
-  const isSaved = Boolean(record?.id);
-  const path = isSaved ? `/${noun}s/${record.id}` : `/${noun}s`;
-  const save = useWrite(isSaved ? 'PUT' : 'POST', path, { onSuccess: onSaved });
   const describe = (saved) =>
     Object.fromEntries(
-      Object.entries(valuesOf(saved)).map(([field, text]) => [labels[field], text]),
+      Object.entries(sheet.valuesOf(saved)).map(([field, text]) => [labels[field], text]),
     );
-  const deleteButton = (
-    <DeleteButton
-      path={path}
-      question={t('fleet.deleteQuestion', { name })}
-      hint={t('fleet.deleteHint')}
-      onDeleted={onClose}
-    />
-  );
   return (
-    <FormSheet
-      title={t(`fleet.${noun}.${isSaved ? 'edit' : 'add'}`)}
-      defaults={valuesOf(record)}
-      edits={{ record: isSaved ? record : undefined, valuesOf, describe }}
-      actions={isSaved && deleteButton}
-      onSubmit={save.send}
-      onClose={onClose}
+    <RecordSheet
+      path={`/${noun}s`}
+      words={`fleet.${noun}`}
+      describe={describe}
+      deletion={{ question: t('fleet.deleteQuestion', { name }), hint: t('fleet.deleteHint') }}
       {...sheet}
     />
   );
@@ -57,8 +43,6 @@ function TruckTypeField({ form, used }) {
     </Stack>
   );
 }
-
-// Both edit a `record` that has an id, and otherwise add one, starting from what `record` holds.
 
 const truckValuesOf = ({ number = '', type = '', capacityKg }) => ({
   number: formatTruckNumber(number),

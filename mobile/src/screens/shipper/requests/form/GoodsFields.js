@@ -17,7 +17,7 @@ import { formatTruckType, formatKg } from '../../../../format';
 import { truckTypesAfter } from '../../../common/request/truckTypes';
 import { LISTS } from '../../directory/lists';
 import { RecordPicker } from '../../directory/RecordPicker';
-import { ProductSheet } from '../../masters/ProductSheet';
+import { ProductSheet } from '../../masters/MasterSheets';
 
 const truckTypeSchema = requestSchema.pick({ truckType: true });
 

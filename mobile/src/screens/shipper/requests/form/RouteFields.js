@@ -5,7 +5,7 @@ import { Button, Card, Inline } from '../../../../components';
 import { PlaceField } from '../../../common/request/PlaceField';
 import { LISTS } from '../../directory/lists';
 import { RecordPicker } from '../../directory/RecordPicker';
-import { ConsigneeSheet } from '../../masters/ConsigneeSheet';
+import { ConsigneeSheet } from '../../masters/MasterSheets';
 
 const dropAt = ({ place, address } = {}) => place ?? (address ? { text: address } : null);
 
