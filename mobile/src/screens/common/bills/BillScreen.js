@@ -11,12 +11,11 @@ import {
   LabelValue,
   Notice,
   PagedList,
-  Row,
   Screen,
 } from '../../../components';
 import { dotted, formatDay, formatReason, reasonsOf } from '../../../format';
 import { useCan, useServerData } from '../../../hooks';
-import { jobName } from '../money/PaymentSheet';
+import { JobLine } from '../money/EntryRows';
 import { useOtherSide } from '../money/useSharedList';
 import { ReasonWriteSheet } from '../ReasonWriteSheet';
 import { billStatus } from './BillCard';
@@ -66,30 +65,20 @@ export function BillScreen({ route, navigation }) {
     setSharing(true);
     shareBill(bill, language).finally(() => setSharing(false));
   }
-  const actions = bill && [
-    { icon: 'translate', label: t('bills.inHindi'), onPress: () => share('hi') },
-    canBill &&
-      !bill.cancelledAt && {
-        icon: 'cancel',
-        tone: 'red',
-        label: t('bills.cancel'),
-        onPress: () => setCancelling(true),
-      },
-  ];
-  const next =
-    bill &&
-    [
-      canPay &&
-        isPositive(bill.owed) && {
-          label: t('transfers.record'),
-          onPress: () => navigation.navigate('NewTransfer', { billId: bill.id }),
-        },
-      canBill &&
-        bill.cancelledAt && {
-          label: t('bills.again'),
-          onPress: () => navigation.navigate('NewBill', { shipperId: bill.shipperCompanyId }),
-        },
-    ].find(Boolean);
+  const inHindi = { icon: 'translate', label: t('bills.inHindi'), onPress: () => share('hi') };
+  const cancel = {
+    icon: 'cancel',
+    tone: 'red',
+    label: t('bills.cancel'),
+    onPress: () => setCancelling(true),
+  };
+  const actions = canBill && !bill?.cancelledAt ? [inHindi, cancel] : [inHindi];
+  const goTo = (words, ...to) => ({ label: t(words), onPress: () => navigation.navigate(...to) });
+  function nextStep({ id: billId, shipperCompanyId: shipperId, owed, cancelledAt }) {
+    if (canPay && isPositive(owed)) return goTo('transfers.record', 'NewTransfer', { billId });
+    return canBill && cancelledAt && goTo('bills.again', 'NewBill', { shipperId });
+  }
+  const next = bill && nextStep(bill);
   const footer = bill && (
     <Inline align="stretch">
       <Button
@@ -108,15 +97,7 @@ export function BillScreen({ route, navigation }) {
       scroll={false}
       title={bill ? t('bills.named', { number: bill.number }) : t('bills.one')}
       subtitle={bill && dotted(otherSide(bill), formatDay(bill.issuedOn))}
-      right={
-        bill && (
-          <ActionMenu
-            label={t('bills.more')}
-            title={t('bills.more')}
-            actions={actions.filter(Boolean)}
-          />
-        )
-      }
+      right={bill && <ActionMenu label={t('bills.more')} actions={actions} />}
       footer={footer}
     >
       <PagedList
@@ -126,14 +107,13 @@ export function BillScreen({ route, navigation }) {
         skeleton="rows"
         header={bill && <Summary bill={bill} />}
         renderItem={(line) => (
-          <Row
-            title={jobName(line)}
+          <JobLine
+            line={line}
+            amount={line.cost}
             hint={dotted(
               formatDay(line.day),
               line.lrNumber && t('bills.lr', { number: line.lrNumber }),
             )}
-            value={formatRupees(line.cost)}
-            onPress={() => navigation.navigate('Request', { id: line.requestId })}
           />
         )}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '#domain/money.js';
 import { Row } from '../../../components';
 import { dotted, formatDay, formatReason, formatSigned } from '../../../format';
+import { jobName } from './PaymentSheet';
 
 const METHOD_ICONS = {
   bank: 'bank-outline',
@@ -81,6 +82,13 @@ export function TransferRow({ transfer, about }) {
       onPress={() => navigation.navigate('Transfer', { id: transfer.id })}
     />
   );
+}
+
+/** One job's `amount` on a bill, a transfer or the month sheet. It opens the job's request. */
+export function JobLine({ line, amount, ...row }) {
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('Request', { id: line.requestId });
+  return <Row title={jobName(line)} value={formatRupees(amount)} onPress={open} {...row} />;
 }
 
 export function AdjustmentRow({ adjustment, about, onPress }) {

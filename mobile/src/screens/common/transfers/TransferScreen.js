@@ -12,13 +12,12 @@ import {
   LabelValue,
   Notice,
   PagedList,
-  Row,
   Screen,
 } from '../../../components';
 import { dotted, formatDay } from '../../../format';
 import { REPEATABLE, useCan, useServerData, useWrite } from '../../../hooks';
-import { voidNote } from '../money/EntryRows';
-import { jobName, UndoSheet } from '../money/PaymentSheet';
+import { JobLine, voidNote } from '../money/EntryRows';
+import { UndoSheet } from '../money/PaymentSheet';
 import { useOtherSide } from '../money/useSharedList';
 import { toastFailure } from '../toastFailure';
 
@@ -126,7 +125,7 @@ function ReceiptButton({ transfer: { id, net, notReceivedAt } }) {
   );
 }
 
-export function TransferScreen({ route, navigation }) {
+export function TransferScreen({ route }) {
   const { t } = useTranslation();
   const query = useServerData(`/transfers/${route.params.id}`);
   const transfer = dataOf(query);
@@ -147,15 +146,15 @@ export function TransferScreen({ route, navigation }) {
         skeleton="rows"
         header={transfer && <Summary transfer={transfer} />}
         renderItem={(line) => (
-          <Row
-            title={jobName(line)}
+          <JobLine
+            line={line}
+            amount={line.amount}
             hint={dotted(
               line.billNumber && t('bills.named', { number: line.billNumber }),
               isPositive(line.tds) && t('transfers.tdsOf', { amount: formatRupees(line.tds) }),
             )}
-            value={formatRupees(line.amount)}
+
             struck={transfer.state === 'voided'}
-            onPress={() => navigation.navigate('Request', { id: line.requestId })}
           />
         )}
       />

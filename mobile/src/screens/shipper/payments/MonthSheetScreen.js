@@ -9,14 +9,13 @@ import {
   LabelValue,
   Notice,
   PagedList,
-  Row,
   Screen,
   Segmented,
   Text,
 } from '../../../components';
 import { dotted, formatMonth, optionsOf } from '../../../format';
 import { useCan, useServerList, useWrite } from '../../../hooks';
-import { jobName } from '../../common/money/PaymentSheet';
+import { JobLine } from '../../common/money/EntryRows';
 import { toastFailure } from '../../common/toastFailure';
 
 function ChoiceCard({ sheet: { choice, leftover } }) {
@@ -69,23 +68,17 @@ function Figures({ sheet }) {
 }
 
 /** One job's part of each of the sheet's figures. */
-function SheetRow({ row, onPress }) {
+function SheetRow({ row }) {
   const { t } = useTranslation();
   const parts = ['carryOver', 'freight', 'paid', 'overpaid']
     .filter((name) => row[name] !== ZERO)
     .map((name) => `${t(`payments.sheet.${name}`)} ${formatRupees(row[name])}`);
   return (
-    <Row
-      title={jobName(row)}
-      hint={row.transporterName}
-      meta={dotted(...parts)}
-      value={formatRupees(row.balance)}
-      onPress={onPress}
-    />
+    <JobLine line={row} amount={row.balance} hint={row.transporterName} meta={dotted(...parts)} />
   );
 }
 
-export function MonthSheetScreen({ navigation }) {
+export function MonthSheetScreen() {
   const { t } = useTranslation();
   const list = useServerList('/month-sheet');
   const sheet = dataOf(list) && list.summary;
@@ -105,12 +98,7 @@ export function MonthSheetScreen({ navigation }) {
           title: t('payments.sheet.empty'),
           hint: t('payments.empty.hint'),
         }}
-        renderItem={(row) => (
-          <SheetRow
-            row={row}
-            onPress={() => navigation.navigate('Request', { id: row.requestId })}
-          />
-        )}
+        renderItem={(row) => <SheetRow row={row} />}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { formatRupees, isPositive } from '#domain/money.js';
 import { dataOf, PagedList, Row, Screen } from '../../../components';
 import { dotted } from '../../../format';
 import { useServerData } from '../../../hooks';
-import { TransferForm } from './TransferForm';
+import { nothingUnpaid, TransferForm } from './TransferForm';
 
 /** For a `transporterId`, a `billId` or a transfer that it `replacesId`. With none, it asks whom to pay. */
 export function NewTransferScreen({ route, navigation }) {
@@ -23,11 +23,7 @@ export function NewTransferScreen({ route, navigation }) {
         list={query}
         items={query.data?.transporters}
         skeleton="rows"
-        empty={{
-          icon: 'cash-check',
-          title: t('payments.empty.unpaid'),
-          hint: t('payments.empty.hint'),
-        }}
+        empty={nothingUnpaid(t)}
         renderItem={({ id, name, owed, due }) => (
           <Row
             icon="truck-outline"

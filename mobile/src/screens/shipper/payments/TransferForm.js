@@ -33,6 +33,12 @@ const defaultsOf = ({ replaces, tdsPct: remembered }) => ({
   reason: '',
 });
 
+export const nothingUnpaid = (t) => ({
+  icon: 'cash-check',
+  title: t('payments.empty.unpaid'),
+  hint: t('payments.empty.hint'),
+});
+
 function Details({ form, choices: { bank, bankChangedAt, replaces } }) {
   const { t } = useTranslation();
   return (
@@ -157,11 +163,7 @@ export function TransferForm({ query }) {
         items={items}
         skeleton="rows"
         header={header}
-        empty={{
-          icon: 'cash-check',
-          title: t('payments.empty.unpaid'),
-          hint: t('payments.empty.hint'),
-        }}
+        empty={nothingUnpaid(t)}
         renderItem={(job) => (
           <TransferLine
             key={job.id}
