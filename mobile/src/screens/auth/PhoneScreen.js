@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeRequestSchema } from '#domain/schemas/account.js';
 import {
+  Button,
   Card,
   FormNotice,
   Notice,
@@ -10,14 +12,23 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components';
+import { installedAppLink } from '../../platform/installedAppLink';
+import { openOutside } from '../../platform/openOutside';
 import { requestCode, stopAwaitingCode } from '../../services/signIn';
 import { useSession } from '../../state/session';
 import { LanguageSwitch } from '../common/LanguageSwitch';
 import { useServerFacts } from '../common/useServerFacts';
 import { DemoAccounts } from './DemoAccounts';
 import { Mark } from './Mark';
-import { OpenInApp } from './OpenInApp';
 import { useLinkedInvite } from './useLinkedInvite';
+
+/** For a link that the phone handed to its browser, though its owner is signed in to the app. */
+function OpenInApp() {
+  const { t } = useTranslation();
+  const [link] = useState(installedAppLink);
+  if (!link) return null;
+  return <Button variant="text" label={t('auth.openInApp')} onPress={() => openOutside(link)} />;
+}
 
 export function PhoneScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,13 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Field, Segmented } from '../../../components';
+import { Card, Field, Segmented, SwitchRow } from '../../../components';
 import { optionsOf } from '../../../format';
-import { useWrite } from '../../../hooks';
+import { useCan, useUser, useWrite } from '../../../hooks';
 import { updateUser } from '../../../state/session';
 import { useSettings } from '../../../state/settings';
 import { LanguageSwitch } from '../LanguageSwitch';
-import { MessagesSwitch } from './MessagesSwitch';
+import { toastFailure } from '../toastFailure';
+import { useServerFacts } from '../useServerFacts';
 
 const THEME_MODES = ['system', 'light', 'dark'];
+
+/** Only for those whom this server would message. */
+function MessagesSwitch() {
+  const { t } = useTranslation();
+  const { wantsMessages = true } = useUser();
+  const canQuote = useCan('quote');
+  const { hasNoticeGateway } = useServerFacts();
+  const save = useWrite('PATCH', '/me', { onSuccess: updateUser });
+  if (!hasNoticeGateway || !canQuote) return null;
+  return (
+    <SwitchRow
+      title={t('account.messages')}
+      hint={t('account.messagesHint')}
+      value={wantsMessages}
+      onChange={(value) => save.send({ wantsMessages: value }).catch(toastFailure)}
+    />
+  );
+}
 
 export function PreferencesCard() {
   const { t } = useTranslation();

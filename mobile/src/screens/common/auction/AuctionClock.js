@@ -1,17 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
-import { HOUR, SECOND } from '#domain/time.js';
+import { clockUrgency } from '#domain/quoting.js';
+import { HOUR, msBetween, SECOND } from '#domain/time.js';
 import { StatusPill, Text } from '../../../components';
 import { formatCountdown, formatDuration } from '../../../format';
+import { useNow } from '../../../hooks';
 import { space, useTheme } from '../../../theme';
-import { useCountdown } from './useCountdown';
 
 const SIZE = 148;
 const STROKE = 10;
 // An auction may run for days, so the ring shows only its last ten minutes.
 const RING_SECONDS = 600;
 const MOST_FONT_SCALE = 1.15;
+
+const TONES = { calm: 'primary', amber: 'amber', red: 'red' };
+
+/** Time left by the server's clock. It looks twice a second, so that no second is skipped. */
+function useCountdown(until) {
+  const msLeft = Math.max(0, msBetween(useNow(SECOND / 2), until));
+  const urgency = clockUrgency(msLeft);
+  return { msLeft, urgency, tone: TONES[urgency] };
+}
 
 const faceOf = (msLeft) => (msLeft < HOUR ? formatCountdown(msLeft) : formatDuration(msLeft));
 

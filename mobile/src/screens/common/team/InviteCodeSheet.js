@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { isTransporter } from '#domain/access.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { Button, Card, Sheet, Text, toast } from '../../../components';
 import { formatDay } from '../../../format';
 import { useUser } from '../../../hooks';
 import { shareOnWhatsApp } from '../contact';
 import { DeleteButton } from '../DeleteButton';
-import { inviteWords } from './inviteWords';
+
+/** The sentences' key. A transporter's `transporter` invitation is for a colleague. */
+export const inviteWords = (user, role) =>
+  `team.invite.${isTransporter(user) ? 'colleague' : role}`;
 
 /** An unused invitation: its code, to share or to revoke. */
 export function InviteCodeSheet({ invite, onClose }) {

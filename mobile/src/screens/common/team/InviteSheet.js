@@ -3,8 +3,7 @@ import { isShipper, isTransporter } from '#domain/access.js';
 import { colleagueInviteSchema, inviteSchema } from '#domain/schemas/account.js';
 import { ChoiceField, FormSheet, Text, TextField } from '../../../components';
 import { useUser, useWrite } from '../../../hooks';
-import { InviteCodeSheet } from './InviteCodeSheet';
-import { inviteWords } from './inviteWords';
+import { InviteCodeSheet, inviteWords } from './InviteCodeSheet';
 
 /** Asks for a phone number, then shows the code to send to it. */
 export function InviteSheet({ role, onInvited, onClose }) {

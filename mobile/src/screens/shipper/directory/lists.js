@@ -1,6 +1,9 @@
+import { useState } from 'react';
+import { LIMITS } from '#domain/limits.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { simplify } from '#domain/typed/plain.js';
 import { dotted, formatCount, formatTown, hasText } from '../../../format';
+import { useServerList } from '../../../hooks';
 import { i18n } from '../../../locales';
 
 /** A consignee's address, with its town unless the address names it. A product has none. */
@@ -45,6 +48,13 @@ export function nameAmong(records, record, { hintOf }) {
   const isNamesake = ({ id, name }) => id !== record.id && simplify(name) === simplify(record.name);
   const hint = records.some(isNamesake) && hintOf(record);
   return hint ? `${record.name} (${hint})` : record.name;
+}
+
+/** One of the lists, a page at a time, searched on the server. */
+export function useSearchedList({ path, params }) {
+  const [search, setSearch] = useState('');
+  const list = useServerList(path, { ...params, q: search, limit: LIMITS.pageSize });
+  return { list, search, setSearch };
 }
 
 /** A list's length, once it is known. */

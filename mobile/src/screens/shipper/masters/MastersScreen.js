@@ -14,8 +14,7 @@ import {
 } from '../../../components';
 import { useServerData } from '../../../hooks';
 import { ImportButton } from '../../common/imports/ImportButton';
-import { addressOf, countText, LISTS, nameAmong } from '../directory/lists';
-import { useSearchedList } from '../directory/useSearchedList';
+import { addressOf, countText, LISTS, nameAmong, useSearchedList } from '../directory/lists';
 import { ConsigneeSheet, ProductSheet } from './MasterSheets';
 import { MergeSheet } from './MergeSheet';
 

@@ -1,7 +1,15 @@
 import { priceOf } from '#domain/money.js';
 import { hasRoute } from '#domain/requests.js';
 import { TimeLeft } from '../../../components';
-import { dotted, formatInstant, formatPrice, formatRoute, wholePercent } from '../../../format';
+import {
+  dotted,
+  formatDay,
+  formatInstant,
+  formatLoad,
+  formatPrice,
+  formatRoute,
+  wholePercent,
+} from '../../../format';
 
 export const titleOf = (request, t) =>
   hasRoute(request) ? formatRoute(request) : t('requests.noRoute');
@@ -73,3 +81,15 @@ export function keyFigureOf(request, t) {
       return jobFigure(request, t);
   }
 }
+
+/** It may be forwarded to anyone, so it holds no amounts, terms or free text that might name one. */
+export const invitationText = (request, t) =>
+  t('requests.invitation', {
+    shipper: request.shipperName,
+    number: request.number,
+    route: formatRoute(request),
+    load: formatLoad(request),
+    day: formatDay(request.loadDate),
+    time: formatInstant(request.closesAt),
+    link: request.link,
+  });

@@ -16,8 +16,7 @@ import { Bell } from '../../common/Bell';
 import { ImportButton } from '../../common/imports/ImportButton';
 import { InviteCodeSheet } from '../../common/team/InviteCodeSheet';
 import { InviteSheet } from '../../common/team/InviteSheet';
-import { countText, LISTS, phoneOf } from '../directory/lists';
-import { useSearchedList } from '../directory/useSearchedList';
+import { countText, LISTS, phoneOf, useSearchedList } from '../directory/lists';
 import { GroupSheet } from './GroupSheet';
 
 const ICONS = { transporters: 'truck-outline', groups: 'account-multiple-outline' };

@@ -7,7 +7,7 @@ import { dotted, formatDecline, formatInstant, formatReason } from '../../../../
 import { serverNow } from '../../../../state/serverClock';
 import { callPhone, shareOnWhatsApp } from '../../../common/contact';
 import { InviteCodeSheet } from '../../../common/team/InviteCodeSheet';
-import { invitationText } from './invitationText';
+import { invitationText } from '../requestWords';
 
 const MOST_AT_FIRST = 5;
 

@@ -6,8 +6,8 @@ import { mayTakeStep, stepsOn } from '#domain/shipperSteps.js';
 import { dotted } from '../../../../format';
 import { useUser } from '../../../../hooks';
 import { callPhone, shareOnWhatsApp } from '../../../common/contact';
+import { invitationText } from '../requestWords';
 import { TrucksAwardSheet } from '../TrucksAwardSheet';
-import { invitationText } from './invitationText';
 import {
   AwardAgainSheet,
   AwardLowestSheet,
