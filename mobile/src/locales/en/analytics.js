@@ -3,8 +3,6 @@ export default {
   emptyTitle: 'No figures for these months',
   emptyHint: 'They fill in as requests close and loads are delivered.',
   spend: 'Freight spend',
-  loads_one: '{{count}} load',
-  loads_other: '{{count}} loads',
   requests_one: 'over {{count}} request',
   requests_other: 'over {{count}} requests',
   onTime: 'On time',

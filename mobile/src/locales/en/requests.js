@@ -90,7 +90,6 @@ export default {
     },
     notSeen: 'Not opened',
     messaged: 'Messaged {{time}}',
-    call: 'Call {{name}}',
     whatsApp: 'WhatsApp {{name}}',
     seen: 'Seen {{time}}',
     quoted: 'Quoted {{time}}',

@@ -3,8 +3,6 @@ export default {
   emptyTitle: 'इन महीनों के आँकड़े नहीं हैं',
   emptyHint: 'बोलियाँ बंद होने और माल पहुँचने के साथ ये भरते जाएँगे।',
   spend: 'भाड़े का खर्च',
-  loads_one: '{{count}} लोड',
-  loads_other: '{{count}} लोड',
   requests_one: '{{count}} लोड का औसत',
   requests_other: '{{count}} लोड का औसत',
   onTime: 'समय पर',

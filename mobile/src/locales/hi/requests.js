@@ -90,7 +90,6 @@ export default {
     },
     notSeen: 'खोला नहीं',
     messaged: 'मैसेज गया: {{time}}',
-    call: '{{name}} को कॉल करें',
     whatsApp: '{{name}} को व्हाट्सऐप करें',
     seen: 'देखा: {{time}}',
     quoted: 'बोली भेजी: {{time}}',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Screen } from '../../../components';
@@ -11,9 +10,8 @@ import { PreferencesCard } from './PreferencesCard';
 import { SignOutButton, SignOutOthersRow } from './SignOut';
 
 /** The transporter's Profile and the shipper's More. */
-export function AccountScreen({ route }) {
+export function AccountScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const menu = useContext(MenuContext);
   return (
     <Screen

@@ -33,14 +33,32 @@ const detailsOf = ({ name, phone, groupNames, address, place, type, capacityKg }
     capacityKg && formatWeight(capacityKg),
   );
 
-function Rows({ sentence, count, rows, renderRow, ...card }) {
+const SECTIONS = {
+  bad: { sentence: 'imports.bad', tone: 'amber', icon: 'alert-outline' },
+  added: { sentence: 'imports.new', icon: 'plus' },
+  existing: { sentence: 'imports.existing', icon: 'check' },
+};
+
+function FileRow({ record, onFix }) {
+  const { t } = useTranslation();
+  const { row, name, error } = record;
+  if (!error) return <Row title={nameOf(record)} hint={detailsOf(record)} />;
+  const fix = onFix && error.params?.towns ? () => onFix(record) : undefined;
+  return (
+    <Row title={dotted(t('imports.row', { row }), name)} hint={faultText(error)} onPress={fix} />
+  );
+}
+
+function Section({ sentence, count, rows, onFix, ...card }) {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(ROWS_AT_A_TIME);
   if (count === 0) return null;
   const hasMore = shownCount < rows.length;
   return (
     <Card dense title={t(sentence, { count })} {...card}>
-      {rows.slice(0, shownCount).map(renderRow)}
+      {rows.slice(0, shownCount).map((record) => (
+        <FileRow key={record.row} record={record} onFix={onFix} />
+      ))}
       {hasMore && (
         <Button
           variant="text"
@@ -55,47 +73,15 @@ function Rows({ sentence, count, rows, renderRow, ...card }) {
   );
 }
 
-const soundRow = (record) => (
-  <Row key={record.row} title={nameOf(record)} hint={detailsOf(record)} />
-);
-
 /** What an import will do, faults first. `onFix(row)` is for a row that only lacks its town. */
 export function ImportReport({ report, onFix }) {
   const { t } = useTranslation();
-  const { addedCount, existingCount, badCount } = report;
-  const badRow = (record) => (
-    <Row
-      key={record.row}
-      title={dotted(t('imports.row', { row: record.row }), record.name)}
-      hint={faultText(record.error)}
-      onPress={onFix && record.error.params?.towns ? () => onFix(record) : undefined}
-    />
-  );
   return (
     <>
-      {addedCount === 0 && <Notice text={t('imports.nothingNew')} />}
-      <Rows
-        sentence="imports.bad"
-        tone="amber"
-        icon="alert-outline"
-        count={badCount}
-        rows={report.badRows}
-        renderRow={badRow}
-      />
-      <Rows
-        sentence="imports.new"
-        icon="plus"
-        count={addedCount}
-        rows={report.addedRows}
-        renderRow={soundRow}
-      />
-      <Rows
-        sentence="imports.existing"
-        icon="check"
-        count={existingCount}
-        rows={report.existingRows}
-        renderRow={soundRow}
-      />
+      {report.addedCount === 0 && <Notice text={t('imports.nothingNew')} />}
+      <Section {...SECTIONS.bad} count={report.badCount} rows={report.badRows} onFix={onFix} />
+      <Section {...SECTIONS.added} count={report.addedCount} rows={report.addedRows} />
+      <Section {...SECTIONS.existing} count={report.existingCount} rows={report.existingRows} />
     </>
   );
 }

@@ -1,36 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, dataOf, Loaded, Screen, Text } from '../../../components';
-import { useCan, useServerData } from '../../../hooks';
+import { useCan, useServerData, useUser } from '../../../hooks';
+import { inviteWords } from './InviteCodeSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberCard } from './MemberCard';
 import { AwaitedInvites } from './AwaitedInvites';
 
-function People({ title, hint, role, inviteLabel }) {
+function People({ role, title, hint }) {
   const { t } = useTranslation();
   const team = useServerData('/team');
   const canManage = useCan('manageTeam');
   const [isInviting, setInviting] = useState(false);
+  const inviteLabel = t(`${inviteWords(useUser(), role)}.title`);
+  const invite = () => setInviting(true);
   const count = dataOf(team)?.items.length;
   return (
     <Screen
-      title={title}
+      title={t(title)}
       subtitle={count && t('team.count', { count })}
       onRefresh={team.refetch}
       footer={
-        canManage && (
-          <Button
-            icon="account-plus-outline"
-            label={inviteLabel}
-            onPress={() => setInviting(true)}
-          />
-        )
+        canManage && <Button icon="account-plus-outline" label={inviteLabel} onPress={invite} />
       }
     >
       <Loaded query={team} skeleton="cards">
         {({ items, invites }) => (
           <>
-            <Text tone="muted">{hint}</Text>
+            <Text tone="muted">{t(hint)}</Text>
             {items.map((member) => (
               <MemberCard key={member.id} member={member} team={items} />
             ))}
@@ -43,26 +40,8 @@ function People({ title, hint, role, inviteLabel }) {
   );
 }
 
-export function TeamScreen() {
-  const { t } = useTranslation();
-  return (
-    <People
-      title={t('team.title')}
-      hint={t('team.hint')}
-      role="staff"
-      inviteLabel={t('team.invite.staff.title')}
-    />
-  );
-}
+export const TeamScreen = () => <People role="staff" title="team.title" hint="team.hint" />;
 
-export function ColleaguesScreen() {
-  const { t } = useTranslation();
-  return (
-    <People
-      title={t('team.colleagues')}
-      hint={t('team.colleaguesHint')}
-      role="transporter"
-      inviteLabel={t('team.invite.colleague.title')}
-    />
-  );
-}
+export const ColleaguesScreen = () => (
+  <People role="transporter" title="team.colleagues" hint="team.colleaguesHint" />
+);

@@ -29,23 +29,16 @@ export function useMemberActions({ id, name, role }) {
 
   const [newRole, roleWords] =
     role === 'director' ? ['staff', 'makeStaff'] : ['director', 'makeDirector'];
+  const action = (words, icon, send, tone) => ({
+    icon,
+    tone,
+    label: t(`team.${words}.label`),
+    onPress: () => askThenApply(words, send, tone === 'red'),
+  });
   return {
-    changeRole: {
-      icon: 'account-switch-outline',
-      label: t(`team.${roleWords}.label`),
-      onPress: () => askThenApply(roleWords, () => change.send({ role: newRole })),
-    },
-    handOver: {
-      icon: 'account-key-outline',
-      label: t('team.handOver.label'),
-      onPress: () => askThenApply('handOver', () => handing.send()),
-    },
-    remove: {
-      icon: 'account-remove-outline',
-      tone: 'red',
-      label: t('team.remove.label'),
-      onPress: () => askThenApply('remove', () => removal.send(), true),
-    },
+    changeRole: action(roleWords, 'account-switch-outline', () => change.send({ role: newRole })),
+    handOver: action('handOver', 'account-key-outline', handing.send),
+    remove: action('remove', 'account-remove-outline', removal.send, 'red'),
     setPriceAccess(canSeePrices) {
       const send = () => change.send({ canSeePrices });
       return canSeePrices ? askThenApply('grant', send) : apply('takeAway', send);

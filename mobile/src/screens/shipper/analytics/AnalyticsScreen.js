@@ -49,7 +49,7 @@ function Figures({ figures }) {
           <Hero
             label={t('analytics.spend')}
             value={formatRupees(spend)}
-            hint={t('analytics.loads', { count: loadCount })}
+            hint={t('money.loads', { count: loadCount })}
           />
           <Tiles tiles={[onTime, quotes]} />
           <SpendChart {...figures} />

@@ -67,7 +67,7 @@ export function RatesChart({ routes }) {
     label: formatRoute(route),
     value: route.ratePerKg,
     text: formatPerKg(route.ratePerKg),
-    hint: t('analytics.loads', { count: route.loadCount }),
+    hint: t('money.loads', { count: route.loadCount }),
   }));
   return <Ranking title={t('analytics.rateByRoute')} hint={t('analytics.rateHint')} bars={bars} />;
 }

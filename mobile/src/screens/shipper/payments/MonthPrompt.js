@@ -7,7 +7,8 @@ import { formatMonth } from '../../../format';
 import { useIsOnScreen, useServerData, useWrite } from '../../../hooks';
 import { toastFailure } from '../../common/toastFailure';
 
-function Question({ month }) {
+/** `month` is the request list's `monthToChoose`, sent only to a Director who has yet to be asked. */
+export function MonthPrompt({ month }) {
   const { t } = useTranslation();
   const [isAnswered, setAnswered] = useState(false);
   const { data: sheet, isFetchedAfterMount } = useServerData('/month-sheet');
@@ -47,6 +48,3 @@ function Question({ month }) {
     </Sheet>
   );
 }
-
-/** `month` is the request list's `monthToChoose`, sent only to a Director who has yet to be asked. */
-export const MonthPrompt = ({ month }) => (month ? <Question key={month} month={month} /> : null);

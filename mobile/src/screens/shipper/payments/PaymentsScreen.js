@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '#domain/money.js';
@@ -42,9 +41,8 @@ function Owed({ total: { owed, overdue, toReturn, ageDays, name } }) {
   );
 }
 
-export function PaymentsScreen() {
+export function PaymentsScreen({ navigation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [show, setShow] = useState('unpaid');
   const [transporterId, setTransporterId] = useState('');
   const [isPicking, setPicking] = useState(false);
@@ -114,7 +112,7 @@ export function PaymentsScreen() {
       onPress={() => navigation.navigate('NewTransfer', transporterId ? { transporterId } : {})}
     />
   );
-  const ofRequests = !shared && {
+  const ofRequests = {
     empty: {
       compact: true,
       icon: 'cash-check',

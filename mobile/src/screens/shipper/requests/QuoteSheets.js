@@ -4,13 +4,11 @@ import { formatRupees } from '#domain/money.js';
 import { chanceAfterSetAside, REQUOTE_WINDOW } from '#domain/quoting.js';
 import { awardNeedsReason } from '#domain/ranking.js';
 import { awardSchema } from '#domain/schemas/quote.js';
-import { addDays } from '#domain/time.js';
 import { Chips, FormSheet, Notice, ReasonSheet, Text, toast } from '../../../components';
 import {
   formatDay,
   formatDuration,
   formatInstant,
-  formatNearDay,
   formatPrice,
   reasonsOf,
   today,
@@ -18,6 +16,7 @@ import {
 import { useWrite } from '../../../hooks';
 import { serverNow } from '../../../state/serverClock';
 import { ReasonWriteSheet } from '../../common/ReasonWriteSheet';
+import { nearDayOptions } from './requestWords';
 
 export const AWARD_REASONS = ['reliable', 'truck', 'route'];
 const REVISED_REASONS = ['typo', 'agreed'];
@@ -71,25 +70,18 @@ export function cautionsOn({ invitees }, winners, t) {
   return [...blockedCautions(invitees, winners, t), ...requotes];
 }
 
-function NewLoadDate({ request, value, onChange }) {
-  const { t } = useTranslation();
-  const days = [0, 1, 2].map((ahead) => addDays(today(), ahead));
-  const label = t('ranking.award.pastLoadDate', { day: formatDay(request.loadDate) });
-  const options = days.map((day) => ({ value: day, label: formatNearDay(day) }));
-  return (
-    <>
-      <Notice tone="amber" text={label} />
-      <Chips label={t('load.loadDate')} options={options} value={value} onChange={onChange} />
-    </>
-  );
-}
-
 /** Once the load date has passed: the field for a new one, and `withDate(body)` to send it. */
 export function useNewLoadDate(request) {
+  const { t } = useTranslation();
   const [loadDate, setLoadDate] = useState(today);
   const hasPassed = request.loadDate < today();
+  const warning = t('ranking.award.pastLoadDate', { day: formatDay(request.loadDate) });
+  const days = nearDayOptions();
   const newDate = hasPassed && (
-    <NewLoadDate request={request} value={loadDate} onChange={setLoadDate} />
+    <>
+      <Notice tone="amber" text={warning} />
+      <Chips label={t('load.loadDate')} options={days} value={loadDate} onChange={setLoadDate} />
+    </>
   );
   return { newDate, withDate: (body) => (hasPassed ? { ...body, loadDate } : body) };
 }

@@ -46,7 +46,7 @@ export function RequestsScreen({ navigation }) {
   const [filter, setFilter] = useState({ state: '' });
   const list = useServerList('/requests', { q, ...filter });
   const needCounts = useLastKnown(list.summary?.needCounts);
-  const count = list.summary?.count;
+  const { count, monthToChoose } = list.summary ?? {};
   const filtered = Boolean(q || filter.state || filter.need);
 
   const create = () => navigation.navigate('NewRequest');
@@ -92,7 +92,7 @@ export function RequestsScreen({ navigation }) {
           />
         )}
       />
-      <MonthPrompt month={list.summary?.monthToChoose} />
+      {monthToChoose && <MonthPrompt key={monthToChoose} month={monthToChoose} />}
     </Screen>
   );
 }

@@ -1,18 +1,27 @@
 import { priceOf } from '#domain/money.js';
 import { hasRoute } from '#domain/requests.js';
+import { addDays } from '#domain/time.js';
 import { TimeLeft } from '../../../components';
 import {
   dotted,
   formatDay,
   formatInstant,
   formatLoad,
+  formatNearDay,
   formatPrice,
   formatRoute,
+  today,
   wholePercent,
 } from '../../../format';
 
 export const titleOf = (request, t) =>
   hasRoute(request) ? formatRoute(request) : t('requests.noRoute');
+
+/** The load dates that are a tap away. */
+export function nearDayOptions() {
+  const days = [0, 1, 2].map((ahead) => addDays(today(), ahead));
+  return days.map((day) => ({ value: day, label: formatNearDay(day) }));
+}
 
 function punctualityOf({ state, latenessHours, expectedDelivery }, t) {
   if (latenessHours > 0) return [t('requests.late', { count: latenessHours }), 'red'];

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -40,9 +39,8 @@ function TransporterRow({ transporter, onPress }) {
   );
 }
 
-export function TransportersScreen() {
+export function TransportersScreen({ navigation }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [view, setView] = useState('transporters');
   const [isInviting, setInviting] = useState(false);
   const [invite, setInvite] = useState(null);

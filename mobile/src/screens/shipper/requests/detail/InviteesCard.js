@@ -99,7 +99,7 @@ function ChaseButtons({ request, invitee: { transporterName: name, phone, invite
       <IconButton
         icon="phone-outline"
         tone="primary"
-        label={t('requests.invitees.call', { name })}
+        label={t('ranking.call', { name })}
         onPress={() => callPhone(phone)}
       />
     </>

@@ -16,26 +16,23 @@ import { Standing } from './Standing';
 import { TransporterCard } from './TransporterCard';
 import { useSteps } from './useSteps';
 
-function headerOf(request, t) {
-  if (!request) return { title: t('requests.one') };
-  return { title: titleOf(request, t), subtitle: captionOf(request, t) };
-}
-
 export function RequestDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useServerData(`/requests/${route.params.id}`);
+  const request = dataOf(query);
   useNewsRead(route.params.id);
-  const { steps, sheet } = useSteps(dataOf(query));
+  const { steps, sheet } = useSteps(request);
   const [next, ...others] = steps;
   return (
     <Screen
-      {...headerOf(dataOf(query), t)}
+      title={request ? titleOf(request, t) : t('requests.one')}
+      subtitle={request && captionOf(request, t)}
       right={others.length > 0 && <ActionMenu label={t('requests.moreSteps')} actions={others} />}
       footer={next && <Button {...next} />}
       onRefresh={query.refetch}
     >
       <Loaded query={query}>
-        {(request) => (
+        {() => (
           <>
             <Standing request={request} />
             {request.state === 'closed' && <QuotesCard request={request} />}

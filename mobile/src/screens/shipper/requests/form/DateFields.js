@@ -3,11 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { expectedDeliveryFor, hasRoute, roadKm } from '#domain/requests.js';
 import * as field from '#domain/schemas/fields.js';
-import { addDays } from '#domain/time.js';
 import { Card, Chips, DateTimeField, DayField, Stack } from '../../../../components';
-import { formatDistance, formatNearDay, today } from '../../../../format';
-
-const QUICK_DAYS = [0, 1, 2];
+import { formatDistance, today } from '../../../../format';
+import { nearDayOptions } from '../requestWords';
 
 /** The delivery time follows the suggestion until the user sets another. */
 function useSuggestedDelivery({ getValues, setValue, clearErrors }, suggested) {
@@ -33,7 +31,6 @@ export function DateFields({ form }) {
   const canSuggest = isRouted && field.day.safeParse(loadDate).success;
   useSuggestedDelivery(form, canSuggest ? expectedDeliveryFor({ pickup, drop, loadDate }) : null);
 
-  const quickDays = QUICK_DAYS.map((days) => addDays(today(), days));
   const deliveryHint = isRouted
     ? t('requestForm.deliveryFrom', { distance: formatDistance(roadKm(pickup, drop)) })
     : t('requestForm.deliveryWaits');
@@ -43,7 +40,7 @@ export function DateFields({ form }) {
         <DayField form={form} name="loadDate" label={t('load.loadDate')} min={today()} />
         <Chips
           label={t('requestForm.quickDays')}
-          options={quickDays.map((day) => ({ value: day, label: formatNearDay(day) }))}
+          options={nearDayOptions()}
           value={loadDate}
           onChange={(day) => form.fill('loadDate', day)}
         />
