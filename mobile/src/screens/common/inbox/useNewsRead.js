@@ -4,7 +4,7 @@ import { useIsLive, useIsOnScreen } from '../../../hooks';
 import { readTopic } from '../../../services/readTopic';
 import { useUnread } from '../../../state/unread';
 
-/** A load's own screen shows its news, so the bell stops counting it. A saved copy may not show it. */
+/** A request's own screen shows its news, so the bell stops counting it. A saved copy may not show it. */
 export function useNewsRead(requestId) {
   const hasNews = useUnread(({ ids }) => ids.includes(requestId));
   const isOnScreen = useIsOnScreen();

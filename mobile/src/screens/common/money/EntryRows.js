@@ -71,13 +71,13 @@ export function PaymentRow({ payment, about, onPress }) {
 export function TransferRow({ transfer, about }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const loads = dotted(t('money.loads', { count: transfer.lineCount }), tdsText(transfer, t));
+  const requests = dotted(t('money.loads', { count: transfer.lineCount }), tdsText(transfer, t));
   return (
     <PaidRow
       entry={transfer}
       about={about}
       amount={transfer.net}
-      hint={transfer.notReceivedAt ? dotted(t('transfers.notReceived'), loads) : loads}
+      hint={transfer.notReceivedAt ? dotted(t('transfers.notReceived'), requests) : requests}
       look={transfer.notReceivedAt && { icon: 'alert-circle-outline', tone: 'red' }}
       onPress={() => navigation.navigate('Transfer', { id: transfer.id })}
     />

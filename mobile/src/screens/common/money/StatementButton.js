@@ -107,7 +107,7 @@ function StatementSheet({ what, partyId, period, onClose }) {
   );
 }
 
-/** The account, loads or payments with the company `partyId`, or one that the user picks. Takes Button's props too. */
+/** The account, requests or payments with the company `partyId`, or one that the user picks. Takes Button's props too. */
 export function StatementButton({ what = 'account', partyId, period, ...button }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Inline, Text } from '../../../components';
 
-/** Above a list of loads to tick: how many are, and a button that ticks all or none. */
+/** Above a list of requests to tick: how many are, and a button that ticks all or none. */
 export function TickAll({ ticked, all, onChange }) {
   const { t } = useTranslation();
   if (all === 0) return null;

@@ -21,7 +21,7 @@ import { useShipments } from './useShipments';
 
 const VIEWS = { map: 'map-outline', list: 'format-list-bulleted' };
 
-/** What to say of a followed load that has left the map. */
+/** What to say of a followed request that has left the map. */
 function useWhyOffTheRoad(id, isOff) {
   const { t } = useTranslation();
   const { data } = useServerData(`/requests/${id}`, {}, { enabled: Boolean(id) && isOff });
@@ -33,7 +33,7 @@ function useWhyOffTheRoad(id, isOff) {
   };
 }
 
-/** Every load on the road or, opened from a request, that one. */
+/** Every request on the road or, opened from a request, that one. */
 export function MapScreen({ navigation, route }) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();

@@ -4,7 +4,7 @@ import { useServerData, useSocketEvent } from '../../../hooks';
 // A reply and an event can arrive in either order, so the later position wins, whichever brought it.
 const newer = (known, heard) => (heard && (!known || heard.at >= known.at) ? heard : known);
 
-/** The loads on the road, or `onlyId` alone. Positions from the socket move them without a refetch. */
+/** The requests on the road, or `onlyId` alone. Positions from the socket move them without a refetch. */
 export function useShipments(onlyId) {
   const query = useServerData('/shipments');
   const [heard, setHeard] = useState({});

@@ -39,14 +39,14 @@ export function PayableCard({ job, onPay }) {
   const isPartPaid = isPositive(paid) && isPositive(ledger.owed);
   const paidText =
     isPartPaid && t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) });
-  const load = dotted(`#${number}`, formatRoute(job));
+  const requestName = dotted(`#${number}`, formatRoute(job));
   const status = <StatusPill soft {...dueStatus(ledger, t)} />;
   const open = () => navigation.navigate('Request', { id: requestId });
   const pay = { label: t('payments.record'), 'aria-label': t('payments.recordFor', { number }) };
   if (useIsTableRow()) {
     const cells = [
       { share: 16, text: transporterName, bold: true },
-      { share: 18, text: load, tone: 'muted' },
+      { share: 18, text: requestName, tone: 'muted' },
       { share: 28, text: dotted(ageText(job, t), paidText), tone: 'muted', isMinor: true },
       { share: 19, node: status, isMinor: true },
       { share: 12, text: keyFigure(job, t), bold: true, align: 'right' },
@@ -56,7 +56,7 @@ export function PayableCard({ job, onPay }) {
   }
   return (
     <Card dense gap="sm">
-      <Row title={transporterName} hint={load} onPress={open} />
+      <Row title={transporterName} hint={requestName} onPress={open} />
       <Inline wrap justify="space-between">
         <Text>{ageText(job, t)}</Text>
         {status}

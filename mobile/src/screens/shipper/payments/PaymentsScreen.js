@@ -49,9 +49,9 @@ export function PaymentsScreen({ navigation }) {
   const [paying, setPaying] = useState(null);
   const canPay = useCan('managePayments');
   const shared = useSharedList(show, transporterId);
-  const loads = useServerList('/payments', { show, transporterId }, { enabled: !shared });
-  const list = shared?.list ?? loads;
-  // The totals read every unpaid load, so the list does not wait for them.
+  const requests = useServerList('/payments', { show, transporterId }, { enabled: !shared });
+  const list = shared?.list ?? requests;
+  // The totals read every unpaid request, so the list does not wait for them.
   const totals = useServerData('/payments/totals');
   const { transporters = [], missingTransfers = [], ...all } = dataOf(totals) ?? {};
   const total = transporters.find(({ id }) => id === transporterId) ?? all;
