@@ -10,6 +10,7 @@ export { SearchField } from './controls/SearchField';
 export { SwitchRow } from './controls/SwitchRow';
 export { useAfterPause } from './controls/useAfterPause';
 export { BarChart } from './display/BarChart';
+export { Captioned } from './display/Captioned';
 export { FailureNotice } from './display/FailureNotice';
 export { Age, TimeLeft } from './display/LiveTime';
 export { Notice } from './display/Notice';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { likelyPayment, PAYMENT_METHODS } from '#domain/ledger.js';
 import { formatAmount, formatRupees, isPositive, negate } from '#domain/money.js';
 import { paymentSchema, refundSchema, voidSchema } from '#domain/schemas/payment.js';
-import { FormSheet, Stack, Text } from '../../../components';
+import { Captioned, FormSheet } from '../../../components';
 import { dotted, formatRoute, reasonsOf, today } from '../../../format';
 import { ReasonWriteSheet } from '../ReasonWriteSheet';
 import { AmountField, PaidByFields, PaidOnField, ReasonField } from './MoneyFields';
@@ -14,14 +14,9 @@ export const jobOf = ({ number, pickup, drop }, award) => ({ ...award, number, p
 
 export const jobName = (job) => `#${job.number} ${formatRoute(job)}`;
 
-export function JobHeading({ job, hint }) {
-  return (
-    <Stack gap="none">
-      <Text bold>{dotted(job.transporterName, jobName(job))}</Text>
-      {hint ? <Text tone="muted">{hint}</Text> : null}
-    </Stack>
-  );
-}
+export const JobHeading = ({ job, hint }) => (
+  <Captioned bold title={dotted(job.transporterName, jobName(job))} hint={hint} />
+);
 
 /** A FormSheet that names a job and asks for an `amount`, above any other fields. */
 export const JobAmountSheet = ({ job, hint, children, ...sheet }) => (

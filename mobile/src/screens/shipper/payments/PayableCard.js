@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, isPositive } from '#domain/money.js';
 import {
   Button,
+  Captioned,
   Card,
   Divider,
   Inline,
   Row,
   RowButton,
-  Stack,
   StatusPill,
   TableRow,
   Text,
@@ -40,6 +40,7 @@ export function PayableCard({ job, onPay }) {
   const paidText =
     isPartPaid && t('owed.paidOf', { paid: formatRupees(paid), cost: formatRupees(cost) });
   const requestName = dotted(`#${number}`, formatRoute(job));
+  const figure = keyFigure(job, t);
   const status = <StatusPill soft {...dueStatus(ledger, t)} />;
   const open = () => navigation.navigate('Request', { id: requestId });
   const pay = { label: t('payments.record'), 'aria-label': t('payments.recordFor', { number }) };
@@ -49,7 +50,7 @@ export function PayableCard({ job, onPay }) {
       { share: 18, text: requestName, tone: 'muted' },
       { share: 28, text: dotted(ageText(job, t), paidText), tone: 'muted', isMinor: true },
       { share: 19, node: status, isMinor: true },
-      { share: 12, text: keyFigure(job, t), bold: true, align: 'right' },
+      { share: 12, text: figure, bold: true, align: 'right' },
     ];
     const button = <RowButton {...pay} onPress={canPay && onPay} />;
     return <TableRow cells={cells} right={button} onPress={open} />;
@@ -63,14 +64,7 @@ export function PayableCard({ job, onPay }) {
       </Inline>
       <Divider />
       <Inline>
-        <Stack gap="none" grow>
-          <Text variant="heading">{keyFigure(job, t)}</Text>
-          {paidText && (
-            <Text variant="meta" tone="muted">
-              {paidText}
-            </Text>
-          )}
-        </Stack>
+        <Captioned variant="heading" title={figure} meta={paidText} style={{ flex: 1 }} />
         {canPay && <Button variant="tonal" {...pay} onPress={onPay} />}
       </Inline>
     </Card>
