@@ -1,4 +1,14 @@
 import { later } from '#domain/time.js';
+import { createWorld } from '../../server/test/support/world.js';
+
+/** Gives `invited(prepare)`, which opens a new request on its first transporter's phone. */
+export const inviterOn = (server, open) => async (prepare) => {
+  const world = await createWorld(server);
+  await prepare?.(world);
+  const request = await world.publish();
+  const phone = await open(`/requests/${request.id}`, { as: world.transporters[0] });
+  return { world, request, phone };
+};
 
 /** Every quote that a transporter has sent for a request, as `[amountTotal, status]`. */
 export async function quotesOf(world, request, transporter = world.transporters[0]) {
