@@ -1,4 +1,5 @@
 import { amountInWords } from '#domain/amountInWords.js';
+import { groupBy } from '#domain/lists.js';
 import { formatRate, formatRupees, groupDigits, isPositive, sum } from '#domain/money.js';
 import { dayOf } from '#domain/time.js';
 import { isTransporterId } from '#domain/typed/billing.js';
@@ -12,7 +13,7 @@ import {
   tableRow,
   wideRow,
 } from './pdfPage.js';
-import { STRONG, titlePart } from './report.js';
+import { captioned, STRONG, titlePart } from './report.js';
 import { labelled, routeText, WORDS } from './words.js';
 
 const COLUMNS = [
@@ -28,8 +29,7 @@ const COLUMNS = [
 const field = (label, text) => ({ text: `${label}: ${text ?? '____________________'}` });
 
 const partyParts = (label, { name, address, gstin }, words) => [
-  small(label),
-  { text: name, size: 12, bold: true },
+  ...captioned(label, name),
   address ? { text: address } : field(words.address),
   field(gstin && isTransporterId(gstin) ? 'Transporter ID' : 'GSTIN', gstin),
 ];
@@ -44,18 +44,11 @@ function rateParts({ basis, weightKg, rate }, words) {
 /** How the freight came about, where it is not what was agreed. Adjustments of a kind are added up. */
 function freightParts({ amount, adjustments }, words) {
   if (adjustments.length === 0) return [];
-  const totalOf = (kind) =>
-    sum(adjustments.filter((one) => one.kind === kind).map((one) => one.amount));
-  const kinds = [...new Set(adjustments.map(({ kind }) => kind))];
-  return [
-    labelled(words.freight, figure(amount)),
-    ...kinds.map((kind) =>
-      labelled(
-        words.kinds[kind],
-        `${isPositive(totalOf(kind)) ? '+' : ''}${figure(totalOf(kind))}`,
-      ),
-    ),
-  ].map((text) => ({ text, size: 8 }));
+  const changes = [...groupBy(adjustments, ({ kind }) => [kind])].map(([kind, ofKind]) => {
+    const total = sum(ofKind.map((one) => one.amount));
+    return labelled(words.kinds[kind], `${isPositive(total) ? '+' : ''}${figure(total)}`);
+  });
+  return [labelled(words.freight, figure(amount)), ...changes].map((text) => ({ text, size: 8 }));
 }
 
 function rowOf(line, language) {
@@ -86,7 +79,7 @@ function endingOf(bill, language) {
     [words.total, total],
     [words.advances, received],
     [words.balanceToPay, balance],
-  ].map(([label, amount]) => [small(label), { text: formatRupees(amount), size: 12, bold: true }]);
+  ].map(([label, amount]) => captioned(label, formatRupees(amount)));
   const payTo = [
     small(words.payTo),
     { text: bank?.accountName ?? name, bold: true },
