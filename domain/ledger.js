@@ -87,8 +87,9 @@ export function agesOf(awards, today) {
   };
 }
 
-/** Several ledgers as one. As in `totalOwedOn`, none below zero counts. */
-export function totalOf(ledgers, today) {
+/** Awards that have their `ledger`, as one. As in `totalOwedOn`, none below zero counts. */
+export function totalOf(awards, today) {
+  const ledgers = awards.map(({ ledger }) => ledger);
   const total = (figure) => sum(ledgers.map((ledger) => atLeastZero(ledger[figure])));
   const unpaidSince = ledgers.reduce((day, ledger) => earliest(day, ledger.unpaidSince), null);
   return {

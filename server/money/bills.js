@@ -98,14 +98,12 @@ function lineOf({ tender: { request }, award }, facts) {
 /** All that the bill prints, as it stands today. */
 async function contentOf({ tx, viewer }, jobs) {
   const { companyId: shipperId, shipperName } = jobs[0].tender.request;
+  const awardIds = jobs.map(({ award }) => award.id);
   const [own, theirs, last, facts] = await Promise.all([
     billingOf(tx, viewer.companyId),
     billingOf(tx, shipperId),
     findLastBilledBank(tx, accountOf(viewer, shipperId)),
-    findBillFacts(
-      tx,
-      jobs.map(({ award }) => award.id),
-    ),
+    findBillFacts(tx, awardIds),
   ]);
   const factsOf = new Map(facts.map((row) => [row.id, row]));
   const lines = jobs

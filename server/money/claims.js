@@ -34,11 +34,8 @@ export async function makeClaim(context) {
   if (documentId) found(paper && ofAward(paper) && !paper.removed, 'documentId');
   const amount = amountOf(context, award, { adjustments, claims });
   if (deductionId) {
-    const deduction = found(
-      adjustments.find(({ id }) => id === deductionId),
-      'deductionId',
-    );
-    const most = openToObjection(deduction, claims);
+    const deduction = adjustments.find(({ id }) => id === deductionId);
+    const most = openToObjection(found(deduction, 'deductionId'), claims);
     ensure(compare(amount, most) <= 0, 'above_deduction', { field: 'amount', params: { most } });
   }
 

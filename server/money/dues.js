@@ -5,26 +5,19 @@ import { addDays, dayOf } from '#domain/time.js';
 import { findContact, findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
 import { partnerOf, withLedgers } from './bothSides.js';
-import { countOpenClaims } from './claims.sql.js';
 import { findDaysTaken, findDueBy, findOwnAdjustments, findPassbook } from './dues.sql.js';
-import { findUnsettledJobs, findUnsettledLedgers } from './ledger.sql.js';
+import { countOpenClaims, findUnsettledJobs, findUnsettledLedgers } from './ledger.sql.js';
 import { accountOf } from './parts.sql.js';
 import { findTransfersByIds } from './transfers.sql.js';
 
 const mostPressingFirst = (a, b) => compare(b.overdue, a.overdue) || compare(b.owed, a.owed);
-
-export const totalOfJobs = (jobs, now) =>
-  totalOf(
-    jobs.map(({ ledger }) => ledger),
-    dayOf(now),
-  );
 
 /** Each partner with the total of the jobs whose `key` names it. */
 export function totalsByPartner(partners, jobs, key, now) {
   const jobsOf = groupBy(jobs, (job) => [job[key]]);
   return partners.map((partner) => ({
     ...partner,
-    ...totalOfJobs(jobsOf.get(partner.id) ?? [], now),
+    ...totalOf(jobsOf.get(partner.id) ?? [], dayOf(now)),
   }));
 }
 
@@ -36,17 +29,13 @@ async function balances(context) {
     countOpenClaims(tx, account),
   ]);
   const jobs = withLedgers(awards, now);
-  const total = { ...totalOfJobs(jobs, now), ages: agesOf(jobs, dayOf(now)), openClaimCount };
+  const total = { ...totalOf(jobs, dayOf(now)), ages: agesOf(jobs, dayOf(now)), openClaimCount };
   if (input.shipperId) {
     const shipper = await partnerOf(context, input.shipperId, 'shipperId');
     return { ...total, shipper, jobs, contact: await findContact(tx, shipper.id) };
   }
-  const shippers = totalsByPartner(
-    await findPartners(tx, viewer.companyId),
-    jobs,
-    'shipperCompanyId',
-    now,
-  );
+  const partners = await findPartners(tx, viewer.companyId);
+  const shippers = totalsByPartner(partners, jobs, 'shipperCompanyId', now);
   return {
     ...total,
     shippers: shippers.filter(({ jobCount }) => jobCount > 0).sort(mostPressingFirst),
@@ -97,5 +86,5 @@ export async function payingRecordOf({ tx, viewer, now }, shipperId) {
   const taken = [...paid.map(({ days }) => days), ...waiting.map(({ ledger }) => ledger.ageDays)];
   if (taken.length + late.length === 0) return undefined;
   const days = taken.length > 0 ? Math.round(taken.reduce((a, b) => a + b) / taken.length) : null;
-  return { days, jobs: taken.length, overdue: totalOfJobs(late, now).overdue };
+  return { days, jobs: taken.length, overdue: totalOf(late, dayOf(now)).overdue };
 }

@@ -5,6 +5,20 @@ import { simplify } from '#domain/typed/plain.js';
 
 // What a payment, a refund and a line of a transfer have in common.
 
+/** A correction's fields are sent inside `replacement`. */
+export const fieldOf = (entry, name) => (entry.replacesId ? `replacement.${name}` : name);
+
+/** The entry that corrects a payment, refund or transfer, and keeps what it does not name. */
+export function correctionOf(
+  original,
+  { replacement, confirmOver, confirmDuplicate, confirmEarly },
+) {
+  const { id: replacesId, reference, reason } = original;
+  const { method = original.method, tdsPct = original.tdsPct } = replacement;
+  const answers = { confirmOver, confirmDuplicate, confirmEarly };
+  return { reference, reason, ...answers, ...replacement, method, tdsPct, replacesId };
+}
+
 export const emitChange = (tender, award) =>
   tender.emit({ type: 'payment.changed' }, [tender.seatOf(award)]);
 
@@ -49,8 +63,9 @@ export function ensureNoRefundStands({ request }, award) {
 }
 
 /** A day in the future is refused, and one before any of the requests was published is asked about. */
-export function ensureLikelyDay({ now }, { paidOn, confirmEarly }, requests, fieldPrefix) {
-  const field = `${fieldPrefix}paidOn`;
+export function ensureLikelyDay({ now }, entry, requests) {
+  const { paidOn, confirmEarly } = entry;
+  const field = fieldOf(entry, 'paidOn');
   ensure(paidOn <= dayOf(now), 'future_date', { field });
   for (const { number, publishedAt } of confirmEarly ? [] : requests) {
     const publishedOn = dayOf(publishedAt);
@@ -61,7 +76,7 @@ export function ensureLikelyDay({ now }, { paidOn, confirmEarly }, requests, fie
 const plainReference = (reference) => simplify(reference ?? '').replace(/[\s/-]/g, '');
 
 /** Asks if one of the `earlier` entries that stand has the same amount and reference. */
-export function ensureNotRepeated(entry, earlier, fieldPrefix) {
+export function ensureNotRepeated(entry, earlier) {
   const reference = plainReference(entry.reference);
   if (!reference || entry.confirmDuplicate) return;
   const same = earlier.find(
@@ -72,7 +87,7 @@ export function ensureNotRepeated(entry, earlier, fieldPrefix) {
       plainReference(one.reference) === reference,
   );
   ensure(!same, 'duplicate_payment', {
-    field: `${fieldPrefix}reference`,
+    field: fieldOf(entry, 'reference'),
     params: { paidOn: same?.paidOn },
   });
 }

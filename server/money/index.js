@@ -1,8 +1,6 @@
 import { billRoutes } from './billRoutes.js';
-import { claimRoutes } from './claimRoutes.js';
 import { earningsRoutes } from './earningsRoutes.js';
 import { marginRoutes } from './marginRoutes.js';
-import { payableRoutes } from './payableRoutes.js';
 import { paymentRoutes } from './paymentRoutes.js';
 import { transferRoutes } from './transferRoutes.js';
 
@@ -15,9 +13,7 @@ export { addAdjustment } from './payments.js';
 export const routes = [
   ...earningsRoutes,
   ...marginRoutes,
-  ...payableRoutes,
   ...paymentRoutes,
   ...transferRoutes,
   ...billRoutes,
-  ...claimRoutes,
 ];

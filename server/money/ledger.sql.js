@@ -1,31 +1,17 @@
 import { IS_UNSETTLED } from '../db/ledgerParts.js';
-import { run, sql } from '../db/sql.js';
-import { inAccount, JOB, userName } from './parts.sql.js';
+import { below, countUpToCap, run, sql } from '../db/sql.js';
+import { inAccount, JOB, PARTY_NAMES } from './parts.sql.js';
 
-// A request's entries, oldest first, each with the names of those who acted.
+/** Finds a request's entries, oldest first, each with the names of the users in those columns. */
+function entriesIn(table, ...actors) {
+  const names = actors.map((by) => `(select name from users where id = e.${by}) as ${by}_name`);
+  const query = `select e.*, ${names} from ${table} e where request_id = $1 order by seq`;
+  return (tx, requestId) => tx.query(query, [requestId]);
+}
 
-export const findPayments = (tx, requestId) =>
-  run(
-    tx,
-    sql`select p.*, ${userName(sql`p.recorded_by`)} as recorded_by_name,
-        ${userName(sql`p.voided_by`)} as voided_by_name
-      from payments p where request_id = ${requestId} order by seq`,
-  );
-
-export const findAdjustments = (tx, requestId) =>
-  run(
-    tx,
-    sql`select j.*, ${userName(sql`j.created_by`)} as created_by_name
-      from adjustments j where request_id = ${requestId} order by seq`,
-  );
-
-export const findClaims = (tx, requestId) =>
-  run(
-    tx,
-    sql`select c.*, ${userName(sql`c.created_by`)} as created_by_name,
-        ${userName(sql`c.answered_by`)} as answered_by_name
-      from claims c where request_id = ${requestId} order by seq`,
-  );
+export const findPayments = entriesIn('payments', 'recorded_by', 'voided_by');
+export const findAdjustments = entriesIn('adjustments', 'created_by');
+export const findClaims = entriesIn('claims', 'created_by', 'answered_by');
 
 /** The entries of the request that these awards are of, and the bills that stand for them. */
 export async function findLedgerRecords(tx, awards) {
@@ -58,3 +44,15 @@ export const findUnsettledJobs = (tx, account, alsoIds = []) =>
       ) a join requests r on r.id = a.request_id
       order by a.earned_on nulls last, r.number, a.seq`,
   );
+
+export const findOpenClaims = (tx, account, { cursor, limit }) =>
+  run(
+    tx,
+    sql`select c.*, r.number, r.pickup, r.drop, ${PARTY_NAMES}
+      from claims c join requests r on r.id = c.request_id
+      where ${inAccount(account)} and c.state = 'open' and c.seq < ${below(cursor)}
+      order by c.seq desc limit ${limit + 1}`,
+  );
+
+export const countOpenClaims = (tx, account) =>
+  countUpToCap(tx, sql`from claims where ${inAccount(account)} and state = 'open'`);

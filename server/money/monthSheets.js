@@ -24,16 +24,13 @@ export async function monthToChoose(context) {
 async function rowsOf({ tx, viewer, input }, jobs, choice) {
   const before = below(input.cursor);
   const earlier = jobs.filter((job) => job.seq < before && countsOnSheet(job, choice));
-  const page = pageOf(
-    earlier.sort((a, b) => b.seq - a.seq),
-    input.limit,
-    ({ seq }) => seq,
+  earlier.sort((a, b) => b.seq - a.seq);
+  const page = pageOf(earlier, input.limit, ({ seq }) => seq);
+  const ids = page.items.map(({ id }) => id);
+  const named = await withNamesApart(
+    { tx, viewer },
+    await findJobsByIds(tx, accountOf(viewer), ids),
   );
-  const named = await findJobsByIds(
-    tx,
-    accountOf(viewer),
-    page.items.map(({ id }) => id),
-  ).then((found) => withNamesApart({ tx, viewer }, found));
   const rowOf = (job) => ({ ...named.find(({ id }) => id === job.id), ...sheetOf([job], choice) });
   return { ...page, items: page.items.map(rowOf) };
 }

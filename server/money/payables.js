@@ -1,12 +1,12 @@
+import { totalOf } from '#domain/ledger.js';
 import { compare } from '#domain/money.js';
 import { dayOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
 import { partnersApart, withNamesApart } from '../db/namesakes.js';
 import { pageOf } from '../db/sql.js';
 import { withLedgers } from './bothSides.js';
-import { countOpenClaims } from './claims.sql.js';
-import { totalOfJobs, totalsByPartner } from './dues.js';
-import { findUnsettledLedgers } from './ledger.sql.js';
+import { totalsByPartner } from './dues.js';
+import { countOpenClaims, findUnsettledLedgers } from './ledger.sql.js';
 import { accountOf } from './parts.sql.js';
 import { findPaid, findUnpaid } from './payables.sql.js';
 import { findNotReceived } from './transfers.sql.js';
@@ -29,5 +29,5 @@ export async function totalPayables({ tx, viewer, now }) {
   const jobs = withLedgers(awards, now);
   const transporters = totalsByPartner(partners, jobs, 'transporterCompanyId', now);
   transporters.sort((a, b) => compare(b.owed, a.owed));
-  return { ...totalOfJobs(jobs, now), transporters, openClaimCount, missingTransfers };
+  return { ...totalOf(jobs, dayOf(now)), transporters, openClaimCount, missingTransfers };
 }

@@ -4,22 +4,21 @@ import { add, atLeastZero, compare, isNegative, isPositive, negate, ZERO } from 
 import { ensureWithinLimit } from '#domain/typed/amount.js';
 import { ownAwardRecord, ownTender } from '../writes/ownership.js';
 import {
+  correctionOf,
   emitChange,
   ensureLikelyDay,
-  ensureNotRepeated,
   ensureNoRefundStands,
+  ensureNotRepeated,
   enter,
+  fieldOf,
   strikeOut,
 } from './entries.js';
 import { findPayments } from './ledger.sql.js';
 
 /** The award that the call names, or else the latest that is `likely`, or else the latest. */
 export function awardNamed(awards, { awardId }, ...likely) {
-  if (awardId)
-    return found(
-      awards.find(({ id }) => id === awardId),
-      'awardId',
-    );
+  const named = awards.find(({ id }) => id === awardId);
+  if (awardId) return found(named, 'awardId');
   return likely.map((isLikely) => awards.findLast(isLikely)).find(Boolean) ?? awards.at(-1);
 }
 
@@ -34,36 +33,36 @@ export function announce(tender, award, type, params) {
   emitChange(tender, award);
 }
 
-async function addPayment(context, award, entry, { action, fieldPrefix = '' }) {
+async function addPayment(context, award, entry) {
   const { tender, tx } = context;
   const { amount, paidOn, method = 'bank', replacesId } = entry;
-  ensureLikelyDay(context, entry, [tender.request], fieldPrefix);
+  ensureLikelyDay(context, entry, [tender.request]);
   const earlier = entry.reference ? await findPayments(tx, tender.request.id) : [];
-  ensureNotRepeated(entry, earlier, fieldPrefix);
+  ensureNotRepeated(entry, earlier);
   const owed = owedOn(award);
   ensure(entry.confirmOver || compare(amount, owed) <= 0, 'overpayment', {
-    field: `${fieldPrefix}amount`,
+    field: fieldOf(entry, 'amount'),
     params: { owed: atLeastZero(owed) },
   });
   const tds = method === 'tds' ? amount : ZERO;
   const values = { amount, tds, paidOn, method, reference: entry.reference, replacesId };
-  return enter(context, award, values, action);
+  return enter(context, award, values, replacesId ? 'payment.corrected' : 'payment.recorded');
 }
 
-function addRefund(context, award, entry, { action, fieldPrefix = '' }) {
+function addRefund(context, award, entry) {
   const { amount, paidOn, reason, replacesId } = entry;
-  ensureLikelyDay(context, entry, [context.tender.request], fieldPrefix);
+  ensureLikelyDay(context, entry, [context.tender.request]);
   ensure(compare(amount, award.paid) <= 0, 'refund_above_paid', {
-    field: `${fieldPrefix}amount`,
+    field: fieldOf(entry, 'amount'),
     params: { paid: award.paid },
   });
   const values = { amount: negate(amount), paidOn, method: 'refund', reason, replacesId };
-  return enter(context, award, values, action);
+  return enter(context, award, values, 'payment.refunded');
 }
 
 export async function recordPayment(context) {
   const award = shippersAward(context);
-  const payment = await addPayment(context, award, context.input, { action: 'payment.recorded' });
+  const payment = await addPayment(context, award, context.input);
   announce(context.tender, award, 'payment_recorded', { amount: payment.amount });
   return payment;
 }
@@ -76,24 +75,9 @@ export function recordRefund(context) {
     (one) => isNegative(owedOn(one)),
     ({ paid }) => isPositive(paid),
   );
-  const refund = addRefund(context, award, context.input, { action: 'payment.refunded' });
+  const refund = addRefund(context, award, context.input);
   announce(context.tender, award, 'refund_recorded', { amount, reason });
   return refund;
-}
-
-function replace(context, award, payment) {
-  const { replacement, confirmOver, confirmDuplicate, confirmEarly } = context.input;
-  const entry = {
-    ...{ reference: payment.reference, reason: payment.reason },
-    ...{ confirmOver, confirmDuplicate, confirmEarly },
-    ...replacement,
-    method: replacement.method ?? payment.method,
-    replacesId: payment.id,
-  };
-  const fieldPrefix = 'replacement.';
-  return payment.method === 'refund'
-    ? addRefund(context, award, entry, { action: 'payment.refunded', fieldPrefix })
-    : addPayment(context, award, entry, { action: 'payment.corrected', fieldPrefix });
 }
 
 /** Undoes a payment or refund, or with a replacement corrects it. The voided entry stays, and is final. */
@@ -103,7 +87,9 @@ export async function voidPayment(context) {
   ensure(payment.state === 'valid', 'already_voided');
   ensure(!payment.transferId, 'part_of_transfer', { params: { transferId: payment.transferId } });
   strikeOut(context, award, payment);
-  const replacement = input.replacement && (await replace(context, award, payment));
+  const addEntry = payment.method === 'refund' ? addRefund : addPayment;
+  const correction = input.replacement && correctionOf(payment, input);
+  const replacement = correction && (await addEntry(context, award, correction));
   ensureNoRefundStands(tender, award);
   const type = replacement ? 'payment_corrected' : 'payment_removed';
   announce(tender, award, type, { amount: (replacement ?? payment).amount, reason: input.reason });

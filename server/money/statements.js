@@ -55,11 +55,8 @@ export async function statementOf(context) {
 
 const exportOf = (find) => async (context) => {
   const { partyId } = context.input;
-  const report = reportOf(
-    context,
-    partyId && (await partnerOf(context, partyId, 'partyId')),
-    'csv',
-  );
+  const partner = partyId && (await partnerOf(context, partyId, 'partyId'));
+  const report = reportOf(context, partner, 'csv');
   return { ...report, lines: await find(context.tx, accountOf(context.viewer, partyId), report) };
 };
 

@@ -1,18 +1,19 @@
 import { ensure, found } from '#domain/errors.js';
-import { owedOn, totalOwedOn } from '#domain/ledger.js';
+import { ledgerOf, owedOn, totalOwedOn } from '#domain/ledger.js';
 import { LIMITS } from '#domain/limits.js';
 import { atLeastZero, compare, isPositive, sum } from '#domain/money.js';
 import { awardsOf } from '#domain/tender.js';
+import { dayOf } from '#domain/time.js';
 import { spread } from '#domain/transfer.js';
-import { withLedgers } from './bothSides.js';
+import { fieldOf } from './entries.js';
 import { awardNamed } from './payments.js';
 
 const isOwed = (award) => isPositive(owedOn(award));
 
-function namedLines(tenders, transporterId, entry, fieldPrefix) {
+function namedLines(tenders, transporterId, entry) {
   const listed = new Set();
   const lines = entry.lines.map((line, index) => {
-    const field = (name) => `${fieldPrefix}lines.${index}.${name}`;
+    const field = (name) => fieldOf(entry, `lines.${index}.${name}`);
     const tender = found(tenders.get(line.requestId), field('requestId'));
     const { number } = tender.request;
     const aboutRequest = { field: field('requestId'), params: { number } };
@@ -30,28 +31,22 @@ function namedLines(tenders, transporterId, entry, fieldPrefix) {
   });
   const total = sum(lines.map(({ amount }) => amount));
   ensure(total === entry.amount, 'lines_do_not_add_up', {
-    field: `${fieldPrefix}amount`,
+    field: fieldOf(entry, 'amount'),
     params: { total },
   });
   return lines;
 }
 
-function spreadLines(tenders, transporterId, { amount }, fieldPrefix, now) {
+function spreadLines(tenders, transporterId, entry, now) {
   const jobs = [...tenders.values()]
     .sort((a, b) => a.request.number - b.request.number)
     .flatMap((tender) => awardsOf(tender, transporterId).map((award) => ({ tender, award })));
-  const awards = withLedgers(
-    jobs.map(({ award }) => award),
-    now,
-  );
-  const field = `${fieldPrefix}amount`;
-  const owed = totalOwedOn(awards);
-  ensure(compare(amount, owed) <= 0, 'overpayment', { field, params: { owed } });
+  const ledgers = jobs.map(({ award }) => ledgerOf(award, dayOf(now)));
+  const field = fieldOf(entry, 'amount');
+  const owed = totalOwedOn(jobs.map(({ award }) => award));
+  ensure(compare(entry.amount, owed) <= 0, 'overpayment', { field, params: { owed } });
 
-  const lines = spread(
-    amount,
-    awards.map(({ ledger }) => ledger),
-  )
+  const lines = spread(entry.amount, ledgers)
     .map((share, index) => ({ ...jobs[index], amount: share }))
     .filter((line) => isPositive(line.amount));
   const limit = LIMITS.linesPerRecord;
@@ -60,5 +55,5 @@ function spreadLines(tenders, transporterId, { amount }, fieldPrefix, now) {
 }
 
 /** What a transfer pays on each of the locked `tenders`, as `{ tender, award, amount }`. */
-export const linesOf = (tenders, transporterId, entry, fieldPrefix, now) =>
-  (entry.lines ? namedLines : spreadLines)(tenders, transporterId, entry, fieldPrefix, now);
+export const linesOf = (tenders, transporterId, entry, now) =>
+  (entry.lines ? namedLines : spreadLines)(tenders, transporterId, entry, now);

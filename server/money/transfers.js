@@ -5,6 +5,7 @@ import { shareTds, tdsOf } from '#domain/transfer.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { entryFor, ofEitherSide, partnerOf, tellOtherSide } from './bothSides.js';
 import {
+  correctionOf,
   emitChange,
   ensureLikelyDay,
   ensureNoRefundStands,
@@ -37,32 +38,28 @@ async function lockRequests(context, transporterId, entry, undone = []) {
 }
 
 /** It may have been recorded before as a transfer, as one payment, or as one load's share of it. */
-async function ensureTransferIsNew({ tx }, account, entry, lines, fieldPrefix) {
+async function ensureTransferIsNew({ tx }, account, entry, lines) {
   if (!entry.reference) return;
   const amounts = [entry, ...lines].map(({ amount }) => amount);
   const [transfers, payments] = await Promise.all([
     findTransfersOfAmount(tx, account, entry.amount),
     findLonePayments(tx, account, { amounts, since: addDays(entry.paidOn, -DAYS_COMPARED) }),
   ]);
-  ensureNotRepeated(entry, [...transfers, ...payments], fieldPrefix);
+  ensureNotRepeated(entry, [...transfers, ...payments]);
   for (const { award, amount } of lines) {
     const onLoad = payments.filter(({ awardId }) => awardId === award.id);
-    ensureNotRepeated({ ...entry, amount }, onLoad, fieldPrefix);
+    ensureNotRepeated({ ...entry, amount }, onLoad);
   }
 }
 
-async function addTransfer(context, transporter, tenders, entry, { verb, fieldPrefix = '' }) {
+async function addTransfer(context, transporter, tenders, entry) {
   const { unit, viewer, now } = context;
   const { amount, tdsPct = null, paidOn, method = 'bank', replacesId = null } = entry;
-  const lines = linesOf(tenders, transporter.id, entry, fieldPrefix, now);
-  ensureLikelyDay(
-    context,
-    entry,
-    lines.map(({ tender }) => tender.request),
-    fieldPrefix,
-  );
+  const lines = linesOf(tenders, transporter.id, entry, now);
+  const requests = lines.map(({ tender }) => tender.request);
+  ensureLikelyDay(context, entry, requests);
   const account = accountOf(viewer, transporter.id);
-  await ensureTransferIsNew(context, account, entry, lines, fieldPrefix);
+  await ensureTransferIsNew(context, account, entry, lines);
 
   const paid = { paidOn, method, reference: entry.reference || null };
   const values = {
@@ -71,33 +68,16 @@ async function addTransfer(context, transporter, tenders, entry, { verb, fieldPr
     ...{ amount, tdsPct, tds: tdsOf(amount, tdsPct), lineCount: lines.length, ...paid },
     ...{ state: 'valid', replacesId, recordedBy: viewer.id, createdAt: now, notReceivedAt: null },
   };
-  const transfer = unit.create(
-    'transfers',
-    values,
-    entryFor(values, `transfer.${verb}`, transporter.name),
-  );
-  const shares = shareTds(
-    transfer.tds,
-    lines.map((line) => line.amount),
-  );
+  const action = replacesId ? 'transfer.corrected' : 'transfer.recorded';
+  const transfer = unit.create('transfers', values, entryFor(values, action, transporter.name));
+  const amounts = lines.map((line) => line.amount);
+  const shares = shareTds(transfer.tds, amounts);
   for (const { tender, award } of lines) emitChange(tender, award);
   const payments = lines.map(({ tender, award, amount: settled }, index) => {
-    const line = {
-      ...paid,
-      amount: settled,
-      tds: shares[index],
-      transferId: transfer.id,
-      line: index + 1,
-    };
+    const share = { amount: settled, tds: shares[index] };
+    const line = { ...paid, ...share, transferId: transfer.id, line: index + 1 };
     const { id, requestId } = enter({ ...context, tender }, award, line, 'payment.recorded');
-    return {
-      id,
-      requestId,
-      awardId: award.id,
-      number: tender.request.number,
-      amount: settled,
-      tds: line.tds,
-    };
+    return { id, requestId, awardId: award.id, number: tender.request.number, ...share };
   });
   return { ...transfer, net: subtract(amount, transfer.tds), lines: payments };
 }
@@ -110,7 +90,7 @@ export async function recordTransfer(context) {
   const { input } = context;
   const transporter = await partnerOf(context, input.transporterId, 'transporterId');
   const tenders = await lockRequests(context, transporter.id, input);
-  const transfer = await addTransfer(context, transporter, tenders, input, { verb: 'recorded' });
+  const transfer = await addTransfer(context, transporter, tenders, input);
   tell(context, transfer, 'transfer_recorded');
   return transfer;
 }
@@ -123,20 +103,19 @@ async function standingTransfer(context) {
   return transfer;
 }
 
+function change({ unit }, transfer, patch, action) {
+  unit.change('transfers', transfer, patch, entryFor(transfer, action, transfer.transporterName));
+}
+
 /** Undoes every line, and with a replacement records that in the same write. */
 export async function voidTransfer(context) {
-  const { tx, unit, input } = context;
+  const { tx, input } = context;
   const transfer = await standingTransfer(context);
   const transporter = { id: transfer.transporterCompanyId, name: transfer.transporterName };
   const payments = await findLines(tx, transfer.id);
   const tenders = await lockRequests(context, transporter.id, input.replacement, payments);
   const patch = { ...voidingOf(transfer, context), notReceivedAt: null };
-  unit.change(
-    'transfers',
-    transfer,
-    patch,
-    entryFor(transfer, 'transfer.voided', transporter.name),
-  );
+  change(context, transfer, patch, 'transfer.voided');
   const undone = payments.map((payment) => {
     const tender = tenders.get(payment.requestId);
     const award = tender.awards.find(({ id }) => id === payment.awardId);
@@ -145,40 +124,22 @@ export async function voidTransfer(context) {
     return { tender, award };
   });
 
-  const entry = input.replacement && {
-    ...{ confirmDuplicate: input.confirmDuplicate, confirmEarly: input.confirmEarly },
-    reference: transfer.reference,
-    ...input.replacement,
-    method: input.replacement.method ?? transfer.method,
-    tdsPct: input.replacement.tdsPct ?? transfer.tdsPct,
-    replacesId: transfer.id,
-  };
-  const options = { verb: 'corrected', fieldPrefix: 'replacement.' };
-  const replacement = entry && (await addTransfer(context, transporter, tenders, entry, options));
+  const entry = input.replacement && correctionOf(transfer, input);
+  const replacement = entry && (await addTransfer(context, transporter, tenders, entry));
   for (const { tender, award } of undone) ensureNoRefundStands(tender, award);
-  tell(
-    context,
-    replacement ?? transfer,
-    replacement ? 'transfer_corrected' : 'transfer_removed',
-    input.reason,
-  );
+  const type = replacement ? 'transfer_corrected' : 'transfer_removed';
+  tell(context, replacement ?? transfer, type, input.reason);
   return { ...transfer, replacement };
 }
 
 /** It changes no figure. The shipper settles it by undoing the transfer, or the transporter by `received`. */
 const flag = (verb) =>
   async function flagTransfer(context) {
-    const { unit, now } = context;
     const transfer = await standingTransfer(context);
     const isMissing = verb === 'not_received';
     if (isMissing === Boolean(transfer.notReceivedAt)) return transfer;
-    const patch = { amount: transfer.amount, notReceivedAt: isMissing ? now : null };
-    unit.change(
-      'transfers',
-      transfer,
-      patch,
-      entryFor(transfer, `transfer.${verb}`, transfer.transporterName),
-    );
+    const patch = { amount: transfer.amount, notReceivedAt: isMissing ? context.now : null };
+    change(context, transfer, patch, `transfer.${verb}`);
     tell(context, transfer, `transfer_${verb}`);
     return transfer;
   };
