@@ -44,11 +44,8 @@ export async function closeAccount(context) {
   else ensureMayLeave(member, team);
 
   const { phone } = member;
-  await forgetPhone(tx, member, {
-    spellings: [phone, formatPhone(phone)],
-    ending: endingOf(phone),
-    now,
-  });
+  const spellings = [phone, formatPhone(phone)];
+  await forgetPhone(tx, member, { spellings, ending: endingOf(phone), now });
   unit.change('users', member, { name: withoutPhone(member.name, member), phone: null });
   await dismiss(context, member, 'user.left');
 }

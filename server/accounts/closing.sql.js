@@ -76,7 +76,6 @@ export async function forgetPhone(tx, user, { spellings, ending, now }) {
     ),
     tx.query('select mask_in_audit($1::uuid[], $2::text[], $3)', masking),
     tx.query('update messages set phone = null where phone = $1', [phone]),
-    tx.query('update messages set phone = null where phone = $1', [phone]),
     tx.query('delete from sign_in_codes where phone = $1', [phone]),
     tx.query('delete from idempotency_records where user_id = $1', [id]),
   ]);

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { Refusal } from '#domain/errors.js';
 import { SECOND } from '#domain/time.js';
 import { loggable } from '../logging.js';
@@ -20,14 +21,8 @@ export function createFrontDoor(app) {
   const { db, clock, config, admission, logger } = app;
   const limit = config.signInLimitPerHour;
   let lastSend = { ms: 0 };
-  let queue = Promise.resolve();
-
-  /** One at a time, so that a flood holds one connection and is counted against a true budget. */
-  function inTurn(work) {
-    const result = queue.then(work);
-    queue = result.catch(() => {});
-    return result;
-  }
+  // One at a time, so that a flood holds one connection and is counted against a true budget.
+  const inTurn = pLimit(1);
 
   /** Known numbers have an allowance of their own, for when their address has used up the other. */
   const isLetThrough = async ({ input, address }) =>

@@ -105,10 +105,8 @@ function revokeAll(context, invitations) {
 /** A spare code that was sent to a member must not let them back in after they have gone. */
 export async function revokeInvitesTo(context, { companyId, phone }) {
   const all = phone ? await findInvitesTo(context.tx, phone) : [];
-  revokeAll(
-    context,
-    all.filter((one) => one.companyId === companyId),
-  );
+  const own = all.filter((one) => one.companyId === companyId);
+  revokeAll(context, own);
 }
 
 /** An invitation holds only while whoever made it could make it again. */

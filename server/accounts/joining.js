@@ -2,10 +2,9 @@ import { isTransporter } from '#domain/access.js';
 import { ensure, Refusal } from '#domain/errors.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { findNewestSeq } from '../notices/index.js';
-import { isFirstCompany } from './companies.sql.js';
+import { findLink, isFirstCompany } from './companies.sql.js';
 import { endCopiesOf, isBackedBy } from './invites.js';
 import { findInvite, findInvitesTo, lockInvite } from './invites.sql.js';
-import { findLink } from './links.sql.js';
 import { takeOverStandIn } from './standIns.js';
 
 const linksCompanies = (invite) =>
@@ -17,10 +16,11 @@ const isUsable = (invite, now) =>
   invite.expiresAt > now &&
   isBackedBy(invite.maker, invite.role);
 
-function createUser({ unit, input, now }, company, place) {
-  const { role, isFounder, canSeePrices, readNotificationsTo = 0 } = place;
+/** `place` is what an invitation says of the company and of the user's access to it. */
+function createUser({ unit, input, now }, place) {
+  const { companyId, role, canSeePrices, isFounder = false, readNotificationsTo = 0 } = place;
   const user = unit.create('users', {
-    companyId: company.id,
+    companyId,
     role,
     name: input.name ?? formatPhone(input.phone),
     phone: input.phone,
@@ -34,14 +34,15 @@ function createUser({ unit, input, now }, company, place) {
   unit.actor = user;
   unit.audit('users', user.id, { action: 'user.joined', subject: user.name, after: { role } });
   unit.companyChanged('team');
-  return { ...user, companyName: company.name, revision: company.revision };
+  return { ...user, companyName: place.companyName, revision: place.companyRevision };
 }
 
 function foundCompany(context, type, role, invitedAs) {
   const { unit, input, now } = context;
   const name = input.companyName ?? invitedAs ?? input.name ?? formatPhone(input.phone);
   const company = unit.create('companies', { name, type, revision: 1, createdAt: now });
-  return createUser(context, company, { role, isFounder: true, canSeePrices: true });
+  const place = { companyId: company.id, companyName: name, companyRevision: company.revision };
+  return createUser(context, { ...place, role, isFounder: true, canSeePrices: true });
 }
 
 async function linkToShipper(context, user, invite) {
@@ -93,18 +94,7 @@ export async function signUp(context) {
   ensure(isUsable(invite, now), 'invite_invalid', { field: 'inviteCode' });
   await endCopiesOf(context, invite, { usedAt: now });
   if (!linksCompanies(invite)) {
-    const company = {
-      id: invite.companyId,
-      name: invite.companyName,
-      revision: invite.companyRevision,
-    };
-    const readNotificationsTo = await findNewestSeq(tx, invite);
-    return createUser(context, company, {
-      role: invite.role,
-      isFounder: false,
-      canSeePrices: invite.canSeePrices,
-      readNotificationsTo,
-    });
+    return createUser(context, { ...invite, readNotificationsTo: await findNewestSeq(tx, invite) });
   }
   const founder = foundCompany(context, 'transporter', 'transporter', invite.name);
   await linkToShipper(context, founder, invite);

@@ -3,8 +3,7 @@ import { ensure } from '#domain/errors.js';
 import { formatPhone } from '#domain/typed/phone.js';
 import { findRecord } from '../db/records.js';
 import { nextRevision } from '../writes/revision.js';
-import { findUserByPhone } from './companies.sql.js';
-import { findPartners } from './links.sql.js';
+import { findPartners, findUserByPhone } from './companies.sql.js';
 import { spendCode } from './signInCodes.js';
 import { announceAccess } from './team.js';
 
