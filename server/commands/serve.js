@@ -3,7 +3,7 @@ import { readConfig } from '../config/index.js';
 import { StartupError } from '../config/startupError.js';
 import { openDatabase } from '../db/index.js';
 import { startServer } from '../index.js';
-import { claimDatabase } from './installation.js';
+import { claimDatabase } from './storedData.js';
 
 const SHUTDOWN_LIMIT_MS = 15_000;
 

@@ -23,16 +23,14 @@ export function readStorage(env, { demo = false } = {}) {
 /** `publicUrl` is undefined when it is not set: the address is known only once the server listens. */
 export function readConfig(env, { demo = false } = {}) {
   const settings = readSettings(env);
-  const { dataDir, databaseUrl, freeSpaceFloor } = readStorage(env, { demo });
+  const storage = readStorage(env, { demo });
   return {
+    ...storage,
     port: settings.PORT,
     host: settings.HOST,
-    dataDir,
-    databaseUrl,
-    freeSpaceFloor,
     publicUrl: settings.PUBLIC_URL,
     trustProxy: settings.TRUST_PROXY,
-    jwtSecret: settings.JWT_SECRET ?? storedSecret(dataDir),
+    jwtSecret: settings.JWT_SECRET ?? storedSecret(storage.dataDir),
     // The demo's sample numbers may be real people's.
     gateways: demo ? {} : readGateways(settings),
     noticeDelay: settings.NOTICE_DELAY_SECONDS * SECOND,

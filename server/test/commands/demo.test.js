@@ -4,7 +4,7 @@ import { compare, isPositive } from '#domain/money.js';
 import { REQUEST_STATES } from '#domain/requests.js';
 import { TASK_TYPES } from '#domain/tasks.js';
 import { DAY, MINUTE, msBetween } from '#domain/time.js';
-import { claimDatabase } from '../../commands/installation.js';
+import { claimDatabase } from '../../commands/storedData.js';
 import { seedDemo, seedIfNew, signInAs } from '../../demo/index.js';
 import { RIVALS } from '../../demo/people.js';
 import { sampleRivals } from '../../demo/rivals.js';
