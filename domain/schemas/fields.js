@@ -57,13 +57,12 @@ export const flag = z.boolean();
 export const language = z.enum(['hi', 'en']);
 export const lat = z.number().min(-90).max(90);
 export const lon = z.number().min(-180).max(180);
-export const amount = typed((value) => parseAmount(value));
+export const amount = typed(parseAmount);
 export const phone = typed(parsePhone);
 export const day = typed(parseDay);
 export const month = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
 
-export const wholeNumber = (min, max) =>
-  typed((value) => parseWholeNumber(value)).pipe(z.number().min(min).max(max));
+export const wholeNumber = (min, max) => typed(parseWholeNumber).pipe(z.number().min(min).max(max));
 
 /** Of the record that an edit was made on; see server/writes/revision.js. */
 export const revision = optional(z.int().min(0));

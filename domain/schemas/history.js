@@ -14,9 +14,10 @@ const inOrder = (schema) =>
   });
 
 const shipperId = field.optional(field.id);
+const partyId = field.optional(field.id);
 
 /** The app's filter of a list, by one company or person and a period. */
-export const filterFormSchema = inOrder(z.object({ ...days, partyId: field.optional(field.id) }));
+export const filterFormSchema = inOrder(z.object({ ...days, partyId }));
 
 export const winRateFilterSchema = inOrder(z.object({ ...days, shipperId }));
 
@@ -37,8 +38,6 @@ export const jobFilterSchema = field.page.extend({
 });
 
 export const moneyFilterSchema = field.page.extend({ shipperId });
-
-const partyId = field.optional(field.id);
 
 /** A list that both sides read, with all the companies of the other side or with one. */
 export const partyFilterSchema = field.page.extend({ partyId });

@@ -3,26 +3,20 @@ import { simplify } from '#domain/typed/plain.js';
 import { wholeList } from '../db/sql.js';
 import { findOwn } from '../writes/ownership.js';
 import { nextRevision } from '../writes/revision.js';
-import { findByKey, findDrivers, findTrucks } from './fleet.sql.js';
+import { findFleet, findTwins } from './fleet.sql.js';
 
 /**
  * Trucks and drivers are kept alike. Deleting hides one; jobs keep their own copy of its details.
  * No two of a company's have the same `key`.
  */
-function fleetIn(table, entity, { findAll, key, labelOf, isRepeat }) {
+function fleetIn(table, entity, { key, labelOf, isRepeat }) {
   function audited({ unit }, verb, record) {
     unit.companyChanged('fleet');
     return { action: `${entity}.${verb}`, subject: labelOf(record) };
   }
 
   const findSaved = ({ tx, viewer }, records) =>
-    findByKey(
-      tx,
-      table,
-      viewer.companyId,
-      key,
-      records.map((record) => record[key]),
-    );
+    findTwins(tx, table, viewer.companyId, key, records);
 
   function refuseTwin(twin) {
     const params = twin && { id: twin.id, name: labelOf(twin) };
@@ -37,7 +31,7 @@ function fleetIn(table, entity, { findAll, key, labelOf, isRepeat }) {
   return {
     findSaved,
     add,
-    list: async ({ tx, viewer }) => wholeList(await findAll(tx, viewer.companyId)),
+    list: async ({ tx, viewer }) => wholeList(await findFleet(tx, table, viewer.companyId)),
 
     async create(context) {
       const [twin] = await findSaved(context, [context.input]);
@@ -63,13 +57,11 @@ function fleetIn(table, entity, { findAll, key, labelOf, isRepeat }) {
 }
 
 export const trucks = fleetIn('trucks', 'truck', {
-  findAll: findTrucks,
   key: 'number',
   labelOf: ({ number }) => number,
 });
 
 export const drivers = fleetIn('drivers', 'driver', {
-  findAll: findDrivers,
   key: 'phone',
   labelOf: ({ name }) => name,
   // The same driver again is no mistake, and gives the one that is saved.
@@ -78,8 +70,8 @@ export const drivers = fleetIn('drivers', 'driver', {
 
 export async function fleetOf({ tx, viewer }) {
   const [saved, driving] = await Promise.all([
-    findTrucks(tx, viewer.companyId),
-    findDrivers(tx, viewer.companyId),
+    findFleet(tx, 'trucks', viewer.companyId),
+    findFleet(tx, 'drivers', viewer.companyId),
   ]);
   return { trucks: saved, drivers: driving };
 }

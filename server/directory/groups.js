@@ -91,12 +91,8 @@ export async function deleteGroup(context) {
   const { unit, tx, now } = context;
   const group = await findOwn(context, 'groups');
   await emptyGroup(tx, group.id);
-  unit.change(
-    'groups',
-    group,
-    { deletedAt: now },
-    { action: 'group.deleted', subject: group.name },
-  );
+  const audit = { action: 'group.deleted', subject: group.name };
+  unit.change('groups', group, { deletedAt: now }, audit);
   unit.companyChanged('transporters');
   return withMembers(group, []);
 }

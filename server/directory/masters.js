@@ -1,8 +1,7 @@
 import { addressTakenOver } from '#domain/consignees.js';
 import { ensure, found } from '#domain/errors.js';
 import { wholeList } from '../db/sql.js';
-import { readTownOf } from '../places/index.js';
-import { placeAt } from '../places/placeAt.js';
+import { placeAt, readTownOf } from '../places/index.js';
 import { findOwn } from '../writes/ownership.js';
 import { nextRevision } from '../writes/revision.js';
 import {
@@ -20,6 +19,11 @@ function mastersIn(table, entity, { columnsOf, takenOver, describe, townsMeantBy
     const master = await findOwn(context, table, id, field);
     ensure(!master.mergedInto, 'already_merged', { field });
     return master;
+  }
+
+  function audited({ unit }, verb, { name }) {
+    unit.companyChanged('masters');
+    return { action: `${entity}.${verb}`, subject: name };
   }
 
   const withIds = async ({ tx, viewer }, ids) =>
@@ -47,48 +51,36 @@ function mastersIn(table, entity, { columnsOf, takenOver, describe, townsMeantBy
       return wholeList(items);
     },
 
-    create({ unit, viewer, input }) {
-      const values = {
-        companyId: viewer.companyId,
-        ...columnsOf(input, {}),
-        mergedInto: null,
-        revision: 1,
-      };
-      unit.companyChanged('masters');
-      return describe(
-        unit.create(table, values, { action: `${entity}.created`, subject: input.name }),
-      );
+    create(context) {
+      const { unit, viewer, input } = context;
+      const values = { companyId: viewer.companyId, name: input.name, ...columnsOf?.(input, {}) };
+      const row = { ...values, mergedInto: null, revision: 1 };
+      return describe(unit.create(table, row, audited(context, 'created', row)));
     },
 
     async edit(context) {
       const { unit, input } = context;
       const master = await findUnmerged(context);
-      const patch = { ...nextRevision(context, describe(master)), ...columnsOf(input, master) };
-      unit.companyChanged('masters');
-      const audit = { action: `${entity}.edited`, subject: patch.name };
-      return describe(unit.change(table, master, patch, audit));
+      const revised = nextRevision(context, describe(master));
+      const patch = { ...revised, name: input.name ?? master.name, ...columnsOf?.(input, master) };
+      return describe(unit.change(table, master, patch, audited(context, 'edited', patch)));
     },
 
     async merge(context) {
       const { unit, tx, viewer, input } = context;
       const keeper = await findUnmerged(context, input.keeperId, 'keeperId');
       const duplicate = await findUnmerged(context, input.duplicateId, 'duplicateId');
-      const movedRequests = await repointToKeeper(tx, table, {
-        companyId: viewer.companyId,
-        ...input,
-      });
+      const movedRequests = await repointToKeeper(tx, table, viewer.companyId, input);
       const gained = takenOver?.(keeper, duplicate) ?? {};
       if (Object.keys(gained).length > 0) {
-        const audit = { action: `${entity}.edited`, subject: keeper.name };
+        const audit = audited(context, 'edited', keeper);
         unit.change(table, keeper, { ...gained, revision: keeper.revision + 1 }, audit);
       }
       unit.audit(table, duplicate.id, {
-        action: `${entity}.merged`,
-        subject: duplicate.name,
+        ...audited(context, 'merged', duplicate),
         before: { mergedInto: null },
         after: { mergedInto: keeper.id, name: keeper.name, movedRequests },
       });
-      unit.companyChanged('masters');
       return { ...describe(keeper), movedRequests };
     },
 
@@ -100,10 +92,7 @@ function mastersIn(table, entity, { columnsOf, takenOver, describe, townsMeantBy
   };
 }
 
-export const products = mastersIn('products', 'product', {
-  columnsOf: (input, saved) => ({ name: input.name ?? saved.name }),
-  describe: (product) => product,
-});
+export const products = mastersIn('products', 'product', { describe: (product) => product });
 
 /** The town belongs to the address: a new address that comes without one has none. */
 function addressColumns(input, saved) {
@@ -116,10 +105,7 @@ function addressColumns(input, saved) {
 }
 
 export const consignees = mastersIn('consignees', 'consignee', {
-  columnsOf: (input, saved) => ({
-    name: input.name ?? saved.name,
-    ...addressColumns(input, saved),
-  }),
+  columnsOf: addressColumns,
   takenOver: addressTakenOver,
   describe: (consignee) => ({
     ...consignee,

@@ -29,12 +29,12 @@ export const findMastersById = (tx, table, companyId, ids) =>
   run(tx, sql`select r.* ${unmerged(table, companyId)} and r.id = any(${ids}::uuid[])`);
 
 /** Merged ones too, so that a duplicate does not come back with the next import. */
-export const findMastersNamed = (tx, table, companyId, names) =>
+export const findMastersNamed = (tx, table, companyId, records) =>
   tx.query(
     `select r.* from (select distinct lower(unnest($2::text[])) as name) wanted, lateral (
        select * from ${table} where company_id = $1 and lower(name) = wanted.name offset 0
      ) r`,
-    [companyId, names],
+    [companyId, records.map(({ name }) => name)],
   );
 
 /** The share lock makes a merge wait, so that it finds the request that is being saved. */
@@ -44,7 +44,7 @@ export const holdMaster = (tx, table, companyId, id) =>
   );
 
 /** Points the duplicate, those merged into it before, and their requests at the keeper. */
-export async function repointToKeeper(tx, table, { companyId, duplicateId, keeperId }) {
+export async function repointToKeeper(tx, table, companyId, { duplicateId, keeperId }) {
   const column = REFERENCE[table];
   await tx.query(
     `update ${table} set merged_into = $3 where company_id = $1 and $2 in (id, merged_into)`,

@@ -13,22 +13,26 @@ import {
 
 // Callers know a transporter by its company's id, which is what `invitedIds` takes.
 
+/** By phone, the invitation that still works, with its link. */
+async function invitesTo({ app, tx, viewer, now }, phones) {
+  if (phones.length === 0) return new Map();
+  const invites = await findInvitesToPhones(tx, viewer.companyId, phones, now);
+  return new Map(invites.map((invite) => [invite.phone, withLink(app, invite)]));
+}
+
 /** Each with its groups' names, and with its invitation until it has joined. */
-async function described({ app, tx, viewer, now }, transporters) {
+async function described(context, transporters) {
   const phones = transporters.filter(({ hasJoined }) => !hasJoined).map(({ phone }) => phone);
   const groupIds = [...new Set(transporters.flatMap((transporter) => transporter.groupIds))];
   const [invites, groups] = await Promise.all([
-    findInvitesToPhones(tx, viewer.companyId, phones, now),
-    findGroupsById(tx, viewer.companyId, groupIds),
+    invitesTo(context, phones),
+    findGroupsById(context.tx, context.viewer.companyId, groupIds),
   ]);
-  return transporters.map((transporter) => {
-    const invite = invites.find(({ phone }) => phone === transporter.phone);
-    return {
-      ...transporter,
-      invite: invite && withLink(app, invite),
-      groups: groups.filter(({ id }) => transporter.groupIds.includes(id)),
-    };
-  });
+  return transporters.map((transporter) => ({
+    ...transporter,
+    invite: invites.get(transporter.phone),
+    groups: groups.filter(({ id }) => transporter.groupIds.includes(id)),
+  }));
 }
 
 /** Beside the first page of those who have joined come those of the groups and the invitations. */
@@ -50,16 +54,12 @@ export async function listTransporters(context) {
 }
 
 /** By id, those of the transporters that have not joined, with their invitation while it works. */
-export async function notJoinedAmong({ app, tx, viewer, now }, ids) {
-  const standIns = await findStandIns(tx, ids);
+export async function notJoinedAmong(context, ids) {
+  const standIns = await findStandIns(context.tx, ids);
   const phones = standIns.map(({ invitedPhone }) => invitedPhone);
-  const invites =
-    phones.length > 0 ? await findInvitesToPhones(tx, viewer.companyId, phones, now) : [];
+  const invites = await invitesTo(context, phones);
   return new Map(
-    standIns.map(({ id, invitedPhone }) => {
-      const invite = invites.find(({ phone }) => phone === invitedPhone);
-      return [id, { hasJoined: false, invite: invite && withLink(app, invite) }];
-    }),
+    standIns.map((one) => [one.id, { hasJoined: false, invite: invites.get(one.invitedPhone) }]),
   );
 }
 

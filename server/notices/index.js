@@ -1,5 +1,3 @@
-import { inboxRoutes } from './routes.js';
-
 export { unreadOf } from './inbox.js';
 export { findNewestSeq } from './inbox.sql.js';
 export { isBudgetSpent, mayMessage } from './budget.js';
@@ -8,5 +6,4 @@ export { createCourier } from './courier.js';
 export { callGateway } from './gateway.js';
 export { dropSeen, findReach, forgetMessages } from './messages.sql.js';
 export { messageOf } from './texts.js';
-
-export const routes = [...inboxRoutes];
+export { routes } from './routes.js';

@@ -6,16 +6,13 @@ const COURIER_LOCK = 16_011;
 export const takeTurn = async (tx) =>
   (await first(tx.query('select pg_try_advisory_xact_lock($1) as is_ours', [COURIER_LOCK]))).isOurs;
 
-export const findDueReader = async (db, now) =>
-  (
-    await first(
-      db.query(
-        `select reader_id from messages where state <> 'sent' and due_at <= $1
-         order by due_at limit 1`,
-        [now],
-      ),
-    )
-  )?.readerId;
+export async function findDueReader(db, now) {
+  const [due] = await db.query(
+    `select reader_id from messages where state <> 'sent' and due_at <= $1 order by due_at limit 1`,
+    [now],
+  );
+  return due?.readerId;
+}
 
 /** What waits for one reader, due or not, with the facts that say whether it is still news. */
 export const findWaiting = (tx, readerId, now) =>

@@ -75,10 +75,8 @@ export async function nextMessageFor({ config, publicUrl }, tx, readerId, now) {
   const isRepeat = (row) =>
     isJoin(row) && recent.some((one) => isJoin(one) && one.companyId === row.companyId);
   const rows = news.filter((row) => !capped.includes(row.companyId) && !isRepeat(row));
-  await dropMessages(
-    tx,
-    waiting.filter((row) => !rows.includes(row)),
-  );
+  const unwanted = waiting.filter((row) => !rows.includes(row));
+  await dropMessages(tx, unwanted);
   if (!rows.some(({ dueAt }) => dueAt <= now)) return undefined;
 
   const until = heldUntil(rows, recent);

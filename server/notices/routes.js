@@ -5,7 +5,7 @@ import { listOf, open } from '../views/allow.js';
 import { notification } from '../views/notifications.js';
 import { listNotifications, markRead } from './inbox.js';
 
-export const inboxRoutes = [
+export const routes = [
   read('GET /notifications', {
     summary: 'Your inbox, newest first; with `brief`, without amounts',
     permission: 'useAccount',

@@ -1,3 +1,5 @@
+import { ensure } from '#domain/errors.js';
+import { placeOfTown } from '#domain/place.js';
 import { createSearch } from './search.js';
 import { readTowns } from './towns.js';
 import { createTownsByWord } from './townsByWord.js';
@@ -35,4 +37,11 @@ export function placeById(id) {
   towns ??= readTowns();
   placeOfId ??= new Map(towns.map(({ place }) => [place.id, place]));
   return placeOfId.get(id);
+}
+
+/** An address as typed, beside the town that it is in. */
+export function placeAt({ placeId, text }, field) {
+  const town = placeById(placeId);
+  ensure(town, 'unknown_place', { field });
+  return { text: text || town.name, ...placeOfTown(town) };
 }

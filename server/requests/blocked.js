@@ -1,4 +1,4 @@
-import { findBlockedIds } from './blocked.sql.js';
+import { findBlockedIds } from './detail.sql.js';
 
 // Blocking leaves an invitation and its quote standing, or Staff could remove a bid. But asking
 // everyone again is a new invitation, and a blocked transporter gets none.

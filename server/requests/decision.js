@@ -9,11 +9,7 @@ export async function decisionFacts({ tx, tender: { request }, now }, rows) {
   if (!canSetAside(request) || rows.length === 0) return {};
   const [[{ samples, median }], bidders] = await Promise.all([
     findRouteMedians(tx, [request.id], later(now, -LOW_QUOTE.historyDays * DAY)),
-    findBidders(
-      tx,
-      request.companyId,
-      rows.map(({ quoteId }) => quoteId),
-    ),
+    findBidders(tx, request.companyId, rows),
   ]);
   const usualRate = median && {
     ...priceOf({ basis: 'kg', amount: median }, request.weightKg),

@@ -25,9 +25,8 @@ import { findPriceViewers } from '../views/priceViews.sql.js';
 import { shipperRecordOf, transporterRecordOf } from '../views/requestRecord.js';
 import { ownAwards, ownSeat } from '../writes/ownership.js';
 import { findTender } from '../writes/tenders.sql.js';
-import { findBlockedIds } from './blocked.sql.js';
 import { decisionFacts } from './decision.js';
-import { findDraftInvitees, findOwnTender, findRank } from './detail.sql.js';
+import { findBlockedIds, findDraftInvitees, findOwnTender, findRank } from './detail.sql.js';
 import { findRequestNames } from './lists.sql.js';
 
 /** Both sides get a job's trip, papers and money from here, so their figures cannot differ. */

@@ -32,6 +32,16 @@ export const findDraftInvitees = (tx, { companyId, draftGroupIds, draftInvitedId
     [companyId, draftGroupIds, draftInvitedIds],
   );
 
+/** The ids of this request's invitees that its shipper has blocked. */
+export async function findBlockedIds(tx, { request, seats }) {
+  const links = await tx.query(
+    `select transporter_company_id from transporter_links
+     where shipper_company_id = $1 and transporter_company_id = any($2::uuid[]) and status = 'blocked'`,
+    [request.companyId, [...seats.keys()]],
+  );
+  return new Set(links.map(({ transporterCompanyId }) => transporterCompanyId));
+}
+
 /** A ranked quote's place, in the order of domain/ranking.js. */
 export async function findRank(tx, quote) {
   const { amountTotal, reachedTurn } = standingOf(quote);
@@ -47,8 +57,8 @@ export async function findRank(tx, quote) {
   return rank;
 }
 
-/** For each quote: how its transporter's latest jobs for this shipper went, and whom to call. */
-export const findBidders = (tx, shipperId, quoteIds) =>
+/** For each ranking row: how its transporter's latest jobs for this shipper went, and whom to call. */
+export const findBidders = (tx, shipperId, rows) =>
   tx.query(
     `select q.transporter_company_id, jobs.*,
        (select phone from users where company_id = q.transporter_company_id and removed_at is null
@@ -63,5 +73,5 @@ export const findBidders = (tx, shipperId, quoteIds) =>
        ) latest
      ) jobs
      where q.id = any($2::uuid[])`,
-    [shipperId, quoteIds],
+    [shipperId, rows.map(({ quoteId }) => quoteId)],
   );

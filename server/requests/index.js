@@ -1,5 +1,2 @@
-import { requestRoutes } from './routes.js';
-
 export { createScheduler } from './scheduler.js';
-
-export const routes = [...requestRoutes];
+export { routes } from './routes.js';

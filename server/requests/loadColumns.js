@@ -3,7 +3,7 @@ import { expectedDeliveryFor, hasRoute } from '#domain/requests.js';
 import { LOAD_FIELDS } from '#domain/schemas/request.js';
 import { instantOn } from '#domain/time.js';
 import { consignees, products } from '../directory/index.js';
-import { placeAt } from '../places/placeAt.js';
+import { placeAt } from '../places/index.js';
 
 export const given = (input, fields) =>
   Object.fromEntries(fields.filter((f) => input[f] !== undefined).map((f) => [f, input[f]]));

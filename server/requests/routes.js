@@ -14,9 +14,7 @@ import { describeRequest, noteFirstLook } from './detail.js';
 import { cancelRequest, createRequest, editRequest } from './editing.js';
 import { listRequests, listShipments, requestChoices } from './lists.js';
 
-const TOWNS_OFFERED = 10;
-
-export const requestRoutes = [
+export const routes = [
   read('GET /requests', {
     summary: "A shipper's requests, or those that a transporter was invited to, newest first",
     permission: 'readRequests',
@@ -97,7 +95,7 @@ export const requestRoutes = [
     summary: 'Find towns by name in English or Hindi, by PIN, or within an address',
     permission: 'useAccount',
     input: z.object({ q: search }),
-    run: ({ input: { q } }) => wholeList(q ? searchPlaces(q, TOWNS_OFFERED) : []),
+    run: ({ input: { q } }) => wholeList(q ? searchPlaces(q) : []),
     view: listOf(town),
   }),
 ];

@@ -1,12 +1,12 @@
 import { ensure, found } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
 import { runningAward } from '#domain/tender.js';
-import { canUndoOwnStatus, isUnderWay, standingOf, statusesOffered } from '#domain/trip.js';
+import { canUndoOwnStatus, isUnderWay, statusesOffered } from '#domain/trip.js';
 import { findRecord } from '../db/records.js';
 import { findTender } from '../writes/tenders.sql.js';
-import { findDocuments, findTripEvents } from './jobRecords.sql.js';
+import { findDocuments } from './jobRecords.sql.js';
 import { addPaper } from './papers.js';
-import { undoStatus } from './trips.js';
+import { standingEvents, undoStatus } from './trips.js';
 
 // What a driver does by its link. The viewer is the one that driverLinks.js finds.
 
@@ -31,11 +31,11 @@ export async function describeTrip(context) {
   const tender = await findTender(tx, viewer.requestId);
   const job = jobOfLink(tender, viewer);
   const [events, proofs, consignee] = await Promise.all([
-    findTripEvents(tx, viewer.requestId),
+    standingEvents(tx, job),
     ownProofs(context),
     findRecord(tx, 'consignees', tender.request.consigneeId),
   ]);
-  const last = standingOf(events.filter(({ awardId }) => awardId === job.id)).at(-1);
+  const last = events.at(-1);
   return {
     ...tender.request,
     consigneeName: consignee.name,

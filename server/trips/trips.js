@@ -35,7 +35,7 @@ function ensureAtStep(isRightStep, job) {
   if (!isRightStep) throw new Refusal(REFUSAL_AT_STEP[tripStep(job)]);
 }
 
-async function standingEvents(tx, job) {
+export async function standingEvents(tx, job) {
   const events = await findTripEvents(tx, job.requestId);
   return events.filter((event) => event.awardId === job.id && !event.undoneAt);
 }
@@ -124,11 +124,7 @@ export function reportPosition(context) {
   const { unit, input, now } = context;
   const job = runningJob(context);
   ensureAtStep(isUnderWay(job), job);
-  const position = {
-    lat: input.lat,
-    lon: input.lon,
-    at: clampTripTime(input.at, job.awardedAt, now),
-  };
+  const position = { ...input, at: clampTripTime(input.at, job.awardedAt, now) };
   if (!job.positionHeardAt || msBetween(job.positionHeardAt, now) > SHARING_ENDS_AFTER) {
     unit.audit('awards', job.id, { action: 'award.position_shared' });
   }

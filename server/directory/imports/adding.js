@@ -1,8 +1,10 @@
+import { Refusal } from '#domain/errors.js';
+import { LIMITS } from '#domain/limits.js';
 import { simplify } from '#domain/typed/plain.js';
 import { findTransportersByPhone, makeInvite } from '../../accounts/index.js';
 import { drivers, trucks } from '../fleet.js';
 import { addGroup, changeGroup } from '../groups.js';
-import { findGroupsNamed } from '../groups.sql.js';
+import { findGroupsNamed, summariseGroup } from '../groups.sql.js';
 import { consignees, products } from '../masters.js';
 import { findMastersNamed } from '../masters.sql.js';
 import { findInvitesToPhones } from '../transporters.sql.js';
@@ -11,13 +13,7 @@ import { findInvitesToPhones } from '../transporters.sql.js';
 // new ones, just as the forms do.
 
 const mastersIn = (table, service) => ({
-  findSaved: ({ tx, viewer }, records) =>
-    findMastersNamed(
-      tx,
-      table,
-      viewer.companyId,
-      records.map(({ name }) => name),
-    ),
+  findSaved: ({ tx, viewer }, records) => findMastersNamed(tx, table, viewer.companyId, records),
   add: (context, records) => records.forEach((input) => service.create({ ...context, input })),
 });
 
@@ -34,6 +30,27 @@ async function findSavedTransporters({ tx, viewer, now }, records) {
     findInvitesToPhones(tx, viewer.companyId, phonesOf(records), now),
   ]);
   return [...known.filter(({ hasJoined }) => hasJoined), ...invites];
+}
+
+/**
+ * A group holds no more than a request can invite. Gives `takeRoom(record)`, which counts a new
+ * transporter into its groups, or gives its row's fault if one of them is full.
+ */
+export async function roomInGroups({ tx, viewer: { companyId }, now }, records) {
+  const names = [...new Set(records.flatMap(({ groupNames = [] }) => groupNames))];
+  const sizes = new Map();
+  for (const { id, name } of names.length > 0 ? await findGroupsNamed(tx, companyId, names) : []) {
+    const { memberCount } = await summariseGroup(tx, companyId, id, { now, brief: true });
+    if (!sizes.has(simplify(name))) sizes.set(simplify(name), memberCount);
+  }
+
+  return function takeRoom({ groupNames = [] }) {
+    const limit = LIMITS.invitees;
+    const name = groupNames.find((one) => sizes.get(simplify(one)) >= limit);
+    if (name) return new Refusal('group_full', { params: { name, limit } }).toJSON();
+    for (const key of new Set(groupNames.map(simplify))) sizes.set(key, (sizes.get(key) ?? 0) + 1);
+    return undefined;
+  };
 }
 
 async function putInGroups(context, invited) {

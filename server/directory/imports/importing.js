@@ -1,11 +1,10 @@
 import pLimit from 'p-limit';
 import { Refusal } from '#domain/errors.js';
 import { LIMITS, MEGABYTE } from '#domain/limits.js';
-import { placeAt } from '../../places/placeAt.js';
+import { placeAt } from '../../places/index.js';
 import { loadReplays } from '../../writes/idempotency.js';
 import { inWorker } from '../worker.js';
-import { KINDS } from './adding.js';
-import { roomInGroups } from './groupRoom.js';
+import { KINDS, roomInGroups } from './adding.js';
 import { recordSet } from './sameness.js';
 
 // The embedded database runs one transaction at a time, so a quote waits for at most one part.
