@@ -12,7 +12,7 @@ export const ADJUSTMENT_KINDS = [
   'other',
 ];
 
-/** Negative when more was paid than the load cost. */
+/** Negative when more was paid than the request cost. */
 export const owedOn = ({ cost, paid }) => subtract(cost, paid);
 
 /** What was overpaid on one award never cancels the debt on another. */

@@ -87,7 +87,7 @@ export const MESSAGE_KINDS = {
   won: 'won',
 };
 
-/** The bell counts topics, each a load or a notification that is about none. */
+/** The bell counts topics, each a request or a notification that is about none. */
 export const topicOf = ({ id, requestId }) => requestId ?? id;
 
 /** What the bell leaves out. The inbox has it all the same. */

@@ -38,7 +38,7 @@ export function canQuote(request, seat, now) {
 export const canWithdraw = (request, seat) =>
   request.state === 'open' && !isAuction(request) && hasActiveQuote(seat);
 
-/** A bid binds the bidder, unless the shipper's own change to the load withdrew it. */
+/** A bid binds the bidder, unless the shipper's own change to the request withdrew it. */
 export const canDecline = (request, { quote }) =>
   request.state === 'open' && !(isAuction(request) && quote && !quote.outdated);
 

@@ -1,15 +1,15 @@
 import { PRICED_ON, valuesAt } from './requests.js';
-import { LOAD_FIELDS } from './schemas/request.js';
+import { DETAIL_FIELDS } from './schemas/request.js';
 
 const pricedFields = Object.values(PRICED_ON).flatMap((paths) =>
   paths.map((path) => path.split('.')[0]),
 );
 
-/** Every other field of the load is a detail of its own, which invitees are told of by name. */
+/** Every other field of the request is a detail of its own, which invitees are told of by name. */
 const ALSO_SHOWN = {
   address: ['pickup.text', 'drop.text'],
   ...Object.fromEntries(
-    LOAD_FIELDS.filter((name) => !pricedFields.includes(name)).map((name) => [
+    DETAIL_FIELDS.filter((name) => !pricedFields.includes(name)).map((name) => [
       name.replace(/Id$/, ''),
       [name],
     ]),

@@ -65,7 +65,7 @@ export function doubtAboutDeadline({ deadline, loadDate }, now) {
   return loadDate && dayOf(deadline) > loadDate ? 'afterLoading' : null;
 }
 
-/** The same load again, with its dates left to choose. */
+/** The same request again, with its dates left to choose. */
 export const repeatOf = (request) => ({
   ...request,
   state: 'draft',
@@ -100,7 +100,7 @@ export const datesMovedTo = (loadDate, request) => ({
   expectedDelivery: later(request.expectedDelivery, daysBetween(request.loadDate, loadDate) * DAY),
 });
 
-/** Whole hours, rounded up, so that a late load never reads as on time. */
+/** Whole hours, rounded up, so that a late request never reads as on time. */
 export function latenessHours({ expectedDelivery, deliveredAt }, now) {
   return Math.max(0, Math.ceil(msBetween(expectedDelivery, deliveredAt ?? now) / HOUR));
 }
@@ -117,7 +117,7 @@ export const PRICED_ON = {
 export const valuesAt = (request, paths) =>
   paths.map((path) => path.split('.').reduce((value, name) => value[name], request));
 
-/** A quote may carry this, so that one priced on an old copy of the load is refused. */
+/** A quote may carry this, so that one priced on an old copy of the request is refused. */
 export const pricedOnOf = (request) =>
   JSON.stringify(valuesAt(request, Object.values(PRICED_ON).flat()));
 

@@ -5,7 +5,7 @@ const NEAR_KM = 100;
 export const DAYS_A_TRUCK_WAITS = 3;
 
 /**
- * Of a transporter's trucks, the one that unloads nearest to this load's pickup around its load
+ * Of a transporter's trucks, the one that unloads nearest to this request's pickup around its load
  * date. `trips` holds each truck's last job: `{ truckNumber, drop, expectedDelivery, deliveredAt }`.
  */
 export function returnTruckFor({ pickup, loadDate }, trips, now) {

@@ -7,7 +7,7 @@ const HIRE = { toTurnUp: 1500, perKm: 12, perTonneKm: 2 };
 const TIMES_BELOW = 3;
 const TIMES_ABOVE = 8;
 
-/** How many times too low or too high a quote is for the load; 1 if it could be meant. */
+/** How many times too low or too high a quote is for the request; 1 if it could be meant. */
 function misfitOf(quote, { weightKg, distanceKm }) {
   const usual = HIRE.toTurnUp + distanceKm * (HIRE.perKm + (HIRE.perTonneKm * weightKg) / 1000);
   const total = Number(priceOf(quote, weightKg).amountTotal);
@@ -23,9 +23,10 @@ const otherReadings = ({ basis, amount }) => [
   { basis: 'truck', amount: toMoney(new Big(amount).times(1000)) },
 ];
 
-/** What a quote that does not fit the load's weight and distance probably meant; else null. */
-export function likelySlip(quote, load) {
-  const closer = (best, other) => (misfitOf(other, load) < misfitOf(best, load) ? other : best);
+/** What a quote that does not fit the request's weight and distance probably meant; else null. */
+export function likelySlip(quote, request) {
+  const closer = (best, other) =>
+    misfitOf(other, request) < misfitOf(best, request) ? other : best;
   const meant = otherReadings(quote).reduce(closer, quote);
   return meant === quote ? null : meant;
 }

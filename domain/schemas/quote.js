@@ -15,7 +15,7 @@ const withAmountRead = (weightKg) =>
     ['amount'],
   );
 
-/** With the load's weight, a rate with too many places is answered with what it makes a tonne. */
+/** With the request's weight, a rate with too many places is answered with what it makes a tonne. */
 export const quoteSchemaFor = (weightKg) =>
   z
     .object({

@@ -25,7 +25,7 @@ const oneIfEmptied = (count) => (count === '' || count === null ? 1 : count);
 // lists to join. server/test/requests/fields.test.js names each place that still needs it.
 
 /** These can be edited until quoting closes. */
-const aboutLoad = {
+const details = {
   pickup: place,
   drop: place,
   productId: field.id,
@@ -46,12 +46,12 @@ const aboutQuoting = {
   minStep: field.optional(field.amount),
 };
 
-const stored = { ...aboutLoad, ...aboutQuoting, deadline: field.instant };
+const stored = { ...details, ...aboutQuoting, deadline: field.instant };
 const neededToPublish = Object.fromEntries(
   Object.entries(stored).filter(([, schema]) => !schema.safeParse(undefined).success),
 );
 
-export const LOAD_FIELDS = Object.keys(aboutLoad);
+export const DETAIL_FIELDS = Object.keys(details);
 export const QUOTING_FIELDS = Object.keys(aboutQuoting);
 export const REQUEST_FIELDS = Object.keys(stored);
 export const FIELDS_NEEDED_TO_PUBLISH = Object.keys(neededToPublish);

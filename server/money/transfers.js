@@ -37,7 +37,7 @@ async function lockRequests(context, transporterId, entry, undone = []) {
   return lockJobs(context, ids, transporterId);
 }
 
-/** It may have been recorded before as a transfer, as one payment, or as one load's share of it. */
+/** It may have been recorded before as a transfer, as one payment, or as one request's share of it. */
 async function ensureTransferIsNew({ tx }, account, entry, lines) {
   if (!entry.reference) return;
   const amounts = [entry, ...lines].map(({ amount }) => amount);
@@ -47,8 +47,8 @@ async function ensureTransferIsNew({ tx }, account, entry, lines) {
   ]);
   ensureNotRepeated(entry, [...transfers, ...payments]);
   for (const { award, amount } of lines) {
-    const onLoad = payments.filter(({ awardId }) => awardId === award.id);
-    ensureNotRepeated({ ...entry, amount }, onLoad);
+    const onAward = payments.filter(({ awardId }) => awardId === award.id);
+    ensureNotRepeated({ ...entry, amount }, onAward);
   }
 }
 

@@ -1,6 +1,6 @@
 import { first } from '../db/sql.js';
 
-/** A stranger can found a company and invite anyone, so only one with an awarded load vouches. */
+/** A stranger can found a company and invite anyone, so only one with an awarded request vouches. */
 export async function isKnownNumber(db, phone, now) {
   const [{ isKnown }] = await db.query(
     `select exists (select from users where phone = $1 and removed_at is null) or exists (

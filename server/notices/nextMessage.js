@@ -35,11 +35,11 @@ const routeOf = ({ pickup, drop }, language) =>
 /** '06/01 18:30', in Indian time. */
 const timeOf = (instant) => wallClock(instant).replace(/^.{5}(..)-(..)T(.{5}).*/, '$2/$1 $3');
 
-/** The link of someone who has not joined is their invitation's, which leads on to the loads. */
+/** The link of someone who has not joined is their invitation's, which leads on to the requests. */
 function compose(rows, { phone, language, code }, publicUrl) {
-  const loads = rows.filter((row) => !isJoin(row));
-  const count = new Set(loads.map(({ requestId }) => requestId)).size;
-  const [row = rows[0]] = loads;
+  const ofRequests = rows.filter((row) => !isJoin(row));
+  const count = new Set(ofRequests.map(({ requestId }) => requestId)).size;
+  const [row = rows[0]] = ofRequests;
   const path = count > 1 ? '/jobs' : `/requests/${row.requestId}`;
   const link = publicUrl + (code ? `/join/${code}` : path);
   const parts = { phone, language, code, link, count, company: cut(row.companyName) };

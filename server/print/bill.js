@@ -18,7 +18,7 @@ import { labelled, routeText, WORDS } from './words.js';
 
 const COLUMNS = [
   { name: 'date', width: 70 },
-  { name: 'load', width: 137 },
+  { name: 'request', width: 137 },
   { name: 'rate', width: 86 },
   { name: 'charged', width: 78, align: 'right' },
   { name: 'received', width: 70, align: 'right' },
@@ -55,7 +55,7 @@ function rowOf(line, language) {
   const words = WORDS[language];
   return tableRow(COLUMNS, {
     date: [dayFirst(line.day), small(labelled(words.lr, line.lrNumber))],
-    load: [
+    request: [
       `#${line.number} ${routeText(line, language)}`,
       small(dotted(line.truckNumber, line.productName)),
       small(line.consigneeName),
@@ -128,7 +128,7 @@ export function billPdf({ bill, language }) {
     columnNames: tableRow(COLUMNS, words, STRONG),
     rows: [
       ...bill.lines.map((line) => rowOf(line, language)),
-      tableRow(COLUMNS, { load: words.total, ...totals }, { ...STRONG, gap: 8 }),
+      tableRow(COLUMNS, { request: words.total, ...totals }, { ...STRONG, gap: 8 }),
     ],
     ending: endingOf(bill, language),
     footer: (page) => dotted(name, words.footer(dayFirst(issuedOn), page)),

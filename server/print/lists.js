@@ -4,7 +4,7 @@ import { dayFirst, dotted, figure, small, tableRow } from './pdfPage.js';
 import { printReport } from './report.js';
 import { labelled, numbersText, routeText, WORDS } from './words.js';
 
-// A period's loads, and its payments, one row each. A PDF has room for fewer columns than a CSV.
+// A period's requests, and its payments, one row each. A PDF has room for fewer columns than a CSV.
 
 const parties = (line) => ({
   date: line.day,
@@ -12,12 +12,12 @@ const parties = (line) => ({
   transporter: line.transporterName,
 });
 
-function loadsOf({ lines, language }) {
+function requestsOf({ lines, language }) {
   const words = WORDS[language];
   return lines.map((line) => ({
     ...line,
     ...parties(line),
-    load: line.number,
+    request: line.number,
     lr: labelled(words.lr, line.lrNumber),
     bill: labelled(words.bill, line.billNumber),
     route: routeText(line, language),
@@ -39,7 +39,7 @@ function paymentsOf({ lines, language }) {
       ...parties(line),
       method: words.methods[line.method],
       reference: line.reference && words.ref(line.reference),
-      loads: numbersText(line.numbers),
+      requests: numbersText(line.numbers),
       note: voidReason
         ? words.voided(formatRupees(amount), line.voidedByName, voidReason)
         : dotted(line.reason, line.notReceivedAt && words.notReceived),
@@ -50,21 +50,16 @@ function paymentsOf({ lines, language }) {
 
 const FIRST_COLUMNS = ['date', 'shipper', 'transporter'];
 
-export const loadsCsv = (list) =>
-  csvOf(
-    loadsOf(list),
-    WORDS[list.language],
-    [...FIRST_COLUMNS, 'load', 'lr', 'bill', 'route', 'truck', 'goods', 'weightKg', 'reference'],
-    ['freight', 'adjustments', 'charged', 'received', 'tds', 'owed', 'toReturn'],
-  );
+export function requestsCsv(list) {
+  const texts = ['request', 'lr', 'bill', 'route', 'truck', 'goods', 'weightKg', 'reference'];
+  const amounts = ['freight', 'adjustments', 'charged', 'received', 'tds', 'owed', 'toReturn'];
+  return csvOf(requestsOf(list), WORDS[list.language], [...FIRST_COLUMNS, ...texts], amounts);
+}
 
-export const paymentsCsv = (list) =>
-  csvOf(
-    paymentsOf(list),
-    WORDS[list.language],
-    [...FIRST_COLUMNS, 'method', 'reference', 'loads', 'note'],
-    ['amount', 'tds', 'net'],
-  );
+export function paymentsCsv(list) {
+  const texts = [...FIRST_COLUMNS, 'method', 'reference', 'requests', 'note'];
+  return csvOf(paymentsOf(list), WORDS[list.language], texts, ['amount', 'tds', 'net']);
+}
 
 /** `entryOf(row)` gives a row's main line and the small one under it. */
 function printList(list, kind, rows, amounts, entryOf) {
@@ -93,14 +88,14 @@ function printList(list, kind, rows, amounts, entryOf) {
   return printReport(list, { kind, columns, totals, rows: tableRows() });
 }
 
-export const loadsPdf = (list) =>
-  printList(list, 'loads', loadsOf(list), ['charged', 'received', 'owed'], (row) => [
-    `#${row.load} ${row.route}`,
+export const requestsPdf = (list) =>
+  printList(list, 'loads', requestsOf(list), ['charged', 'received', 'owed'], (row) => [
+    `#${row.request} ${row.route}`,
     dotted(row.truck, row.lr, row.bill),
   ]);
 
 export const paymentsPdf = (list) =>
   printList(list, 'payments', paymentsOf(list), ['amount', 'tds', 'net'], (row) => [
     dotted(row.method, row.reference),
-    dotted(row.loads, row.note),
+    dotted(row.requests, row.note),
   ]);

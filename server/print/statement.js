@@ -28,7 +28,7 @@ function linesOf({ lines, opening, language }) {
     return {
       ...{ type, amount, charged, paid, balance, note },
       date: line.day,
-      load: line.number,
+      request: line.number,
       truck: line.truckNumber,
       route: line.pickup && routeText(line, language),
       entry: charged ? (words.kinds[kind] ?? words.freight) : words.methods[kind],
@@ -50,25 +50,37 @@ export function statementCsv(statement) {
   return csvOf(
     rows.map((row) => ({ ...row, shipper: shipperName, transporter: transporterName })),
     words,
-    ['date', 'shipper', 'transporter', 'load', 'route', 'truck', 'entry', 'note'],
+    ['date', 'shipper', 'transporter', 'request', 'route', 'truck', 'entry', 'note'],
     ['charged', 'paid', 'balance'],
   );
 }
 
 const COLUMNS = [
   { name: 'date', width: 62 },
-  { name: 'load', width: 50 },
+  { name: 'request', width: 50 },
   { name: 'entry', width: 160 },
   { name: 'charged', width: 78, align: 'right' },
   { name: 'paid', width: 78, align: 'right' },
   { name: 'balance', width: 87, align: 'right' },
 ];
 
-function lineRow({ type, date, load, entry, route, truck, note, charged, paid, amount, balance }) {
+function lineRow({
+  type,
+  date,
+  request,
+  entry,
+  route,
+  truck,
+  note,
+  charged,
+  paid,
+  amount,
+  balance,
+}) {
   const voided = type === 'voided' && { strike: true, ink: 'muted' };
   return tableRow(COLUMNS, {
     date: dayFirst(date),
-    load: load && `#${load}`,
+    request: request && `#${request}`,
     entry: [
       { text: entry, ...voided },
       small(type === 'freight' ? dotted(route, truck, note) : note),

@@ -1,11 +1,11 @@
-import { loadsCsv, loadsPdf, paymentsCsv, paymentsPdf } from './lists.js';
+import { requestsCsv, requestsPdf, paymentsCsv, paymentsPdf } from './lists.js';
 import { statementCsv, statementPdf } from './statement.js';
 
 export { billPdf } from './bill.js';
 
 const REPORTS = {
   statement: { pdf: statementPdf, csv: statementCsv },
-  loads: { pdf: loadsPdf, csv: loadsCsv },
+  loads: { pdf: requestsPdf, csv: requestsCsv },
   payments: { pdf: paymentsPdf, csv: paymentsCsv },
 };
 

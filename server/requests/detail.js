@@ -191,6 +191,6 @@ export async function noteFirstLook({ app, viewer, id, input }, record) {
   if (record.seenAt === null) await app.write({ action: markSeen, viewer, requestId: id });
   const mayBeMessaged = record.tasks?.some(({ type }) => type === 'quote' || type === 'confirm');
   if (!mayBeMessaged || !app.config.gateways.notice) return;
-  // A message too many is better than a load that will not open.
+  // A message too many is better than a request that will not open.
   await dropSeen(app.db, viewer.companyId, id).catch(() => {});
 }

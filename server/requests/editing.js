@@ -13,7 +13,7 @@ import { ownTender } from '../writes/ownership.js';
 import { changedMeanwhile, nextRevision } from '../writes/revision.js';
 import { leaveOutBlocked, letBackIn } from './blocked.js';
 import { findRequestNames } from './lists.sql.js';
-import { detailsFrom, given } from './loadColumns.js';
+import { detailsFrom, given } from './columns.js';
 import {
   addInvitees,
   ensureComplete,

@@ -1,7 +1,7 @@
 import { NAMES_OF_REQUEST, OWN_JOB } from '../db/requestParts.js';
 import { run, sql } from '../db/sql.js';
 
-// `stamp` changes with whatever makes a phone's saved copy of the load out of date, money aside.
+// `stamp` changes with whatever makes a phone's saved copy of the request out of date, money aside.
 const REQUEST = sql`
   r.id as request_id, r.number, r.pickup, r.drop, r.weight_kg, r.truck_type, r.truck_count, r.load_date, r.mode,
   r.expected_delivery, r.auction_starts_at, coalesce(r.auction_ends_at, r.deadline) as closes_at,

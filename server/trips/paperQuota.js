@@ -8,7 +8,7 @@ const HAS_AWARD = `select exists (select from awards where shipper_company_id = 
 const BYTES_SINCE = `select coalesce(sum(size), 0) as bytes from documents
   where uploader_company_id = $1 and received_at >= $2::text::timestamptz`;
 
-/** Anyone can found a company, so it gets little room until it has a load with a winner. */
+/** Anyone can found a company, so it gets little room until it has a request with a winner. */
 export async function ensureWithinQuota({ tx, viewer: { companyId }, file, now }) {
   // Papers for different requests share no other lock.
   await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [`papers ${companyId}`]);

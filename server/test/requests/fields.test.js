@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
 import { repeatOf } from '#domain/requests.js';
-import { LOAD_FIELDS, REQUEST_FIELDS } from '#domain/schemas/request.js';
+import { DETAIL_FIELDS, REQUEST_FIELDS } from '#domain/schemas/request.js';
 import { addDays, HOUR, instantOn, later } from '#domain/time.js';
 import { restoreBackup } from '../../backup/restore.js';
 import { writeBackup } from '../../backup/write.js';
@@ -92,7 +92,7 @@ test('every field of the load can be edited alone while it is open, and invitees
   const world = await createWorld(server, { transporters: 1 });
   const [first, second] = await samplesIn(world);
   const request = await world.publish(first);
-  for (const [index, name] of LOAD_FIELDS.entries()) {
+  for (const [index, name] of DETAIL_FIELDS.entries()) {
     const change = { [name]: second[name] };
     await world.director.patch(`/requests/${request.id}`, change);
     assertHolds(await world.detail(request), change, 'editing an open request');

@@ -1,6 +1,6 @@
 import { ensure } from '#domain/errors.js';
 import { expectedDeliveryFor, hasRoute } from '#domain/requests.js';
-import { LOAD_FIELDS } from '#domain/schemas/request.js';
+import { DETAIL_FIELDS } from '#domain/schemas/request.js';
 import { instantOn } from '#domain/time.js';
 import { consignees, products } from '../directory/index.js';
 import { placeAt } from '../places/index.js';
@@ -11,10 +11,10 @@ export const given = (input, fields) =>
 const defaultDelivery = (request) =>
   hasRoute(request) && request.loadDate ? expectedDeliveryFor(request) : null;
 
-/** The columns that describe the load, from the fields that the caller gave. */
+/** The columns that describe the request, from the fields that the caller gave. */
 export async function detailsFrom(context, request, cleared) {
   const { input } = context;
-  const patch = { ...cleared, ...given(input, LOAD_FIELDS) };
+  const patch = { ...cleared, ...given(input, DETAIL_FIELDS) };
   if (input.productId) patch.productId = await products.resolve(context, input.productId);
   if (input.consigneeId) patch.consigneeId = await consignees.resolve(context, input.consigneeId);
   for (const end of ['pickup', 'drop']) {
