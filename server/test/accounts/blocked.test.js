@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, later } from '#domain/time.js';
 import { refused } from '../support/client.js';
+import { addStaff, newPhone } from '../support/people.js';
 import { inboxOf, serverForFile, tasksOf, types } from '../support/suite.js';
 import { createWorld, quote } from '../support/world.js';
 
@@ -70,4 +71,36 @@ test('a new invitation does not tell a blocked transporter that it has joined', 
   await refused(blocked.post('/invites/accept', { code }), 'blocked_by_shipper');
   await setStatus('active');
   await blocked.post('/invites/accept', { code });
+});
+
+test('blocking stops invitations and nothing else, and Directors hear what Staff did', async () => {
+  const world = await createWorld(server);
+  const {
+    director,
+    transporters: [blocked, other],
+  } = world;
+  const staff = await addStaff(server, director);
+  const group = await staff.post('/groups', {
+    name: 'West',
+    memberIds: [blocked.companyId, other.companyId],
+  });
+  const earlier = await world.publish();
+  await staff.post('/invites', { phone: newPhone(), role: 'transporter' });
+  await staff.patch(`/transporters/${blocked.companyId}`, { status: 'blocked' });
+
+  assert.equal((await quote(blocked, earlier, '50000')).status, 'active');
+  await refused(world.publish(), 'transporter_blocked', {
+    params: { name: 'Sample Roadlines A', ids: [blocked.companyId] },
+  });
+  assert.deepEqual((await world.publish({ invitedIds: [], groupIds: [group.id] })).invitedIds, [
+    other.companyId,
+  ]);
+
+  const byStaff = async (client) =>
+    types(await client.all('/notifications')).filter((type) => type.startsWith('staff_'));
+  assert.deepEqual(await byStaff(director), [
+    'staff_blocked_transporter',
+    'staff_invited_transporter',
+  ]);
+  assert.deepEqual(await byStaff(staff), []);
 });
