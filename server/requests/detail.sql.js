@@ -27,8 +27,9 @@ export const findDraftInvitees = (tx, { companyId, draftGroupIds, draftInvitedId
     `(select name from groups where id = any($2::uuid[]) and deleted_at is null order by name)
      union all
      (select c.name from transporter_links l join companies c on c.id = l.transporter_company_id
-       where l.shipper_company_id = $1 and l.transporter_company_id = any($3::uuid[])
-         and l.status = 'active' order by c.name)`,
+       where l.shipper_company_id = $1 and l.status = 'active' and l.transporter_company_id =
+         any(array(select coalesce(joined_as, id) from companies where id = any($3::uuid[])))
+       order by c.name)`,
     [companyId, draftGroupIds, draftInvitedIds],
   );
 

@@ -247,6 +247,16 @@ test('one who has not joined is put in groups and on loads, and finds those stil
   assert.equal((await director.get('/transporters?all=true')).count, 2);
 });
 
+test('a draft still names a transporter that has joined since it was saved', async () => {
+  const world = await createWorld(server, { transporters: 0 });
+  const { phone, code, transporterCompanyId } = await invite(world.director, 'Sample Cargo');
+  const draft = await world.publish({ invitedIds: [transporterCompanyId], publish: false });
+  const named = async () => namesOf((await world.detail(draft)).draftInvitees);
+  assert.deepEqual(await named(), ['Sample Cargo']);
+  await signIn(server, { phone, inviteCode: code, companyName: 'Sample Cargo Movers' });
+  assert.deepEqual(await named(), ['Sample Cargo Movers']);
+});
+
 test("another shipper's transporter takes over its place when it accepts", async () => {
   const [carrier] = (await createWorld(server, { transporters: 1 })).transporters;
   const world = await createWorld(server, { transporters: 0 });
