@@ -14,7 +14,7 @@ export const showsPriceByDefault = (kind) => !['pod', 'photo'].includes(kind);
 export const travelsWithTruck = (kind) => ['invoice', 'eway_bill'].includes(kind);
 
 /**
- * Whether the winner, present or to come, has the paper. One added while the request had no winner may
+ * Whether the winner, present or to come, has the paper. One added while there was no winner may
  * be a rival's offer, so of those it gets only the goods' own papers and plain photos.
  */
 export function reachesWinner(award, { awardId, kind, showsPrice }) {

@@ -18,7 +18,7 @@ function asTruckNumber(text) {
 }
 
 /**
- * The words of a search, each `{ text, number?, end? }`. `number` is the request's that it may be, and
+ * The words of a search, each `{ text, number?, end? }`. `number` may be a request's, and
  * '#1042' is nothing else, so it has no `text`. In 'Vapi to Surat' each town has its `end`.
  */
 export function parseSearch(input) {

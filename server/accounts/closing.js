@@ -55,7 +55,7 @@ function withdrawLeftQuote({ tender, viewer }) {
   if (hasActiveQuote(seat)) tender.changeQuote(seat, { status: 'withdrawn' }, 'quote.withdrawn');
 }
 
-/** A closed transporter's quotes on requests that were never awarded leave their rankings, one by one. */
+/** A closed transporter's quotes on requests never awarded leave their rankings, one by one. */
 export async function closeInParts(command) {
   const { app, viewer } = command;
   await thenRevokeUnbacked(command);

@@ -64,19 +64,8 @@ const COLUMNS = [
   { name: 'balance', width: 87, align: 'right' },
 ];
 
-function lineRow({
-  type,
-  date,
-  request,
-  entry,
-  route,
-  truck,
-  note,
-  charged,
-  paid,
-  amount,
-  balance,
-}) {
+function lineRow(line) {
+  const { type, date, request, entry, route, truck, note, charged, paid, amount, balance } = line;
   const voided = type === 'voided' && { strike: true, ink: 'muted' };
   return tableRow(COLUMNS, {
     date: dayFirst(date),

@@ -1,4 +1,4 @@
-import { requestsCsv, requestsPdf, paymentsCsv, paymentsPdf } from './lists.js';
+import { paymentsCsv, paymentsPdf, requestsCsv, requestsPdf } from './lists.js';
 import { statementCsv, statementPdf } from './statement.js';
 
 export { billPdf } from './bill.js';

@@ -12,8 +12,8 @@ import { shipperRecordOf } from '../views/requestRecord.js';
 import { ownTender } from '../writes/ownership.js';
 import { changedMeanwhile, nextRevision } from '../writes/revision.js';
 import { leaveOutBlocked, letBackIn } from './blocked.js';
-import { findRequestNames } from './lists.sql.js';
 import { detailsFrom, given } from './columns.js';
+import { findRequestNames } from './lists.sql.js';
 import {
   addInvitees,
   ensureComplete,

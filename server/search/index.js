@@ -12,7 +12,7 @@ const NOTHING = sql`and false`;
 const NOT_NAMED = { masterIds: [], partnerIds: [], isInJob: false };
 const END_MARKS = { pickup: '<', drop: '>' };
 
-/** Another spelling of a town is tried last, or the driver Suraj would find every request to Surat. */
+/** Another spelling of a town is tried last, or the driver Suraj would find requests to Surat. */
 function placeIdsFor(text, isNamedOtherwise) {
   if (!text || /\d/.test(text)) return [];
   const ids = placeIdsOfWord(text);
