@@ -5,7 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { createWorld } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
-const MOST_KB = 550;
+const MOST_KB = { Jobs: 330, 'An invitation': 460 };
 const LATER_SCREENS = /\/static\/(common|shipper|transporter)-\w+\.js$/;
 const { server, open } = await startApp();
 const world = await createWorld(server);
@@ -19,22 +19,32 @@ async function openWithoutLaterScreens(link) {
   return phone;
 }
 
-test(`Jobs and an invitation need at most ${MOST_KB} kB of gzipped JavaScript`, async (t) => {
-  const phone = await openWithoutLaterScreens('/jobs');
-  await phone.see('Vapi → Indore');
-  await phone.page.goto(`/requests/${request.id}`);
-  await phone.field('Your price').waitFor();
-  const scripts = await phone.page.evaluate(() =>
-    [...document.querySelectorAll('script, [rel=modulepreload]')].map((tag) => tag.src ?? tag.href),
-  );
+for (const [screen, link, words] of [
+  ['Jobs', '/jobs', 'Send quote'],
+  ['An invitation', `/requests/${request.id}`, 'Whole truck'],
+]) {
+  test(`${screen} needs at most ${MOST_KB[screen]} kB of gzipped JavaScript`, async (t) => {
+    const phone = await open('/api/health', { as: world.transporters[0] });
+    const scripts = [];
+    let isAnswered = false;
+    phone.page.on('response', (reply) => (isAnswered ||= reply.url().includes('/api/')));
+    // Whatever the screen needs is asked for before its first call is answered.
+    await phone.context.route(/\.js$/, (route) => {
+      if (isAnswered) return route.abort();
+      scripts.push(route.request().url());
+      return route.continue();
+    });
+    await phone.page.goto(link);
+    await phone.see(words);
 
-  let bytes = 0;
-  for (const url of scripts) {
-    bytes += gzipSync(await (await fetch(url)).arrayBuffer(), { level: 9 }).length;
-  }
-  t.diagnostic(`${Math.round(bytes / 1000)} kB`);
-  assert.ok(bytes > 0 && bytes <= MOST_KB * 1000, `${bytes} bytes`);
-});
+    let bytes = 0;
+    for (const url of scripts) {
+      bytes += gzipSync(await (await fetch(url)).arrayBuffer(), { level: 9 }).length;
+    }
+    t.diagnostic(`${Math.round(bytes / 1000)} kB`);
+    assert.ok(bytes > 0 && bytes <= MOST_KB[screen] * 1000, `${bytes} bytes`);
+  });
+}
 
 test('a screen that could not be fetched says so, and Retry brings it', async () => {
   const phone = await openWithoutLaterScreens('/profile');

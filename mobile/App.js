@@ -4,8 +4,9 @@ import { useEffect, useState } from 'react';
 import { UiProvider } from './src/components';
 import { offerNewRelease } from './src/navigation/offerNewRelease';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { fetchFirstScreen } from './src/navigation/screenComponents';
 import { keepAppOffline } from './src/platform/keepAppOffline';
-import { queryClient } from './src/services/queryClient';
+import { afterFirstReply, queryClient } from './src/services/queryClient';
 import { restoreFromPhone } from './src/services/startUp';
 
 SplashScreen.preventAutoHideAsync();
@@ -13,11 +14,13 @@ SplashScreen.preventAutoHideAsync();
 export function App() {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    restoreFromPhone().finally(() => {
-      setIsRestored(true);
-      SplashScreen.hide();
-      keepAppOffline(offerNewRelease);
-    });
+    restoreFromPhone()
+      .then(fetchFirstScreen)
+      .finally(() => {
+        setIsRestored(true);
+        SplashScreen.hide();
+      });
+    return afterFirstReply(() => keepAppOffline(offerNewRelease));
   }, []);
 
   return (

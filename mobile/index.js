@@ -1,3 +1,4 @@
+import './src/navigation/screenParts';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import './src/background/task';

@@ -22,6 +22,3 @@ export function parsePhone(input) {
   ensure(/^[6-9]/.test(phone.nationalNumber), 'phone_not_mobile');
   return phone.number;
 }
-
-/** '+919876543210' prints as '+91 98765 43210'. */
-export const formatPhone = (phone) => phone.replace(/^(\+91)(\d{5})(\d{5})$/, '$1 $2 $3');

@@ -1,14 +1,9 @@
-import path from 'node:path';
-
 import { inProject } from './project.js';
-import { BROWSERS } from './webBundle.js';
+import { bundle } from './webBundle.js';
 
 /** Bundles mobile/serviceWorker.js into a finished web build, with the list of files that it keeps. */
 export async function writeServiceWorker(folder) {
-  const [{ build }, { getManifest }] = await Promise.all([
-    import('esbuild'),
-    import('workbox-build'),
-  ]);
+  const { getManifest } = await import('workbox-build');
   const { manifestEntries } = await getManifest({
     globDirectory: folder,
     globPatterns: ['index.html', 'static/*.{js,woff2}'],
@@ -16,12 +11,9 @@ export async function writeServiceWorker(folder) {
     globIgnores: ['static/browserMap-*'],
     dontCacheBustURLsMatching: /^static\//,
   });
-  await build({
-    entryPoints: [inProject('mobile/serviceWorker.js')],
-    outfile: path.join(folder, 'serviceWorker.js'),
-    bundle: true,
-    minify: true,
-    target: BROWSERS,
-    define: { APP_FILES: JSON.stringify(manifestEntries) },
-  });
+  await bundle(folder, (rspack) => ({
+    entry: inProject('mobile/serviceWorker.js'),
+    output: { filename: 'serviceWorker.js' },
+    plugins: [new rspack.DefinePlugin({ APP_FILES: JSON.stringify(manifestEntries) })],
+  }));
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-import { fail, filesUnder, hashOfFiles, inProject, readStamp } from './project.js';
+import { filesUnder, hashOfFiles, inProject, readStamp } from './project.js';
 import { writeServiceWorker } from './serviceWorker.js';
 import { writeSmallFonts } from './smallFonts.js';
 import { bundleApp } from './webBundle.js';
@@ -45,9 +45,7 @@ export async function buildWebIfStale({ quick }) {
   fs.cpSync(inProject('mobile/public'), draft, { recursive: true });
   for (const file of COPIED)
     fs.copyFileSync(inProject(file), path.join(draft, path.basename(file)));
-  const tags = await bundleApp(draft, { smallFiles: await writeSmallFonts() }).catch(() =>
-    fail('The web app did not build.'),
-  );
+  const tags = await bundleApp(draft, { smallFiles: await writeSmallFonts() });
   const page = path.join(draft, 'index.html');
   const [head, body] = fs.readFileSync(page, 'utf8').split('</head>');
   fs.writeFileSync(page, [head, ...tags, '</head>', body].join(''));

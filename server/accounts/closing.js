@@ -2,7 +2,7 @@ import { ensureMayLeave } from '#domain/access.js';
 import { ensure, found } from '#domain/errors.js';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { dayOf } from '#domain/time.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { findRecord } from '../db/records.js';
 import {
   findLeftQuotes,

@@ -1,6 +1,6 @@
 import { isTransporter } from '#domain/access.js';
 import { ensure, Refusal } from '#domain/errors.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { findNewestSeq } from '../notices/index.js';
 import { findLink, isFirstCompany } from './companies.sql.js';
 import { endCopiesOf, isBackedBy } from './invites.js';

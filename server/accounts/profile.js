@@ -1,6 +1,6 @@
 import { can, isShipper } from '#domain/access.js';
 import { ensure } from '#domain/errors.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { findRecord } from '../db/records.js';
 import { nextRevision } from '../writes/revision.js';
 import { findPartners, findUserByPhone } from './companies.sql.js';

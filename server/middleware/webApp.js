@@ -4,7 +4,7 @@ import path from 'node:path';
 import { Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 
-const HASHED_NAME = /-[0-9A-Z]{8}\./;
+const HASHED_NAME = /-[0-9a-f]{12}\./;
 // A missing script or picture must be a 404, not the app's page.
 const APP_PATH = /^(?!\/api(\/|$))[^.]*$/;
 const NO_BUILD = 'The API is running, but the web app is not built. Run "npm run build:web".\n';

@@ -8,9 +8,8 @@ const oneTapReasonsIn = (group, path) =>
     return /reasons$/i.test(path.at(-1)) ? [[inner, key.join('.')]] : [];
   });
 
-const KEY_OF_SENTENCE = new Map(
-  Object.values(SENTENCES).flatMap((all) => oneTapReasonsIn(all, [])),
-);
+// Made at its first use, since it reads every sentence.
+let keysOfSentences;
 
 /** Who sent a status or a paper. */
 export const formatSender = (name, { isByDriver }) =>
@@ -23,8 +22,11 @@ export function formatDelay({ reason, note }) {
 }
 
 /** A reason is free text. The one-tap ones are shown in the reader's language, whoever tapped them. */
-export const formatReason = (text) =>
-  KEY_OF_SENTENCE.has(text) ? i18n.t(KEY_OF_SENTENCE.get(text)) : text;
+export function formatReason(text) {
+  if (!text) return text;
+  keysOfSentences ??= new Map(Object.values(SENTENCES).flatMap((all) => oneTapReasonsIn(all, [])));
+  return keysOfSentences.has(text) ? i18n.t(keysOfSentences.get(text)) : text;
+}
 
 export const formatCancelCause = (cause) =>
   cause && i18n.t(`requests.cancelSheet.reasons.${cause}`);

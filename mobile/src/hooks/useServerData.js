@@ -1,17 +1,9 @@
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { call } from '../services/api';
-import {
-  dropPagesBelowView,
-  noteListClosed,
-  noteRowsInView,
-  readPage,
-} from '../services/listPages';
+import { dropPagesBelowView, noteListClosed, noteRowsInView } from '../services/listPages';
+import { listRead, plainRead } from '../services/reads';
 import { useHeldKey } from '../state/typing';
 import { useIsOnScreen } from './useIsOnScreen';
-
-const withoutBlanks = (params = {}) =>
-  Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
 
 /** A screen behind others is drawn again when access changes, so that it lets go of its data. */
 function useIsInUse() {
@@ -24,25 +16,15 @@ function useIsInUse() {
  * visited. `options` are TanStack Query's.
  */
 export function useServerData(path, params, options) {
-  const sent = withoutBlanks(params);
-  return useQuery({
-    queryKey: [path, sent],
-    queryFn: ({ signal }) => call(path, { params: sent, signal }),
-    subscribed: useIsInUse(),
-    ...options,
-  });
+  return useQuery({ ...plainRead(path, params), subscribed: useIsInUse(), ...options });
 }
 
 /** As `useServerData`, for a list in pages. Adds `items`, `summary` (page one) and `loadMore`. */
 export function useServerList(path, params, options) {
   const isOnScreen = useIsInUse();
-  // The third part keeps pages apart from a plain read of the same path.
-  const queryKey = [path, withoutBlanks(params), 'pages'];
+  const read = listRead(path, params);
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: readPage,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...read,
     subscribed: isOnScreen,
     notifyOnChangeProps: 'all',
     ...options,
@@ -50,7 +32,7 @@ export function useServerList(path, params, options) {
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
-  const hash = hashKey(queryKey);
+  const hash = hashKey(read.queryKey);
   useEffect(() => () => noteListClosed(hash), [hash]);
   useEffect(() => {
     if (!isOnScreen) dropPagesBelowView(hash);

@@ -1,12 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { openingLink } from '../platform/openingLink';
 import { MenuContext } from '../screens/common/account/MenuContext';
 import { CrashBoundary } from '../screens/common/CrashBoundary';
 import { ForbiddenScreen, UnknownLinkScreen } from '../screens/common/DeadEndScreens';
 import { RecoveredPhoto } from '../screens/common/job/RecoveredPhoto';
+import { readOtherTabs } from '../screens/transporter/readAhead';
 import { startLiveUpdates } from '../services/liveUpdates';
 import { startOutbox } from '../services/outbox/sending';
 import { startSharingPosition } from '../services/position';
+import { afterFirstReply } from '../services/queryClient';
 import { Banners } from './Banners';
 import { Container } from './Container';
 import { linkingFor } from './linking';
@@ -16,12 +18,6 @@ import { Stack } from './Stack';
 import { Tabs } from './Tabs';
 import { TabsProvider } from './TabsContext';
 
-// A link to another record reuses the open screen. The key keeps what was typed for one record
-// from being sent for the next.
-const screenLayout = ({ route, children }) => (
-  <CrashBoundary key={route.params?.id ?? route.params?.code}>{children}</CrashBoundary>
-);
-
 /** The screens of one user. It is mounted afresh when the user's access changes. */
 export function SignedInNavigator({ user }) {
   const [screens] = useState(() => screensFor(user));
@@ -29,21 +25,31 @@ export function SignedInNavigator({ user }) {
   useEffect(() => startLiveUpdates(), []);
   useEffect(() => startOutbox(), []);
   useEffect(() => startSharingPosition(), []);
-  useEffect(() => fetchScreensAhead(screens.sides), [screens]);
+  useEffect(() => afterFirstReply(() => fetchScreensAhead(screens.sides)), [screens]);
+  useEffect(() => afterFirstReply(() => readOtherTabs(user)), [user]);
+  const drawTabs = useCallback(() => <Tabs tabs={screens.tabs} />, [screens]);
+  const { tabs, stacked } = screens;
+  // A link to another record reuses the open screen. The key keeps what was typed for one record
+  // from being sent for the next.
+  function screenLayout({ route: { name, params }, children }) {
+    const keysItself = stacked.some((screen) => screen.name === name && screen.keysItself);
+    const key = keysItself ? undefined : (params?.id ?? params?.code);
+    return <CrashBoundary key={key}>{children}</CrashBoundary>;
+  }
   const opensWhole = (route) =>
-    screens.stacked.some(({ name, inMenu, whole }) => name === route && (inMenu || whole));
+    stacked.some(({ name, inMenu, whole }) => name === route && (inMenu || whole));
 
   return (
     <MenuContext value={screens.menu}>
       <Container linking={linking} onReady={openingLink.markOpened}>
-        <TabsProvider tabs={screens.tabs}>
+        <TabsProvider tabs={tabs}>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
             screenLayout={screenLayout}
             opensWhole={opensWhole}
           >
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {screens.stacked.map(({ name, component }) => (
+            <Stack.Screen name="Tabs">{drawTabs}</Stack.Screen>
+            {stacked.map(({ name, component }) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}
             {screens.forbidden.map(({ name }) => (

@@ -1,9 +1,11 @@
-import { CodeScreen } from '../screens/auth/CodeScreen';
-import { NewAccountScreen } from '../screens/auth/NewAccountScreen';
-import { PhoneScreen } from '../screens/auth/PhoneScreen';
 import { awaitedCode } from '../services/signIn';
 import { Container } from './Container';
+import { componentOf } from './screenComponents';
 import { Stack } from './Stack';
+
+const SCREENS = ['Phone', 'Code', 'NewAccount'].map((name) => (
+  <Stack.Screen key={name} name={name} component={componentOf('auth', name)} />
+));
 
 /** A cheap phone closes the app while its owner reads the SMS, so it reopens at the code. */
 function resumedState() {
@@ -15,11 +17,7 @@ function resumedState() {
 export function SignedOutNavigator() {
   return (
     <Container initialState={resumedState()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Phone" component={PhoneScreen} />
-        <Stack.Screen name="Code" component={CodeScreen} />
-        <Stack.Screen name="NewAccount" component={NewAccountScreen} />
-      </Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS}</Stack.Navigator>
     </Container>
   );
 }

@@ -86,3 +86,5 @@ const styles = StyleSheet.create({
   beside: { right: DETAIL_WIDTH },
   detail: { left: 'auto', width: DETAIL_WIDTH, borderLeftWidth: 1, outlineStyle: 'none' },
 });
+
+export const COVERED = styles.covered;

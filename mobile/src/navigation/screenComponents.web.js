@@ -3,53 +3,48 @@ import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Loaded, Screen } from '../components';
 import { JobsScreen } from '../screens/transporter/jobs/JobsScreen';
-import { RequestScreen } from '../screens/transporter/RequestScreen';
-import { queryClient } from '../services/queryClient';
+import { readFirstScreen } from '../screens/transporter/readAhead';
+import { useSession } from '../state/session';
+import { firstPart, PARTS } from './screenParts.web';
 
-// A transporter's first screens come with the page. All others are fetched once one has been drawn.
-const WITH_THE_PAGE = { transporter: { Jobs: JobsScreen, Request: RequestScreen } };
-const FETCH = {
-  common: () => import('../screens/common'),
-  shipper: () => import('../screens/shipper'),
-  transporter: () => import('../screens/transporter'),
-};
+const useParts = create(() => ({}));
 
-const useSides = create(() => ({}));
-
-const fetchSide = (side) =>
-  FETCH[side]().then(
-    (screens) => useSides.setState({ [side]: { screens } }),
-    () => useSides.setState({ [side]: { error: { code: 'unreachable' } } }),
+const fetchPart = (part) =>
+  PARTS[part]().then(
+    (screens) => useParts.setState({ [part]: { screens } }),
+    () => useParts.setState({ [part]: { error: { code: 'unreachable' } } }),
   );
 
-// A browser remembers a script that failed for as long as the page lives.
-const refetch = () => navigator.onLine && location.reload();
-
-function fetchedLater(side, name) {
+function fetchedLater(part, name) {
   return function FetchedScreen(props) {
     const { t } = useTranslation();
-    const { screens, error } = useSides((sides) => sides[side]) ?? {};
+    const Component = useParts((parts) => parts[part]?.screens?.[name]);
+    const error = useParts((parts) => parts[part]?.error);
     useEffect(() => {
-      if (!screens) fetchSide(side);
-    }, [screens]);
-    const Component = screens?.[name];
+      if (!Component) fetchPart(part);
+    }, [Component]);
     if (Component) return <Component {...props} />;
     return (
       <Screen title={t('app.appName')}>
-        <Loaded query={{ error, refetch }} />
+        <Loaded query={{ error, refetch: () => fetchPart(part) }} />
       </Screen>
     );
   };
 }
 
-export const componentOf = (side, name) => WITH_THE_PAGE[side]?.[name] ?? fetchedLater(side, name);
+export function componentOf(side, name) {
+  if (name === 'Jobs') return JobsScreen;
+  return fetchedLater(side === 'transporter' && name === 'Request' ? 'request' : side, name);
+}
 
-/** Gets the rest while there is a signal, but lets the first screen's own call go first. */
-export function fetchScreensAhead(sides) {
-  const stop = queryClient.getQueryCache().subscribe(({ action }) => {
-    if (action?.type !== 'success') return;
-    stop();
-    setTimeout(() => sides.forEach(fetchSide));
-  });
-  return stop;
+export async function fetchFirstScreen() {
+  readFirstScreen(useSession.getState().user, location.pathname);
+  const part = await firstPart;
+  if (part) await fetchPart(part);
+}
+
+/** Gets the rest while there is a signal, an invitation's screen first. */
+export async function fetchScreensAhead(sides) {
+  if (sides.includes('transporter')) await fetchPart('request');
+  sides.forEach(fetchPart);
 }

@@ -4,7 +4,7 @@ export { GLYPHS };
 
 // The library's own component searches the page's style sheets each time that an icon is drawn.
 export const Glyph = ({ name, size, color }) => (
-  <span style={{ font: `${size}px/1 Icons`, color, userSelect: 'none' }}>
+  <div aria-hidden className="icon" style={{ fontSize: size, color }}>
     {String.fromCodePoint(GLYPHS[name] ?? 0)}
-  </span>
+  </div>
 );

@@ -1,8 +1,10 @@
 const KEY = 'session';
 
+export const storedSession = () => JSON.parse(localStorage.getItem(KEY));
+
 /** The session is shared by all the tabs of one browser profile. */
 export const sessionVault = {
-  read: async () => JSON.parse(localStorage.getItem(KEY)),
+  read: async () => storedSession(),
   write: async (session) => localStorage.setItem(KEY, JSON.stringify(session)),
   clear: async () => localStorage.removeItem(KEY),
   // Browsers offer locks only on HTTPS and localhost.

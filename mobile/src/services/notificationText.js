@@ -1,5 +1,5 @@
 import { topicOf } from '#domain/notifications.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { dotted, formatRoute } from '../format';
 import { i18n } from '../locales';
 

@@ -30,6 +30,16 @@ export async function refetchOnScreen(isAffected = () => true) {
   await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }
 
+/** For what must not share a weak signal with the first screen's call. Gives the way to call it off. */
+export function afterFirstReply(task) {
+  const stop = queryClient.getQueryCache().subscribe(({ action }) => {
+    if (!['success', 'error'].includes(action?.type) || action.manual) return;
+    stop();
+    setTimeout(task);
+  });
+  return stop;
+}
+
 const copiesOf = (id) => ({
   queryKey: [`/requests/${id}`],
   predicate: ({ state }) => Boolean(state.data),

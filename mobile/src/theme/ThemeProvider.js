@@ -1,6 +1,5 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { useSettings } from '../state/settings';
 import { buildTheme } from './buildTheme';
 import { useFontFaces } from './useFontFaces';
@@ -15,9 +14,5 @@ export function ThemeProvider({ children }) {
   const faces = useFontFaces();
   const dark = (mode === 'system' ? systemMode : mode) === 'dark';
   const theme = useMemo(() => buildTheme(dark, faces), [dark, faces]);
-  return (
-    <ThemeContext value={theme}>
-      <PaperProvider theme={theme.paper}>{children}</PaperProvider>
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -15,3 +15,12 @@
   src: url(MaterialCommunityIcons.woff2);
   font-display: block;
 }
+.icon {
+  flex: none;
+  position: relative;
+  width: 1em;
+  height: 1em;
+  font-family: Icons;
+  line-height: 1;
+  user-select: none;
+}

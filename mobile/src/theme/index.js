@@ -1,4 +1,11 @@
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { column, radius, space, TOUCH_TARGET, TYPE_SCALE } from './tokens';
+export { sharedStyle } from './sharedStyle';
 export { useIsLargeText } from './useIsLargeText';
-export { OpenRecordContext, PaneContext, useIsWide, useListColumn } from './panes';
+export {
+  OpenRecordContext,
+  PaneContext,
+  TabBarHeightContext,
+  useIsWide,
+  useListColumn,
+} from './panes';

@@ -11,6 +11,9 @@ export const useIsWide = () => useWindowDimensions().width >= DESK_WIDTH && Plat
 /** A screen has a `phone`'s width, or a desk's: `whole`, or `beside` the record opened from it. */
 export const PaneContext = createContext('phone');
 
+/** Undefined for a screen that is no tab. */
+export const TabBarHeightContext = createContext(undefined);
+
 /** The link parameters of the record that is open beside a list. */
 export const OpenRecordContext = createContext(undefined);
 

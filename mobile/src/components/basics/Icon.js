@@ -8,11 +8,7 @@ export function Icon({ name, size = 20, tone = 'muted', color }) {
   const ink = useInk(tone);
   // The web build keeps only the icons whose names are written out whole in the sources.
   if (!(name in GLYPHS)) console.error(`There is no icon "${name}".`);
-  return (
-    <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
-      <Glyph name={name} size={size} color={color ?? ink} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={color ?? ink} />;
 }
 
 export function IconDisc({ name, tone = 'primary', size = 40, solid = false }) {

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText } from 'react-native';
 import { atUsersSize, useFontScale } from '../../platform/textSize';
-import { TYPE_SCALE, useTheme } from '../../theme';
+import { sharedStyle, TYPE_SCALE, useTheme } from '../../theme';
 
 /** On a coloured ground, the one colour that every text and icon inside takes. */
 export const InkContext = createContext(null);
@@ -21,6 +21,16 @@ export function useTypeStyle(variant, bold, mostScale = TYPE_SCALE[variant].most
   const face = (bold ?? boldByDefault) ? faces.bold : faces.regular;
   return { ...atUsersSize({ fontSize, lineHeight }, mostScale), ...face };
 }
+
+const lookOf = sharedStyle(
+  (fontSize, lineHeight, fontFamily, fontWeight, color, textAlign, grow) => ({
+    ...{ fontSize, lineHeight, fontFamily, fontWeight, color, textAlign },
+    ...(grow && { flex: 1 }),
+    flexShrink: 1,
+    // The font keeps room below its letters for vowel marks, which sets them high beside an icon.
+    transform: [{ translateY: 1 }],
+  }),
+);
 
 export function Text({
   variant = 'body',
@@ -43,10 +53,15 @@ export function Text({
       numberOfLines={lines && Math.round(lines * fontScale)}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
-        type,
-        styles.text,
-        { color, textAlign: align },
-        grow && { flex: 1 },
+        lookOf(
+          type.fontSize,
+          type.lineHeight,
+          type.fontFamily,
+          type.fontWeight,
+          color,
+          align,
+          grow,
+        ),
         struck && { textDecorationLine: 'line-through' },
         style,
       ]}
@@ -54,8 +69,3 @@ export function Text({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The font keeps room below its letters for vowel marks, which sets them high beside an icon.
-  text: { flexShrink: 1, transform: [{ translateY: 1 }] },
-});

@@ -1,10 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, space, useTheme } from '../../theme';
+import { column, space, TabBarHeightContext, useTheme } from '../../theme';
 import { keepToastsAbove } from '../overlays/toast';
 import { Header } from './Header';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -27,7 +26,7 @@ function ScrollingBody({ onRefresh, dense, centred, children }) {
 function Footer({ children }) {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
-  const tabsHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const tabsHeight = useContext(TabBarHeightContext) ?? 0;
   const [height, setHeight] = useState(0);
   useEffect(
     () => (isFocused ? keepToastsAbove(tabsHeight + height) : undefined),
@@ -50,7 +49,7 @@ function Footer({ children }) {
 export function Screen({ title, subtitle, right, hero, scroll = true, footer, children, ...body }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabs = useContext(TabBarHeightContext) !== undefined;
   const bottom = aboveTabs ? 0 : insets.bottom;
   const frame = {
     backgroundColor: colors.background,

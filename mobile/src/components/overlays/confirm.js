@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Modal } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../../locales';
 import { ModalWindow } from '../../platform/ModalWindow';
@@ -10,6 +9,7 @@ import { Button } from '../basics/Button';
 import { TapShield } from '../basics/tapShield';
 import { Text } from '../basics/Text';
 import { Inline } from '../layout/Stack';
+import { DialogPanel } from './DialogPanel';
 
 const useQuestion = create(() => ({ question: null }));
 
@@ -51,13 +51,7 @@ export function ConfirmDialog() {
   const dismiss = () => answer(null);
   return (
     <ModalWindow stacked label={title} onRequestClose={dismiss}>
-      {/* Paper's Dialog would name its backdrop in English. */}
-      <Modal
-        visible
-        dismissable={false}
-        overlayAccessibilityLabel={title}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.raised }]}
-      >
+      <DialogPanel label={title} style={[styles.dialog, { backgroundColor: colors.raised }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="section">
             {title}
@@ -76,7 +70,7 @@ export function ConfirmDialog() {
             />
           </Inline>
         </ScrollView>
-      </Modal>
+      </DialogPanel>
       <TapShield />
     </ModalWindow>
   );

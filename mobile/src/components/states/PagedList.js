@@ -13,6 +13,8 @@ import { dataOf, NoData, StaleNotice } from './Loaded';
 import { SteadyRow } from './SteadyRow';
 
 const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
+// As on a phone. The library would draw twice as much in a browser.
+const DRAWN_AHEAD = 250;
 const TABLE_GAP = 2;
 const AT_ONCE = { minimumViewTime: 0 };
 
@@ -79,6 +81,7 @@ export function PagedList({
     <FlashList
       tabIndex={0}
       data={shown}
+      drawDistance={DRAWN_AHEAD}
       renderItem={renderRow}
       keyExtractor={(item) => String(keyOf(item))}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeRequestSchema, newPhoneSchema } from '#domain/schemas/account.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { FormSheet, Row, Text, TextField, toast } from '../../../components';
 import { useWrite } from '../../../hooks';
 import { sendCode } from '../../../services/signIn';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { Card, IconLine, LabelValue, Screen, Text } from '../../../components';
 import { useCan, useUser } from '../../../hooks';
 import { roleText } from './roleText';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { clockUrgency } from '#domain/quoting.js';
 import { HOUR, msBetween, SECOND } from '#domain/time.js';
 import { StatusPill, Text } from '../../../components';
 import { formatCountdown, formatDuration } from '../../../format';
 import { useNow } from '../../../hooks';
+import { CountdownCircleTimer } from '../../../platform/CountdownCircleTimer';
 import { space, useTheme } from '../../../theme';
 
 const SIZE = 148;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { placeOfTown } from '#domain/place.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Button, Card, Notice, Row, Text } from '../../../components';
 import { dotted, errorText, formatTruckType, formatWeight, townWithState } from '../../../format';

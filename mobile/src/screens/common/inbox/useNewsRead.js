@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useIsLive, useIsOnScreen } from '../../../hooks';
+import { afterDrawing, useIsLive, useIsOnScreen } from '../../../hooks';
 import { readTopic } from '../../../services/readTopic';
 import { useUnread } from '../../../state/unread';
 
@@ -11,6 +11,6 @@ export function useNewsRead(requestId) {
   const isLive = useIsLive();
   useEffect(() => {
     const isSeen = isOnScreen && isLive && AppState.currentState !== 'background';
-    if (hasNews && isSeen) readTopic(requestId);
+    if (hasNews && isSeen) afterDrawing(() => readTopic(requestId));
   }, [hasNews, isOnScreen, isLive, requestId]);
 }

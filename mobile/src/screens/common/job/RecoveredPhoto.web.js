@@ -1,2 +1,2 @@
-// A browser keeps nothing of a photo for a page that was closed.
+/** A browser hands over no photo that was taken while the page was closed. */
 export const RecoveredPhoto = () => null;

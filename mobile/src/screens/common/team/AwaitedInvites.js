@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#domain/time.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { Card, Row } from '../../../components';
 import { dotted, formatDay } from '../../../format';
 import { useNow } from '../../../hooks';

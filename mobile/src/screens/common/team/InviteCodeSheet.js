@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isTransporter } from '#domain/access.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { Button, Card, Sheet, Text, toast } from '../../../components';
 import { formatDay } from '../../../format';
 import { useUser } from '../../../hooks';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isLastDirector, isPermanent, isShipper, needsPriceGrant } from '#domain/access.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { ActionMenu, Card, Divider, Row, SwitchRow } from '../../../components';
 import { dotted } from '../../../format';
 import { useCan, useUser } from '../../../hooks';

@@ -1,6 +1,6 @@
 import { AUDIT_REASONS } from '#domain/audit.js';
 import { formatRupees, isNegative, negate } from '#domain/money.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import {
   dotted,

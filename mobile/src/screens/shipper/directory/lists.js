@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LIMITS } from '#domain/limits.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { simplify } from '#domain/typed/plain.js';
 import { dotted, formatCount, formatTown, hasText } from '../../../format';
 import { useServerList } from '../../../hooks';

@@ -45,7 +45,7 @@ export function MapCanvas({ ref, shipments, onOpen, onOpenTrucks, onFail }) {
       onRoutePress: (id) => onRoutePress(id),
       onZoom: setZoom,
     };
-    const opening = import('./browserMap')
+    const opening = import(/* webpackChunkName: "browserMap" */ './browserMap')
       .then(({ openMap }) => openMap(options))
       .catch(() => isShown && fail());
     opening.then((opened) => isShown && setMap(opened));

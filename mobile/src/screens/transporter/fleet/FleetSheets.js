@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { driverSchema, truckFormSchema } from '#domain/schemas/directory.js';
 import { groupDigits } from '#domain/money.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Chips, Stack, TextField } from '../../../components';
 import { formatTruckType } from '../../../format';

@@ -1,4 +1,4 @@
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { dotted, formatTruckType, formatWeight } from '../../../format';
 import { DriverSheet, TruckSheet } from './FleetSheets';

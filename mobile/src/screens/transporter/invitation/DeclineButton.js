@@ -7,7 +7,7 @@ import { REPEATABLE, useWrite } from '../../../hooks';
 
 const ONE_TAP_REASONS = DECLINE_REASONS.filter((reason) => reason !== 'other');
 
-export function DeclineButton({ request, sender, onDeclined }) {
+export function DeclineButton({ request, sender, disabled, onDeclined }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const decline = useWrite('POST', `/requests/${request.id}/decline`, {
@@ -20,7 +20,7 @@ export function DeclineButton({ request, sender, onDeclined }) {
     <>
       <Button
         grow={2}
-        disabled={sender.isSending}
+        disabled={disabled}
         variant="outlined"
         label={t('invitation.decline.button')}
         onPress={() => setAsking(true)}

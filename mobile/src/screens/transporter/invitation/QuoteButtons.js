@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { canDecline, hasActiveQuote } from '#domain/quoting.js';
@@ -10,7 +11,7 @@ import { DeclineButton } from './DeclineButton';
 export function QuoteButtons({ request, sender, queue, quoteForm, goesOn, onLeave }) {
   const { t } = useTranslation();
   const { form, typed, onSubmit } = quoteForm;
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const isLargeText = useIsLargeText();
   const isChange = hasActiveQuote({ quote: request.myQuote });
   const canSkip = !isChange && queue.next;
@@ -29,7 +30,8 @@ export function QuoteButtons({ request, sender, queue, quoteForm, goesOn, onLeav
   }
 
   // A call that is under way cannot be called back, so nothing offers to.
-  const idle = { disabled: sender.isSending };
+  const idle = { disabled: isSubmitting || sender.isSending };
+  const sendBeforeDrawing = () => startTransition(() => void form.submit(onSubmit)());
   const isStacked = canSkip && isLargeText;
   const send = (
     <SubmitButton
@@ -37,6 +39,7 @@ export function QuoteButtons({ request, sender, queue, quoteForm, goesOn, onLeav
       form={form}
       onSubmit={onSubmit}
       label={sendLabel()}
+      {...(goesOn && { onPress: sendBeforeDrawing })}
       {...(sender.isSending && { busy: true })}
     />
   );
@@ -53,7 +56,7 @@ export function QuoteButtons({ request, sender, queue, quoteForm, goesOn, onLeav
           />
         )}
         {!isChange && canDecline(request, { quote: request.myQuote }) && (
-          <DeclineButton request={request} sender={sender} onDeclined={onDeclined} />
+          <DeclineButton request={request} sender={sender} onDeclined={onDeclined} {...idle} />
         )}
         {canSkip && (
           <Button

@@ -64,7 +64,7 @@ const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyp
     draft,
     request,
     sender,
-    onSent: goesOn ? goOn : undefined,
+    ...(goesOn && { onSending: queue.prepareNext, onSent: goOn }),
     onDone: () => setTyping(false),
   });
   const { fill, isBlank, news } = quoteForm;
@@ -76,7 +76,7 @@ const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyp
     <QuoteFields
       request={request}
       quoteForm={quoteForm}
-      autoFocus={isChange || queue.position > 1}
+      autoFocus={isChange}
       offer={isBlank && request.lastOnRoute && <LastPrice request={request} onPick={fill} />}
     />
   );
@@ -104,6 +104,9 @@ const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyp
 // Whatever holds a form is drawn again as soon as it is mounted, so this holds nothing else.
 export function QuoteEntry(props) {
   const draft = useQuoteDraft(props.request, props.sender);
+  const followsAnother = props.queue.position > 1;
+  // An effect waits until the form is in sight, as `autoFocus` does not.
+  useEffect(() => void (followsAnother && draft.form.setFocus('amount')), [followsAnother, draft]);
   return (
     <>
       <Entry draft={draft} {...props} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assignmentSchema } from '#domain/schemas/trip.js';
 import { canHaveDriverLink, isUnderWay } from '#domain/trip.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Button, Card, Divider, FormSheet, Row } from '../../../components';
 import { serverNow } from '../../../state/serverClock';

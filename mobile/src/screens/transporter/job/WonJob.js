@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { canEndAward } from '#domain/trip.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { Card, Row, Screen, StaleNotice } from '../../../components';
 import { dotted, formatRoute } from '../../../format';
 import { useWithWaiting } from '../../../services/outbox/withWaiting';

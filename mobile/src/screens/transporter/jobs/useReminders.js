@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { reminderTimesOf } from '#domain/reminders.js';
 import { msBetween } from '#domain/time.js';
 import { dotted, formatDuration, formatRoute } from '../../../format';
+import { afterDrawing } from '../../../hooks';
 import { Notifier } from '../../../services/notifier';
 import { actionText, jobKeyOf } from './jobText';
 
@@ -25,6 +26,7 @@ export function remindersOf(job, t) {
 export function useReminders(jobs) {
   const { t } = useTranslation();
   useEffect(() => {
-    if (jobs) Notifier.setReminders(jobs.flatMap((job) => remindersOf(job, t)));
+    if (!jobs) return undefined;
+    return afterDrawing(() => Notifier.setReminders(jobs.flatMap((job) => remindersOf(job, t))));
   }, [jobs, t]);
 }

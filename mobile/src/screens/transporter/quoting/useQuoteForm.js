@@ -60,7 +60,14 @@ export function useQuoteDraft(request, sender) {
  * `onSubmit` asks about a likely slip and sends; `onSent(quote)` follows if the reply says that it
  * was received. `onDone` is called once the typed quote stands, however the phone learns of it.
  */
-export function useQuoteForm({ draft: { form, schema, start }, request, sender, onSent, onDone }) {
+export function useQuoteForm({
+  draft: { form, schema, start },
+  request,
+  sender,
+  onSending,
+  onSent,
+  onDone,
+}) {
   const { t } = useTranslation();
   const user = useUser();
   const { weightKg, myQuote } = request;
@@ -91,6 +98,7 @@ export function useQuoteForm({ draft: { form, schema, start }, request, sender, 
     if (wantsChange) fill(meant);
     if (wantsChange !== false) return;
     rememberBasis(request, quote.basis);
+    onSending?.();
     if (await sender.send(quote)) (onSent ?? onDone)(quote);
   }
 

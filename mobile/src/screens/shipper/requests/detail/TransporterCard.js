@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isRunning, tripStep } from '#domain/trip.js';
-import { formatPhone } from '#domain/typed/phone.js';
+import { formatPhone } from '#domain/formatPhone.js';
 import { formatTruckNumber } from '#domain/typed/truckNumber.js';
 import { Card, LabelValue, Text } from '../../../../components';
 import { dotted, formatRoute } from '../../../../format';

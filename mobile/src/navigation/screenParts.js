@@ -1,0 +1,2 @@
+// An installed app has all its screens.
+export {};

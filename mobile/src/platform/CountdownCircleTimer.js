@@ -1,0 +1,1 @@
+export { CountdownCircleTimer } from 'react-native-countdown-circle-timer';

@@ -1,0 +1,1 @@
+export { CountdownCircleTimer } from 'react-countdown-circle-timer';

@@ -1,0 +1,1 @@
+export { photographPaper as photographFor } from '../platform/pickPaper';
