@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
 
+import { queuesByKey } from '../queues.js';
 import { first, run, sql, when } from './sql.js';
 
 const ROWS_PER_SLICE = 1000;
@@ -16,7 +17,7 @@ const LANES = { embedded: 1, postgres: 4 };
  */
 export function createHeavyReads({ db, config: { rowsPerSlice } }) {
   const lane = pLimit(LANES[db.engine] ?? 1);
-  const queues = new Map();
+  const companies = queuesByKey(1);
 
   /** A call needs the embedded engine several times, so one that had to wait gets time to finish. */
   async function queryAndRest(text, params, answer) {
@@ -29,12 +30,7 @@ export function createHeavyReads({ db, config: { rowsPerSlice } }) {
     await sleep(Math.min(performance.now() - startedAt, LONGEST_REST_MS));
   }
 
-  async function enqueue(companyId, task) {
-    if (!queues.has(companyId)) queues.set(companyId, pLimit(1));
-    const queue = queues.get(companyId);
-    await queue(lane, task);
-    if (queue.activeCount + queue.pendingCount === 0) queues.delete(companyId);
-  }
+  const enqueue = (companyId, task) => companies.run(companyId, () => lane(task));
 
   return (companyId) => ({
     rowsPerSlice,

@@ -10,6 +10,7 @@ import { LIMITS, MEGABYTE } from '#domain/limits.js';
 import { validate } from '#domain/schemas/validate.js';
 import { HOUR, MINUTE } from '#domain/time.js';
 import { ensureRoom } from '../config/freeSpace.js';
+import { queuesByKey } from '../queues.js';
 
 const AT_ONCE = { inAll: 64, perCompany: 4 };
 const LONGEST_SILENCE = MINUTE;
@@ -58,18 +59,11 @@ async function readForm(req, res, { folder, bytes }) {
 /** Runs a few tasks of each company at once. The rest wait, their bytes still with the sender. */
 function takeTurns() {
   const inAll = pLimit(AT_ONCE.inAll);
-  const companies = new Map();
+  const companies = queuesByKey(AT_ONCE.perCompany);
   return async function inTurn(companyId, task) {
-    const queue = companies.get(companyId) ?? { limit: pLimit(AT_ONCE.perCompany), count: 0 };
-    ensure(queue.count < LIMITS.uploadsUnderWay, 'rate_limited', { params: { seconds: 10 } });
-    companies.set(companyId, queue);
-    queue.count += 1;
-    try {
-      return await queue.limit(() => inAll(task));
-    } finally {
-      queue.count -= 1;
-      if (queue.count === 0) companies.delete(companyId);
-    }
+    const hasRoom = companies.countOf(companyId) < LIMITS.uploadsUnderWay;
+    ensure(hasRoom, 'rate_limited', { params: { seconds: 10 } });
+    return companies.run(companyId, () => inAll(task));
   };
 }
 

@@ -1,7 +1,7 @@
-import pLimit from 'p-limit';
 import { Refusal } from '#domain/errors.js';
 import { LIMITS, MEGABYTE } from '#domain/limits.js';
 import { placeAt } from '../../places/index.js';
+import { queuesByKey } from '../../queues.js';
 import { loadReplays } from '../../writes/idempotency.js';
 import { inWorker } from '../worker.js';
 import { KINDS, roomInGroups } from './adding.js';
@@ -57,18 +57,8 @@ async function reportOn(records, sortOutPart) {
   };
 }
 
-const turns = new Map();
-
-/** A company's imports run one after another, so that each reports what it alone has added. */
-async function inTurn(companyId, task) {
-  if (!turns.has(companyId)) turns.set(companyId, pLimit(1));
-  const turn = turns.get(companyId);
-  return turn(() =>
-    task().finally(() => {
-      if (turn.pendingCount === 0) turns.delete(companyId);
-    }),
-  );
-}
+// A company's imports run one after another, so that each reports what it alone has added.
+const turns = queuesByKey(1);
 
 /** Adds the file's rows in many short writes. The route's own write ends it, and keeps the report. */
 export async function importInParts(kind, command) {
@@ -79,7 +69,7 @@ export async function importInParts(kind, command) {
     const planned = await plan();
     return reportOn(records, (part) => sortOut(reading, planned, part));
   }
-  return inTurn(viewer.companyId, async () => {
+  return turns.run(viewer.companyId, async () => {
     const replay = (await loadReplays(app.db, [command])).find(command);
     if (replay) return replay.result;
     const planned = await plan();
