@@ -7,7 +7,7 @@ import { after, test } from 'node:test';
 import { inProject } from '../scripts/lib/project.js';
 import { writeServiceWorker } from '../scripts/lib/serviceWorker.js';
 import { eventually, temporaryFolder } from '../server/test/support/processes.js';
-import { createWorld } from '../server/test/support/world.js';
+import { createWorld, quote } from '../server/test/support/world.js';
 import { startApp } from './support/app.js';
 
 // A copy of the build, since one test upgrades it.
@@ -52,6 +52,17 @@ test('the app reopens with no network, and shows the stored Jobs', async () => {
   await phone.page.waitForFunction(
     () => [...document.fonts].filter(({ status }) => status === 'loaded').length === 3,
   );
+});
+
+test('Bids opens with no network, though it was never visited', async () => {
+  const quoting = await createWorld(server, { transporters: 1 });
+  await quote(quoting.transporters[0], await quoting.publish(), '48500');
+  const phone = await phoneThatKeptApp('/jobs', quoting.transporters[0]);
+  await phone.page.waitForFunction(() => localStorage.serverData?.includes('"/bids"'));
+  await phone.goOffline();
+  await phone.page.reload();
+  await phone.tap('Bids');
+  await phone.see('₹48,500');
 });
 
 test('a repeat opening does not wait for the server, even behind a failing proxy', async () => {

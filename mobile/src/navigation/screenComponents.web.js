@@ -46,5 +46,5 @@ export async function fetchFirstScreen() {
 /** Gets the rest while there is a signal, an invitation's screen first. */
 export async function fetchScreensAhead(sides) {
   if (sides.includes('transporter')) await fetchPart('request');
-  sides.forEach(fetchPart);
+  [...sides, 'auth'].forEach(fetchPart);
 }
