@@ -6,6 +6,6 @@ export { runAutoBids } from './autoBids.js';
 export { invitationFactsOf } from './invitationFacts.js';
 export { awardTruck, awardTrucks, withSpares } from './lots.js';
 export { findLotJobs } from './lots.sql.js';
-export { NOT_DECLINED, declineOf, markSeen, noteLoadChanged } from './quotes.js';
+export { NOT_DECLINED, declineOf, markSeen, noteRequestChanged } from './quotes.js';
 
 export const routes = [...quoteRoutes, ...historyRoutes];

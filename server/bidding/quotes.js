@@ -75,7 +75,7 @@ export function placeQuote(context) {
  * Keeps the names of the details that changed: to be shown beside a quote that stands, or as the
  * reason for asking again. A quote that is withdrawn takes its own notes with it.
  */
-export function noteLoadChanged(context, seat, { changed, needsNewQuotes }) {
+export function noteRequestChanged(context, seat, { changed, needsNewQuotes }) {
   stopAutoBid(context, seat);
   if (!needsNewQuotes && !hasActiveQuote(seat)) return;
   const earlier = needsNewQuotes && hasActiveQuote(seat) ? [] : seat.invitation.changed;

@@ -5,7 +5,7 @@ import { canCancel, isAuction, remindAtFor } from '#domain/requests.js';
 import { FIELDS_NEEDED_TO_PUBLISH, QUOTING_FIELDS } from '#domain/schemas/request.js';
 import { canReopen, runningAward } from '#domain/tender.js';
 import { latest } from '#domain/time.js';
-import { endAward, NOT_DECLINED, noteLoadChanged } from '../bidding/index.js';
+import { endAward, NOT_DECLINED, noteRequestChanged } from '../bidding/index.js';
 import { findRecord } from '../db/records.js';
 import { resolveInvitees } from '../directory/index.js';
 import { shipperRecordOf } from '../views/requestRecord.js';
@@ -92,7 +92,7 @@ async function changeDetails(context, tender) {
   if (needsNewQuotes) await leaveOutBlocked(context, tender);
   tender.changeRequest(patch, 'request.edited');
   for (const seat of tender.seats.values()) {
-    noteLoadChanged(context, seat, { changed, needsNewQuotes });
+    noteRequestChanged(context, seat, { changed, needsNewQuotes });
     if (needsNewQuotes) askAgain(tender, seat, changed);
     else tender.tell(seat, 'request_changed', { changed });
   }

@@ -12,7 +12,13 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import { dotted, formatRateOf, formatRoute, formatWeight } from '../../../format';
+import {
+  dotted,
+  formatRateOf,
+  formatRequestName,
+  formatRoute,
+  formatWeight,
+} from '../../../format';
 import { useUser } from '../../../hooks';
 import { AuctionClock } from '../../common/auction/AuctionClock';
 import { KeepAwake } from '../../common/auction/KeepAwake';
@@ -103,7 +109,7 @@ export function LiveAuction({ query, request, sender, onOtherAmount }) {
   return (
     <Screen
       title={formatRoute(request)}
-      subtitle={dotted(`#${request.number}`, request.shipperName)}
+      subtitle={formatRequestName(request)}
       right={<LivePill isStale={isStale} />}
       onRefresh={query.refetch}
       footer={footer}

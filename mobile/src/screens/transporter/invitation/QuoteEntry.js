@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees, priceOf } from '#domain/money.js';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { Notice, toast, useLeaveGuard } from '../../../components';
-import { dotted, formatChanges, formatReason } from '../../../format';
+import { dotted, formatChanges, formatReason, formatRequestName } from '../../../format';
 import { useIsLargeText } from '../../../theme';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { SendNotice } from '../quoting/SendNotice';
@@ -50,9 +50,7 @@ const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyp
 
   function goOn(quote) {
     const total = formatRupees(priceOf(quote, request.weightKg).amountTotal);
-    toast(
-      dotted(t('invitation.sent.received', { total }), `#${request.number}`, request.shipperName),
-    );
+    toast(dotted(t('invitation.sent.received', { total }), formatRequestName(request)));
     queue.next();
   }
   function onLeave() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { canEndAward } from '#domain/trip.js';
 import { formatPhone } from '#domain/formatPhone.js';
 import { Card, Row, Screen, StaleNotice } from '../../../components';
-import { dotted, formatRoute } from '../../../format';
+import { formatRequestName, formatRoute } from '../../../format';
 import { useWithWaiting } from '../../../services/outbox/withWaiting';
 import { ContactButtons } from '../../common/contact';
 import { PapersCard } from '../../common/job/PapersCard';
@@ -46,7 +46,7 @@ export function WonJob({ query }) {
   return (
     <Screen
       title={formatRoute(request)}
-      subtitle={dotted(`#${request.number}`, request.shipperName)}
+      subtitle={formatRequestName(request)}
       onRefresh={query.refetch}
     >
       <UnsentNotices requestId={request.id} />

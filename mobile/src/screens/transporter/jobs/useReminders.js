@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reminderTimesOf } from '#domain/reminders.js';
 import { msBetween } from '#domain/time.js';
-import { dotted, formatDuration, formatRoute } from '../../../format';
+import { dotted, formatDuration, formatRequestName, formatRoute } from '../../../format';
 import { afterDrawing } from '../../../hooks';
 import { Notifier } from '../../../services/notifier';
 import { actionText, jobKeyOf } from './jobText';
@@ -16,7 +16,7 @@ export function remindersOf(job, t) {
       id: `${jobKeyOf(job)} ${at}`,
       at,
       title: dotted(actionText(job, t), when),
-      body: dotted(formatRoute(job), `#${job.number}`, job.shipperName),
+      body: dotted(formatRoute(job), formatRequestName(job)),
       path: `/requests/${job.requestId}`,
     };
   });

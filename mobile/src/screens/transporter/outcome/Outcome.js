@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card, IconDisc, Inline, Screen, Stack, StaleNotice, Text } from '../../../components';
 import {
-  dotted,
   formatCancelCause,
   formatDecline,
   formatReason,
+  formatRequestName,
   formatRoute,
 } from '../../../format';
 import { UnsentNotices } from '../../common/job/UnsentNotices';
@@ -61,7 +61,7 @@ export function Outcome({ query, request, sender }) {
   return (
     <Screen
       title={formatRoute(request)}
-      subtitle={dotted(`#${request.number}`, request.shipperName)}
+      subtitle={formatRequestName(request)}
       onRefresh={query.refetch}
     >
       <StaleNotice query={query} />

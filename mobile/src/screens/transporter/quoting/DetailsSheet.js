@@ -1,12 +1,12 @@
 import { Sheet } from '../../../components';
-import { dotted } from '../../../format';
+import { formatRequestName } from '../../../format';
 import { LoadCard } from '../../common/request/LoadCard';
 import { CallShipper } from './CallShipper';
 
 /** Everything that the one-screen views cut short. `children` come first. */
 export function DetailsSheet({ request, onClose, children }) {
   return (
-    <Sheet title={dotted(`#${request.number}`, request.shipperName)} onClose={onClose}>
+    <Sheet title={formatRequestName(request)} onClose={onClose}>
       {children}
       <LoadCard request={request} />
       <CallShipper request={request} />
