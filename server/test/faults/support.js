@@ -29,6 +29,8 @@ export async function startServers(t) {
     );
     afterTest(t, peer.close);
     servers.push(peer);
+    // A process that is first heard of after the test's clock has jumped would seem long dead.
+    await server.app.scheduler.beat();
   }
   const via = (person, n) => callingAt(servers[n % servers.length].url, person);
   return { server, servers, via };

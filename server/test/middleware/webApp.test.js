@@ -10,7 +10,7 @@ import express from 'express';
 import { serveWebApp } from '../../middleware/webApp.js';
 import { afterTest, temporaryFolder } from '../support/processes.js';
 
-const SCRIPT = 'app-7KQ2ZP4A.js';
+const SCRIPT = 'main-7f3a09c4e1b2.js';
 const BUILD = {
   'index.html': '<title>page</title>',
   'worker.mjs': 'worker',
