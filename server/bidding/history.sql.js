@@ -9,12 +9,14 @@ import { below, countUpToCap, first, run, sql, when } from '../db/sql.js';
 const QUOTES_SHOWN = 4;
 const RECENTLY_DECIDED = 100;
 
-const invitationsOf = (companyId, { outcome, shipperId, from, to }) => sql`
-  i.transporter_company_id = ${companyId} and i.outcome <> 'allotted'
+const askedFor = (companyId, { outcome, shipperId, from, to }) => sql`
+  i.transporter_company_id = ${companyId}
   ${when(outcome, sql`and i.outcome = ${outcome}`)}
   ${when(shipperId, sql`and i.shipper_company_id = ${shipperId}`)}
   ${when(from, sql`and i.created_at >= ${from && instantOn(from)}`)}
   ${when(to, sql`and i.created_at < ${to && instantOn(addDays(to, 1))}`)}`;
+
+const invitationsOf = (...asked) => sql`${askedFor(...asked)} and i.outcome <> 'allotted'`;
 
 export const findBids = (tx, companyId, filter) =>
   run(
@@ -70,38 +72,47 @@ export const findInvitedRequest = (tx, companyId, id) =>
     ),
   );
 
+// Nearly all of a long history is decided, and needs no other table.
+const RATE_QUOTED = sql`coalesce(i.decided_rate, (select rate_per_tonne from quotes
+  where (request_id, transporter_company_id) = (i.request_id, i.transporter_company_id)
+    and is_latest and not outdated))`;
+
 const GROUPINGS = {
-  route: sql`r.route_key`,
+  route: sql`coalesce(i.decided_route, (select route_key from requests where id = i.request_id))`,
   month: sql`to_char(${indianDay(sql`i.created_at`)}, 'YYYY-MM')`,
 };
 
 /**
- * The figures of the loads quoted on, by route or month, in rows to be joined, oldest first. Rates
+ * The figures of the requests quoted on, by route or month, in rows to be joined, oldest first. Rates
  * are per tonne, so that loads of different weights compare.
  */
 export function findQuoteFigures(tx, companyId, filter, by) {
   const own = invitationsOf(companyId, filter);
-  const slicing = { rows: sql`from invitations i where ${own}`, by: sql`i.seq`, size: 1500 };
+  const slicing = {
+    rows: sql`from invitations i where ${askedFor(companyId, filter)}`,
+    by: sql`i.seq`,
+    size: 5000,
+  };
   return inSlices(tx, slicing, (slice) =>
     run(
       tx,
-      sql`select part.*, r.pickup, r.drop from (
-          select key, min(request_id::text)::uuid as request_id, count(*) as quote_count,
+      sql`select part.*, r.id as request_id, r.pickup, r.drop from (
+          select key, max(seq) as latest, count(*) as quote_count,
             count(won_rate) as won, count(*) filter (where outcome in ('won', 'lost')) as decided,
             count(final_rank) as ranked, coalesce(sum(final_rank), 0) as rank_sum,
             ${sumOf(sql`rate`)} as quoted_sum, ${sumOf(sql`won_rate`)} as won_sum,
             min(won_rate) as lowest_won, max(won_rate) as highest_won,
-            (array_agg(won_rate order by seq desc) filter (where outcome = 'won'))[1] as last_won
+            (max(array[seq, won_rate]) filter (where outcome = 'won'))[2] as last_won
           from (
-            select ${GROUPINGS[by]} as key, i.seq, i.request_id, i.outcome, i.final_rank,
-              q.rate_per_tonne as rate, case i.outcome when 'won' then q.rate_per_tonne end as won_rate
-            from invitations i join requests r on r.id = i.request_id
-            join quotes q on (q.request_id, q.transporter_company_id) = (i.request_id, i.transporter_company_id)
-              and q.is_latest and not q.outdated
-            where ${own} and ${slice} and i.outcome not in ('set_aside', 'withdrawn', 'declined')
-              ${filter.searched ?? sql``}
-          ) quoted group by key
-        ) part join requests r on r.id = part.request_id`,
+            select ${GROUPINGS[by]} as key, i.seq, i.outcome, i.final_rank, ${RATE_QUOTED} as rate,
+              case i.outcome when 'won' then i.decided_rate end as won_rate
+            from invitations i ${when(filter.searched, sql`join requests r on r.id = i.request_id`)}
+            where ${own} and ${slice} ${filter.searched ?? sql``}
+              and i.outcome not in ('set_aside', 'withdrawn', 'declined', 'missed') offset 0
+          ) quoted where rate is not null group by key
+        ) part join requests r on r.id = (
+          select request_id from invitations where transporter_company_id = ${companyId} and seq = latest
+        )`,
     ),
   );
 }

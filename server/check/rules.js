@@ -82,6 +82,14 @@ export const RULES = {
     group by r.id
     having r.quote_count <> count(q.id)`,
 
+  'A won or lost invitation keeps its route and rate, and no other does': `
+    select 'invitation ' || i.id as fault
+    from invitations i
+    left join quotes q on (q.request_id, q.transporter_company_id) = (i.request_id, i.transporter_company_id)
+      and q.is_latest and i.outcome in ('won', 'lost')
+    left join requests r on r.id = q.request_id
+    where (i.decided_route, i.decided_rate) is distinct from (r.route_key, q.rate_per_tonne)`,
+
   'A request for several trucks accounts for each': `
     select 'request ' || lot.id as fault
     from requests lot

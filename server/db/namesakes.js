@@ -14,15 +14,17 @@ export const PHONE_OF_COMPANY = sql`coalesce(c.invited_phone, (
 
 /** By id, the name to show for each of these transporters that has a namesake. */
 async function findNamesApart(tx, shipperId, ids) {
+  // Asked for equal names, the planner works out the key of every one of a short list, for each id.
   const rows = await run(
     tx,
     sql`select c.id, c.name, right(${PHONE_OF_COMPANY}, ${DIGITS_SHOWN}) as ending
       from unnest(${[...new Set(ids)]}::uuid[]) asked (id),
-        lateral (select * from companies where id = asked.id offset 0) c
+        lateral (select *, name_key(name) as key from companies where id = asked.id offset 0) c
       where (
-        select true from transporter_links
-        where shipper_company_id = ${shipperId} and name_key(name) = name_key(c.name)
-          and transporter_company_id <> c.id limit 1
+        select bool_or(name_key(name) = c.key and transporter_company_id <> c.id) from (
+          select * from transporter_links where shipper_company_id = ${shipperId}
+            and name_key(name) >= c.key order by name_key(name) limit 2
+        ) nearest
       )`,
   );
   return new Map(rows.map(({ id, name, ending }) => [id, ending ? `${name} (${ending})` : name]));

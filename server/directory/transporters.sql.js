@@ -90,15 +90,16 @@ export async function findTransporterRecord(tx, shipperId, transporterId) {
   const [bids, jobs] = await Promise.all([
     countInSlices(
       tx,
-      { rows: sql`from invitations x where ${pair}`, by: sql`x.seq` },
-      (slice) => sql`select count(*) as invited_count, count(q.id) as quote_count
-        from invitations x left join quotes q on q.request_id = x.request_id
-          and q.transporter_company_id = x.transporter_company_id and q.is_latest
+      { rows: sql`from invitations x where ${pair}`, by: sql`x.seq`, size: 2500 },
+      (slice) => sql`select count(*) as invited_count, count(*) filter (
+          where decided_rate is not null or (select true from quotes where request_id = x.request_id
+            and transporter_company_id = x.transporter_company_id and is_latest)) as quote_count
+        from invitations x
         where ${pair} and ${slice}`,
     ),
     countInSlices(
       tx,
-      { rows: sql`from awards x where ${pair}`, by: sql`x.seq` },
+      { rows: sql`from awards x where ${pair}`, by: sql`x.seq`, size: 2500 },
       (slice) => sql`select count(*) as win_count, count(x.delivered_at) as delivered_count,
           count(*) filter (where x.on_time) as on_time_count
         from awards x

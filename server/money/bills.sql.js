@@ -64,7 +64,7 @@ export const countUnbilled = (tx, account, since) =>
     tx,
     sql`select a.shipper_company_id as id, count(*) as job_count, ${sumOf(sql`a.cost`)} as cost,
         (select name from companies where id = a.shipper_company_id)
-      from ${unbilled(account, since)} group by 1 order by job_count desc, 1`,
+      from ${unbilled(account, since)} group by 1 order by job_count desc, name, 1`,
   );
 
 export const findUnbilled = (tx, account, since, limit) =>

@@ -8,7 +8,7 @@ import { TDS_OF_AWARD } from './statements.sql.js';
 export function findEarnings(tx, companyId, { from, to }) {
   const rows = sql`from awards a
     where a.transporter_company_id = ${companyId} and a.earned_on between ${from} and ${to}`;
-  return inSlices(tx, { rows, by: sql`a.earned_on` }, (slice) =>
+  return inSlices(tx, { rows, by: sql`a.earned_on`, size: 2500 }, (slice) =>
     run(
       tx,
       sql`select to_char(a.earned_on, 'YYYY-MM') as month, a.shipper_company_id as shipper_id,

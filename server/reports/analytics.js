@@ -32,14 +32,14 @@ export async function describeAnalytics({ tx, viewer, input, now }) {
     addMonths(monthOf(now), index + 1 - input.months),
   );
   const starts = months.map((month) => instantOn(`${month}-01`));
-  const [spend, deliveries, quotes, routes, partners] = await Promise.all([
-    queries.findSpendByMonth(tx, companyId, starts),
+  const [awarded, deliveries, quotes, partners] = await Promise.all([
+    queries.findAwarded(tx, companyId, starts),
     queries.findDeliveries(tx, companyId, starts),
     queries.findQuoteCountsByMonth(tx, companyId, starts),
-    queries.findRatesByRoute(tx, companyId, starts),
     findPartners(tx, companyId).then((all) => partnersApart({ tx, viewer }, all)),
   ]);
-  const rows = [...spend, ...deliveries, ...quotes];
+  const routes = await queries.findRoutes(tx, companyId, awarded);
+  const rows = [...awarded, ...deliveries, ...quotes];
   const transporters = partners.map((partner) => ({
     ...partner,
     ...figuresOf(deliveries.filter((row) => row.transporterCompanyId === partner.id)),

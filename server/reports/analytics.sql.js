@@ -5,13 +5,13 @@ import { run, sql } from '../db/sql.js';
 // `starts` holds the instant at which each month began in India. A row's `month` counts from 1.
 // A month may come in several rows, one for each slice.
 
-const ROWS_PER_SLICE = 3000;
+const ROWS_PER_SLICE = 5000;
 
 /** Reads the rows of `table` that are `owned`, and whose time `at` falls in the months. */
-function inMonths(tx, { table, owned, at, starts, size = ROWS_PER_SLICE }, query) {
+function inMonths(tx, { table, owned, at, starts }, query) {
   const where = sql`${owned} and ${at} >= ${starts[0]}`;
   const month = sql`width_bucket(${at}, ${starts}::timestamptz[]) as month`;
-  const slicing = { rows: sql`from ${table} where ${where}`, by: at, size };
+  const slicing = { rows: sql`from ${table} where ${where}`, by: at, size: ROWS_PER_SLICE };
   return inSlices(tx, slicing, (slice) => run(tx, query(sql`${where} and ${slice}`, month)));
 }
 
@@ -22,27 +22,36 @@ const awardsBy = (at, companyId, starts) => ({
   starts,
 });
 
-export const findSpendByMonth = (tx, companyId, starts) =>
+/** By month and route: the spend, and the count and summed rates of the jobs that stand. */
+export const findAwarded = (tx, companyId, starts) =>
   inMonths(
     tx,
     awardsBy(sql`a.awarded_at`, companyId, starts),
-    (where, month) => sql`select ${month}, sum(cost) as spend,
-        count(*) filter (where ended_at is null) as load_count
-      from awards a where ${where} group by 1`,
+    (where, month) => sql`select ${month}, route_key, max(seq) as latest, sum(cost) as spend,
+        count(*) filter (where ended_at is null) as load_count,
+        sum(rate_per_kg) filter (where ended_at is null) as rate_sum
+      from awards a where ${where} group by 1, 2`,
   );
 
-/** Each route's loads, and the sum of their rates. */
-export async function findRatesByRoute(tx, companyId, starts) {
-  const rows = await inMonths(
-    tx,
-    awardsBy(sql`a.awarded_at`, companyId, starts),
-    (where) => sql`select route.*, r.pickup, r.drop from (
-        select route_key, count(*) as load_count, sum(rate_per_kg) as rate_sum,
-          min(request_id::text)::uuid as example_id
-        from awards a where ${where} and ended_at is null group by 1
-      ) route join requests r on r.id = route.example_id`,
+/** Joins the rows of `findAwarded` by route, and adds each route's two ends. */
+export async function findRoutes(tx, companyId, awarded) {
+  const standing = awarded.filter(({ loadCount }) => loadCount > 0);
+  const routes = joinSlices(standing, ({ routeKey }) => routeKey, {
+    loadCount: plus,
+    rateSum: add,
+  });
+  const ends = await tx.query(
+    `select r.pickup, r.drop from unnest($2::bigint[]) with ordinality wanted (latest, place)
+     join requests r on r.id = (select request_id from awards where shipper_company_id = $1 and seq = latest)
+     order by place`,
+    [companyId, routes.map(({ latest }) => latest)],
   );
-  return joinSlices(rows, ({ routeKey }) => routeKey, { loadCount: plus, rateSum: add });
+  return routes.map(({ routeKey, loadCount, rateSum }, index) => ({
+    routeKey,
+    loadCount,
+    rateSum,
+    ...ends[index],
+  }));
 }
 
 export const findDeliveries = (tx, companyId, starts) =>
@@ -55,6 +64,7 @@ export const findDeliveries = (tx, companyId, starts) =>
   );
 
 // An award that ended, or went to a lot's linked requests, takes its quote out of the ranking.
+// None has been if there are as many in it as were ever sent.
 const QUOTES_USED_UP = sql`(select count(*) from quotes
   where request_id = r.id and is_latest and not sealed and not outdated
     and status in ('withdrawn', 'allotted'))`;
@@ -68,12 +78,11 @@ export const findQuoteCountsByMonth = (tx, companyId, starts) =>
       owned: sql`company_id = ${companyId}`,
       at: sql`closed_at`,
       starts,
-      size: ROWS_PER_SLICE / 4,
     },
     (where, month) => sql`select month, count(*) as closed_count,
         sum(quotes)::int as quote_count, count(*) filter (where quotes = 0) as unquoted_count
       from (
-        select ${month}, quote_count + ${QUOTES_USED_UP} as quotes
+        select ${month}, quote_count + case last_turn when quote_count then 0 else ${QUOTES_USED_UP} end as quotes
         from requests r where ${where} and coalesce(lot_id, id) = id offset 0
       ) closed group by 1`,
   );

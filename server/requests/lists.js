@@ -4,6 +4,7 @@ import { whyNoQuote } from '#domain/outcome.js';
 import { isRunning } from '#domain/trip.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { pageOf, wholeList } from '../db/sql.js';
+import { KEEP_PLANS } from '../db/transaction.js';
 import { firstChoices } from '../directory/index.js';
 import { monthToChoose } from '../money/index.js';
 import { unreadOf } from '../notices/index.js';
@@ -51,10 +52,12 @@ export async function listRequests(context) {
     return pageOfRequests(context, invited, transporterRecordOf);
   }
   const desk = { companyId: viewer.companyId, needs: needsOf(viewer), now };
-  const [[rows, count], unread, month, needCounts] = await Promise.all([
+  const [[rows, count], unread, month, , needCounts] = await Promise.all([
     findShipperRequests(tx, desk, filter),
     unreadOf(context),
     input.cursor ? undefined : monthToChoose(context),
+    // What follows takes longer to plan than to run.
+    tx.query(KEEP_PLANS),
     input.cursor ? undefined : countNeeds(tx, desk),
   ]);
   const [page, needs] = await Promise.all([

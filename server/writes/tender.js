@@ -184,10 +184,13 @@ export class EditableTender {
     const outcome = outcomeOf(this.request, seat, award);
     const tasks = tasksOf(this.request, seat, award);
     const ongoing = ongoingOf(this.request, seat, award);
+    const isDecided = outcome === 'won' || outcome === 'lost';
+    const decidedRoute = isDecided ? this.request.routeKey : null;
+    const decidedRate = isDecided ? seat.quote.ratePerTonne : null;
+    const standing = { outcome, ongoing, decidedRoute, decidedRate };
     const isSame =
-      outcome === invitation.outcome &&
-      ongoing === invitation.ongoing &&
+      Object.keys(standing).every((name) => standing[name] === (invitation[name] ?? null)) &&
       taskKey(tasks) === taskKey(invitation.tasks);
-    if (!isSame) this.#unit.change('invitations', invitation, { outcome, tasks, ongoing });
+    if (!isSame) this.#unit.change('invitations', invitation, { ...standing, tasks });
   }
 }

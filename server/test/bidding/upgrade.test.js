@@ -35,6 +35,7 @@ const LOADS_OF_THE_FIRST_RELEASE = `
       (3, 'open', null, 'set_aside', '{weight}', '[]'),
       (4, 'delivered', null, 'won', '{}', '[{"type": "upload", "paperKind": "pod"}]')
     ) one (number, state, reason, outcome, changed, tasks);
+  insert into companies (id, name, type, created_at) select id, '', 'transporter', now() from loads;
   insert into requests (id, company_id, number, state, cancel_reason, product_id, consignee_id, pickup,
       "drop", route_key, weight_kg, truck_type, load_date, expected_delivery, terms, mode, deadline,
       published_at, instructions, draft_invited_ids, draft_group_ids, quote_count, last_turn, version,
