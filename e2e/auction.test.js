@@ -172,8 +172,8 @@ test('a screen locked at 4:00 for 3:30 wakes to 0:30 in red, with no signal', as
   await phone.page.evaluate((asleep) => {
     const { now } = Date;
     Date.now = () => now() + asleep;
+    document.dispatchEvent(new Event('visibilitychange'));
   }, 3.5 * MINUTE);
-  await phone.returnToApp();
   assert.equal(await clockColour(phone, /^0:([0-2]\d|30)$/), RED);
 });
 

@@ -6,6 +6,7 @@ const NOON = '2030-01-08T06:30:00.000Z';
 
 beforeEach(() => {
   jest.useFakeTimers();
+  setAppState('active');
   hearServerTime(NOON, performance.now());
 });
 afterEach(() => jest.useRealTimers());
@@ -28,4 +29,14 @@ test('is not set back by a reply that was slow to arrive', () => {
   jest.advanceTimersByTime(10 * SECOND);
   hearServerTime(later(NOON, SECOND), sentAt);
   expect(serverNow()).toBe(later(NOON, 10 * SECOND));
+});
+
+test('is not set back by a reply that waited while the phone slept', () => {
+  const sentAt = performance.now();
+  jest.advanceTimersByTime(SECOND);
+  setAppState('background');
+  jest.setSystemTime(Date.now() + 210 * SECOND);
+  setAppState('active');
+  hearServerTime(NOON, sentAt);
+  expect(serverNow()).toBe(later(NOON, 211 * SECOND));
 });

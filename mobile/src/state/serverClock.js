@@ -8,6 +8,7 @@ const OFFSET_KEY = 'serverClockOffset';
 const anchorAt = (serverMs) => ({ serverMs, timerMs: performance.now(), phoneMs: Date.now() });
 let anchor = anchorAt(Date.now());
 let hasHeardServer = false;
+let leftOrReturnedAt = 0;
 
 const serverMs = () => anchor.serverMs + performance.now() - anchor.timerMs;
 
@@ -20,9 +21,10 @@ export const serverTimeOf = (phoneMs) => toInstant(serverMs() - (Date.now() - ph
 /**
  * Takes the time from a reply to a call that left at `sentAt` (`performance.now()`). The true time
  * lies between the stamp and the stamp plus the round trip, so a slow reply never spoils a good
- * estimate.
+ * estimate. A call that the phone may have slept through tells nothing.
  */
 export function hearServerTime(stamp, sentAt) {
+  if (sentAt < leftOrReturnedAt) return;
   const lowest = Date.parse(stamp);
   const highest = lowest + performance.now() - sentAt;
   const estimate = serverMs();
@@ -44,4 +46,5 @@ export async function restoreServerClock() {
 AppState.addEventListener('change', (state) => {
   const afterSleep = anchor.serverMs + Date.now() - anchor.phoneMs;
   anchor = anchorAt(state === 'active' ? Math.max(afterSleep, serverMs()) : serverMs());
+  leftOrReturnedAt = anchor.timerMs;
 });
