@@ -20,6 +20,10 @@ function partToOpen(role, path) {
   return ['/', '/jobs'].includes(path) ? null : 'transporter';
 }
 
+// Kept fonts take none of the signal, and text that is laid out before they come is laid out twice.
+if (navigator.serviceWorker?.controller)
+  document.fonts.forEach((font) => font.load().catch(() => {}));
+
 export const firstPart = (async () => {
   const part = partToOpen(storedSession()?.user.role, location.pathname);
   await PARTS[part]?.();

@@ -19,7 +19,8 @@ export class CallFailure extends Error {
   }
 }
 
-const client = create({ timeout: 15 * SECOND, validateStatus: null });
+// The app has no cookies, and in a browser each call would wait while axios looked for one.
+const client = create({ timeout: 15 * SECOND, validateStatus: null, withXSRFToken: false });
 
 export const apiUrl = (path) => `${serverUrl()}/api${path}`;
 

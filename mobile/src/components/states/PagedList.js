@@ -15,6 +15,8 @@ import { SteadyRow } from './SteadyRow';
 const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
 // As on a phone. The library would draw twice as much in a browser.
 const DRAWN_AHEAD = 250;
+// The library would draw and measure the first screenful two rows at a time.
+const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: 8 };
 const TABLE_GAP = 2;
 const AT_ONCE = { minimumViewTime: 0 };
 
@@ -82,6 +84,7 @@ export function PagedList({
       tabIndex={0}
       data={shown}
       drawDistance={DRAWN_AHEAD}
+      overrideProps={FIRST_ROWS_AT_ONCE}
       renderItem={renderRow}
       keyExtractor={(item) => String(keyOf(item))}
       keyboardShouldPersistTaps="handled"

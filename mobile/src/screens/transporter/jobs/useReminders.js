@@ -9,17 +9,20 @@ import { actionText, jobKeyOf } from './jobText';
 
 export function remindersOf(job, t) {
   const { type, dueAt = job.closesAt } = job;
-  return reminderTimesOf(job).map((at) => {
-    const duration = formatDuration(msBetween(at, dueAt));
-    const when = type === 'dispatch' ? t('common.today') : t('common.timeLeft', { duration });
-    return {
-      id: `${jobKeyOf(job)} ${at}`,
-      at,
-      title: dotted(actionText(job, t), when),
-      body: dotted(formatRoute(job), formatRequestName(job)),
-      path: `/requests/${job.requestId}`,
-    };
-  });
+  const timeLeftAt = (at) =>
+    t('common.timeLeft', { duration: formatDuration(msBetween(at, dueAt)) });
+  return reminderTimesOf(job).map((at) => ({
+    id: `${jobKeyOf(job)} ${at}`,
+    at,
+    path: `/requests/${job.requestId}`,
+    // Worded when read, since a busy day has far more reminders than a phone takes.
+    get title() {
+      return dotted(actionText(job, t), type === 'dispatch' ? t('common.today') : timeLeftAt(at));
+    },
+    get body() {
+      return dotted(formatRoute(job), formatRequestName(job));
+    },
+  }));
 }
 
 /** Keeps the phone's reminders in step with the jobs. */
