@@ -63,6 +63,17 @@ test('the next invitation is out of sight, and not seen, until the quote is rece
   assert.deepEqual(await quotesOf(world, second), []);
 });
 
+test('the next invitation starts on the basis just used with its shipper', async () => {
+  const { world, requests, phone } = await firstOfThree();
+  await untilNextIsDrawn(phone);
+  await phone.tap('Per tonne');
+  await sendQuote(phone, '5000', 'Send and next');
+  await phone.see('2 of 3');
+  await sendQuote(phone, '4800', 'Send and next');
+  await phone.see('3 of 3');
+  assert.deepEqual(await quotesOf(world, requests[1]), [['48000.00', 'active']]);
+});
+
 test('a quote that is not sent keeps its invitation in view, and Retry goes on', async () => {
   const { world, requests, phone } = await firstOfThree();
   await phone.goOffline();

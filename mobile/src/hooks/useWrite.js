@@ -16,8 +16,8 @@ export const REPEATABLE = { mayFollow: () => true };
  * POST that would add a second record is refused once; see services/writes.js.
  *
  * `send` and `retry` resolve to the reply or reject with the failure. A caller that shows `error`,
- * or has an `onError`, need not await them. `refetch: false` is for a write whose result arrives
- * over the socket. `keepsInput` keeps the input on the phone beside the write's fate.
+ * or has an `onError`, need not await them. `refetch: false` is for a write whose result is
+ * shown in another way. `keepsInput` keeps the input on the phone beside the write's fate.
  */
 export function useWrite(
   method,

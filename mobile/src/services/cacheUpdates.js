@@ -2,7 +2,7 @@ import { isShipper } from '#domain/access.js';
 import { SECOND } from '#domain/time.js';
 import { useSession } from '../state/session';
 import { LIVE_EVENT_TYPES, rememberLiveEvent, withLiveEvents } from './liveRequests';
-import { changeCachedRequest, refetchOnScreen } from './queryClient';
+import { changeCachedRequest, queryClient, refetchOnScreen } from './queryClient';
 
 const REFETCH_GAP = SECOND;
 
@@ -49,5 +49,8 @@ export function applyEvent(event) {
   if (LIVE_EVENT_TYPES.includes(event.type)) patchRequest(event);
   if (!AFFECTS_PATH[event.type] || (event.type === 'rank.updated' && !lacksRanking(event))) return;
   waitingEvents.push(event);
-  if (!gapTimer) refetchForWaitingEvents();
+  if (gapTimer) return;
+  // It is most likely that write's own news, and its reply should have the signal first.
+  if (queryClient.isMutating()) gapTimer = setTimeout(refetchForWaitingEvents, REFETCH_GAP);
+  else refetchForWaitingEvents();
 }

@@ -1,9 +1,9 @@
-import { createElement, memo, useState } from 'react';
+import { createElement, memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { isRunning } from '#domain/trip.js';
 import { dataOf, Loaded, Screen } from '../../components';
-import { useCan, useServerData } from '../../hooks';
+import { afterDrawing, useCan, useServerData } from '../../hooks';
 import { serverNow } from '../../state/serverClock';
 import { useNewsRead } from '../common/inbox/useNewsRead';
 import { LiveAuction } from './auction/LiveAuction';
@@ -34,7 +34,11 @@ export const OneRequest = memo(function OneRequest({ moves, ...turn }) {
   const { id } = turn;
   const queue = usePlaceInQueue(turn, moves);
   const { t } = useTranslation();
-  const query = useServerData(`/requests/${id}`);
+  // The next invitation is shown from the phone's copy first, and only then fetched again.
+  const [isDrawn, setDrawn] = useState(turn.position === 1);
+  useEffect(() => afterDrawing(() => setDrawn(true)), []);
+  const enabled = isDrawn || (({ state }) => !state.data);
+  const query = useServerData(`/requests/${id}`, {}, { enabled });
   const request = dataOf(query);
   // It lives here so that a quote refused at the close is still reported by the view that follows.
   const sender = useQuoteSender(id, request);

@@ -4,8 +4,8 @@ import { useQueue } from './invitation/useQueue';
 import { OneRequest } from './OneRequest';
 
 /**
- * The request in view and, while its quote is on its way, the next invitation out of sight. The key
- * keeps what was typed for one request from being sent for another.
+ * The request in view and, while it is being read, the next invitation out of sight. The key keeps
+ * what was typed for one request from being sent for another.
  */
 export function RequestScreen({ route, navigation }) {
   const { turns, moves } = useQueue(route.params.id, navigation);

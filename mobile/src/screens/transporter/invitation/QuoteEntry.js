@@ -5,6 +5,7 @@ import { formatRupees, priceOf } from '#domain/money.js';
 import { hasActiveQuote } from '#domain/quoting.js';
 import { Notice, toast, useLeaveGuard } from '../../../components';
 import { dotted, formatChanges, formatReason, formatRequestName } from '../../../format';
+import { afterDrawing } from '../../../hooks';
 import { useIsLargeText } from '../../../theme';
 import { QuoteFields } from '../quoting/QuoteFields';
 import { SendNotice } from '../quoting/SendNotice';
@@ -53,6 +54,9 @@ const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyp
     toast(dotted(t('invitation.sent.received', { total }), formatRequestName(request)));
     queue.next();
   }
+  const { prepareNext } = queue;
+  useEffect(() => prepareNext && afterDrawing(prepareNext), [prepareNext]);
+
   function onLeave() {
     sender.forget();
     setTyping(false);
@@ -62,7 +66,7 @@ const Entry = memo(function Entry({ draft, query, request, sender, queue, setTyp
     draft,
     request,
     sender,
-    ...(goesOn && { onSending: queue.prepareNext, onSent: goOn }),
+    onSent: goesOn ? goOn : undefined,
     onDone: () => setTyping(false),
   });
   const { fill, isBlank, news } = quoteForm;

@@ -69,13 +69,14 @@ export function useQueue(linkedId, navigation) {
  * One turn's view of the queue. `next` goes to the soonest invitation that has not been passed, and
  * is absent when there is none. `prepareNext` has that one drawn out of sight.
  */
-export const usePlaceInQueue = ({ turnKey, position, total, nextId }, moves) =>
-  useMemo(
-    () => ({
-      position,
-      total,
-      next: nextId && (() => moves.open(turnKey, nextId)),
-      prepareNext: () => moves.prepare(turnKey, nextId),
-    }),
-    [turnKey, position, total, nextId, moves],
+export function usePlaceInQueue({ turnKey, position, total, nextId }, moves) {
+  const steps = useMemo(
+    () =>
+      nextId && {
+        next: () => moves.open(turnKey, nextId),
+        prepareNext: () => moves.prepare(turnKey, nextId),
+      },
+    [turnKey, nextId, moves],
   );
+  return useMemo(() => ({ position, total, ...steps }), [position, total, steps]);
+}

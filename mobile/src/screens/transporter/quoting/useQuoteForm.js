@@ -52,6 +52,12 @@ export function useQuoteDraft(request, sender) {
   const [form] = useState(
     useSchemaForm(schema, { basis: start.basis, amount: start.amount, ...start.trucks }),
   );
+  // A form that was drawn out of sight takes the basis of the quote that was sent meanwhile.
+  useEffect(() => {
+    const { basis, amount } = form.getValues();
+    const isUntouched = basis === start.basis && !amount;
+    if (isUntouched && basis !== usualBasis) form.setValue('basis', usualBasis);
+  }, [form, start, usualBasis]);
   return useMemo(() => ({ form, schema, start }), [form, schema, start]);
 }
 
@@ -60,14 +66,7 @@ export function useQuoteDraft(request, sender) {
  * `onSubmit` asks about a likely slip and sends; `onSent(quote)` follows if the reply says that it
  * was received. `onDone` is called once the typed quote stands, however the phone learns of it.
  */
-export function useQuoteForm({
-  draft: { form, schema, start },
-  request,
-  sender,
-  onSending,
-  onSent,
-  onDone,
-}) {
+export function useQuoteForm({ draft: { form, schema, start }, request, sender, onSent, onDone }) {
   const { t } = useTranslation();
   const user = useUser();
   const { weightKg, myQuote } = request;
@@ -98,7 +97,6 @@ export function useQuoteForm({
     if (wantsChange) fill(meant);
     if (wantsChange !== false) return;
     rememberBasis(request, quote.basis);
-    onSending?.();
     if (await sender.send(quote)) (onSent ?? onDone)(quote);
   }
 

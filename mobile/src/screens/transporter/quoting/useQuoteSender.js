@@ -6,7 +6,7 @@ import { pricedOnOf } from '#domain/requests.js';
 import { SECOND } from '#domain/time.js';
 import { confirm } from '../../../components';
 import { formatRateOf } from '../../../format';
-import { useIsLive, useUser, useWrite } from '../../../hooks';
+import { afterDrawing, useIsLive, useUser, useWrite } from '../../../hooks';
 import { vibrate } from '../../../platform/haptics';
 import { patchCachedRequest, refetchOnScreen } from '../../../services/queryClient';
 import { dismissLastWrite, settleLastWrite, useLastWrites } from '../../../services/writes';
@@ -84,8 +84,11 @@ export function useQuoteSender(id, request) {
     // A quote follows one that was stored only when its sender has had that one in view.
     mayFollow: (earlier, attempt) => earlier.input.replacesId !== attempt.replacesId,
     keepsInput: true,
-    onSuccess: showAsReceived,
-    refetch: !(request?.live && isLive),
+    onSuccess(quote, attempt) {
+      showAsReceived(quote, attempt);
+      if (!(request?.live && isLive)) afterDrawing(() => refetchOnScreen());
+    },
+    refetch: false,
   });
 
   const myQuote = request?.myQuote;
