@@ -151,7 +151,11 @@ test('a backup that runs out of room says so in one line, and leaves nothing', a
   assert.deepEqual(fs.readdirSync(folder), []);
 });
 
-const PAYMENTS_IN = { 'backup-1.0.0.tar.gz': 3, 'backup-1.1.0.tar.gz': 6 };
+const PAYMENTS_IN = {
+  'backup-1.0.0.tar.gz': 3,
+  'backup-1.1.0.tar.gz': 6,
+  'backup-1.1.1.tar.gz': 6,
+};
 
 for (const name of fs.readdirSync(FIXTURES).filter((one) => one.startsWith('backup-'))) {
   test(`${name} still restores`, async (t) => {
