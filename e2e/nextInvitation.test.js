@@ -101,13 +101,14 @@ test('a load that changes while it waits out of sight is shown as it now is', as
 });
 
 test('a price typed for one load is never offered for another', async () => {
-  const { world, phone } = await firstOfThree();
+  const { world, requests, phone } = await firstOfThree();
   await phone.type('Your price', '50000');
   await phone.tap('Skip');
   await phone.tap('Discard');
   await phone.see('2 of 3');
   assert.equal(await phone.field('Your price').inputValue(), '');
 
+  await phone.page.waitForURL(`**/requests/${requests[1].id}`);
   await phone.type('Your price', '51000');
   await phone.untilLive();
   const other = await world.publish();
