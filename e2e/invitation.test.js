@@ -74,7 +74,7 @@ test('"Not sent" keeps the amount, and Retry sends it once', async () => {
 test('a price typed on an old copy of the load is not sent until the change has been seen', async () => {
   const { world, request, phone } = await invited();
   await phone.type('Your price', '50000');
-  const reads = `**/api/requests/${request.id}`;
+  const reads = `**/api/requests/${request.id}*`;
   await phone.context.route(reads, (route) => route.abort());
   await world.director.patch(`/requests/${request.id}`, { weightKg: 20000 });
   await phone.tap('Send quote');

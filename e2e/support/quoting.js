@@ -31,6 +31,6 @@ export const leaveTime = (server, request, ms) => server.clock.set(later(request
 /** The next quote arrives but its reply is lost, and the phone cannot find that out by itself. */
 export async function loseQuoteReply(phone, request) {
   phone.silenceSockets();
-  await phone.context.route(`**/api/requests/${request.id}`, (route) => route.abort());
+  await phone.context.route(`**/api/requests/${request.id}*`, (route) => route.abort());
   await phone.loseNextReply(`/requests/${request.id}/quotes`);
 }
