@@ -54,6 +54,21 @@ describe('the states of a screen', () => {
   });
 });
 
+test('a list ignores the size of a row that has gone since it was measured', async () => {
+  const listOf = (...ids) => {
+    const items = ids.map((id) => ({ id }));
+    const list = queryWith({ data: items, items });
+    return <PagedList list={list} renderItem={({ id }) => <Text>{id}</Text>} />;
+  };
+  render(listOf('First', 'Last'), { wrapper: UiProvider });
+  await screen.findByText('Last');
+  const [{ props }] = screen.root.findAll(({ props }) => props.index === 1 && props.onLayout);
+  screen.rerender(listOf('First'));
+  await settle(() => props.onLayout({ nativeEvent: { layout: { width: 360, height: 90 } } }));
+  expect(screen.getByText('First')).toBeTruthy();
+  expect(screen.queryByText('Last')).toBeNull();
+});
+
 describe('a form in a sheet', () => {
   function showForm(onSubmit) {
     const onClose = jest.fn();

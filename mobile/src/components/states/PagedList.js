@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +9,10 @@ import { Stack } from '../layout/Stack';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 import { EmptyState } from './EmptyState';
 import { dataOf, NoData, StaleNotice } from './Loaded';
+import { RecyclingList } from './RecyclingList';
 import { SteadyRow } from './SteadyRow';
 
 const NEW_ITEMS_SHOW_AT_TOP = { disabled: true };
-// As on a phone. The library would draw twice as much in a browser.
-const DRAWN_AHEAD = 250;
-// The library would draw and measure the first screenful two rows at a time.
-const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: 8 };
 const TABLE_GAP = 2;
 const AT_ONCE = { minimumViewTime: 0 };
 
@@ -80,11 +76,9 @@ export function PagedList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       tabIndex={0}
       data={shown}
-      drawDistance={DRAWN_AHEAD}
-      overrideProps={FIRST_ROWS_AT_ONCE}
       renderItem={renderRow}
       keyExtractor={(item) => String(keyOf(item))}
       keyboardShouldPersistTaps="handled"
