@@ -61,10 +61,10 @@ test('a list ignores the size of a row that has gone since it was measured', asy
     return <PagedList list={list} renderItem={({ id }) => <Text>{id}</Text>} />;
   };
   render(listOf('First', 'Last'), { wrapper: UiProvider });
-  await screen.findByText('Last');
-  const [{ props }] = screen.root.findAll(({ props }) => props.index === 1 && props.onLayout);
+  const sizeHandlerAround = (node) => node.props.onLayout ?? sizeHandlerAround(node.parent);
+  const onLayout = sizeHandlerAround(await screen.findByText('Last'));
   screen.rerender(listOf('First'));
-  await settle(() => props.onLayout({ nativeEvent: { layout: { width: 360, height: 90 } } }));
+  await settle(() => onLayout({ nativeEvent: { layout: { width: 360, height: 90 } } }));
   expect(screen.getByText('First')).toBeTruthy();
   expect(screen.queryByText('Last')).toBeNull();
 });
