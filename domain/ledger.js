@@ -13,7 +13,7 @@ export const ADJUSTMENT_KINDS = [
 ];
 
 /** Negative when more was paid than the request cost. */
-export const owedOn = ({ cost, paid }) => subtract(cost, paid);
+export const owedOn = ({ cost, paid }) => (cost === paid ? ZERO : subtract(cost, paid));
 
 /** What was overpaid on one award never cancels the debt on another. */
 export const totalOwedOn = (awards) => sum(awards.map((award) => atLeastZero(owedOn(award))));

@@ -1,4 +1,4 @@
-import { first } from '../db/sql.js';
+import { first, idList, run, sql } from '../db/sql.js';
 
 /** Writes that are not about one request take turns on their company's row. */
 export const lockCompany = (tx, id) =>
@@ -12,32 +12,27 @@ export async function isFirstCompany(tx) {
   return !(await first(tx.query('select 1 from companies where closed_at is null limit 1')));
 }
 
-const USER = `
+const USER = sql`
   u.id, u.company_id, u.role, u.name, u.phone, u.language, u.can_see_prices, u.is_founder,
   u.wants_messages, u.read_notifications_to, c.name as company_name, c.revision`;
-const COMPANY = 'lateral (select name, revision from companies where id = u.company_id limit 1) c';
+const COMPANY = sql`lateral (select name, revision from companies where id = u.company_id limit 1) c`;
+const USERS = sql`select ${USER} from users u, ${COMPANY} where removed_at is null`;
 
-export const findUserByPhone = (tx, phone) =>
-  first(
-    tx.query(`select ${USER} from users u, ${COMPANY} where phone = $1 and removed_at is null`, [
-      phone,
-    ]),
-  );
+export const findUserByPhone = (tx, phone) => first(run(tx, sql`${USERS} and phone = ${phone}`));
 
 export const findTeam = (tx, companyId) =>
-  tx.query(
-    `select ${USER} from users u, ${COMPANY} where company_id = $1 and removed_at is null
-     order by created_at, id`,
-    [companyId],
-  );
+  run(tx, sql`${USERS} and company_id = ${companyId} order by created_at, id`);
 
-/** The users behind those sign-ins that still hold. */
+/**
+ * The users behind those sign-ins that still hold. `nextDueAt` is when any request is next to be
+ * moved on by the clock, which spares most reads a query.
+ */
 export const findViewers = (tx, sessionIds) =>
-  tx.query(
-    `select s.id as session_id, ${USER}
-     from sessions s, lateral (select * from users where id = s.user_id limit 1) u, ${COMPANY}
-     where s.id = any($1::uuid[]) and s.ended_at is null and u.removed_at is null`,
-    [sessionIds],
+  run(
+    tx,
+    sql`select s.id as session_id, ${USER}, (select min(due_at) from requests) as next_due_at
+      from sessions s, lateral (select * from users where id = s.user_id limit 1) u, ${COMPANY}
+      where s.id = any(${idList(sessionIds)}) and s.ended_at is null and u.removed_at is null`,
   );
 
 /** Whom to ring at a company: the given user while they are there, or else its longest-serving head. */

@@ -1,5 +1,5 @@
 import { isShipper } from '#domain/access.js';
-import { run, sql } from './sql.js';
+import { idList, run, sql } from './sql.js';
 
 // Of a shipper's transporters, two of one name get the end of their phone after it, so that the
 // wrong one is not awarded or paid. A transporter is never shown this, since it tells of a rival.
@@ -18,7 +18,7 @@ async function findNamesApart(tx, shipperId, ids) {
   const rows = await run(
     tx,
     sql`select c.id, c.name, right(${PHONE_OF_COMPANY}, ${DIGITS_SHOWN}) as ending
-      from unnest(${[...new Set(ids)]}::uuid[]) asked (id),
+      from unnest(${idList([...new Set(ids)])}) asked (id),
         lateral (select *, name_key(name) as key from companies where id = asked.id offset 0) c
       where (
         select bool_or(name_key(name) = c.key and transporter_company_id <> c.id) from (

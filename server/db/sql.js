@@ -27,6 +27,9 @@ export const sql = (strings, ...values) => new Fragment(strings, values);
 /** The fragment if the filter is given, or else nothing. */
 export const when = (filter, fragment) => (filter ? fragment : sql``);
 
+/** Hides the list's length. Told of a short one, PostgreSQL would plan the query anew each time. */
+export const idList = (ids) => sql`(select ${ids}::uuid[])::uuid[]`;
+
 export function run(tx, fragment) {
   const params = [];
   const text = fragment.render(params);

@@ -41,6 +41,11 @@ export async function runTransaction(
   isOpen = false;
   const committing = connection.script('COMMIT');
   onLastSent?.();
+  if (readOnlySnapshot) {
+    // It has nothing to lose, so nobody waits for its end.
+    committing.catch(ignore);
+    return result;
+  }
   const tag = await committing;
   await last;
   if (tag !== 'COMMIT') {

@@ -42,7 +42,7 @@ const RUN = {
   plain: (_app, route, call, req) => route.run({ ...call, address: req.ip }),
 
   async read(app, route, call) {
-    if (call.viewer?.companyId) await app.scheduler.catchUp(call.viewer.companyId);
+    if (call.viewer?.companyId) await app.scheduler.catchUp(call.viewer);
     const run = (tx) => route.run({ ...call, tx, now: app.clock.now() });
     const isHeavy = route.heavy === true || route.heavy?.(call.input);
     const record = await (isHeavy

@@ -3,9 +3,8 @@ import { countsOnSheet, sheetOf } from '#domain/monthSheet.js';
 import { monthOf } from '#domain/time.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { below, pageOf } from '../db/sql.js';
-import { findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
-import { accountOf } from './parts.sql.js';
-import { findJobsByIds } from './payables.sql.js';
+import { KEEP_PLANS } from '../db/transaction.js';
+import { findJobNames, findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
 
 async function thisMonth({ tx, viewer, now }) {
   const month = monthOf(now);
@@ -23,33 +22,43 @@ export async function monthToChoose(context) {
 /** A page of the jobs that the sheet's figures are the sum of, each with its own part of them. */
 async function rowsOf({ tx, viewer, input }, jobs, choice) {
   const before = below(input.cursor);
-  const earlier = jobs.filter((job) => job.seq < before && countsOnSheet(job, choice));
-  earlier.sort((a, b) => b.seq - a.seq);
+  const earlier = jobs.filter((job) => job.id && job.seq < before && countsOnSheet(job, choice));
   const page = pageOf(earlier, input.limit, ({ seq }) => seq);
-  const ids = page.items.map(({ id }) => id);
-  const named = await withNamesApart(
-    { tx, viewer },
-    await findJobsByIds(tx, accountOf(viewer), ids),
-  );
-  const rowOf = (job) => ({ ...named.find(({ id }) => id === job.id), ...sheetOf([job], choice) });
-  return { ...page, items: page.items.map(rowOf) };
+  const [names, items] = await Promise.all([
+    findJobNames(tx, page.items),
+    withNamesApart({ tx, viewer }, page.items),
+  ]);
+  const rowOf = (job) => ({
+    ...names.find(({ id }) => id === job.id),
+    ...job,
+    ...sheetOf([job], choice),
+  });
+  return { ...page, items: items.map(rowOf) };
+}
+
+async function sheetAndJobs({ tx, viewer, now, input: { cursor, limit = 0 } }) {
+  const [, sheet, jobs] = await Promise.all([
+    tx.query(KEEP_PLANS),
+    thisMonth({ tx, viewer, now }),
+    findJobsOfMonth(tx, viewer.companyId, monthOf(now), {
+      before: below(cursor),
+      limit: limit + 1,
+    }),
+  ]);
+  return [sheet, jobs];
 }
 
 /** Worked out afresh, since a payment recorded today may have been paid last month. */
 export async function describeMonthSheet(context) {
-  const sheet = await thisMonth(context);
-  const jobs = await findJobsOfMonth(context.tx, context.viewer.companyId, sheet.month);
-  return {
-    ...sheet,
-    ...sheetOf(jobs, sheet.choice),
-    ...(await rowsOf(context, jobs, sheet.choice)),
-  };
+  const [sheet, jobs] = await sheetAndJobs(context);
+  const rows = await rowsOf(context, jobs, sheet.choice);
+  return { ...sheet, ...sheetOf(jobs, sheet.choice), ...rows };
 }
 
 export async function chooseMonthSheet(context) {
-  const { tx, unit, viewer, input, now } = context;
-  const sheet = await thisMonth(context);
-  const figures = sheetOf(await findJobsOfMonth(tx, viewer.companyId, sheet.month), input.choice);
+  const { unit, viewer, input, now } = context;
+  const [sheet, jobs] = await sheetAndJobs(context);
+  const figures = sheetOf(jobs, input.choice);
   const values = { month: sheet.month, choice: input.choice, carryOver: figures.carryOver };
   const audit = { action: 'monthSheet.chosen' };
   if (!sheet.id) {

@@ -29,6 +29,3 @@ export const findPaid = (tx, account, { cursor, limit }) =>
     sql`${jobsOf(account)} and a.cost = a.paid and a.cost > 0
       and a.seq < ${below(cursor)} order by a.seq desc limit ${limit + 1}`,
   );
-
-export const findJobsByIds = (tx, account, ids) =>
-  run(tx, sql`${jobsOf(account)} and a.id = any(${ids}::uuid[])`);

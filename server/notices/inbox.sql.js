@@ -24,6 +24,9 @@ export const findNotifications = (tx, viewer, { cursor, limit }) =>
       and seq < ${below(cursor)} order by seq desc limit ${limit + 1}`,
   );
 
+const isInvited = ({ companyId }, condition) => sql`request_id in (
+  select request_id from invitations where transporter_company_id = ${companyId} and ${condition})`;
+
 export const findUnreadTopics = async (tx, viewer, now) =>
   (
     await run(
@@ -34,12 +37,9 @@ export const findUnreadTopics = async (tx, viewer, now) =>
         ) notifications
         where created_at > ${later(now, -BELL.afterDays * DAY)} and type <> all(${BELL.never}::text[])
           and not ${isOfTopicRead(viewer)}
-          and (type <> all(${[...BELL.onceAnswered, ...BELL.onceOver]}::text[]) or (
-            select tasks @> '[{"type": "quote"}]'
-              or (ongoing = 'auction' and type = any(${BELL.onceOver}::text[]))
-            from invitations
-            where request_id = notifications.request_id and transporter_company_id = ${viewer.companyId}
-          ))
+          and (type <> all(${[...BELL.onceAnswered, ...BELL.onceOver]}::text[])
+            or ${isInvited(viewer, sql`tasks <> '[]' and tasks @> '[{"type": "quote"}]'`)}
+            or (type = any(${BELL.onceOver}::text[]) and ${isInvited(viewer, sql`ongoing = 'auction'`)}))
         limit ${MOST_TOPICS}`,
     )
   ).map(({ id }) => id);

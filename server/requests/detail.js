@@ -95,16 +95,17 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
   const ranked = request.openedAt ? rankingOf(tender) : undefined;
   const ranking = ranked && isLot(request) ? withSpares(tender, ranked, lotJobs) : ranked;
   const takenBack = takenBackOf(tender);
-  const [contact, priceViewers, facts, draftInvitees] = await Promise.all([
-    award && findContact(tx, award.transporterCompanyId, winnerQuote.createdBy),
-    can(viewer, 'seePriceViewers') ? findPriceViewers(tx, request.id) : undefined,
-    decisionFacts({ tx, tender, now }, [...(ranking ?? []), ...takenBack]),
-    request.state === 'draft' ? findDraftInvitees(tx, request) : undefined,
-  ]);
-  const blockedIds = await findBlockedIds(tx, tender);
-  const notJoined = await notJoinedAmong({ app, tx, viewer, now }, [...seats.keys()]);
   const unseenIds = [...seats].filter(([, seat]) => !seat.invitation.seenAt).map(([id]) => id);
-  const reach = unseenIds.length > 0 ? await findReach(tx, request.id, unseenIds) : new Map();
+  const [contact, priceViewers, facts, draftInvitees, blockedIds, notJoined, reach] =
+    await Promise.all([
+      award && findContact(tx, award.transporterCompanyId, winnerQuote.createdBy),
+      can(viewer, 'seePriceViewers') ? findPriceViewers(tx, request.id) : undefined,
+      decisionFacts({ tx, tender, now }, [...(ranking ?? []), ...takenBack]),
+      request.state === 'draft' ? findDraftInvitees(tx, request) : undefined,
+      findBlockedIds(tx, tender),
+      notJoinedAmong({ app, tx, viewer, now }, [...seats.keys()]),
+      unseenIds.length > 0 ? findReach(tx, request.id, unseenIds) : new Map(),
+    ]);
   // By name: while quotes are sealed, even their order would tell.
   const invitees = [...seats].map(([id, seat]) => ({
     ...inviteeOf(seat),

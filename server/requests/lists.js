@@ -69,9 +69,8 @@ export async function listRequests(context) {
     ),
   ]);
   for (const item of page.items) {
-    item.needs = desk.needs.filter((need) =>
-      needs.some((one) => one.id === item.id && one.need === need),
-    );
+    const own = needs.filter(({ id }) => id === item.id).map(({ need }) => need);
+    item.needs = desk.needs.filter((need) => own.includes(need));
   }
   return { ...page, count, ...unread, monthToChoose: month, needCounts };
 }
