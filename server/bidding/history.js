@@ -2,6 +2,7 @@ import { isVoid } from '#domain/outcome.js';
 import { stateSeenByTransporter } from '#domain/requests.js';
 import { findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
+import { merged } from '../merged.js';
 import { searchCondition } from '../search/index.js';
 import { countBids, findBids, findLastQuotes, findRecentWinRate } from './history.sql.js';
 
@@ -12,7 +13,7 @@ function bidOf(row, allQuotes) {
   const { basis, amountTotal = null, ratePerTonne, ratePerKg = null } = offer;
   const quotesSent = latest?.total ?? 0;
   const state = stateSeenByTransporter(row.state, { isWinner: row.outcome === 'won' });
-  return { ...row, state, basis, amountTotal, ratePerTonne, ratePerKg, quotes, quotesSent };
+  return merged(row, { state, basis, amountTotal, ratePerTonne, ratePerKg, quotes, quotesSent });
 }
 
 /** What comes with the first page is bounded, so that it costs the same after years of bids. */

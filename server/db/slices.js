@@ -16,8 +16,9 @@ const LANES = { embedded: 1, postgres: 4 };
  * itself, and companies take turns, so another call waits for one query at most.
  */
 export function createHeavyReads({ db, config: { rowsPerSlice } }) {
-  const lane = pLimit(LANES[db.engine] ?? 1);
-  const companies = queuesByKey(1);
+  const lanes = LANES[db.engine] ?? 1;
+  const lane = pLimit(lanes);
+  const companies = queuesByKey(Math.ceil(lanes / 2));
 
   /** A call needs the embedded engine several times, so one that had to wait gets time to finish. */
   async function queryAndRest(text, params, answer) {
@@ -35,7 +36,9 @@ export function createHeavyReads({ db, config: { rowsPerSlice } }) {
   return (companyId) => ({
     rowsPerSlice,
     query: (text, params) =>
-      new Promise((answer) => enqueue(companyId, () => queryAndRest(text, params, answer))),
+      new Promise((answer, fail) =>
+        enqueue(companyId, () => queryAndRest(text, params, answer)).catch(fail),
+      ),
   });
 }
 
@@ -45,19 +48,20 @@ export function createHeavyReads({ db, config: { rowsPerSlice } }) {
  * the order of `by`, which is never null. `size` is how many of them make a slice.
  */
 export async function inSlices(tx, { rows, by, size = ROWS_PER_SLICE }, read) {
-  const slices = [];
-  let start;
-  do {
+  const last = (tx.rowsPerSlice ?? size) - 1;
+  async function slicesFrom(start) {
     const fromStart = start ? sql`${by} > ${start.key}` : sql`true`;
-    const last = (tx.rowsPerSlice ?? size) - 1;
     // A plan made for the average company sorts all of a large one's rows, for every slice.
     const next = sql`/* plan afresh */ select ${by}::text as key ${rows} and ${fromStart}
       order by ${by} offset ${last} limit 1`;
     const end = await first(run(tx, next));
-    slices.push(await read(sql`${fromStart} ${when(end, sql`and ${by} <= ${end?.key}`)}`));
-    start = end;
-  } while (start);
-  return slices.flat();
+    const [slice, later] = await Promise.all([
+      read(sql`${fromStart} ${when(end, sql`and ${by} <= ${end?.key}`)}`),
+      end ? slicesFrom(end) : [],
+    ]);
+    return [slice, ...later];
+  }
+  return (await slicesFrom()).flat();
 }
 
 /** Joins the rows of slices that share a key. `joiners` gives each figure's `(a, b) => total`. */

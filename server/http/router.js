@@ -7,6 +7,7 @@ import { ensure, found } from '#domain/errors.js';
 import { LIMITS } from '#domain/limits.js';
 import { id as idSchema } from '#domain/schemas/fields.js';
 import { validate } from '#domain/schemas/validate.js';
+import { merged } from '../merged.js';
 import { stampTime } from '../middleware/serverTime.js';
 import { findRecord } from '../db/records.js';
 import { show } from '../views/priceViews.js';
@@ -43,7 +44,7 @@ const RUN = {
 
   async read(app, route, call) {
     if (call.viewer?.companyId) await app.scheduler.catchUp(call.viewer);
-    const run = (tx) => route.run({ ...call, tx, now: app.clock.now() });
+    const run = (tx) => route.run(merged(call, { tx, now: app.clock.now() }));
     const isHeavy = route.heavy === true || route.heavy?.(call.input);
     const record = await (isHeavy
       ? run(app.heavyRead(call.viewer.companyId))
@@ -57,7 +58,7 @@ const RUN = {
     const requestId = route.about && (await requestIdOf(app, route.about, id));
     const sameCall = [route.method, route.path, id, input, call.fileDigest];
     const idempotency = viewer && idempotencyOf(req.headers['idempotency-key'], sameCall);
-    return (route.inParts ?? app.write)({ ...call, action: route, requestId, idempotency });
+    return (route.inParts ?? app.write)(merged(call, { action: route, requestId, idempotency }));
   },
 };
 

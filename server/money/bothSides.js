@@ -4,12 +4,13 @@ import { dayOf } from '#domain/time.js';
 import { findPartners } from '../accounts/index.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { pageOf } from '../db/sql.js';
+import { merged } from '../merged.js';
 import { accountOf } from './parts.sql.js';
 
 // What the shipper and the transporter of an account both reach.
 
 export const withLedgers = (awards, now) =>
-  awards.map((award) => ({ ...award, ledger: ledgerOf(award, dayOf(now)) }));
+  awards.map((award) => merged(award, { ledger: ledgerOf(award, dayOf(now)) }));
 
 /** A company that the viewer's works with, as `{ id, name }`. */
 export const partnerOf = async ({ tx, viewer }, id, field) =>

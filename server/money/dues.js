@@ -4,6 +4,7 @@ import { compare } from '#domain/money.js';
 import { addDays, dayOf } from '#domain/time.js';
 import { findContact, findPartners } from '../accounts/index.js';
 import { pageOf } from '../db/sql.js';
+import { merged } from '../merged.js';
 import { partnerOf, withLedgers } from './bothSides.js';
 import { findDaysTaken, findDueBy, findOwnAdjustments, findPassbook } from './dues.sql.js';
 import { countOpenClaims, findUnsettledJobs, findUnsettledLedgers } from './ledger.sql.js';
@@ -15,10 +16,9 @@ const mostPressingFirst = (a, b) => compare(b.overdue, a.overdue) || compare(b.o
 /** Each partner with the total of the jobs whose `key` names it. */
 export function totalsByPartner(partners, jobs, key, now) {
   const jobsOf = groupBy(jobs, (job) => [job[key]]);
-  return partners.map((partner) => ({
-    ...partner,
-    ...totalOf(jobsOf.get(partner.id) ?? [], dayOf(now)),
-  }));
+  return partners.map((partner) =>
+    merged(partner, totalOf(jobsOf.get(partner.id) ?? [], dayOf(now))),
+  );
 }
 
 async function balances(context) {

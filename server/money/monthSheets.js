@@ -4,6 +4,7 @@ import { monthOf } from '#domain/time.js';
 import { withNamesApart } from '../db/namesakes.js';
 import { below, pageOf } from '../db/sql.js';
 import { KEEP_PLANS } from '../db/transaction.js';
+import { merged } from '../merged.js';
 import { findJobNames, findJobsOfMonth, findMonthSheet } from './monthSheets.sql.js';
 
 async function thisMonth({ tx, viewer, now }) {
@@ -28,11 +29,12 @@ async function rowsOf({ tx, viewer, input }, jobs, choice) {
     findJobNames(tx, page.items),
     withNamesApart({ tx, viewer }, page.items),
   ]);
-  const rowOf = (job) => ({
-    ...names.find(({ id }) => id === job.id),
-    ...job,
-    ...sheetOf([job], choice),
-  });
+  const rowOf = (job) =>
+    merged(
+      names.find(({ id }) => id === job.id),
+      job,
+      sheetOf([job], choice),
+    );
   return { ...page, items: items.map(rowOf) };
 }
 

@@ -1,4 +1,5 @@
 import { formatRupees, subtract, sum } from '#domain/money.js';
+import { merged } from '../merged.js';
 import { csvOf } from './csv.js';
 import { dayFirst, dotted, figure, small, tableRow } from './pdfPage.js';
 import { printReport } from './report.js';
@@ -14,20 +15,20 @@ const parties = (line) => ({
 
 function requestsOf({ lines, language }) {
   const words = WORDS[language];
-  return lines.map((line) => ({
-    ...line,
-    ...parties(line),
-    request: line.number,
-    lr: labelled(words.lr, line.lrNumber),
-    bill: labelled(words.bill, line.billNumber),
-    route: routeText(line, language),
-    truck: line.truckNumber,
-    goods: line.productName,
-    reference: line.references.map(words.ref).join(', '),
-    freight: line.amount,
-    adjustments: subtract(line.cost, line.amount),
-    charged: line.cost,
-  }));
+  return lines.map((line) =>
+    merged(line, parties(line), {
+      request: line.number,
+      lr: labelled(words.lr, line.lrNumber),
+      bill: labelled(words.bill, line.billNumber),
+      route: routeText(line, language),
+      truck: line.truckNumber,
+      goods: line.productName,
+      reference: line.references.map(words.ref).join(', '),
+      freight: line.amount,
+      adjustments: subtract(line.cost, line.amount),
+      charged: line.cost,
+    }),
+  );
 }
 
 /** A voided entry is listed without amounts, so that a column's sum is right. */
@@ -35,16 +36,18 @@ function paymentsOf({ lines, language }) {
   const words = WORDS[language];
   return lines.map((line) => {
     const { amount, tds, voidReason } = line;
-    return {
-      ...parties(line),
-      method: words.methods[line.method],
-      reference: line.reference && words.ref(line.reference),
-      requests: numbersText(line.numbers),
-      note: voidReason
-        ? words.voided(formatRupees(amount), line.voidedByName, voidReason)
-        : dotted(line.reason, line.notReceivedAt && words.notReceived),
-      ...(!voidReason && { amount, tds, net: subtract(amount, tds) }),
-    };
+    return merged(
+      parties(line),
+      {
+        method: words.methods[line.method],
+        reference: line.reference && words.ref(line.reference),
+        requests: numbersText(line.numbers),
+        note: voidReason
+          ? words.voided(formatRupees(amount), line.voidedByName, voidReason)
+          : dotted(line.reason, line.notReceivedAt && words.notReceived),
+      },
+      !voidReason && { amount, tds, net: subtract(amount, tds) },
+    );
   });
 }
 

@@ -1,4 +1,5 @@
 import { add, formatRupees, isNegative, subtract, sum } from '#domain/money.js';
+import { merged } from '../merged.js';
 import { csvOf } from './csv.js';
 import { dayFirst, dotted, figure, small, tableRow } from './pdfPage.js';
 import { printReport, STRONG } from './report.js';
@@ -26,8 +27,8 @@ function linesOf({ lines, opening, language }) {
       type === 'voided' ? words.voided(formatRupees(amount), line.voidedByName, reason) : reason,
     );
     return {
-      ...{ type, amount, charged, paid, balance, note },
       date: line.day,
+      ...{ type, amount, charged, paid, balance, note },
       request: line.number,
       truck: line.truckNumber,
       route: line.pickup && routeText(line, language),
@@ -48,7 +49,7 @@ export function statementCsv(statement) {
     { date: to, entry: words.closing, balance: closingOf(statement, lines) },
   ];
   return csvOf(
-    rows.map((row) => ({ ...row, shipper: shipperName, transporter: transporterName })),
+    rows.map((row) => merged(row, { shipper: shipperName, transporter: transporterName })),
     words,
     ['date', 'shipper', 'transporter', 'request', 'route', 'truck', 'entry', 'note'],
     ['charged', 'paid', 'balance'],

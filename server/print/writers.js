@@ -9,6 +9,9 @@ const REPORTS = {
   payments: { pdf: paymentsPdf, csv: paymentsCsv },
 };
 
-/** Its lines come as `parts`, each a JSON list. */
-export const report = ({ kind, format, parts, ...heading }) =>
-  REPORTS[kind][format]({ ...heading, lines: parts.flatMap((part) => JSON.parse(part)) });
+/** Its lines come as `parts`, each a Blob that holds a JSON list. */
+export async function report({ kind, format, parts, ...heading }) {
+  const lines = [];
+  for (const part of parts) lines.push(...JSON.parse(await part.text()));
+  return REPORTS[kind][format]({ ...heading, lines });
+}

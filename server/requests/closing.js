@@ -84,7 +84,7 @@ export function createClosing({ db, clock, write, logger, alerts }, uptime) {
   }
 
   /** Reads wait for this, so a request is closed from the instant that its time passes. */
-  async function catchUp({ companyId, nextDueAt }) {
+  async function catchUp({ companyId, nextDueAt } = {}) {
     const now = clock.now();
     if (nextDueAt === null || nextDueAt > now) return;
     const due = await findDueRequests(db, now, companyId);

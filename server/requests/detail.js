@@ -18,6 +18,7 @@ import {
 } from '../bidding/index.js';
 import { tellSeatsApart, withNamesApart } from '../db/namesakes.js';
 import { notJoinedAmong } from '../directory/index.js';
+import { merged } from '../merged.js';
 import { findLedgerRecords, jobCostOf, payingRecordOf } from '../money/index.js';
 import { dropSeen, findReach } from '../notices/index.js';
 import { driverLinkOf, findTripEvents, fleetForJob, papersOf } from '../trips/index.js';
@@ -39,12 +40,12 @@ async function jobRecords({ tx, viewer, tender, now }, awards) {
     findLedgerRecords(tx, awards),
   ]);
   const of = (award, records) => records.filter(({ awardId }) => awardId === award?.id);
-  const describe = (award) => ({
-    ...award,
-    transporterName: tender.seats.get(award.transporterCompanyId).transporterName,
-    ledger: ledgerOf(award, dayOf(now)),
-    billNumber: money.bills.find(({ id }) => id === award.billId)?.number ?? null,
-  });
+  const describe = (award) =>
+    merged(award, {
+      transporterName: tender.seats.get(award.transporterCompanyId).transporterName,
+      ledger: ledgerOf(award, dayOf(now)),
+      billNumber: money.bills.find(({ id }) => id === award.billId)?.number ?? null,
+    });
   const recordsOf = (award) => ({
     tripEvents: of(award, tripEvents),
     payments: of(award, money.payments),
@@ -107,17 +108,14 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
       unseenIds.length > 0 ? findReach(tx, request.id, unseenIds) : new Map(),
     ]);
   // By name: while quotes are sealed, even their order would tell.
-  const invitees = [...seats].map(([id, seat]) => ({
-    ...inviteeOf(seat),
-    ...notJoined.get(id),
-    ...reach.get(id),
-    isBlocked: blockedIds.has(id),
-    offer: shownOfferOf(request, seat) ?? undefined,
-  }));
+  const invitees = [...seats].map(([id, seat]) =>
+    merged(inviteeOf(seat), notJoined.get(id), reach.get(id), {
+      isBlocked: blockedIds.has(id),
+      offer: shownOfferOf(request, seat) ?? undefined,
+    }),
+  );
   invitees.sort((a, b) => a.transporterName.localeCompare(b.transporterName));
-  return {
-    ...shipperRecordOf(tender, now),
-    ...facts,
+  return merged(shipperRecordOf(tender, now), facts, {
     draftInvitees,
     ranking,
     takenBack,
@@ -126,7 +124,7 @@ async function forShipper({ app, tx, viewer, tender, lotJobs, now }, award) {
     link: `${app.publicUrl}/requests/${request.id}`,
     contact,
     priceViewers,
-  };
+  });
 }
 
 async function forTransporter(context, award) {
@@ -147,23 +145,27 @@ async function forTransporter(context, award) {
     !invitation.isLeftOut &&
     (isLive(request) || (request.auctionEndsAt && request.state === 'closed'));
   const liveRank = showsRanks && isRanked(seat.quote) ? await findRank(tx, seat.quote) : null;
-  return {
-    ...transporterRecordOf(request, award, now),
-    ...facts,
-    myRank: showsRanks ? liveRank : invitation.finalRank,
-    bidderCount: showsRanks ? request.quoteCount : undefined,
-    myCost: await jobCostOf(context, award),
-    myDecline: declineOf(invitation),
-    outcome: invitation.outcome,
-    tasks: invitation.tasks.filter(({ type }) => type !== 'quote' || can(context.viewer, 'quote')),
-    changed: invitation.changed,
-    seenAt: invitation.seenAt,
-    quoteUntil,
-    contact,
-    daysToPay,
-    ...fleet,
-    driverUrl: award && (await driverLinkOf(context, award)),
-  };
+  return merged(
+    transporterRecordOf(request, award, now),
+    facts,
+    {
+      myRank: showsRanks ? liveRank : invitation.finalRank,
+      bidderCount: showsRanks ? request.quoteCount : undefined,
+      myCost: await jobCostOf(context, award),
+      myDecline: declineOf(invitation),
+      outcome: invitation.outcome,
+      tasks: invitation.tasks.filter(
+        ({ type }) => type !== 'quote' || can(context.viewer, 'quote'),
+      ),
+      changed: invitation.changed,
+      seenAt: invitation.seenAt,
+      quoteUntil,
+      contact,
+      daysToPay,
+    },
+    fleet,
+    { driverUrl: award && (await driverLinkOf(context, award)) },
+  );
 }
 
 export async function describeRequest(call) {
@@ -183,7 +185,7 @@ export async function describeRequest(call) {
     jobRecords(context, awards),
     findRequestNames(tx, id),
   ]);
-  return { ...record, ...records, ...names, linkedRequests: linkedRequestsOf(context) };
+  return merged(record, records, names, { linkedRequests: linkedRequestsOf(context) });
 }
 
 /** A phone that only fetches an invitation ahead of time has not shown it to anyone. */

@@ -6,6 +6,7 @@ import { withNamesApart } from '../db/namesakes.js';
 import { pageOf, wholeList } from '../db/sql.js';
 import { KEEP_PLANS } from '../db/transaction.js';
 import { firstChoices } from '../directory/index.js';
+import { merged } from '../merged.js';
 import { monthToChoose } from '../money/index.js';
 import { unreadOf } from '../notices/index.js';
 import { searchCondition } from '../search/index.js';
@@ -34,12 +35,11 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
     const transporterName = isRunning(award) ? award.transporterName : undefined;
     // A shipper's card shows no amount once the award has ended, so it must not count as a look.
     const shownAward = isRunning(award) || !isShipper(viewer) ? award : undefined;
-    return {
-      ...recordOf(request, shownAward, now),
+    return merged(recordOf(request, shownAward, now), {
       transporterName,
       truckNumber: isRunning(award) ? award.truckNumber : undefined,
       whyNoQuote: whyNoQuote(request, award),
-    };
+    });
   });
   return { ...page, items };
 }
@@ -81,7 +81,7 @@ export async function listShipments({ tx, viewer }) {
     await findRequestsInTransit(tx, viewer.companyId),
   );
   const routeOf = ({ pickup, drop }) => [pickup, drop].map(({ lon, lat }) => [lon, lat]);
-  return wholeList(rows.map((row) => ({ ...row, route: routeOf(row) })));
+  return wholeList(rows.map((row) => merged(row, { route: routeOf(row) })));
 }
 
 /** What the request form offers to pick from, in one call, with what the request `from` has chosen. */

@@ -1,4 +1,5 @@
 import { AUDIT_REASONS, auditKindOf } from '#domain/audit.js';
+import { merged } from '../merged.js';
 import { after, done, open } from './allow.js';
 import { bill } from './bills.js';
 import { transfer } from './transfers.js';
@@ -43,13 +44,12 @@ const values = (viewer, { entity, fields, isOwn }, requestId) =>
 
 function withValues(entry, viewer) {
   const { entity, sealed } = entry;
-  const valuesOf = (stored) => ({ entity, fields: stored && { ...stored, sealed } });
-  return {
-    ...entry,
+  const valuesOf = (stored) => ({ entity, fields: stored && merged(stored, { sealed }) });
+  return merged(entry, {
     kind: auditKindOf(entry),
     before: valuesOf(entry.before),
-    after: { ...valuesOf(entry.after), isOwn: entry.actorId === viewer.id },
-  };
+    after: merged(valuesOf(entry.after), { isOwn: entry.actorId === viewer.id }),
+  });
 }
 
 export const auditEntries = after(

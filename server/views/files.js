@@ -10,11 +10,11 @@ const LINES_AT_A_TIME = 500;
 
 const heading = priced('language from to madeOn shipperName transporterName ₹opening');
 
-/** A year can have 40,000 lines. Other calls run between the parts, and text is quick to hand over. */
+/** A year can have 40,000 lines. Other calls run between the parts, and threads share a Blob. */
 async function asJsonParts(viewer, view, lines) {
   const parts = [];
   for (let at = 0; at < lines.length; at += LINES_AT_A_TIME) {
-    parts.push(JSON.stringify(view(viewer, lines.slice(at, at + LINES_AT_A_TIME))));
+    parts.push(new Blob([JSON.stringify(view(viewer, lines.slice(at, at + LINES_AT_A_TIME)))]));
     await letOthersRun();
   }
   return parts;

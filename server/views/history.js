@@ -1,3 +1,4 @@
+import { merged } from '../merged.js';
 import { after, allow, listOf, pricedTransporterSide } from './allow.js';
 import { partner, ROUTE } from './company.js';
 import { quote } from './quotes.js';
@@ -36,7 +37,7 @@ export const winRates = own('won decided', {
 /** The API calls what is owed on earned jobs `pending`. */
 const earned = (fields, nested) =>
   after(
-    (row) => ({ ...row, pending: row.owed }),
+    (row) => merged(row, { pending: row.owed }),
     own(`₹earned ₹received ₹pending jobCount ${fields}`, nested),
   );
 

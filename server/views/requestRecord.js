@@ -12,14 +12,14 @@ import {
 } from '#domain/requests.js';
 import { rankedQuotes, runningAward } from '#domain/tender.js';
 import { isRunning } from '#domain/trip.js';
+import { merged } from '../merged.js';
 
 /** The request as the API gives it, with the figures of one award: the latest that the viewer knows. */
 export function requestRecordOf(request, award, now) {
   const { pickup, drop, expectedDelivery } = request;
   const job = isRunning(award) ? award : null;
   const deliveredAt = job?.deliveredAt ?? null;
-  return {
-    ...request,
+  return merged(request, {
     requestId: request.id,
     unawardedCount: job ? 0 : trucksOn(request),
     closesAt: closesAt(request),
@@ -32,23 +32,22 @@ export function requestRecordOf(request, award, now) {
     latenessHours: job ? latenessHours({ expectedDelivery, deliveredAt }, now) : undefined,
     purchaseCost: award?.cost,
     owed: award ? owedOn(award) : undefined,
-  };
+  });
 }
 
 export function shipperRecordOf(tender, now) {
   const { request, seats, awards } = tender;
-  return {
-    ...requestRecordOf(request, awards.at(-1), now),
+  return merged(requestRecordOf(request, awards.at(-1), now), {
     quoteCount: rankedQuotes(tender).length,
     whyNoQuote: whyNoQuote(request, awards.at(-1)),
     transporterName: seats.get(runningAward(tender)?.transporterCompanyId)?.transporterName,
     invitedIds: request.publishedAt ? [...seats.keys()] : request.draftInvitedIds,
     groupIds: request.draftGroupIds,
-  };
+  });
 }
 
 /** `award` is the transporter's own latest, if it has had one. */
 export function transporterRecordOf(request, award, now) {
   const state = stateSeenByTransporter(request.state, { isWinner: isRunning(award) });
-  return { ...requestRecordOf(request, award, now), state };
+  return merged(requestRecordOf(request, award, now), { state });
 }

@@ -123,8 +123,9 @@ export class EditableTender {
       transporterCompanyId: companyOf(seat),
       ...values,
       truckCount,
+      isLatest: true,
     };
-    seat.quote = this.#unit.create('quotes', { ...row, isLatest: true }, this.entry(action, seat));
+    seat.quote = this.#unit.create('quotes', row, this.entry(action, seat));
     const isSameSender = previous?.status === 'replaced' && previous.createdBy === values.createdBy;
     this.#touch(seat, isLive(request) && isSameSender);
     return seat.quote;
@@ -174,8 +175,8 @@ export class EditableTender {
 
   #notify(companyId, type, params) {
     const { id, number, pickup, drop } = this.request;
-    const about = { number, pickup: townOf(pickup), drop: townOf(drop) };
-    return this.#unit.notify(companyId, type, { ...about, ...params }, id);
+    const about = { number, pickup: townOf(pickup), drop: townOf(drop), ...params };
+    return this.#unit.notify(companyId, type, about, id);
   }
 
   #updateStanding(seat) {

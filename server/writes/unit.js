@@ -58,14 +58,14 @@ export class Unit {
   create(table, values, audit) {
     const row = { id: randomUUID(), ...values };
     this.rows.insert(table, row);
-    if (audit) this.audit(table, row.id, { ...audit, after: { ...row } });
+    if (audit) this.audit(table, row.id, { after: { ...row }, ...audit });
     return row;
   }
 
   /** Changes the row in memory too, so that later steps of the transaction see it. */
   change(table, row, patch, audit) {
     if (audit) {
-      this.audit(table, row.id, { ...audit, before: pick(row, Object.keys(patch)), after: patch });
+      this.audit(table, row.id, { before: pick(row, Object.keys(patch)), after: patch, ...audit });
     }
     this.rows.update(table, row.id, patch);
     return Object.assign(row, patch);

@@ -2,6 +2,7 @@ import { ensure, Refusal } from '#domain/errors.js';
 import { lockCompany } from '../accounts/index.js';
 import { runAutoBids } from '../bidding/index.js';
 import { isRetryable, isUnavailable } from '../db/index.js';
+import { merged } from '../merged.js';
 import { createAuctionCache } from './auctionCache.js';
 import { fulfilled, inBatches, rejected, settledValue } from './batches.js';
 import { applyClock, isOverdue } from './clockwork.js';
@@ -116,16 +117,17 @@ async function perform(command, { unit, tenders, replays, prepared }) {
   const { count: stagedBefore } = unit.rows;
   const { auditCount } = unit;
   unit.actor = viewer ?? null;
-  const result = await action.run({
-    ...command,
-    unit,
-    tx: unit.tx,
-    now: unit.now,
-    prepared,
-    tender,
-    adopt: (made) =>
-      tenders.set(made.request.id, new EditableTender(unit, made)).get(made.request.id),
-  });
+  const result = await action.run(
+    merged(command, {
+      unit,
+      tx: unit.tx,
+      now: unit.now,
+      prepared,
+      tender,
+      adopt: (made) =>
+        tenders.set(made.request.id, new EditableTender(unit, made)).get(made.request.id),
+    }),
+  );
   if (result instanceof Refusal) return rejected(result);
 
   const changedUnseen = unit.rows.count > stagedBefore && unit.auditCount === auditCount;
