@@ -8,8 +8,8 @@ const MOST_TOPICS = 100;
 
 const TOPIC = sql`coalesce(notifications.request_id, notifications.id)`;
 
-const isOfTopicRead = (viewer) =>
-  sql`seq <= coalesce((select up_to from topics_read where user_id = ${viewer.id} and topic_id = ${TOPIC}), 0)`;
+const readUpTo = (viewer, topic) =>
+  sql`coalesce((select up_to from topics_read where user_id = ${viewer.id} and topic_id = ${topic}), 0)`;
 
 const inboxOf = (viewer) =>
   sql`from notifications where company_id = ${viewer.companyId}
@@ -19,30 +19,29 @@ const inboxOf = (viewer) =>
 export const findNotifications = (tx, viewer, { cursor, limit }) =>
   run(
     tx,
-    sql`select *, (seq <= ${viewer.readNotificationsTo} or ${isOfTopicRead(viewer)}) as read
+    sql`select *, (seq <= ${viewer.readNotificationsTo} or seq <= ${readUpTo(viewer, TOPIC)}) as read
       ${inboxOf(viewer)}
       and seq < ${below(cursor)} order by seq desc limit ${limit + 1}`,
   );
 
-const isInvited = ({ companyId }, condition) => sql`request_id in (
+const isInvited = ({ companyId }, condition) => sql`topic in (
   select request_id from invitations where transporter_company_id = ${companyId} and ${condition})`;
 
 export const findUnreadTopics = async (tx, viewer, now) =>
   (
     await run(
       tx,
-      sql`select distinct ${TOPIC} as id from (
-          select id, seq, type, request_id, created_at ${inboxOf(viewer)}
+      sql`select topic from (
+          select ${TOPIC} as topic, seq, type, created_at ${inboxOf(viewer)}
             and seq > ${viewer.readNotificationsTo} order by seq desc limit ${NEWEST_LOOKED_AT}
-        ) notifications
+        ) newest
         where created_at > ${later(now, -BELL.afterDays * DAY)} and type <> all(${BELL.never}::text[])
-          and not ${isOfTopicRead(viewer)}
           and (type <> all(${[...BELL.onceAnswered, ...BELL.onceOver]}::text[])
             or ${isInvited(viewer, sql`tasks <> '[]' and tasks @> '[{"type": "quote"}]'`)}
             or (type = any(${BELL.onceOver}::text[]) and ${isInvited(viewer, sql`ongoing = 'auction'`)}))
-        limit ${MOST_TOPICS}`,
+        group by topic having max(seq) > ${readUpTo(viewer, sql`topic`)} limit ${MOST_TOPICS}`,
     )
-  ).map(({ id }) => id);
+  ).map(({ topic }) => topic);
 
 export const noteTopicRead = (tx, viewer, topicId) =>
   run(
