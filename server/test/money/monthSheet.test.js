@@ -101,3 +101,42 @@ test('the sheet adds up under either choice, and a new sheet hides no debt', asy
   goTo('2091-05-02', '10:00');
   assert.equal((await director.get('/month-sheet')).leftover, '55900.25');
 });
+
+test('every page of the sheet has the whole month’s figures, and the pages list each job once', async () => {
+  goTo('2092-03-20', '10:00');
+  const world = await createWorld(server);
+  await world.awarded(['900']);
+
+  goTo('2092-04-02', '10:00');
+  for (const [freight, paid] of [
+    ['1000.50', '1000.50'],
+    ['2000', '2000'],
+    ['3000', '500'],
+    ['4000', '4000'],
+    ['5000', '5000'],
+    ['6000', '6000'],
+    ['7000', '7000'],
+  ]) {
+    await world.pay(await world.awarded([freight]), paid);
+  }
+
+  const pages = [await world.director.get('/month-sheet?limit=2')];
+  while (pages.at(-1).nextCursor) {
+    pages.push(await world.director.get(`/month-sheet?limit=2&cursor=${pages.at(-1).nextCursor}`));
+  }
+  assert.deepEqual(
+    pages.map(({ items }) => items.map(({ number, balance }) => `${number}: ${balance}`)),
+    [
+      ['1008: 0.00', '1007: 0.00'],
+      ['1006: 0.00', '1005: 0.00'],
+      ['1004: 2500.00', '1003: 0.00'],
+      ['1002: 0.00', '1001: 900.00'],
+    ],
+  );
+  for (const { carryOver, freight, paid, balance } of pages) {
+    assert.deepEqual(
+      { carryOver, freight, paid, balance },
+      { carryOver: '900.00', freight: '28000.50', paid: '25500.50', balance: '3400.00' },
+    );
+  }
+});
