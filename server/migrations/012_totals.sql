@@ -9,4 +9,6 @@ where i.outcome in ('won', 'lost')
 
 create index quotes_used_up on quotes (request_id)
   where is_latest and not sealed and not outdated and status in ('withdrawn', 'allotted');
-create index payments_withholding on payments (award_id) where tds > 0;
+
+-- Not `> 0`, or a plan could read the whole of payments_with_tds for each award in its place.
+create index payments_withholding on payments (award_id) where tds <> 0;

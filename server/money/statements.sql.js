@@ -83,7 +83,7 @@ export const findTransferEntries = (tx, account, { from, to }) =>
 const VALID_PAYMENTS = sql`from payments where request_id = a.request_id and award_id = a.id and state = 'valid'`;
 
 export const TDS_OF_AWARD = sql`(select ${sumOf(sql`tds`)} from payments
-  where award_id = a.id and tds > 0 and state = 'valid')`;
+  where award_id = a.id and tds <> 0 and state = 'valid')`;
 
 /** The jobs that were earned in the period, as Earnings counts them. */
 export function findEarnedJobs(tx, account, { from, to }) {

@@ -4,6 +4,8 @@ import { after, test } from 'node:test';
 
 import { isRetryable, isUnavailable, openDatabase } from '../../db/index.js';
 import { migrate } from '../../db/migrate.js';
+import { run, sql } from '../../db/sql.js';
+import { TDS_OF_AWARD } from '../../money/statements.sql.js';
 import { createChannel } from '../../realtime/channel.js';
 import { forgetIdempotencyRecords } from '../../writes/idempotency.sql.js';
 import { makeStorage } from '../support/database.js';
@@ -16,6 +18,7 @@ after(() => db.close().then(remove));
 
 const add = (tx, id) => tx.query('insert into notes values ($1)', [id]);
 const has = async (id) => (await db.query('select from notes where id = $1', [id])).length === 1;
+const explaining = (tx) => ({ query: (text, params) => tx.query(`explain ${text}`, params) });
 
 test('rows and parameters have the same form on either engine', async () => {
   const ids = [randomUUID()];
@@ -134,7 +137,19 @@ test('the clean-up of idempotency keys takes only the old, by an index', async (
   await forgetIdempotencyRecords(db, '2027-01-01T00:00:00.000Z');
   assert.deepEqual(await db.query('select key from idempotency_records'), [{ key: '2027-01-02' }]);
 
-  const explaining = { query: (sql, params) => db.query(`explain ${sql}`, params) };
-  const plan = await forgetIdempotencyRecords(explaining, '2027-01-01T00:00:00.000Z');
+  const plan = await forgetIdempotencyRecords(explaining(db), '2027-01-01T00:00:00.000Z');
   assert.match(JSON.stringify(plan), /idempotency_by_age/);
+});
+
+test('a job’s TDS is found by its award, never by reading all that was withheld', async () => {
+  await db.transaction(async (tx) => {
+    const plan = async () =>
+      JSON.stringify(await run(explaining(tx), sql`select ${TDS_OF_AWARD} from awards a`));
+    assert.match(await plan(), /payments_withholding/);
+
+    // While both look empty the planner may take either index, so the other must be of no use.
+    await tx.script('savepoint whole; drop index payments_withholding');
+    assert.doesNotMatch(await plan(), /payments_with_tds/);
+    await tx.script('rollback to whole');
+  });
 });
