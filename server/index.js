@@ -7,6 +7,7 @@ import { createHttpServer } from './app.js';
 import { systemClock } from './clock.js';
 import { openDatabase } from './db/index.js';
 import { createHeavyReads } from './db/slices.js';
+import { createSnapshots } from './db/snapshots.js';
 import { createHealthCheck } from './health.js';
 import { createAdmission } from './middleware/admission.js';
 import { createUploads } from './middleware/upload.js';
@@ -28,6 +29,7 @@ export async function startServer(config, options = {}) {
   const db = options.db ?? (await openDatabase(config));
   const app = { config, db, clock, logger, sendCode, tokens: createTokens(config.jwtSecret) };
   app.alerts = createAlerts(logger);
+  app.inSnapshot = createSnapshots(app);
   app.heavyRead = createHeavyReads(app);
   app.arrivals = createArrivals(clock);
   app.channel = createChannel(db);

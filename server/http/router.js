@@ -48,7 +48,7 @@ const RUN = {
     const isHeavy = route.heavy === true || route.heavy?.(call.input);
     const record = await (isHeavy
       ? run(app.heavyRead(call.viewer.companyId))
-      : app.db.transaction(run, { readOnlySnapshot: true }));
+      : app.inSnapshot(call.viewer?.companyId, run));
     await route.afterwards?.(call, record);
     return record;
   },

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 
 import { isRetryable, isUnavailable, openDatabase } from '../../db/index.js';
 import { migrate } from '../../db/migrate.js';
+import { createSnapshots } from '../../db/snapshots.js';
 import { run, sql } from '../../db/sql.js';
 import { TDS_OF_AWARD } from '../../money/statements.sql.js';
 import { createChannel } from '../../realtime/channel.js';
@@ -82,6 +83,23 @@ test('a transaction takes no query after its end, and a snapshot no write', asyn
   await assert.rejects(add(await db.transaction(async (tx) => tx), 30), /has ended/);
   const writing = db.transaction((tx) => add(tx, 30), { readOnlySnapshot: true });
   await assert.rejects(writing, /read-only/);
+});
+
+test('a company’s burst of reads lets another company’s go ahead, and a failed one frees its turn', async () => {
+  const asked = [];
+  function transaction(read, mode) {
+    asked.push(read);
+    return db.transaction(read, mode);
+  }
+  const inSnapshot = createSnapshots({ db: { transaction } });
+  const failing = (tx) => tx.query('select 1 / 0');
+  const other = (tx) => tx.query('select 1 as one');
+  const burst = Array.from({ length: 20 }, () =>
+    assert.rejects(inSnapshot('busy', failing), /division by zero/),
+  );
+  assert.deepEqual(await inSnapshot('other', other), [{ one: 1 }]);
+  await Promise.all(burst);
+  assert.equal(asked.indexOf(other), 4);
 });
 
 test('a message is heard only if its transaction commits', async () => {
