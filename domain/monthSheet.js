@@ -1,5 +1,5 @@
-import { totalOwedOn } from './ledger.js';
-import { add, subtract, sum, ZERO } from './money.js';
+import { owedOn, totalOwedOn } from './ledger.js';
+import { add, compare, subtract, sum, ZERO } from './money.js';
 
 export const SHEET_CHOICES = ['carry', 'fresh'];
 
@@ -14,7 +14,7 @@ const isOnSheet = ({ isNew }, choice) => isNew || choice !== 'fresh';
 /** Whether a job adds to any of the sheet's figures. One that was awarded and ended unpaid does not. */
 export const countsOnSheet = (job, choice) =>
   isOnSheet(job, choice) &&
-  (job.costInMonth !== ZERO || job.paidInMonth !== ZERO || job.cost !== job.paid);
+  [job.costInMonth, job.paidInMonth, owedOn(job)].some((amount) => compare(amount, 0) !== 0);
 
 /**
  * The running month's sheet, from the jobs that are unsettled or that moved in it. A `fresh` sheet

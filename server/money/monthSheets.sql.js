@@ -41,7 +41,7 @@ export function findJobsOfMonth(tx, companyId, month, { before, limit }) {
      ) new_jobs
      union all
      select a.id, a.seq, a.transporter_company_id, a.cost, a.paid, false, m.cost, m.paid from (
-       select award_id, round(sum(cost), 2) as cost, round(sum(paid), 2) as paid from moves
+       select award_id, sum(cost) as cost, sum(paid) as paid from moves
        where award_id not in (select id from own) group by 1
      ) m join awards a on a.id = m.award_id
      order by seq desc`,

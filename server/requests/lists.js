@@ -35,7 +35,7 @@ async function pageOfRequests({ tx, viewer, input, now }, rows, recordOf) {
     const transporterName = isRunning(award) ? award.transporterName : undefined;
     // A shipper's card shows no amount once the award has ended, so it must not count as a look.
     const shownAward = isRunning(award) || !isShipper(viewer) ? award : undefined;
-    return Object.assign(recordOf(request, shownAward, now), {
+    return merged(recordOf(request, shownAward, now), {
       transporterName,
       truckNumber: isRunning(award) ? award.truckNumber : undefined,
       whyNoQuote: whyNoQuote(request, award),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isForDirectorsOnly } from '#domain/notifications.js';
 import { later } from '#domain/time.js';
 import { StagedRows } from '../db/staged.js';
+import { merged } from '../merged.js';
 
 /** The audit log's name for a row of each table. */
 const ENTITY_OF_TABLE = {
@@ -58,14 +59,15 @@ export class Unit {
   create(table, values, audit) {
     const row = { id: randomUUID(), ...values };
     this.rows.insert(table, row);
-    if (audit) this.audit(table, row.id, { after: { ...row }, ...audit });
+    if (audit) this.audit(table, row.id, merged(audit, { after: { ...row } }));
     return row;
   }
 
   /** Changes the row in memory too, so that later steps of the transaction see it. */
   change(table, row, patch, audit) {
     if (audit) {
-      this.audit(table, row.id, { before: pick(row, Object.keys(patch)), after: patch, ...audit });
+      const before = pick(row, Object.keys(patch));
+      this.audit(table, row.id, merged(audit, { before, after: patch }));
     }
     this.rows.update(table, row.id, patch);
     return Object.assign(row, patch);
