@@ -157,3 +157,15 @@ test('with nothing in transit the map says when a shipment will show', async () 
   await phone.tap('See requests');
   await phone.see('No requests yet');
 });
+
+test('the map names a font that the page has, since the browser draws its Hindi', async () => {
+  const { director } = await worldWithTruck();
+  const phone = await open('/map', { as: director });
+  await untilDrawn(phone);
+  const { urls, families } = await phone.page.evaluate(() => ({
+    urls: performance.getEntriesByType('resource').map(({ name }) => name),
+    families: [...document.fonts].map(({ family }) => family),
+  }));
+  const font = /\/map\/glyphs\/(\w+)/.exec(urls.join())?.[1];
+  assert.ok(families.includes(font), `${font} is none of ${families}`);
+});

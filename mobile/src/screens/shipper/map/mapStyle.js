@@ -8,8 +8,8 @@ export const ZOOMS = { min: TILE_ZOOMS.min, max: 9 };
 export const ROUTE_LAYER = 'routes';
 export const FIT_PADDING = { top: 64, right: 56, bottom: 40, left: 56 };
 
-// The server has the Latin letters of this font. A browser draws Hindi with the app's copy of it.
-const FONT = 'NotoSansDevanagari_400Regular';
+// The server has the Latin letters of this font. A browser draws Hindi by this name in fonts.css.
+const FONT = 'Noto';
 
 const fromTiles = (layer, type, paint, more) => ({
   id: `${layer}-${type}`,
